@@ -1,0 +1,26 @@
+import express, {Router} from 'express';
+import {z} from 'zod';
+import type {Dependencies} from '../src/dependencies';
+import {instantSchema} from '../src/http/schemas';
+import type {DevClock} from './devClock';
+import {seedDatabase} from './seed/seedDatabase';
+
+const resetSchema = z.object({now: instantSchema});
+
+/** Endpoints under /dev for the simulator and the end-to-end tests. */
+export function createDevRouter(dependencies: Dependencies, clock: DevClock): Router {
+  const router = Router().use(express.json());
+
+  router.get('/state', (_request, response) => {
+    response.json({now: clock.getNow(), depot: null});
+  });
+
+  router.post('/reset', async (request, response) => {
+    clock.setNow(new Date(resetSchema.parse(request.body).now));
+    await dependencies.db.execute('DELETE FROM teams; DELETE FROM users; DELETE FROM rate_limits');
+    await seedDatabase(dependencies);
+    response.status(204).end();
+  });
+
+  return router;
+}

@@ -1,0 +1,8 @@
+import type {Dependencies} from '../../src/dependencies';
+import {seedAccounts} from './accounts';
+import {seedVehicles} from './vehicles';
+
+export async function seedDatabase(dependencies: Dependencies): Promise<void> {
+  await seedAccounts(dependencies);
+  await seedVehicles(dependencies);
+}

@@ -1,0 +1,36 @@
+import {systemClock, type Clock} from '@domain/time';
+import type {Config} from './config';
+import {openDatabase} from './db/connect';
+import type {Database} from './db/database';
+import {createLogger, type Logger} from './logger';
+
+export interface Dependencies {
+  config: Config;
+  logger: Logger;
+  clock: Clock;
+  db: Database;
+}
+
+export interface OpenDependencies extends Dependencies {
+  close(): Promise<void>;
+}
+
+/** Creates the production implementation of each dependency that `overrides` does not supply. */
+export async function openDependencies(
+  config: Config,
+  overrides: Partial<Omit<Dependencies, 'config' | 'db'>> = {},
+): Promise<OpenDependencies> {
+  const logger = overrides.logger ?? createLogger(config.LOG_LEVEL);
+  const clock = overrides.clock ?? systemClock;
+  const db = await openDatabase(config.DATABASE_URL, logger);
+
+  return {
+    config,
+    logger,
+    clock,
+    db,
+    async close() {
+      await db.close();
+    },
+  };
+}

@@ -1,0 +1,56 @@
+import type {Dependencies} from '../dependencies';
+import {hashText} from '../hash';
+import {ApiError} from './apiError';
+
+export interface RateLimit {
+  name: string;
+  maxAttemptCount: number;
+  windowMs: number;
+}
+
+type RateLimitDependencies = Pick<Dependencies, 'db' | 'clock'>;
+
+/** Keys are hashed because subjects are e-mail and IP addresses. */
+function getKeyHash(limit: RateLimit, subject: string): Buffer {
+  return hashText(`${limit.name}:${subject}`);
+}
+
+/** Counts one attempt by `subject` in a fixed window, and throws 429 above `limit.maxAttemptCount`. */
+export async function consumeRateLimit(
+  {db, clock}: RateLimitDependencies,
+  limit: RateLimit,
+  subject: string,
+): Promise<void> {
+  const now = clock.getNow();
+  const {attemptCount, resetsAt} = await db.queryRow<{attemptCount: number; resetsAt: string}>(
+    `INSERT INTO rate_limits AS stored (key_hash, attempt_count, resets_at) VALUES ($1, 1, $3)
+     ON CONFLICT (key_hash) DO UPDATE SET
+       attempt_count = CASE WHEN stored.resets_at > $2 THEN stored.attempt_count + 1 ELSE 1 END,
+       resets_at = CASE WHEN stored.resets_at > $2 THEN stored.resets_at ELSE $3 END
+     RETURNING attempt_count AS "attemptCount", resets_at AS "resetsAt"`,
+    [getKeyHash(limit, subject), now, new Date(now.getTime() + limit.windowMs)],
+  );
+  if (attemptCount > limit.maxAttemptCount) {
+    throw new ApiError(
+      429,
+      'rate_limited',
+      `${limit.name} allows ${limit.maxAttemptCount} attempts until ${resetsAt}`,
+      {resetsAt},
+    );
+  }
+}
+
+/** Takes back one attempt, for limits that count only failures. */
+export async function refundRateLimit(
+  {db}: RateLimitDependencies,
+  limit: RateLimit,
+  subject: string,
+): Promise<void> {
+  await db.execute('UPDATE rate_limits SET attempt_count = attempt_count - 1 WHERE key_hash = $1', [
+    getKeyHash(limit, subject),
+  ]);
+}
+
+export async function deleteExpiredRateLimits({db, clock}: RateLimitDependencies): Promise<void> {
+  await db.execute('DELETE FROM rate_limits WHERE resets_at <= $1', [clock.getNow()]);
+}

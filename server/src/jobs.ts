@@ -1,0 +1,9 @@
+import {HOUR_MS} from '@domain/time';
+import {deleteExpiredRateLimits} from './http/rateLimit';
+import type {Job} from './jobScheduler';
+import {deleteExpiredSessions} from './modules/auth/sessions';
+
+export const jobs: Job[] = [
+  {name: 'deleteExpiredRateLimits', intervalMs: HOUR_MS, run: deleteExpiredRateLimits},
+  {name: 'deleteExpiredSessions', intervalMs: HOUR_MS, run: deleteExpiredSessions},
+];

@@ -1,0 +1,23 @@
+import {z} from 'zod';
+import {SUBSCRIPTION_STATES} from '@domain/account';
+import type {FuelPrices} from '@domain/cost';
+import {idSchema, instantSchema} from '../../http/schemas';
+
+const fuelPricesSchema = z.object({
+  diesel: z.number(),
+  petrol: z.number(),
+  electric: z.number(),
+  lng: z.number(),
+}) satisfies z.ZodType<FuelPrices>;
+
+export const teamSchema = z
+  .object({
+    id: idSchema,
+    name: z.string(),
+    trialEndsAt: instantSchema,
+    subscriptionState: z.enum(SUBSCRIPTION_STATES),
+    fuelPrices: fuelPricesSchema,
+  })
+  .meta({id: 'Team'});
+
+export type Team = z.output<typeof teamSchema>;
