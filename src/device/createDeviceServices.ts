@@ -1,0 +1,30 @@
+// uuid needs crypto.getRandomValues, which Hermes lacks.
+import 'react-native-get-random-values';
+import {createAsyncStorage} from '@react-native-async-storage/async-storage';
+import {getAdapter} from 'axios';
+import {SafeAreaProvider} from 'react-native-safe-area-context';
+import {systemClock} from '@domain/time';
+import type {Services} from '@/shared/services/services';
+import {getApiUrl} from './apiUrl';
+import {createConnectivity} from './connectivity';
+import {DateTimePicker} from './DateTimePicker';
+import {createLocationService} from './location';
+import {permissions} from './permissions';
+import {secureStorage} from './secureStorage';
+import {system} from './system';
+
+export function createDeviceServices(): Services {
+  return {
+    apiUrl: getApiUrl(),
+    httpAdapter: getAdapter('xhr'),
+    clock: systemClock,
+    connectivity: createConnectivity(),
+    location: createLocationService(),
+    permissions,
+    secureStorage,
+    storage: createAsyncStorage('gabarit'),
+    system,
+    DateTimePicker,
+    SafeAreaProvider,
+  };
+}

@@ -1,0 +1,28 @@
+import type {AxiosAdapter} from 'axios';
+import type {ComponentType, PropsWithChildren} from 'react';
+import type {Clock} from '@domain/time';
+import {createRequiredContext} from '@/shared/lib/createRequiredContext';
+import type {Connectivity} from './connectivity';
+import type {DateTimePickerProps} from './dateTimePicker';
+import type {LocationService} from './location';
+import type {Permissions} from './permissions';
+import type {KeyValueStorage, SecureStorage} from './storage';
+import type {SystemService} from './system';
+
+/** Everything that the app needs from its platform. Each entry point supplies an implementation. */
+export interface Services {
+  apiUrl: string;
+  httpAdapter: AxiosAdapter;
+  clock: Clock;
+  connectivity: Connectivity;
+  location: LocationService;
+  permissions: Permissions;
+  secureStorage: SecureStorage;
+  storage: KeyValueStorage;
+  system: SystemService;
+  /** Opens when it is mounted. */
+  DateTimePicker: ComponentType<DateTimePickerProps>;
+  SafeAreaProvider: ComponentType<PropsWithChildren>;
+}
+
+export const [ServicesProvider, useServices] = createRequiredContext<Services>('Services');

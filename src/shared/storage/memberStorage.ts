@@ -1,0 +1,34 @@
+import {createRequiredContext} from '@/shared/lib/createRequiredContext';
+import type {KeyValueStorage} from '@/shared/services/storage';
+
+function mapKeys<Value>(
+  record: Record<string, Value>,
+  mapKey: (key: string) => string,
+): Record<string, Value> {
+  return Object.fromEntries(Object.entries(record).map(([key, value]) => [mapKey(key), value]));
+}
+
+/** Returns the part of `storage` that belongs to one user in one team. */
+export function createMemberStorage(
+  storage: KeyValueStorage,
+  userId: string,
+  teamId: string,
+): KeyValueStorage {
+  const prefix = `user/${userId}/team/${teamId}/`;
+  const addPrefix = (key: string) => prefix + key;
+  const removePrefix = (key: string) => key.slice(prefix.length);
+
+  return {
+    getItem: key => storage.getItem(addPrefix(key)),
+    setItem: (key, value) => storage.setItem(addPrefix(key), value),
+    removeItem: key => storage.removeItem(addPrefix(key)),
+    getMany: async keys => mapKeys(await storage.getMany(keys.map(addPrefix)), removePrefix),
+    setMany: entries => storage.setMany(mapKeys(entries, addPrefix)),
+    removeMany: keys => storage.removeMany(keys.map(addPrefix)),
+    getAllKeys: async () =>
+      (await storage.getAllKeys()).filter(key => key.startsWith(prefix)).map(removePrefix),
+  };
+}
+
+export const [MemberStorageProvider, useMemberStorage] =
+  createRequiredContext<KeyValueStorage>('MemberStorage');

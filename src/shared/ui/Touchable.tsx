@@ -1,0 +1,19 @@
+import {Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle} from 'react-native';
+
+export interface TouchableProps extends Omit<PressableProps, 'style'> {
+  style?: StyleProp<ViewStyle>;
+}
+
+/** The base of every control: a button role, and a pressed and a disabled appearance. */
+export function Touchable({style, disabled, role = 'button', ...props}: TouchableProps) {
+  return (
+    <Pressable
+      {...props}
+      role={role}
+      disabled={disabled}
+      style={({pressed}) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({pressed: {opacity: 0.7}, disabled: {opacity: 0.5}});

@@ -1,0 +1,8 @@
+import type {LucideIcon} from 'lucide-react-native';
+
+export interface Option<Value> {
+  value: Value;
+  label: string;
+  description?: string;
+  icon?: LucideIcon;
+}
