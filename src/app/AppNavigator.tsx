@@ -1,0 +1,51 @@
+import {DefaultTheme, NavigationContainer, type InitialState} from '@react-navigation/native';
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import {useMemo} from 'react';
+import {useAccountRefresh} from '@/entities/user/model/useAccountRefresh';
+import {useSession} from '@/entities/user/model/useSession';
+import {SignInScreen} from '@/features/auth/ui/SignInScreen';
+import {MoreScreen} from '@/features/more/ui/MoreScreen';
+import {VehicleEditorScreen} from '@/features/vehicles/ui/VehicleEditorScreen';
+import {VehiclesScreen} from '@/features/vehicles/ui/VehiclesScreen';
+import type {ScreenParams} from '@/shared/navigation/screenParams';
+import {useTheme} from '@/shared/theme/theme';
+import {RootScreenLayout} from './RootScreenLayout';
+
+const Stack = createNativeStackNavigator<ScreenParams>();
+
+export function AppNavigator({initialState}: {initialState?: InitialState}) {
+  const {session} = useSession();
+  const {colors, isDark} = useTheme();
+  useAccountRefresh();
+
+  const theme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark: isDark,
+      colors: {...DefaultTheme.colors, background: colors.screenBackground},
+    }),
+    [colors, isDark],
+  );
+
+  return (
+    <NavigationContainer theme={theme} initialState={initialState}>
+      <Stack.Navigator screenOptions={{headerShown: false, orientation: 'portrait_up'}}>
+        {session?.team ? (
+          <>
+            <Stack.Group
+              screenOptions={{animation: 'none', gestureEnabled: false}}
+              screenLayout={({route, children}) => (
+                <RootScreenLayout screenName={route.name}>{children}</RootScreenLayout>
+              )}>
+              <Stack.Screen name="More" component={MoreScreen} />
+            </Stack.Group>
+            <Stack.Screen name="Vehicles" component={VehiclesScreen} />
+            <Stack.Screen name="VehicleEditor" component={VehicleEditorScreen} />
+          </>
+        ) : (
+          <Stack.Screen name="SignIn" component={SignInScreen} />
+        )}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

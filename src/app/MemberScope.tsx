@@ -1,0 +1,34 @@
+import {createAsyncStoragePersister} from '@tanstack/query-async-storage-persister';
+import {PersistQueryClientProvider} from '@tanstack/react-query-persist-client';
+import {useMemo, useState, type PropsWithChildren} from 'react';
+import {createMember, isTrialExpired, MemberProvider, type Member} from '@/entities/user/model/member';
+import {isPersistedQuery} from '@/shared/api/queryClient';
+import {useNow} from '@/shared/lib/useNow';
+import {useServices} from '@/shared/services/services';
+import {createMemberStorage, MemberStorageProvider} from '@/shared/storage/memberStorage';
+import {useScopedQueryClient} from './useScopedQueryClient';
+
+/** Provides the storage and the cache of one user in one team. */
+export function MemberScope({user, team, children}: PropsWithChildren<Pick<Member, 'user' | 'team'>>) {
+  const services = useServices();
+  const queryClient = useScopedQueryClient();
+  const [storage] = useState(() => createMemberStorage(services.storage, user.id, team.id));
+  const [persistOptions] = useState(() => ({
+    persister: createAsyncStoragePersister({storage, key: 'queries', throttleTime: 0}),
+    maxAge: Infinity,
+    dehydrateOptions: {shouldDehydrateQuery: isPersistedQuery},
+  }));
+
+  const isReadOnly = isTrialExpired(team, useNow());
+  const member = useMemo(() => createMember(user, team, isReadOnly), [isReadOnly, team, user]);
+
+  return (
+    <MemberProvider value={member}>
+      <MemberStorageProvider value={storage}>
+        <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
+          {children}
+        </PersistQueryClientProvider>
+      </MemberStorageProvider>
+    </MemberProvider>
+  );
+}

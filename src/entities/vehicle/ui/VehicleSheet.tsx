@@ -1,0 +1,51 @@
+import Plus from 'lucide-react-native/icons/plus';
+import {useTranslation} from 'react-i18next';
+import type {Vehicle} from '@domain/vehicle';
+import {useMember} from '@/entities/user/model/member';
+import {useAppNavigation} from '@/shared/navigation/screenParams';
+import {Button} from '@/shared/ui/Button';
+import {OptionSheet} from '@/shared/ui/OptionSheet';
+import {useVehicleSummary} from '../model/useVehicleSummary';
+import {VEHICLE_ICONS} from './vehicleIcons';
+
+interface VehicleSheetProps {
+  vehicles: readonly Vehicle[];
+  selectedVehicleId: string | null;
+  onSelect: (vehicleId: string) => void;
+  onClose: () => void;
+}
+
+export function VehicleSheet({vehicles, selectedVehicleId, onSelect, onClose}: VehicleSheetProps) {
+  const {t} = useTranslation();
+  const navigation = useAppNavigation();
+  const {canDispatch, isReadOnly} = useMember();
+  const getVehicleSummary = useVehicleSummary();
+
+  const options = vehicles.map(vehicle => ({
+    value: vehicle.id,
+    label: vehicle.name,
+    description: getVehicleSummary(vehicle),
+    icon: VEHICLE_ICONS[vehicle.type],
+  }));
+
+  function openEditor() {
+    onClose();
+    navigation.navigate('VehicleEditor', {});
+  }
+
+  return (
+    <OptionSheet
+      title={t('vehicle.choose')}
+      options={options}
+      value={selectedVehicleId}
+      onChange={onSelect}
+      onClose={onClose}
+      footer={
+        canDispatch &&
+        !isReadOnly && (
+          <Button variant="secondary" icon={Plus} label={t('vehicle.add')} onPress={openEditor} />
+        )
+      }
+    />
+  );
+}

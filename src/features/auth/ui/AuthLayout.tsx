@@ -1,0 +1,72 @@
+import type {PropsWithChildren} from 'react';
+import {useTranslation} from 'react-i18next';
+import {KeyboardAvoidingView, ScrollView, StatusBar, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import Svg, {Path} from 'react-native-svg';
+import {createThemedStyles, useTheme} from '@/shared/theme/theme';
+import {RADII} from '@/shared/theme/tokens';
+import {Logo} from '@/shared/ui/Logo';
+import {Text} from '@/shared/ui/Text';
+
+const ROAD_PATH = 'M130 70H68C36 70 24 88 24 120v16c0 32 16 44 40 46s40 12 40 46V1000';
+
+/** The brand above a sheet that holds a form. */
+export function AuthLayout({children}: PropsWithChildren) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const {colors} = useTheme();
+  const insets = useSafeAreaInsets();
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      <StatusBar barStyle="light-content" />
+      <ScrollView bounces={false} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <View style={[styles.brand, {paddingTop: insets.top + 24}]}>
+          <View aria-hidden style={styles.road}>
+            <Svg width={128} height={1000}>
+              <Path d={ROAD_PATH} fill="none" stroke={colors.onBrand} strokeOpacity={0.08} strokeWidth={44} />
+              <Path
+                d={ROAD_PATH}
+                fill="none"
+                stroke={colors.accent}
+                strokeWidth={3}
+                strokeDasharray="14 14"
+              />
+            </Svg>
+          </View>
+          <Logo />
+          <Text role="heading" variant="display" color="onBrand" style={styles.name}>
+            {t('common.appName')}
+          </Text>
+          <Text variant="heading" weight="regular" color="onHeaderSecondary">
+            {t('auth.tagline')}
+          </Text>
+        </View>
+        <View style={[styles.sheet, {paddingBottom: insets.bottom + 24}]}>{children}</View>
+      </ScrollView>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  screen: {flex: 1, backgroundColor: colors.headerBackground},
+  content: {flexGrow: 1},
+  brand: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    overflow: 'hidden',
+    marginBottom: -RADII.sheet,
+    paddingLeft: 24,
+    paddingRight: 104,
+    paddingBottom: 24 + RADII.sheet,
+  },
+  road: {position: 'absolute', top: 0, right: 0},
+  name: {marginTop: 16},
+  sheet: {
+    gap: 12,
+    padding: 24,
+    borderTopLeftRadius: RADII.sheet,
+    borderTopRightRadius: RADII.sheet,
+    backgroundColor: colors.cardBackground,
+  },
+}));

@@ -1,0 +1,52 @@
+import LogOut from 'lucide-react-native/icons/log-out';
+import Truck from 'lucide-react-native/icons/truck';
+import {useTranslation} from 'react-i18next';
+import {useMember} from '@/entities/user/model/member';
+import {useSignOut} from '@/entities/user/model/useSignOut';
+import {Avatar} from '@/entities/user/ui/Avatar';
+import {useFleet} from '@/entities/vehicle/model/useFleet';
+import {joinParts} from '@/shared/i18n/joinParts';
+import type {ScreenProps} from '@/shared/navigation/screenParams';
+import {Button} from '@/shared/ui/Button';
+import {Card} from '@/shared/ui/Card';
+import {IconTile} from '@/shared/ui/IconTile';
+import {Column, Row} from '@/shared/ui/Layout';
+import {ListRow} from '@/shared/ui/ListRow';
+import {Screen} from '@/shared/ui/Screen';
+import {Text} from '@/shared/ui/Text';
+
+export function MoreScreen({navigation}: ScreenProps<'More'>) {
+  const {t} = useTranslation();
+  const {user, team} = useMember();
+  const {defaultVehicle} = useFleet();
+  const signOut = useSignOut();
+
+  return (
+    <Screen isRoot title={t('bottomBar.More')}>
+      <Card>
+        <Row gap={16}>
+          <Avatar name={user.displayName} size={56} />
+          <Column grow>
+            <Text variant="heading">{user.displayName}</Text>
+            <Text variant="secondary">{joinParts(t(`user.roles.${user.role}`), team.name)}</Text>
+            <Text variant="secondary">{user.email}</Text>
+          </Column>
+        </Row>
+      </Card>
+      <Card>
+        <ListRow
+          title={t('vehicles.title')}
+          subtitle={defaultVehicle?.name}
+          leading={<IconTile icon={Truck} />}
+          onPress={() => navigation.navigate('Vehicles')}
+        />
+      </Card>
+      <Button
+        variant="danger"
+        icon={LogOut}
+        label={t('user.signOut.action')}
+        onPress={() => void signOut()}
+      />
+    </Screen>
+  );
+}

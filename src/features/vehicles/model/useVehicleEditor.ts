@@ -1,0 +1,109 @@
+import {useState} from 'react';
+import type {Control} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {v4 as generateUuid} from 'uuid';
+import {parseDecimal} from '@domain/numberText';
+import {
+  getDefaultAxleCount,
+  getDefaultCo2Class,
+  getDefaultPayloadKg,
+  type EmissionClass,
+  type FuelType,
+  type Vehicle,
+  type VehicleFields,
+} from '@domain/vehicle';
+import {getVehiclePreset, type VehiclePresetId} from '@domain/vehiclePresets';
+import {useDeleteVehicle, useSaveVehicle} from '@/entities/vehicle/model/vehicleMutations';
+import {useDiscardGuard} from '@/shared/forms/useDiscardGuard';
+import {useValidatedForm} from '@/shared/forms/useValidatedForm';
+import {useFormatters} from '@/shared/i18n/useFormatters';
+import {useAppNavigation} from '@/shared/navigation/screenParams';
+import {useConfirm} from '@/shared/ui/ConfirmProvider';
+import {createVehicleFormValues, vehicleFormSchema, type VehicleFormValues} from './vehicleForm';
+
+export type VehicleFormControl = Control<VehicleFormValues, unknown, VehicleFields>;
+export type VehicleEditor = ReturnType<typeof useVehicleEditor>;
+
+const INITIAL_PRESET_ID: VehiclePresetId = 'semiTrailer';
+
+/** Edits `vehicle`, or creates a vehicle when it is null. */
+export function useVehicleEditor(vehicle: Vehicle | null) {
+  const {t} = useTranslation();
+  const navigation = useAppNavigation();
+  const requestConfirmation = useConfirm();
+  const {formatInputNumber} = useFormatters();
+  const saveMutation = useSaveVehicle();
+  const deleteMutation = useDeleteVehicle();
+
+  const [vehicleId] = useState(() => vehicle?.id ?? generateUuid());
+  const [presetId, setPresetId] = useState(INITIAL_PRESET_ID);
+  const initialFields = vehicle ?? {...getVehiclePreset(INITIAL_PRESET_ID), name: '', hazmatCapable: false};
+  const form = useValidatedForm(vehicleFormSchema, createVehicleFormValues(initialFields, formatInputNumber));
+  const {isDirty, touchedFields} = form.formState;
+  const {disableGuard} = useDiscardGuard(isDirty);
+
+  function closeEditor() {
+    disableGuard();
+    navigation.goBack();
+  }
+
+  function applyPreset(selectedPresetId: VehiclePresetId) {
+    const {name, hazmatCapable} = form.getValues();
+    const fields = {...getVehiclePreset(selectedPresetId), name, hazmatCapable};
+    form.reset(createVehicleFormValues(fields, formatInputNumber), {keepDefaultValues: true});
+    setPresetId(selectedPresetId);
+  }
+
+  /** On a new vehicle, axle count and payload follow the weight until the user sets them. */
+  function applyWeightDefaults() {
+    const grossWeightT = parseDecimal(form.getValues('grossWeightT'));
+    if (vehicle || grossWeightT === null) return;
+    if (!touchedFields.axleCount) form.setValue('axleCount', getDefaultAxleCount(grossWeightT));
+    if (!touchedFields.payloadKg) {
+      form.setValue(
+        'payloadKg',
+        formatInputNumber(getDefaultPayloadKg(form.getValues('type'), grossWeightT)),
+      );
+    }
+  }
+
+  function applyEmissionClassDefaults(emissionClass: EmissionClass) {
+    form.setValue('co2Class', getDefaultCo2Class(emissionClass));
+  }
+
+  function applyFuelTypeDefaults(fuelType: FuelType) {
+    const isElectric = fuelType === 'electric';
+    if (isElectric === (form.getValues('emissionClass') === 'zero')) return;
+    const emissionClass = isElectric ? 'zero' : 'euro6';
+    form.setValue('emissionClass', emissionClass);
+    applyEmissionClassDefaults(emissionClass);
+  }
+
+  const saveVehicle = form.handleSubmit(fields =>
+    saveMutation.mutate({...fields, id: vehicleId}, {onSuccess: closeEditor}),
+  );
+
+  async function deleteVehicle() {
+    const isConfirmed = await requestConfirmation({
+      title: t('vehicles.delete.title', {name: vehicle?.name}),
+      message: t('vehicles.delete.message'),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+    });
+    if (isConfirmed) deleteMutation.mutate(vehicleId, {onSuccess: closeEditor});
+  }
+
+  return {
+    control: form.control,
+    presetId,
+    isSaving: saveMutation.isPending,
+    isDeleting: deleteMutation.isPending,
+    error: saveMutation.error ?? deleteMutation.error,
+    applyPreset,
+    applyWeightDefaults,
+    applyFuelTypeDefaults,
+    applyEmissionClassDefaults,
+    saveVehicle: () => void saveVehicle(),
+    deleteVehicle: () => void deleteVehicle(),
+  };
+}

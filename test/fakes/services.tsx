@@ -1,0 +1,61 @@
+import {View} from 'react-native';
+import {SafeAreaProvider} from 'react-native-safe-area-context';
+import {TEST_NOW} from '../factories/time';
+import {createFakeNetwork} from './network';
+import {createFakeStorage} from './storage';
+
+const SAFE_AREA_METRICS = {
+  frame: {x: 0, y: 0, width: 390, height: 844},
+  insets: {top: 44, bottom: 34, left: 0, right: 0},
+};
+
+function createFakeLocation() {
+  const listeners = new Set();
+  const location = {
+    listeners,
+    currentFix: null,
+    getCurrentFix: async () => location.currentFix,
+    watchFixes(onFix) {
+      listeners.add(onFix);
+      return () => void listeners.delete(onFix);
+    },
+    emitFix(fix) {
+      location.currentFix = fix;
+      listeners.forEach(listener => listener(fix));
+    },
+  };
+  return location;
+}
+
+function createFakePermissions() {
+  const deniedNames = new Set();
+  const isGranted = async name => !deniedNames.has(name);
+  return {deniedNames, isGranted, request: isGranted, openSettings: jest.fn(async () => undefined)};
+}
+
+/** Returns fakes of all `Services`, and `network`, which controls `httpAdapter` and `connectivity`. */
+export function createFakeServices() {
+  const network = createFakeNetwork();
+  return {
+    network,
+    apiUrl: 'http://localhost',
+    httpAdapter: network.httpAdapter,
+    clock: {getNow: () => new Date(TEST_NOW)},
+    connectivity: network.connectivity,
+    location: createFakeLocation(),
+    permissions: createFakePermissions(),
+    secureStorage: createFakeStorage(),
+    storage: createFakeStorage(),
+    system: {
+      appVersion: '1.0.0',
+      getDeviceId: async () => 'test-device',
+      getLanguageTags: () => ['en-GB'],
+      getTimeZone: () => 'Europe/Berlin',
+      interceptBackButton: () => () => undefined,
+      openUrl: jest.fn(async () => undefined),
+    },
+    // A test picks a date with fireEvent(screen.getByTestId('date-time-picker'), 'confirm', date).
+    DateTimePicker: props => <View testID="date-time-picker" {...props} />,
+    SafeAreaProvider: props => <SafeAreaProvider initialMetrics={SAFE_AREA_METRICS} {...props} />,
+  };
+}

@@ -1,0 +1,50 @@
+import {notifyManager} from '@tanstack/react-query';
+import {act, configure, fireEvent, render, screen} from '@testing-library/react-native';
+import {AppNavigator} from '@/app/AppNavigator';
+import {AppProviders} from '@/app/AppProviders';
+import {loadAppStores} from '@/app/loadAppStores';
+import {buildSession} from './factories/session';
+import {createFakeServices} from './fakes/services';
+
+configure({asyncUtilTimeout: 20_000});
+// By default the query cache notifies components from a timer, outside the act() scope of a test.
+notifyManager.setScheduler(queueMicrotask);
+
+/**
+ * Renders the whole app on fake services. Passing the same `services` again simulates a restart.
+ * `session` null keeps the stored session, if any. `screens` is the initial stack: names, or `{name, params}`.
+ * `responses` maps the patterns of `network.setResponse` to responses.
+ */
+export async function renderApp({
+  services = createFakeServices(),
+  session = buildSession(),
+  screens,
+  responses = {},
+} = {}) {
+  Object.entries(responses).forEach(([pattern, response]) => services.network.setResponse(pattern, response));
+  const stores = await loadAppStores(services);
+  if (session) await stores.sessionStore.getState().startSession(session);
+
+  const routes = screens?.map(route => (typeof route === 'string' ? {name: route} : route));
+  render(
+    <AppProviders services={services} stores={stores}>
+      <AppNavigator initialState={routes && {routes}} />
+    </AppProviders>,
+  );
+  await act(async () => undefined);
+  return {services, session, network: services.network};
+}
+
+/** The last match is in the topmost sheet. */
+export async function pressControl(role, name) {
+  const control = (await screen.findAllByRole(role, {name})).at(-1);
+  await act(async () => fireEvent.press(control));
+}
+
+export const pressButton = name => pressControl('button', name);
+export const selectOption = name => pressControl('radio', name);
+
+export async function fillField(label, text) {
+  const input = await screen.findByLabelText(label);
+  await act(async () => fireEvent.changeText(input, text));
+}
