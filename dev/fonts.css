@@ -1,0 +1,16 @@
+@font-face {
+  font-family: Roboto-Regular;
+  src: url('../assets/fonts/Roboto-Regular.ttf');
+}
+@font-face {
+  font-family: Roboto-Medium;
+  src: url('../assets/fonts/Roboto-Medium.ttf');
+}
+@font-face {
+  font-family: Roboto-Bold;
+  src: url('../assets/fonts/Roboto-Bold.ttf');
+}
+@font-face {
+  font-family: Roboto-Black;
+  src: url('../assets/fonts/Roboto-Black.ttf');
+}

@@ -1,0 +1,13 @@
+import type {Services} from '@/shared/services/services';
+import {DeviceSection} from './DeviceSection';
+import {SignInSection} from './SignInSection';
+
+export function SimulatorPanel({services}: {services: Services}) {
+  return (
+    <>
+      <h1>Simulator</h1>
+      <SignInSection services={services} />
+      <DeviceSection />
+    </>
+  );
+}

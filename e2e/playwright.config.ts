@@ -1,0 +1,21 @@
+import {defineConfig} from '@playwright/test';
+import {getChromiumLaunchOptions} from './support/chromium';
+
+export default defineConfig({
+  tsconfig: '../tsconfig.json',
+  globalSetup: './support/globalSetup.ts',
+  outputDir: '../test-results',
+  reporter: 'list',
+  // Tests share one database, and software WebGL uses every core.
+  workers: 1,
+  timeout: 300_000,
+  expect: {timeout: 60_000},
+  use: {
+    viewport: {width: 390, height: 844},
+    locale: 'en-GB',
+    timezoneId: 'Europe/Berlin',
+    actionTimeout: 60_000,
+    screenshot: 'only-on-failure',
+    launchOptions: getChromiumLaunchOptions(),
+  },
+});
