@@ -1,0 +1,76 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {getWindowStatus} from '@domain/schedule';
+import type {RouteStop} from '@domain/stop';
+import {joinParts} from '@/shared/i18n/joinParts';
+import {TONES, type Tone} from '@/shared/theme/palette';
+import {Column} from '@/shared/ui/Layout';
+import {ListRow} from '@/shared/ui/ListRow';
+import {Text} from '@/shared/ui/Text';
+import {useStopText} from '../model/useStopText';
+import {StopMarker} from './StopMarker';
+import {WINDOW_STATUS_STYLES} from './windowStatusStyles';
+
+const STATUS_TONES = {arrived: 'brand', done: 'success', failed: 'danger'} as const;
+
+function StatusText({tone, label}: {tone: Tone; label: string}) {
+  return (
+    <Text variant="caption" weight="bold" align="right" color={TONES[tone].foreground}>
+      {label}
+    </Text>
+  );
+}
+
+function StopProgress({stop}: {stop: RouteStop}) {
+  const {t} = useTranslation();
+  const {formatStopTime, formatWindowStatus} = useStopText();
+  if (stop.status !== 'pending')
+    return <StatusText tone={STATUS_TONES[stop.status]} label={t(`stop.statuses.${stop.status}`)} />;
+  if (!stop.eta) return null;
+
+  return (
+    <>
+      <Text weight="bold" align="right">
+        {formatStopTime(stop.eta, stop.timeZone)}
+      </Text>
+      {(stop.windowStart ?? stop.windowEnd) !== null && (
+        <StatusText
+          tone={WINDOW_STATUS_STYLES[getWindowStatus(stop.eta, stop)].tone}
+          label={formatWindowStatus(stop.eta, stop)}
+        />
+      )}
+    </>
+  );
+}
+
+interface StopRowProps {
+  stop: RouteStop;
+  stopNumber: number;
+  /** Shown after the ETA, such as a drag handle. */
+  accessory?: ReactNode;
+  onPress?: () => void;
+}
+
+export function StopRow({stop, stopNumber, accessory, onPress}: StopRowProps) {
+  const {t} = useTranslation();
+  const {formatWindow} = useStopText();
+  return (
+    <ListRow
+      title={stop.name}
+      subtitle={joinParts(t(`stop.kinds.${stop.kind}`), formatWindow(stop))}
+      leading={<StopMarker kind={stop.kind} stopNumber={stopNumber} status={stop.status} />}
+      trailing={
+        <>
+          <Column style={styles.progress}>
+            <StopProgress stop={stop} />
+          </Column>
+          {accessory}
+        </>
+      }
+      onPress={onPress}
+    />
+  );
+}
+
+const styles = StyleSheet.create({progress: {maxWidth: '38%'}});
