@@ -14,6 +14,8 @@ export default defineConfig({
     viewport: {width: 390, height: 844},
     locale: 'en-GB',
     timezoneId: 'Europe/Berlin',
+    // The map then renders one frame per change instead of an animation.
+    contextOptions: {reducedMotion: 'reduce'},
     actionTimeout: 60_000,
     screenshot: 'only-on-failure',
     launchOptions: getChromiumLaunchOptions(),

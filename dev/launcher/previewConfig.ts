@@ -2,6 +2,7 @@ import path from 'node:path';
 import {transformAsync} from '@babel/core';
 import react from '@vitejs/plugin-react';
 import type {InlineConfig, Plugin} from 'vite';
+import {buildMapPage} from '../../scripts/map-page/buildMapPage';
 
 export const PROJECT_DIRECTORY = path.resolve(import.meta.dirname, '../..');
 
@@ -62,6 +63,7 @@ export function createPreviewConfig(apiUrl: string, mode: 'development' | 'produ
     logLevel: 'error',
     cacheDir: path.join(PROJECT_DIRECTORY, '.cache/node_modules/vite'),
     plugins: [
+      {name: 'map-page', config: buildMapPage},
       createWorkletsPlugin(APP_SOURCES),
       {...createWorkletsPlugin(WORKLET_PACKAGES), apply: 'build'},
       react(),

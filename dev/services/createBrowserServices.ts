@@ -3,6 +3,8 @@ import {fetchDevState} from '../simulator/devState';
 import {createSimulatedLocation} from '../simulator/simulatedLocation';
 import {simulatorStore} from '../simulator/simulatorStore';
 import {DateTimePicker} from './DateTimePicker';
+import {files} from './files';
+import {MapView} from './MapView';
 import {connectivity, httpAdapter} from './network';
 import {permissions} from './permissions';
 import {SafeAreaProvider} from './SafeAreaProvider';
@@ -24,12 +26,14 @@ export async function createBrowserServices(): Promise<Services> {
     httpAdapter,
     clock,
     connectivity,
+    files,
     location: createSimulatedLocation(clock),
     permissions,
     secureStorage: storage,
     storage,
     system,
     DateTimePicker,
+    MapView,
     SafeAreaProvider,
   };
 }

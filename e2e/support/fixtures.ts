@@ -12,6 +12,15 @@ function createAppDriver(page) {
     selectOption: name => getByRole('radio', name).last().click(),
     openTab: name => getByRole('tab', name).click(),
     fillField: (name, text) => getByRole('textbox', name).fill(text),
+    /** Waits until the topmost visible map has loaded its tiles and stopped moving. */
+    waitForMap: () =>
+      page
+        .getByTestId('map-view')
+        .filter({visible: true})
+        .last()
+        .contentFrame()
+        .locator('#map[aria-busy=false]')
+        .waitFor(),
     /** Ignores the screens below the current one, which stay mounted. */
     getText: text => page.getByText(text).filter({visible: true}).first(),
   };

@@ -8,7 +8,9 @@ import type {Services} from '@/shared/services/services';
 import {getApiUrl} from './apiUrl';
 import {createConnectivity} from './connectivity';
 import {DateTimePicker} from './DateTimePicker';
+import {createFiles} from './files';
 import {createLocationService} from './location';
+import {MapView} from './MapView';
 import {permissions} from './permissions';
 import {secureStorage} from './secureStorage';
 import {system} from './system';
@@ -19,12 +21,14 @@ export function createDeviceServices(): Services {
     httpAdapter: getAdapter('xhr'),
     clock: systemClock,
     connectivity: createConnectivity(),
+    files: createFiles(),
     location: createLocationService(),
     permissions,
     secureStorage,
     storage: createAsyncStorage('gabarit'),
     system,
     DateTimePicker,
+    MapView,
     SafeAreaProvider,
   };
 }

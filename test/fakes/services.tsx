@@ -1,6 +1,8 @@
 import {View} from 'react-native';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {TEST_NOW} from '../factories/time';
+import {createFakeFileStore} from './files';
+import {createFakeMap} from './map';
 import {createFakeNetwork} from './network';
 import {createFakeStorage} from './storage';
 
@@ -33,15 +35,18 @@ function createFakePermissions() {
   return {deniedNames, isGranted, request: isGranted, openSettings: jest.fn(async () => undefined)};
 }
 
-/** Returns fakes of all `Services`, and `network`, which controls `httpAdapter` and `connectivity`. */
+/** Returns fakes of all `Services`, with `network` and `map`, which control the connection and `MapView`. */
 export function createFakeServices() {
   const network = createFakeNetwork();
+  const map = createFakeMap();
   return {
     network,
+    map,
     apiUrl: 'http://localhost',
     httpAdapter: network.httpAdapter,
     clock: {getNow: () => new Date(TEST_NOW)},
     connectivity: network.connectivity,
+    files: {documents: createFakeFileStore(), cache: createFakeFileStore()},
     location: createFakeLocation(),
     permissions: createFakePermissions(),
     secureStorage: createFakeStorage(),
@@ -56,6 +61,7 @@ export function createFakeServices() {
     },
     // A test picks a date with fireEvent(screen.getByTestId('date-time-picker'), 'confirm', date).
     DateTimePicker: props => <View testID="date-time-picker" {...props} />,
+    MapView: map.MapView,
     SafeAreaProvider: props => <SafeAreaProvider initialMetrics={SAFE_AREA_METRICS} {...props} />,
   };
 }

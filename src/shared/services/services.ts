@@ -4,7 +4,9 @@ import type {Clock} from '@domain/time';
 import {createRequiredContext} from '@/shared/lib/createRequiredContext';
 import type {Connectivity} from './connectivity';
 import type {DateTimePickerProps} from './dateTimePicker';
+import type {Files} from './files';
 import type {LocationService} from './location';
+import type {MapViewProps} from './mapView';
 import type {Permissions} from './permissions';
 import type {KeyValueStorage, SecureStorage} from './storage';
 import type {SystemService} from './system';
@@ -15,6 +17,7 @@ export interface Services {
   httpAdapter: AxiosAdapter;
   clock: Clock;
   connectivity: Connectivity;
+  files: Files;
   location: LocationService;
   permissions: Permissions;
   secureStorage: SecureStorage;
@@ -22,6 +25,7 @@ export interface Services {
   system: SystemService;
   /** Opens when it is mounted. */
   DateTimePicker: ComponentType<DateTimePickerProps>;
+  MapView: ComponentType<MapViewProps>;
   SafeAreaProvider: ComponentType<PropsWithChildren>;
 }
 

@@ -1,0 +1,3 @@
+import {postToApp} from './bridge';
+
+postToApp({type: 'ready'});

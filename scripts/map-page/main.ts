@@ -1,0 +1,3 @@
+import {buildMapPage} from './buildMapPage';
+
+await buildMapPage();

@@ -1,0 +1,22 @@
+import {posix} from 'node:path';
+
+/** An in-memory `FileStore`. `entries` maps each path to its base64 content; an imported file contains its source URI. */
+export function createFakeFileStore() {
+  const entries = new Map();
+  return {
+    entries,
+    readBase64: async path => entries.get(path) ?? null,
+    writeBase64: async (path, base64) => void entries.set(path, base64),
+    importFile: async (sourceUri, path) => void entries.set(path, btoa(sourceUri)),
+    getUri: async path => `file:///${path}`,
+    removeFile: async path => void entries.delete(path),
+    listFiles: async directory =>
+      [...entries]
+        .filter(([path]) => posix.dirname(path) === directory)
+        .map(([path, base64], index) => ({
+          name: posix.basename(path),
+          byteCount: atob(base64).length,
+          modifiedAtMs: index,
+        })),
+  };
+}
