@@ -3,12 +3,14 @@ import type {Config} from './config';
 import {openDatabase} from './db/connect';
 import type {Database} from './db/database';
 import {createLogger, type Logger} from './logger';
+import {createGeocoder, type Geocoder} from './modules/geocode/geocoder';
 
 export interface Dependencies {
   config: Config;
   logger: Logger;
   clock: Clock;
   db: Database;
+  geocoder: Geocoder;
 }
 
 export interface OpenDependencies extends Dependencies {
@@ -29,6 +31,7 @@ export async function openDependencies(
     logger,
     clock,
     db,
+    geocoder: overrides.geocoder ?? createGeocoder(db),
     async close() {
       await db.close();
     },

@@ -1,6 +1,12 @@
 import type {Operation} from './http/operation';
 import {authOperations} from './modules/auth/router';
+import {geocodeOperations} from './modules/geocode/router';
 import {healthOperations} from './modules/health/router';
 import {vehicleOperations} from './modules/vehicles/router';
 
-export const operations: Operation[] = [...healthOperations, ...authOperations, ...vehicleOperations];
+export const operations: Operation[] = [
+  ...healthOperations,
+  ...authOperations,
+  ...vehicleOperations,
+  ...geocodeOperations,
+];

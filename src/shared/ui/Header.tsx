@@ -14,13 +14,15 @@ export interface HeaderProps {
   title: string;
   /** A screen of the bottom bar has no back button. */
   isRoot?: boolean;
+  /** Replaces the back button's default action of leaving the screen. */
+  onBack?: () => void;
   /** Controls at the end of the title row, in the colour `onBrand`. */
   actions?: ReactNode;
   /** Shown below the title row, on the header's background. */
   headerContent?: ReactNode;
 }
 
-export function Header({title, isRoot, actions, headerContent}: HeaderProps) {
+export function Header({title, isRoot, onBack, actions, headerContent}: HeaderProps) {
   const {t} = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -37,7 +39,7 @@ export function Header({title, isRoot, actions, headerContent}: HeaderProps) {
             icon={ArrowLeft}
             color="onBrand"
             label={t('common.back')}
-            onPress={() => navigation.goBack()}
+            onPress={onBack ?? (() => navigation.goBack())}
           />
         )}
         <Text

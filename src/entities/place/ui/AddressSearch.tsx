@@ -1,0 +1,48 @@
+import MapPin from 'lucide-react-native/icons/map-pin';
+import {useTranslation} from 'react-i18next';
+import {MAX_ADDRESS_LENGTH} from '@domain/place';
+import {SearchField} from '@/shared/forms/SearchField';
+import {EmptyState} from '@/shared/ui/EmptyState';
+import type {NamedPlace} from '../model/namedPlace';
+import {useAddressSearch} from '../model/useAddressSearch';
+import {ModalScreen} from './ModalScreen';
+import {RecentPlaces} from './RecentPlaces';
+import {SearchResults} from './SearchResults';
+import {SearchShortcuts} from './SearchShortcuts';
+
+interface AddressSearchProps {
+  title: string;
+  initialText?: string;
+  /** The caller unmounts the search; `onClose` is not called after a selection. */
+  onSelect: (place: NamedPlace) => void;
+  onClose: () => void;
+}
+
+/** A full-screen search that opens when it is mounted. */
+export function AddressSearch({title, initialText = '', onSelect, onClose}: AddressSearchProps) {
+  const {t} = useTranslation();
+  const search = useAddressSearch(initialText, onSelect);
+
+  return (
+    <ModalScreen
+      title={title}
+      onBack={onClose}
+      headerContent={
+        <SearchField
+          autoFocus
+          label={t('place.searchLabel')}
+          value={search.text}
+          maxLength={MAX_ADDRESS_LENGTH}
+          isLoading={search.hasQuery && search.isSearching}
+          onChangeText={search.setText}
+        />
+      }>
+      {!search.hasQuery && <SearchShortcuts search={search} />}
+      <RecentPlaces search={search} />
+      {search.hasQuery && <SearchResults search={search} />}
+      {!search.hasQuery && search.recentPlaces?.length === 0 && (
+        <EmptyState icon={MapPin} title={t('place.empty.title')} message={t('place.empty.message')} />
+      )}
+    </ModalScreen>
+  );
+}
