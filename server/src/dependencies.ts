@@ -4,6 +4,7 @@ import {openDatabase} from './db/connect';
 import type {Database} from './db/database';
 import {createLogger, type Logger} from './logger';
 import {createGeocoder, type Geocoder} from './modules/geocode/geocoder';
+import {createTileStore, type TileStore} from './modules/tiles/tileStore';
 
 export interface Dependencies {
   config: Config;
@@ -11,6 +12,7 @@ export interface Dependencies {
   clock: Clock;
   db: Database;
   geocoder: Geocoder;
+  tileStore: TileStore;
 }
 
 export interface OpenDependencies extends Dependencies {
@@ -25,6 +27,7 @@ export async function openDependencies(
   const logger = overrides.logger ?? createLogger(config.LOG_LEVEL);
   const clock = overrides.clock ?? systemClock;
   const db = await openDatabase(config.DATABASE_URL, logger);
+  const tileStore = overrides.tileStore ?? createTileStore(config.TILES_PATH);
 
   return {
     config,
@@ -32,7 +35,9 @@ export async function openDependencies(
     clock,
     db,
     geocoder: overrides.geocoder ?? createGeocoder(db),
+    tileStore,
     async close() {
+      tileStore.close();
       await db.close();
     },
   };

@@ -2,6 +2,7 @@ import type {Operation} from './http/operation';
 import {authOperations} from './modules/auth/router';
 import {geocodeOperations} from './modules/geocode/router';
 import {healthOperations} from './modules/health/router';
+import {tileOperations} from './modules/tiles/router';
 import {vehicleOperations} from './modules/vehicles/router';
 
 export const operations: Operation[] = [
@@ -9,4 +10,5 @@ export const operations: Operation[] = [
   ...authOperations,
   ...vehicleOperations,
   ...geocodeOperations,
+  ...tileOperations,
 ];
