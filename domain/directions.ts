@@ -4,6 +4,9 @@ import type {TunnelCategory} from './hazmat';
 import type {Instant} from './time';
 import type {TollItem} from './toll';
 
+/** The start and the stops of one request. */
+export const MAX_ROUTE_POINT_COUNT = 202;
+
 export const ROUTE_PREFERENCES = ['fastest', 'cheapest', 'lowest_toll'] as const;
 export type RoutePreference = (typeof ROUTE_PREFERENCES)[number];
 

@@ -4,6 +4,9 @@ import {openDatabase} from './db/connect';
 import type {Database} from './db/database';
 import {createLogger, type Logger} from './logger';
 import {createGeocoder, type Geocoder} from './modules/geocode/geocoder';
+import {createEmbeddedEngine} from './modules/routing/engine/embeddedEngine';
+import {createHttpEngine} from './modules/routing/engine/httpEngine';
+import type {RoutingEngine} from './modules/routing/engine/routingEngine';
 import {createTileStore, type TileStore} from './modules/tiles/tileStore';
 
 export interface Dependencies {
@@ -12,6 +15,7 @@ export interface Dependencies {
   clock: Clock;
   db: Database;
   geocoder: Geocoder;
+  routingEngine: RoutingEngine;
   tileStore: TileStore;
 }
 
@@ -28,6 +32,11 @@ export async function openDependencies(
   const clock = overrides.clock ?? systemClock;
   const db = await openDatabase(config.DATABASE_URL, logger);
   const tileStore = overrides.tileStore ?? createTileStore(config.TILES_PATH);
+  const routingEngine =
+    overrides.routingEngine ??
+    (config.VALHALLA_URL
+      ? createHttpEngine(config.VALHALLA_URL)
+      : createEmbeddedEngine(config.REGION_DIRECTORY, logger));
 
   return {
     config,
@@ -35,9 +44,11 @@ export async function openDependencies(
     clock,
     db,
     geocoder: overrides.geocoder ?? createGeocoder(db),
+    routingEngine,
     tileStore,
     async close() {
       tileStore.close();
+      await routingEngine.close();
       await db.close();
     },
   };

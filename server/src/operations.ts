@@ -2,6 +2,7 @@ import type {Operation} from './http/operation';
 import {authOperations} from './modules/auth/router';
 import {geocodeOperations} from './modules/geocode/router';
 import {healthOperations} from './modules/health/router';
+import {routingOperations} from './modules/routing/router';
 import {tileOperations} from './modules/tiles/router';
 import {vehicleOperations} from './modules/vehicles/router';
 
@@ -10,5 +11,6 @@ export const operations: Operation[] = [
   ...authOperations,
   ...vehicleOperations,
   ...geocodeOperations,
+  ...routingOperations,
   ...tileOperations,
 ];

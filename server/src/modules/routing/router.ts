@@ -1,0 +1,19 @@
+import {defineOperation} from '../../http/operation';
+import {calculateRoute} from './calculateRoute';
+import {routeRequestSchema, routeResponseSchema} from './schemas';
+
+export const routingOperations = [
+  defineOperation({
+    operationId: 'calculateRoute',
+    summary:
+      'Returns a legal route with its tolls and hazards. Refuses with 422 no_legal_route, ' +
+      'stop_outside_region or too_many_stops, and details.stopIndex',
+    method: 'post',
+    path: '/route',
+    access: 'driver',
+    isAllowedAfterTrial: true,
+    body: routeRequestSchema,
+    response: routeResponseSchema,
+    handleRequest: (dependencies, {body}) => calculateRoute(dependencies, body),
+  }),
+];

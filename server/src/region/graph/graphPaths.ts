@@ -1,0 +1,11 @@
+import path from 'node:path';
+
+/** The files of one graph, below `REGION_DIRECTORY/<graphId>`. */
+export function getGraphPaths(graphDirectory: string) {
+  return {
+    tileDirectory: path.join(graphDirectory, 'tiles'),
+    /** One `WayRow` per line. */
+    waysPath: path.join(graphDirectory, 'ways.jsonl'),
+    roadPointsPath: path.join(graphDirectory, 'road-points.json'),
+  };
+}
