@@ -7,7 +7,9 @@ import {files} from './files';
 import {MapView} from './MapView';
 import {connectivity, httpAdapter} from './network';
 import {permissions} from './permissions';
+import {power} from './power';
 import {SafeAreaProvider} from './SafeAreaProvider';
+import {speechSynthesis} from './speechSynthesis';
 import {storage} from './storage';
 import {system} from './system';
 
@@ -28,8 +30,11 @@ export async function createBrowserServices(): Promise<Services> {
     connectivity,
     files,
     location: createSimulatedLocation(clock),
+    motionSensors: {watchSamples: () => () => undefined},
     permissions,
+    power,
     secureStorage: storage,
+    speechSynthesis,
     storage,
     system,
     DateTimePicker,

@@ -11,8 +11,11 @@ import {DateTimePicker} from './DateTimePicker';
 import {createFiles} from './files';
 import {createLocationService} from './location';
 import {MapView} from './MapView';
+import {motionSensors} from './motionSensors';
 import {permissions} from './permissions';
+import {createPowerService} from './power';
 import {secureStorage} from './secureStorage';
+import {speechSynthesis} from './speechSynthesis';
 import {system} from './system';
 
 export function createDeviceServices(): Services {
@@ -23,8 +26,11 @@ export function createDeviceServices(): Services {
     connectivity: createConnectivity(),
     files: createFiles(),
     location: createLocationService(),
+    motionSensors,
     permissions,
+    power: createPowerService(),
     secureStorage,
+    speechSynthesis,
     storage: createAsyncStorage('gabarit'),
     system,
     DateTimePicker,

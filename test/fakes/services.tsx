@@ -2,6 +2,7 @@ import {View} from 'react-native';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {TEST_NOW} from '../factories/time';
 import {createFakeFileStore} from './files';
+import {createFakeMotionSensors, createFakePower, createFakeSpeechSynthesis} from './guidanceServices';
 import {createFakeMap} from './map';
 import {createFakeNetwork} from './network';
 import {createFakeStorage} from './storage';
@@ -48,8 +49,11 @@ export function createFakeServices() {
     connectivity: network.connectivity,
     files: {documents: createFakeFileStore(), cache: createFakeFileStore()},
     location: createFakeLocation(),
+    motionSensors: createFakeMotionSensors(),
     permissions: createFakePermissions(),
+    power: createFakePower(),
     secureStorage: createFakeStorage(),
+    speechSynthesis: createFakeSpeechSynthesis(),
     storage: createFakeStorage(),
     system: {
       appVersion: '1.0.0',

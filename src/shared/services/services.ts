@@ -7,7 +7,10 @@ import type {DateTimePickerProps} from './dateTimePicker';
 import type {Files} from './files';
 import type {LocationService} from './location';
 import type {MapViewProps} from './mapView';
+import type {MotionSensors} from './motionSensors';
 import type {Permissions} from './permissions';
+import type {PowerService} from './power';
+import type {SpeechSynthesis} from './speechSynthesis';
 import type {KeyValueStorage, SecureStorage} from './storage';
 import type {SystemService} from './system';
 
@@ -19,8 +22,11 @@ export interface Services {
   connectivity: Connectivity;
   files: Files;
   location: LocationService;
+  motionSensors: MotionSensors;
   permissions: Permissions;
+  power: PowerService;
   secureStorage: SecureStorage;
+  speechSynthesis: SpeechSynthesis;
   storage: KeyValueStorage;
   system: SystemService;
   /** Opens when it is mounted. */
