@@ -1,8 +1,8 @@
+import {once} from 'node:events';
 import {gzipSync} from 'node:zlib';
 import express from 'express';
 import {afterAll, expect, it} from 'vitest';
 import {createFeedClient} from '../../src/feeds/feedClient';
-import {startHttpServer} from '../../src/server';
 
 const MAX_BYTE_COUNT = 1000;
 const LARGE_BODY = 'x'.repeat(MAX_BYTE_COUNT + 1);
@@ -14,22 +14,24 @@ const publisher = express()
   .get('/large', (_request, response) => response.send(LARGE_BODY))
   .get('/large.gz', (_request, response) => response.send(gzipSync(LARGE_BODY)))
   .get('/incomplete', (_request, response) => response.write('content'));
-const server = await startHttpServer(publisher, '127.0.0.1', 0);
+const server = publisher.listen(0, '127.0.0.1');
+await once(server, 'listening');
+const baseUrl = `http://127.0.0.1:${server.address().port}`;
 const client = createFeedClient({maxByteCount: MAX_BYTE_COUNT});
-const urlWithCredentials = server.url.replace('//', '//user:p%40ss@');
+const urlWithCredentials = baseUrl.replace('//', '//user:p%40ss@');
 
-afterAll(() => server.stop());
+afterAll(() => server.close().closeAllConnections());
 
 it.each(['/file.gz', '/encoded'])('decompresses %s', async path => {
-  expect(String(await client.fetchFeed(server.url + path))).toBe('content');
+  expect(String(await client.fetchFeed(baseUrl + path))).toBe('content');
 });
 
 it.each(['/large', '/large.gz'])('rejects %s, which exceeds maxByteCount', async path => {
-  await expect(client.fetchFeed(server.url + path)).rejects.toThrow('larger than 1000 bytes');
+  await expect(client.fetchFeed(baseUrl + path)).rejects.toThrow('larger than 1000 bytes');
 });
 
 it('times out on an incomplete body', async () => {
-  await expect(createFeedClient({timeoutMs: 20}).fetchFeed(`${server.url}/incomplete`)).rejects.toThrow('timeout');
+  await expect(createFeedClient({timeoutMs: 20}).fetchFeed(`${baseUrl}/incomplete`)).rejects.toThrow('timeout');
 });
 
 it('sends the credentials of the URL as Basic authentication', async () => {
@@ -38,6 +40,6 @@ it('sends the credentials of the URL as Basic authentication', async () => {
 
 it('reports an error status without credentials or query', async () => {
   await expect(client.fetchFeed(`${urlWithCredentials}/missing?key=secret`)).rejects.toThrow(
-    `Expected HTTP status 200 from ${server.url}/missing, got 404`,
+    `Expected HTTP status 200 from ${baseUrl}/missing, got 404`,
   );
 });
