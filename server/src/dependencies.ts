@@ -2,6 +2,7 @@ import {systemClock, type Clock} from '@domain/time';
 import type {Config} from './config';
 import {openDatabase} from './db/connect';
 import type {Database} from './db/database';
+import {createFeedClient, type FeedClient} from './feeds/feedClient';
 import {createLogger, type Logger} from './logger';
 import {createGeocoder, type Geocoder} from './modules/geocode/geocoder';
 import {createEmbeddedEngine} from './modules/routing/engine/embeddedEngine';
@@ -14,6 +15,7 @@ export interface Dependencies {
   logger: Logger;
   clock: Clock;
   db: Database;
+  feedClient: FeedClient;
   geocoder: Geocoder;
   routingEngine: RoutingEngine;
   tileStore: TileStore;
@@ -43,6 +45,7 @@ export async function openDependencies(
     logger,
     clock,
     db,
+    feedClient: overrides.feedClient ?? createFeedClient(),
     geocoder: overrides.geocoder ?? createGeocoder(db),
     routingEngine,
     tileStore,

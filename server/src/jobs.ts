@@ -2,8 +2,10 @@ import {HOUR_MS} from '@domain/time';
 import {deleteExpiredRateLimits} from './http/rateLimit';
 import type {Job} from './jobScheduler';
 import {deleteExpiredSessions} from './modules/auth/sessions';
+import {trafficPollingJob} from './modules/traffic/pollTrafficFeeds';
 
 export const jobs: Job[] = [
   {name: 'deleteExpiredRateLimits', intervalMs: HOUR_MS, run: deleteExpiredRateLimits},
   {name: 'deleteExpiredSessions', intervalMs: HOUR_MS, run: deleteExpiredSessions},
+  trafficPollingJob,
 ];

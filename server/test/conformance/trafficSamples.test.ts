@@ -28,7 +28,9 @@ describe.each(samples)('$fileName', ({fileName, xml, records}) => {
       .replace(/<((?:\w+:)?alternativeRoute)\b.*?<\/\1>/gs, '')
       .match(/<((?:\w+:)?situationRecord)\s.*?<\/\1>/gs);
 
-    expect(records.map(record => record.location !== null)).toEqual(recordTexts.map(text => /posList>|latitude>/.test(text)));
+    expect(records.map(record => record.location !== null)).toEqual(
+      recordTexts.map(text => /posList>|latitude>/.test(text)),
+    );
   });
 
   it("places every record in its publisher's country", () => {

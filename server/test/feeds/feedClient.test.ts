@@ -31,11 +31,15 @@ it.each(['/large', '/large.gz'])('rejects %s, which exceeds maxByteCount', async
 });
 
 it('times out on an incomplete body', async () => {
-  await expect(createFeedClient({timeoutMs: 20}).fetchFeed(`${baseUrl}/incomplete`)).rejects.toThrow('timeout');
+  await expect(createFeedClient({timeoutMs: 20}).fetchFeed(`${baseUrl}/incomplete`)).rejects.toThrow(
+    'timeout',
+  );
 });
 
 it('sends the credentials of the URL as Basic authentication', async () => {
-  expect(String(await client.fetchFeed(`${urlWithCredentials}/authorization`))).toBe(`Basic ${btoa('user:p@ss')}`);
+  expect(String(await client.fetchFeed(`${urlWithCredentials}/authorization`))).toBe(
+    `Basic ${btoa('user:p@ss')}`,
+  );
 });
 
 it('reports an error status without credentials or query', async () => {

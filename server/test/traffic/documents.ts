@@ -14,7 +14,9 @@ export const createLineLocation = points => ({
   gmlLineString: {posList: points.map(({lat, lon}) => `${lat} ${lon}`).join(' ')},
 });
 
-export const createPointLocation = (point, bearing?) => ({pointByCoordinates: {bearing, ...createCoordinates(point)}});
+export const createPointLocation = (point, bearing?) => ({
+  pointByCoordinates: {bearing, ...createCoordinates(point)},
+});
 
 export const createEndpointLocation = (from, to, tpegDirection = 'unknown') => ({
   tpegLinearLocation: {tpegDirection, to: createCoordinates(to), from: createCoordinates(from)},
@@ -43,7 +45,8 @@ export const createPublication = records => `<?xml version="1.0" encoding="UTF-8
   ${records.map(record => `<sit:situation id="situation">${record}</sit:situation>`).join('\n')}
 </d2:payload>`;
 
-export const createVersion2Publication = record => `<soap:Envelope xmlns:soap="http://www.w3.org/2003/05/soap-envelope">
+export const createVersion2Publication =
+  record => `<soap:Envelope xmlns:soap="http://www.w3.org/2003/05/soap-envelope">
 <soap:Body><d2LogicalModel xmlns="http://datex2.eu/schema/2/2_0" xmlns:xsi="http://www.w3.org/2001/XMLSchema-instance">
   <payloadPublication xsi:type="SituationPublication"><situation id="situation">${record}</situation></payloadPublication>
 </d2LogicalModel></soap:Body></soap:Envelope>`;

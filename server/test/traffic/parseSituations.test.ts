@@ -3,7 +3,17 @@ import {getDistanceM} from '@domain/geometry';
 import {parseSituations} from '../../src/modules/traffic/datex/parseSituations';
 import {isValidAt} from '../../src/modules/traffic/validity';
 import {matchesVehicle} from '../../src/modules/traffic/vehicleFilter';
-import {createClosure, createEndpointLocation, createLineLocation, createPointLocation, createPublication, createRecord, createValidity, createVersion2Publication, formatXml} from './documents';
+import {
+  createClosure,
+  createEndpointLocation,
+  createLineLocation,
+  createPointLocation,
+  createPublication,
+  createRecord,
+  createValidity,
+  createVersion2Publication,
+  formatXml,
+} from './documents';
 
 const START = {lat: 48, lon: 12};
 const END = {lat: 48.01, lon: 12.02};
@@ -19,7 +29,9 @@ describe('documents', () => {
   it('reads version 2 inside a SOAP envelope', async () => {
     const xml = createVersion2Publication(createRecord('Accident', {groupOfLocations: LINE}));
 
-    expect(await parseSituations(xml)).toMatchObject([{impact: {cause: 'accident'}, location: {lines: [[START, END]]}}]);
+    expect(await parseSituations(xml)).toMatchObject([
+      {impact: {cause: 'accident'}, location: {lines: [[START, END]]}},
+    ]);
   });
 
   it('accepts a publication without situations', async () => {
@@ -28,9 +40,17 @@ describe('documents', () => {
 
   it.each([
     ['an empty body', '', /root element/],
-    ['a truncated document', createPublication([createClosure(LINE)]).replace('</d2:payload>', ''), /unclosed tag/],
+    [
+      'a truncated document',
+      createPublication([createClosure(LINE)]).replace('</d2:payload>', ''),
+      /unclosed tag/,
+    ],
     ['an error page', '<html><body>Maintenance</body></html>', /got no publication/],
-    ['another publication type', '<payload xsi:type="MeasuredDataPublication"/>', /got MeasuredDataPublication/],
+    [
+      'another publication type',
+      '<payload xsi:type="MeasuredDataPublication"/>',
+      /got MeasuredDataPublication/,
+    ],
     ['a custom entity', '<!DOCTYPE payload [<!ENTITY a "b">]><payload>&a;</payload>', /undefined entity/],
   ])('rejects %s', async (_name, xml, expectedMessage) => {
     await expect(parseSituations(xml)).rejects.toThrow(expectedMessage);
@@ -53,13 +73,38 @@ describe('effects', () => {
   it.each([
     ['a closed carriageway', MANAGEMENT, createMeasure('carriagewayClosures'), closure],
     ['no remaining capacity', 'MaintenanceWorks', {impact: {capacityRemaining: '0.0'}}, closure],
-    ['no open lane', 'MaintenanceWorks', {impact: {numberOfLanesRestricted: 2, numberOfOperationalLanes: 0}}, closure],
-    ['a weight restriction', MANAGEMENT, {...createMeasure('weightRestrictionInOperation'), forVehiclesWithCharacteristicsOf: ABOVE_20_T}, closure],
+    [
+      'no open lane',
+      'MaintenanceWorks',
+      {impact: {numberOfLanesRestricted: 2, numberOfOperationalLanes: 0}},
+      closure,
+    ],
+    [
+      'a weight restriction',
+      MANAGEMENT,
+      {...createMeasure('weightRestrictionInOperation'), forVehiclesWithCharacteristicsOf: ABOVE_20_T},
+      closure,
+    ],
     ['a lane closure', MANAGEMENT, createMeasure('laneClosures'), slowdown],
     ['an open hard shoulder', MANAGEMENT, createMeasure('hardShoulderRunningInOperation'), undefined],
-    ['a queue', 'AbnormalTraffic', {abnormalTrafficType: 'queuingTraffic'}, {type: 'slowdown', speedRatio: 0.2}],
-    ['a delay band', 'Accident', {impact: {delays: {delayBand: 'upToTenMinutes'}}}, {type: 'delay', delayS: 300}],
-    ['a delay of 0 with a band', 'Accident', {impact: {delays: {delayBand: 'upToTenMinutes', delayTimeValue: '0.0'}}}, {type: 'delay', delayS: 0}],
+    [
+      'a queue',
+      'AbnormalTraffic',
+      {abnormalTrafficType: 'queuingTraffic'},
+      {type: 'slowdown', speedRatio: 0.2},
+    ],
+    [
+      'a delay band',
+      'Accident',
+      {impact: {delays: {delayBand: 'upToTenMinutes'}}},
+      {type: 'delay', delayS: 300},
+    ],
+    [
+      'a delay of 0 with a band',
+      'Accident',
+      {impact: {delays: {delayBand: 'upToTenMinutes', delayTimeValue: '0.0'}}},
+      {type: 'delay', delayS: 0},
+    ],
     ['a speed limit', 'SpeedManagement', {temporarySpeedLimit: 60}, {type: 'speed_limit', speedKmh: 60}],
     ['a placeholder speed limit', 'SpeedManagement', {temporarySpeedLimit: '1.0'}, undefined],
     ['a diversion', 'ReroutingManagement', {impact: {capacityRemaining: 0}}, undefined],
@@ -68,9 +113,16 @@ describe('effects', () => {
   });
 
   it('derives the delay of a queue at a point from its length', async () => {
-    const content = {locationReference: createPointLocation(START), abnormalTrafficType: 'queuingTraffic', queueLength: 2000};
+    const content = {
+      locationReference: createPointLocation(START),
+      abnormalTrafficType: 'queuingTraffic',
+      queueLength: 2000,
+    };
 
-    expect((await parseRecord(createRecord('AbnormalTraffic', content))).impact.effect).toEqual({type: 'delay', delayS: 360});
+    expect((await parseRecord(createRecord('AbnormalTraffic', content))).impact.effect).toEqual({
+      type: 'delay',
+      delayS: 360,
+    });
   });
 
   it.each([

@@ -1,8 +1,9 @@
 import {setImmediate} from 'node:timers/promises';
-import {DAY_MS} from '@domain/time';
+import {DAY_MS, MINUTE_MS} from '@domain/time';
 import type {Dependencies} from '../../dependencies';
 import {redactFeedUrl} from '../../feeds/feedClient';
 import {hashText} from '../../hash';
+import type {Job} from '../../jobScheduler';
 import {findActiveRegion, type Region} from '../../region/repository';
 import {parseSituations, type SituationRecord} from './datex/parseSituations';
 import {matchLocation} from './matching/matchLocation';
@@ -14,7 +15,12 @@ import {getExpiryTimeMs} from './validity';
 const UNCONFIRMED_CLOSURE_LIFETIME_MS = DAY_MS;
 
 /** Matches one record at a time, so that route requests keep the rest of the engine's capacity. */
-async function matchNewRecords({db, clock, routingEngine}: Dependencies, region: Region, feedId: string, records: SituationRecord[]) {
+async function matchNewRecords(
+  {db, clock, routingEngine}: Dependencies,
+  region: Region,
+  feedId: string,
+  records: SituationRecord[],
+) {
   const storedFingerprints = new Set(await repository.listFingerprints(db, feedId));
   const fingerprints: string[] = [];
   const newEvents: repository.StoredEvent[] = [];
@@ -84,3 +90,9 @@ export async function pollTrafficFeeds(dependencies: Dependencies): Promise<void
   await repository.deleteOtherFeeds(dependencies.db, urls.map(repository.getFeedId));
   for (const url of urls) await pollTrafficFeed(dependencies, url);
 }
+
+export const trafficPollingJob: Job = {
+  name: 'pollTrafficFeeds',
+  intervalMs: MINUTE_MS,
+  run: pollTrafficFeeds,
+};

@@ -25,7 +25,9 @@ const MAX_LENGTH_RATIO = {line: 1.5, endpoints: 3};
 /** An event that slightly overshoots a junction would otherwise close the exit that bypasses it. */
 function trimOvershoot(edges: TracedEdge[]): TracedEdge[] {
   const isLongEdge = (edge: TracedEdge) => edge.length > MAX_OVERSHOOT_KM;
-  const innerEdges = edges.filter((edge, index) => isLongEdge(edge) || (index > 0 && index < edges.length - 1));
+  const innerEdges = edges.filter(
+    (edge, index) => isLongEdge(edge) || (index > 0 && index < edges.length - 1),
+  );
   return innerEdges.length > 0 ? innerEdges : edges;
 }
 
@@ -40,7 +42,11 @@ function groupConnectedEdges(edges: TracedEdge[]): TracedEdge[][] {
 }
 
 /** Returns the continuous parts of the road graph that `line` follows in its own direction. */
-export async function matchLine(queryEngine: QueryEngine, line: MeasuredLine, isSlipRoad: boolean): Promise<RoadMatch[]> {
+export async function matchLine(
+  queryEngine: QueryEngine,
+  line: MeasuredLine,
+  isSlipRoad: boolean,
+): Promise<RoadMatch[]> {
   const trace = await queryEngine<{shape: string; edges?: TracedEdge[]}>('trace_attributes', {
     encoded_polyline: encodePolyline(line.points),
     costing: 'auto',
@@ -53,11 +59,19 @@ export async function matchLine(queryEngine: QueryEngine, line: MeasuredLine, is
   const maxLengthRatio = line.points.length === 2 ? MAX_LENGTH_RATIO.endpoints : MAX_LENGTH_RATIO.line;
   if (points.length < 2 || measureLine(points).lengthM > line.lengthM * maxLengthRatio) return [];
 
-  const edges = trimOvershoot(trace.edges).filter(edge => !(isSlipRoad && isMainCarriageway(edge.road_class, edge.use)));
+  const edges = trimOvershoot(trace.edges).filter(
+    edge => !(isSlipRoad && isMainCarriageway(edge.road_class, edge.use)),
+  );
   return groupConnectedEdges(edges).flatMap(group => {
-    const groupPoints = points.slice(getItem(group, 0).begin_shape_index, getLastItem(group).end_shape_index + 1);
+    const groupPoints = points.slice(
+      getItem(group, 0).begin_shape_index,
+      getLastItem(group).end_shape_index + 1,
+    );
     const lengthKm = sumBy(group, edge => edge.length);
     if (lengthKm === 0 || groupPoints.length < 2) return [];
-    return {line: measureLine(groupPoints), roadSpeedKmh: lengthKm / sumBy(group, edge => edge.length / edge.speed)};
+    return {
+      line: measureLine(groupPoints),
+      roadSpeedKmh: lengthKm / sumBy(group, edge => edge.length / edge.speed),
+    };
   });
 }

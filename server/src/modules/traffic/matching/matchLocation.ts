@@ -25,7 +25,11 @@ function createSections(matches: RoadMatch[]): RoadSection[] {
     }));
 }
 
-function matchPolyline(queryEngine: QueryEngine, points: LatLon[], isSlipRoad: boolean): Promise<RoadMatch[]> {
+function matchPolyline(
+  queryEngine: QueryEngine,
+  points: LatLon[],
+  isSlipRoad: boolean,
+): Promise<RoadMatch[]> {
   const line = measureLine(points);
   if (line.lengthM > SEARCH_RADIUS_M) return matchLine(queryEngine, line, isSlipRoad);
   // The map matcher cannot derive a direction from a line within its own tolerance.
@@ -35,14 +39,22 @@ function matchPolyline(queryEngine: QueryEngine, points: LatLon[], isSlipRoad: b
   return matchPoint(queryEngine, {type: 'point', point, heading, isBidirectional: false, isSlipRoad});
 }
 
-async function matchDirection(queryEngine: QueryEngine, lines: LatLon[][], isSlipRoad: boolean): Promise<RoadSection[]> {
+async function matchDirection(
+  queryEngine: QueryEngine,
+  lines: LatLon[][],
+  isSlipRoad: boolean,
+): Promise<RoadSection[]> {
   const matches: RoadMatch[] = [];
   for (const points of lines) matches.push(...(await matchPolyline(queryEngine, points, isSlipRoad)));
   return createSections(matches);
 }
 
 /** Returns no section when `location` is on no road of `region`. Rejects when the engine is unavailable. */
-export async function matchLocation(engine: RoutingEngine, region: Region, location: RecordLocation): Promise<RoadSection[]> {
+export async function matchLocation(
+  engine: RoutingEngine,
+  region: Region,
+  location: RecordLocation,
+): Promise<RoadSection[]> {
   const queryEngine: QueryEngine = async (action, request) => {
     try {
       return await engine.runAction(region, action, request);
@@ -52,9 +64,13 @@ export async function matchLocation(engine: RoutingEngine, region: Region, locat
     }
   };
 
-  if (location.type === 'point') return (await matchPoint(queryEngine, location)).flatMap(match => createSections([match]));
+  if (location.type === 'point')
+    return (await matchPoint(queryEngine, location)).flatMap(match => createSections([match]));
 
   const {lines, isBidirectional, isSlipRoad} = location;
   const reversedLines = isBidirectional ? lines.map(points => points.toReversed()) : [];
-  return [...(await matchDirection(queryEngine, lines, isSlipRoad)), ...(await matchDirection(queryEngine, reversedLines, isSlipRoad))];
+  return [
+    ...(await matchDirection(queryEngine, lines, isSlipRoad)),
+    ...(await matchDirection(queryEngine, reversedLines, isSlipRoad)),
+  ];
 }

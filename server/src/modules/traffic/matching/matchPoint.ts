@@ -8,7 +8,11 @@ import {isMainCarriageway, SEARCH_RADIUS_M, type QueryEngine, type RoadMatch} fr
 interface LocatedEdge {
   percent_along: number;
   edge_info: {shape: string};
-  edge: {forward: boolean; speeds: {default: number}; classification: {classification: RoadClass; use: string}};
+  edge: {
+    forward: boolean;
+    speeds: {default: number};
+    classification: {classification: RoadClass; use: string};
+  };
 }
 
 type Candidate = ReturnType<typeof createCandidate>;
@@ -40,7 +44,15 @@ export async function matchPoint(
   {point, heading, isBidirectional, isSlipRoad}: RecordLocation & {type: 'point'},
 ): Promise<RoadMatch[]> {
   const response = await queryEngine<[{edges: LocatedEdge[] | null}]>('locate', {
-    locations: [{...point, radius: SEARCH_RADIUS_M, search_cutoff: SEARCH_RADIUS_M, minimum_reachability: 0, node_snap_tolerance: 0}],
+    locations: [
+      {
+        ...point,
+        radius: SEARCH_RADIUS_M,
+        search_cutoff: SEARCH_RADIUS_M,
+        minimum_reachability: 0,
+        node_snap_tolerance: 0,
+      },
+    ],
     costing: 'auto',
     verbose: true,
   });
@@ -52,7 +64,9 @@ export async function matchPoint(
   const nearest = candidates.find(candidate => !heading || matchesHeading(candidate, heading));
   if (!nearest) return [];
   const oppositeHeading = {bearingDeg: nearest.bearingDeg + 180, toleranceDeg: BEARING_TOLERANCE_DEG};
-  const opposite = candidates.find(candidate => candidate.roadClass === nearest.roadClass && matchesHeading(candidate, oppositeHeading));
+  const opposite = candidates.find(
+    candidate => candidate.roadClass === nearest.roadClass && matchesHeading(candidate, oppositeHeading),
+  );
   if (!opposite) return [nearest];
 
   // Without a heading, the position selects one side of a dual carriageway, but not of an undivided road.

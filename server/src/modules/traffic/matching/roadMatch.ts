@@ -2,7 +2,10 @@ import type {MeasuredLine} from '@domain/measuredLine';
 import type {RoadClass} from '../../routing/roadSegment';
 
 /** Runs a Valhalla action, and returns null when it finds no road. */
-export type QueryEngine = <Response>(action: 'locate' | 'trace_attributes', request: object) => Promise<Response | null>;
+export type QueryEngine = <Response>(
+  action: 'locate' | 'trace_attributes',
+  request: object,
+) => Promise<Response | null>;
 
 export interface RoadMatch {
   line: MeasuredLine;
