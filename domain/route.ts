@@ -1,9 +1,11 @@
 import type {Cost} from './cost';
 import type {Directions, RoutePreference} from './directions';
-import type {HazmatProfile} from './hazmat';
+import type {LatLon} from './geometry';
+import {getHazmatProfile, TUNNEL_CODES, type HazmatProfile} from './hazmat';
+import type {Order, OrdersById} from './order';
 import type {Place} from './place';
-import type {ScheduledBreak} from './schedule';
-import type {RouteStop} from './stop';
+import type {DriverHours, ScheduledBreak} from './schedule';
+import {isStopOpen, type RouteStop} from './stop';
 import type {Instant} from './time';
 import type {Vehicle} from './vehicle';
 
@@ -36,6 +38,8 @@ export interface RoutePlan extends Cost {
   hazmat: HazmatProfile;
   /** `directions.legs[n]` ends at `stopIds[n]`. */
   stopIds: string[];
+  /** The coordinates that were routed: the start, then each of `stopIds`. */
+  points: LatLon[];
   directions: Directions;
   breaks: ScheduledBreak[];
   /** With waiting, service time and breaks. */
@@ -45,13 +49,60 @@ export interface RoutePlan extends Cost {
   fuelPrice: FuelPriceQuote;
 }
 
-export interface Route extends RouteFields {
+/** A route without its plan. The two are stored and synchronised apart, because a plan is large and changes rarely. */
+export interface RouteRecord extends RouteFields {
   id: string;
   stops: RouteStop[];
   status: RouteStatus;
-  /** Null until the server has routed the stops, and when routing has failed. */
-  plan: RoutePlan | null;
+  startedAt: Instant | null;
+  cancelledAt: Instant | null;
   planError: {code: string; stopId: string | null} | null;
+  /** A driver who was offline during a reassignment or a removal can still report the stops that they served. */
+  formerDriverIds: string[];
+  formerOrderIds: string[];
   createdBy: string;
+  /** The time of the last edit. Stop events and ETA reports are not edits. */
   updatedAt: Instant;
+  /** The time of the last edit of each field that has changed since creation. */
+  fieldUpdatedAt: Partial<Record<keyof RouteFields, Instant>>;
+}
+
+export interface Route extends RouteRecord {
+  /** Null until the server has routed the stops, and when no legal route exists. */
+  plan: RoutePlan | null;
+}
+
+export function isRouteLive({status}: Pick<Route, 'status'>): boolean {
+  return status !== 'completed' && status !== 'cancelled';
+}
+
+export function getNextOpenStop({stops}: Pick<Route, 'stops'>): RouteStop | undefined {
+  return stops.find(isStopOpen);
+}
+
+export function getRouteOrderIds({stops}: Pick<Route, 'stops'>): string[] {
+  return [...new Set(stops.flatMap(stop => stop.orderId ?? []))];
+}
+
+export function getRouteOrders(route: Pick<Route, 'stops'>, orders: OrdersById): Order[] {
+  return getRouteOrderIds(route).flatMap(orderId => orders.get(orderId) ?? []);
+}
+
+/** Combines the declared goods with every order of the route. The strictest tunnel code applies to all legs. */
+export function getRouteHazmatProfile(
+  route: Pick<Route, 'stops' | 'declaredHazmat'>,
+  orders: OrdersById,
+): HazmatProfile {
+  const profiles = [route.declaredHazmat, getHazmatProfile(getRouteOrders(route, orders))];
+  return {
+    hasHazmat: profiles.some(profile => profile.hasHazmat),
+    tunnelCode: TUNNEL_CODES.find(code => profiles.some(profile => profile.tunnelCode === code)) ?? null,
+    avoidWaterZones: profiles.some(profile => profile.avoidWaterZones),
+  };
+}
+
+/** Converts `RouteFields.drivenMin` to the hours with which a schedule starts. */
+export function getDriverHours(drivenMin: number | null): DriverHours | null {
+  if (drivenMin === null) return null;
+  return {continuousDrivingMin: drivenMin, dailyDrivingMin: drivenMin, dutyMin: drivenMin};
 }
