@@ -1,3 +1,5 @@
+import {MAX_LIGHT_VEHICLE_WEIGHT_T, type VehicleProfile} from './vehicle';
+
 export const TOLL_KINDS = ['distance', 'day_rate', 'vignette', 'section'] as const;
 export type TollKind = (typeof TOLL_KINDS)[number];
 
@@ -5,7 +7,7 @@ export type TollKind = (typeof TOLL_KINDS)[number];
 export interface TollItem {
   /** ISO 3166-1 alpha-2. */
   country: string;
-  /** The proper name of the scheme, bridge or tunnel, which is not translated. */
+  /** The proper name of the scheme, bridge or tunnel, which is not translated. Empty for an unnamed road. */
   scheme: string;
   kind: TollKind;
   distanceKm: number;
@@ -25,4 +27,19 @@ export function hasUnknownToll(tolls: readonly TollItem[]): boolean {
 
 export function hasEstimatedToll(tolls: readonly TollItem[]): boolean {
   return tolls.some(toll => toll.isEstimate);
+}
+
+export const TOLL_CLASSES = ['car', 'van', 'truck'] as const;
+export type TollClass = (typeof TOLL_CLASSES)[number];
+
+/** Tariffs go by mass, so a truck of up to 3.5 t pays as a van. Only the `truck` class is priced net of VAT. */
+export function getTollClass({type, grossWeightT}: VehicleProfile): TollClass {
+  if (grossWeightT > MAX_LIGHT_VEHICLE_WEIGHT_T) return 'truck';
+  return type === 'car' ? 'car' : 'van';
+}
+
+/** Returns the CO2 class that tariffs accept: classes 2 to 4 require Euro VI, and class 5 zero emission. */
+export function getTollCo2Class({emissionClass, co2Class}: VehicleProfile): number {
+  if (emissionClass === 'zero') return 5;
+  return emissionClass === 'euro6' && co2Class < 5 ? co2Class : 1;
 }

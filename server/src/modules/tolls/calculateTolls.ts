@@ -1,0 +1,79 @@
+import {getItem, getLastItem} from '@domain/arrays';
+import type {Hazard} from '@domain/directions';
+import type {TollItem} from '@domain/toll';
+import type {VehicleProfile} from '@domain/vehicle';
+import type {RoadSegment} from '../routing/roadSegment';
+import {splitIntoRuns} from './grouping';
+import {PRICING_FUNCTIONS} from './pricing';
+import {rateSegments, type MatchedSegment} from './ratedSegments';
+import {findRoadRule} from './roadRules';
+import type {Tariffs} from './tariffs';
+import type {Scheme} from './tariffSchema';
+import {createUnknownTolls, findUnpricedSegments} from './unknownTolls';
+
+/** A shorter free stretch, such as a roundabout or a rest area, does not announce the toll again. */
+const MAX_TOLL_GAP_M = 2000;
+
+export interface RouteTolls {
+  /** In the order in which the route meets the schemes, followed by tolls that no scheme prices. */
+  tolls: TollItem[];
+  tollStarts: Hazard[];
+}
+
+function matchSegment(tariffs: Tariffs, segment: RoadSegment): MatchedSegment {
+  const network = segment.country && !segment.isFerry ? tariffs.get(segment.country) : undefined;
+  const road = network && findRoadRule(network.roads, segment);
+  return {segment, road, schemes: road?.schemes ?? network?.countrywideSchemes ?? []};
+}
+
+function listSchemes(matches: readonly MatchedSegment[]): Set<Scheme> {
+  const schemeLists = new Set(matches.map(match => match.schemes));
+  return new Set([...schemeLists].flat());
+}
+
+function getEndOffsetM(segment: RoadSegment): number {
+  return segment.offsetM + segment.lengthM;
+}
+
+function createTollStarts(chargedSegments: readonly RoadSegment[]): Hazard[] {
+  const runs = splitIntoRuns(
+    chargedSegments.toSorted((left, right) => left.offsetM - right.offsetM),
+    (previous, next) =>
+      next.country === previous.country && next.offsetM - getEndOffsetM(previous) <= MAX_TOLL_GAP_M,
+  );
+  return runs.flatMap(run => {
+    const {offsetM, country} = getItem(run, 0);
+    // A route that begins on a toll road, as every refresh on a motorway does, does not enter it.
+    if (offsetM === 0 || country === null) return [];
+    return {type: 'toll_start', country, offsetM, lengthM: getEndOffsetM(getLastItem(run)) - offsetM};
+  });
+}
+
+/** Prices the whole route at once, because vignettes and day rates span its legs. */
+export function calculateTolls(
+  tariffs: Tariffs,
+  routeSegments: readonly RoadSegment[],
+  vehicle: VehicleProfile,
+): RouteTolls {
+  const matches = routeSegments.map(segment => matchSegment(tariffs, segment));
+  const unpricedSegments = findUnpricedSegments(tariffs, matches, vehicle);
+  const chargedSegments = [...unpricedSegments];
+  const paidDayKeys = new Set<string>();
+  const tolls: TollItem[] = [];
+
+  for (const scheme of listSchemes(matches)) {
+    const schemeMatches = matches.filter(match => match.schemes.includes(scheme));
+    const segments = rateSegments(scheme, schemeMatches, vehicle);
+    if (segments.length === 0) continue;
+
+    const items = PRICING_FUNCTIONS[scheme.kind]({scheme, segments, vehicle, paidDayKeys});
+    tolls.push(...items);
+    if (items.every(item => item.amount === 0)) continue;
+    for (const {segment} of segments) chargedSegments.push(segment);
+  }
+
+  return {
+    tolls: [...tolls, ...createUnknownTolls(unpricedSegments)],
+    tollStarts: createTollStarts(chargedSegments),
+  };
+}

@@ -1,0 +1,51 @@
+// A local time is the reading of a wall clock, counted in milliseconds from 1970-01-01 00:00 on that clock.
+import {z} from 'zod';
+import {DAY_MS, HOUR_MS} from '@domain/time';
+import {getUtcOffsetMs} from '@domain/timeZone';
+
+export const timeZoneSchema = z.enum(Intl.supportedValuesOf('timeZone'));
+
+/** Parses `HH:MM` to milliseconds since midnight. */
+export const timeOfDaySchema = z.iso
+  .time({precision: -1})
+  .transform(time => Date.parse(`1970-01-01T${time}Z`));
+
+const monthDaySchema = z.string().regex(/^(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/);
+
+/** The first and last day as `MM-DD`. A season may span the new year. */
+export const seasonSchema = z.tuple([monthDaySchema, monthDaySchema]);
+
+/** The start and the exclusive end. The interval may span midnight. */
+export const hoursSchema = z.tuple([timeOfDaySchema, timeOfDaySchema]);
+
+/** Returns a converter from epoch to local time that reads the zone's offset once per hour of input. */
+export function createLocalTimeConverter(timeZone: string): (epochMs: number) => number {
+  let cachedHourIndex = NaN;
+  let offsetMs = 0;
+  return epochMs => {
+    const hourIndex = Math.floor(epochMs / HOUR_MS);
+    if (hourIndex !== cachedHourIndex) {
+      cachedHourIndex = hourIndex;
+      offsetMs = getUtcOffsetMs(epochMs, timeZone);
+    }
+    return epochMs + offsetMs;
+  };
+}
+
+export function getStartOfDayMs(localTimeMs: number): number {
+  return Math.floor(localTimeMs / DAY_MS) * DAY_MS;
+}
+
+export function formatMonthDay(localTimeMs: number): string {
+  return new Date(localTimeMs).toISOString().slice(5, 10);
+}
+
+export function isInSeason(localTimeMs: number, [firstDay, lastDay]: [string, string]): boolean {
+  const day = formatMonthDay(localTimeMs);
+  return firstDay <= lastDay ? day >= firstDay && day <= lastDay : day >= firstDay || day <= lastDay;
+}
+
+export function isInHours(localTimeMs: number, [startMs, endMs]: [number, number]): boolean {
+  const timeMs = localTimeMs - getStartOfDayMs(localTimeMs);
+  return startMs <= endMs ? timeMs >= startMs && timeMs < endMs : timeMs >= startMs || timeMs < endMs;
+}
