@@ -9,6 +9,7 @@ import {createEmbeddedEngine} from './modules/routing/engine/embeddedEngine';
 import {createHttpEngine} from './modules/routing/engine/httpEngine';
 import type {RoutingEngine} from './modules/routing/engine/routingEngine';
 import {createTileStore, type TileStore} from './modules/tiles/tileStore';
+import {loadTariffs, type Tariffs} from './modules/tolls/tariffs';
 
 export interface Dependencies {
   config: Config;
@@ -18,6 +19,7 @@ export interface Dependencies {
   feedClient: FeedClient;
   geocoder: Geocoder;
   routingEngine: RoutingEngine;
+  tariffs: Tariffs;
   tileStore: TileStore;
 }
 
@@ -48,6 +50,7 @@ export async function openDependencies(
     feedClient: overrides.feedClient ?? createFeedClient(),
     geocoder: overrides.geocoder ?? createGeocoder(db),
     routingEngine,
+    tariffs: overrides.tariffs ?? loadTariffs(),
     tileStore,
     async close() {
       tileStore.close();

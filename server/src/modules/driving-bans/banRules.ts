@@ -1,7 +1,8 @@
 import {z} from 'zod';
 import {DRIVING_BAN_REASONS} from '@domain/directions';
 import {EMISSION_CLASSES} from '@domain/vehicle';
-import {hoursSchema, seasonSchema, timeZoneSchema} from '../tolls/calendar';
+import {timeZoneSchema} from '../../http/schemas';
+import {hoursSchema, seasonSchema} from '../tolls/calendar';
 import {roadRuleSchema, validateRoadIds} from '../tolls/roadRules';
 import {countryCodeSchema} from '../tolls/tariffSchema';
 import {dayNameSchema} from './banDays';

@@ -39,7 +39,12 @@ function isRuleApplicable(rule: BanRule, visit: CountryVisit, vehicle: VehiclePr
   return isVehicleBanned && (!transitTo || transitTo === visit.transitTo);
 }
 
-function isExempt(bans: CountryBans, period: BanPeriod, visit: CountryVisit, vehicle: VehicleProfile): boolean {
+function isExempt(
+  bans: CountryBans,
+  period: BanPeriod,
+  visit: CountryVisit,
+  vehicle: VehicleProfile,
+): boolean {
   if (!bans.internationalExemption || !visit.isInternational) return false;
   const {season, emissionClasses} = bans.internationalExemption;
   return emissionClasses.includes(vehicle.emissionClass) && isInSeason(period.endMs, season);
@@ -50,13 +55,17 @@ function findViolatedPeriods(rules: BanRule[], segments: RoadSegment[], timeZone
   const getLocalTimeMs = createLocalTimeConverter(timeZone);
   const localTimesMs = segments.map(segment => getLocalTimeMs(segment.passageTimeMs));
   const periods = listBanPeriods(rules, getItem(localTimesMs, 0), getLastItem(localTimesMs));
-  return periods.filter(({startMs, endMs}) => localTimesMs.some(timeMs => timeMs >= startMs && timeMs < endMs));
+  return periods.filter(({startMs, endMs}) =>
+    localTimesMs.some(timeMs => timeMs >= startMs && timeMs < endMs),
+  );
 }
 
 function findVisitPeriods(bans: CountryBans, visit: CountryVisit, vehicle: VehicleProfile): BanPeriod[] {
   const segmentsByRoad = groupItems(visit.segments, segment => findRoadRule(bans.roads, segment));
   const periods = [...segmentsByRoad].flatMap(([road, segments]) => {
-    const rules = bans.rules.filter(rule => includesRoad(rule.roads, road) && isRuleApplicable(rule, visit, vehicle));
+    const rules = bans.rules.filter(
+      rule => includesRoad(rule.roads, road) && isRuleApplicable(rule, visit, vehicle),
+    );
     const generalRules = rules.filter(rule => !rule.isMotorwayOnly);
     const motorwayRules = rules.filter(rule => rule.isMotorwayOnly);
     const motorwaySegments = segments.filter(segment => segment.roadClass === 'motorway');
@@ -93,6 +102,8 @@ export function findDrivingBans(segments: readonly RoadSegment[], vehicle: Vehic
   if (vehicle.grossWeightT <= MAX_LIGHT_VEHICLE_WEIGHT_T) return [];
   const bans = listCountryVisits(segments)
     .flatMap(visit => findVisitBans(visit, vehicle))
-    .sort((left, right) => left.startsAt.localeCompare(right.startsAt) || right.endsAt.localeCompare(left.endsAt));
+    .sort(
+      (left, right) => left.startsAt.localeCompare(right.startsAt) || right.endsAt.localeCompare(left.endsAt),
+    );
   return bans.filter((ban, index) => !bans.slice(0, index).some(earlierBan => containsBan(earlierBan, ban)));
 }

@@ -3,8 +3,6 @@ import {z} from 'zod';
 import {DAY_MS, HOUR_MS} from '@domain/time';
 import {getUtcOffsetMs} from '@domain/timeZone';
 
-export const timeZoneSchema = z.enum(Intl.supportedValuesOf('timeZone'));
-
 /** Parses `HH:MM` to milliseconds since midnight. */
 export const timeOfDaySchema = z.iso
   .time({precision: -1})

@@ -71,7 +71,9 @@ function createDayRateItems(usage: SchemeUsage, purchases: readonly RatedSegment
 
 function priceCalendarDays(usage: SchemeUsage): TollItem[] {
   const purchases: RatedSegment[] = [];
-  for (const [dayMs, segments] of groupItems(usage.segments, ({localTimeMs}) => getStartOfDayMs(localTimeMs))) {
+  for (const [dayMs, segments] of groupItems(usage.segments, ({localTimeMs}) =>
+    getStartOfDayMs(localTimeMs),
+  )) {
     const dayKey = `${usage.scheme.name}:${dayMs}`;
     if (!usage.paidDayKeys.has(dayKey)) purchases.push(getItem(segments, 0));
     usage.paidDayKeys.add(dayKey);
@@ -98,7 +100,9 @@ function priceVignette(usage: SchemeUsage): TollItem[] {
   const [vignette] = vehicleRates
     .filter(rate => rate.dayCount >= dayCount && rate.priceEur !== null)
     .sort((left, right) => Number(left.priceEur) - Number(right.priceEur));
-  return [{...createItem(usage, 'vignette', vignette?.priceEur ?? null), dayCount: vignette?.dayCount ?? null}];
+  return [
+    {...createItem(usage, 'vignette', vignette?.priceEur ?? null), dayCount: vignette?.dayCount ?? null},
+  ];
 }
 
 function getCorridorShare(segment: RatedSegment): number {

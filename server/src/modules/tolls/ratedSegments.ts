@@ -71,7 +71,15 @@ export function rateSegments(
 
     const isInForce = localTimeMs >= tariff.localStartMs && localTimeMs < tariff.localEndMs;
     const isEstimate = !isInForce || tariff.isEstimate || rate.isEstimate || Boolean(road?.isEstimate);
-    ratedSegments.push({segment, road, localTimeMs, rate, vehicleRates, validFrom: tariff.validFrom, isEstimate});
+    ratedSegments.push({
+      segment,
+      road,
+      localTimeMs,
+      rate,
+      vehicleRates,
+      validFrom: tariff.validFrom,
+      isEstimate,
+    });
   }
   return ratedSegments;
 }

@@ -26,7 +26,9 @@ export const roadRuleSchema = z.strictObject({
     .optional(),
   anyTag: z.array(tagSchema).optional(),
   /** The rectangle around the axis between `from` and `to`. */
-  corridor: z.strictObject({from: pointSchema, to: pointSchema, halfWidthM: z.number().positive()}).optional(),
+  corridor: z
+    .strictObject({from: pointSchema, to: pointSchema, halfWidthM: z.number().positive()})
+    .optional(),
   polygon: z.array(pointSchema).min(3).optional(),
 });
 

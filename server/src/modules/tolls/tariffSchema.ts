@@ -1,7 +1,8 @@
 import {z} from 'zod';
 import {DAY_MS} from '@domain/time';
 import {TOLL_CLASSES} from '@domain/toll';
-import {hoursSchema, seasonSchema, timeZoneSchema} from './calendar';
+import {timeZoneSchema} from '../../http/schemas';
+import {hoursSchema, seasonSchema} from './calendar';
 import exchangeRates from './data/exchangeRates.json';
 import {roadRuleSchema, tagSchema, validateRoadIds} from './roadRules';
 
@@ -84,7 +85,15 @@ const tariffSchema = z
 
 const schemeSchema = z.strictObject({
   name: z.string().min(1),
-  kind: z.enum(['per_km', 'per_tonne_km', 'per_calendar_day', 'per_24_hours', 'vignette', 'section', 'crossing']),
+  kind: z.enum([
+    'per_km',
+    'per_tonne_km',
+    'per_calendar_day',
+    'per_24_hours',
+    'vignette',
+    'section',
+    'crossing',
+  ]),
   /** The country that collects the toll of a border crossing, when it is not the file's. */
   country: countryCodeSchema.optional(),
   /** Nothing is due before this date. */

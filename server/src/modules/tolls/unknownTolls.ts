@@ -13,7 +13,11 @@ const MAX_APPROACH_LENGTH_M = 3000;
 const MAX_LISTED_ROAD_COUNT = 3;
 const MAX_LABEL_LENGTH = 80;
 
-function hasUnlistedToll(tariffs: Tariffs, {segment, road, schemes}: MatchedSegment, isTruck: boolean): boolean {
+function hasUnlistedToll(
+  tariffs: Tariffs,
+  {segment, road, schemes}: MatchedSegment,
+  isTruck: boolean,
+): boolean {
   const {country, roadClass, tags} = segment;
   if (country === null) return false;
   if (segment.isFerry) return tags.toll !== 'no';
@@ -34,7 +38,9 @@ export function findUnpricedSegments(
   vehicle: VehicleProfile,
 ): RoadSegment[] {
   const isTruck = getTollClass(vehicle) === 'truck';
-  const indexes = [...matches.keys()].filter(index => hasUnlistedToll(tariffs, getItem(matches, index), isTruck));
+  const indexes = [...matches.keys()].filter(index =>
+    hasUnlistedToll(tariffs, getItem(matches, index), isTruck),
+  );
 
   return splitIntoRuns(indexes, (previous, next) => next === previous + 1).flatMap(run => {
     const segments = run.map(index => getItem(matches, index).segment);
