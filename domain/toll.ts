@@ -1,3 +1,5 @@
+import {sumBy} from './arrays';
+import {roundToCents} from './cost';
 import {MAX_LIGHT_VEHICLE_WEIGHT_T, type VehicleProfile} from './vehicle';
 
 export const TOLL_KINDS = ['distance', 'day_rate', 'vignette', 'section'] as const;
@@ -19,6 +21,10 @@ export interface TollItem {
   isEstimate: boolean;
   /** First day of the tariff, as YYYY-MM-DD. */
   validFrom: string | null;
+}
+
+export function sumKnownTolls(tolls: readonly TollItem[]): number {
+  return roundToCents(sumBy(tolls, toll => toll.amount ?? 0));
 }
 
 export function hasUnknownToll(tolls: readonly TollItem[]): boolean {
