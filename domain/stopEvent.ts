@@ -1,21 +1,17 @@
 import {isStopOpen, NO_STOP_PROGRESS, type FailReason, type RouteStop} from './stop';
-import type {Instant} from './time';
+import {getEarlierInstant, type Instant} from './time';
 
 export type StopEvent =
   {type: 'arrived'} | {type: 'done'} | {type: 'failed'; reason: FailReason; note: string};
-
-function getEarlierInstant(current: Instant | null, candidate: Instant): Instant {
-  return current !== null && current <= candidate ? current : candidate;
-}
 
 /** `done` outranks `failed`, which outranks `arrived`. Among events of one type, the earliest counts. */
 function mergeStopEvent(stop: RouteStop, event: StopEvent, occurredAt: Instant): RouteStop {
   if (event.type === 'arrived') {
     const status = stop.status === 'pending' ? 'arrived' : stop.status;
-    return {...stop, status, arrivedAt: getEarlierInstant(stop.arrivedAt, occurredAt)};
+    return {...stop, status, arrivedAt: getEarlierInstant(stop.arrivedAt ?? occurredAt, occurredAt)};
   }
   const isRepeated = stop.status === event.type && stop.failReason !== 'pickup_failed';
-  if (isRepeated && getEarlierInstant(stop.finishedAt, occurredAt) === stop.finishedAt) return stop;
+  if (isRepeated && stop.finishedAt !== null && stop.finishedAt <= occurredAt) return stop;
   if (event.type === 'done')
     return {...stop, status: 'done', finishedAt: occurredAt, failReason: null, failNote: ''};
   if (stop.status === 'done') return stop;

@@ -15,3 +15,12 @@ export const systemClock: Clock = {getNow: () => new Date()};
 export function formatInstant(epochMs: number): Instant {
   return new Date(epochMs).toISOString();
 }
+
+// Instants have one fixed format, so their text order is their time order.
+export function getEarlierInstant(first: Instant, second: Instant): Instant {
+  return first <= second ? first : second;
+}
+
+export function getLaterInstant(first: Instant, second: Instant): Instant {
+  return first >= second ? first : second;
+}

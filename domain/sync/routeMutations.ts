@@ -1,6 +1,7 @@
 import {createOrderStop} from '../order';
 import {getRouteOrderIds, type RouteFields, type RouteRecord} from '../route';
 import {createRouteStop, isOrderStopKind, type RouteStop, type RouteStopFields} from '../stop';
+import {getLaterInstant} from '../time';
 import {
   MutationError,
   type Actor,
@@ -100,7 +101,7 @@ export function updateRoute(
     ...previousRoute,
     ...fields,
     stops: applyStopEdits(context, previousRoute.stops, stopEdits),
-    updatedAt: createdAt > previousRoute.updatedAt ? createdAt : previousRoute.updatedAt,
+    updatedAt: getLaterInstant(previousRoute.updatedAt, createdAt),
     fieldUpdatedAt: getFieldUpdatedAt(previousRoute, mutation),
   };
   const isPermitted = canManageRoute(actor, route) || isDriverEdit(actor, previousRoute, route);

@@ -2,10 +2,12 @@ import {HOUR_MS} from '@domain/time';
 import {deleteExpiredRateLimits} from './http/rateLimit';
 import type {Job} from './jobScheduler';
 import {deleteExpiredSessions} from './modules/auth/sessions';
+import {PLAN_RETRY_DELAY_MS, processDuePlanRequests} from './modules/routes/planRequests';
 import {trafficPollingJob} from './modules/traffic/pollTrafficFeeds';
 
 export const jobs: Job[] = [
   {name: 'deleteExpiredRateLimits', intervalMs: HOUR_MS, run: deleteExpiredRateLimits},
   {name: 'deleteExpiredSessions', intervalMs: HOUR_MS, run: deleteExpiredSessions},
+  {name: 'processDuePlanRequests', intervalMs: PLAN_RETRY_DELAY_MS, run: processDuePlanRequests},
   trafficPollingJob,
 ];

@@ -3,13 +3,17 @@ import {authOperations} from './modules/auth/router';
 import {geocodeOperations} from './modules/geocode/router';
 import {healthOperations} from './modules/health/router';
 import {routingOperations} from './modules/routing/router';
+import {syncOperations} from './modules/sync/router';
+import {teamOperations} from './modules/teams/router';
 import {tileOperations} from './modules/tiles/router';
 import {vehicleOperations} from './modules/vehicles/router';
 
 export const operations: Operation[] = [
   ...healthOperations,
   ...authOperations,
+  ...teamOperations,
   ...vehicleOperations,
+  ...syncOperations,
   ...geocodeOperations,
   ...routingOperations,
   ...tileOperations,

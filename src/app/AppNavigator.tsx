@@ -5,6 +5,7 @@ import {useAccountRefresh} from '@/entities/user/model/useAccountRefresh';
 import {useSession} from '@/entities/user/model/useSession';
 import {SignInScreen} from '@/features/auth/ui/SignInScreen';
 import {MoreScreen} from '@/features/more/ui/MoreScreen';
+import {SyncStatusScreen} from '@/features/sync-status/ui/SyncStatusScreen';
 import {VehicleEditorScreen} from '@/features/vehicles/ui/VehicleEditorScreen';
 import {VehiclesScreen} from '@/features/vehicles/ui/VehiclesScreen';
 import type {ScreenParams} from '@/shared/navigation/screenParams';
@@ -41,6 +42,7 @@ export function AppNavigator({initialState}: {initialState?: InitialState}) {
             </Stack.Group>
             <Stack.Screen name="Vehicles" component={VehiclesScreen} />
             <Stack.Screen name="VehicleEditor" component={VehicleEditorScreen} />
+            <Stack.Screen name="SyncStatus" component={SyncStatusScreen} />
           </>
         ) : (
           <Stack.Screen name="SignIn" component={SignInScreen} />

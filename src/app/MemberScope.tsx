@@ -6,6 +6,7 @@ import {isPersistedQuery} from '@/shared/api/queryClient';
 import {useNow} from '@/shared/lib/useNow';
 import {useServices} from '@/shared/services/services';
 import {createMemberStorage, MemberStorageProvider} from '@/shared/storage/memberStorage';
+import {SyncScope} from './SyncScope';
 import {useScopedQueryClient} from './useScopedQueryClient';
 
 /** Provides the storage and the cache of one user in one team. */
@@ -26,7 +27,7 @@ export function MemberScope({user, team, children}: PropsWithChildren<Pick<Membe
     <MemberProvider value={member}>
       <MemberStorageProvider value={storage}>
         <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
-          {children}
+          <SyncScope>{children}</SyncScope>
         </PersistQueryClientProvider>
       </MemberStorageProvider>
     </MemberProvider>

@@ -2,6 +2,7 @@ import {z} from 'zod';
 import {SUBSCRIPTION_STATES} from '@domain/account';
 import type {FuelPrices} from '@domain/cost';
 import {idSchema, instantSchema} from '../../http/schemas';
+import {userSchema} from '../users/schemas';
 
 const fuelPricesSchema = z.object({
   diesel: z.number(),
@@ -21,3 +22,9 @@ export const teamSchema = z
   .meta({id: 'Team'});
 
 export type Team = z.output<typeof teamSchema>;
+
+export const teamMemberSchema = userSchema
+  .pick({id: true, email: true, displayName: true, role: true})
+  .meta({id: 'TeamMember'});
+
+export type TeamMember = z.output<typeof teamMemberSchema>;

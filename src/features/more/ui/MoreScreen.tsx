@@ -7,8 +7,10 @@ import {Avatar} from '@/entities/user/ui/Avatar';
 import {useFleet} from '@/entities/vehicle/model/useFleet';
 import {joinParts} from '@/shared/i18n/joinParts';
 import type {ScreenProps} from '@/shared/navigation/screenParams';
+import {useSyncSummary} from '@/shared/sync/useSyncSummary';
 import {Button} from '@/shared/ui/Button';
 import {Card} from '@/shared/ui/Card';
+import {Divider} from '@/shared/ui/Divider';
 import {IconTile} from '@/shared/ui/IconTile';
 import {Column, Row} from '@/shared/ui/Layout';
 import {ListRow} from '@/shared/ui/ListRow';
@@ -19,6 +21,7 @@ export function MoreScreen({navigation}: ScreenProps<'More'>) {
   const {t} = useTranslation();
   const {user, team} = useMember();
   const {defaultVehicle} = useFleet();
+  const syncSummary = useSyncSummary();
   const signOut = useSignOut();
 
   return (
@@ -39,6 +42,13 @@ export function MoreScreen({navigation}: ScreenProps<'More'>) {
           subtitle={defaultVehicle?.name}
           leading={<IconTile icon={Truck} />}
           onPress={() => navigation.navigate('Vehicles')}
+        />
+        <Divider />
+        <ListRow
+          title={t('sync.title')}
+          subtitle={syncSummary.label}
+          leading={<IconTile icon={syncSummary.icon} tone={syncSummary.tone} />}
+          onPress={() => navigation.navigate('SyncStatus')}
         />
       </Card>
       <Button

@@ -1,0 +1,111 @@
+import {getItem, sumBy} from '@domain/arrays';
+import {calculateCost} from '@domain/cost';
+import type {OrdersById} from '@domain/order';
+import {getDriverHours, type RouteFields, type RoutePlan} from '@domain/route';
+import {getPlanStops, getRoutingInput} from '@domain/routePlan';
+import {getLegLoads} from '@domain/routeRules';
+import {calculateSchedule, type ScheduleStop} from '@domain/schedule';
+import {isStopOpen, type RouteStop, type StopEta} from '@domain/stop';
+import {formatInstant, getLaterInstant, MINUTE_MS, type Instant} from '@domain/time';
+import {getVehicleProfile, type Vehicle} from '@domain/vehicle';
+import type {Dependencies} from '../../dependencies';
+import {calculateRoute} from '../routing/calculateRoute';
+import type {RequestStop} from '../routing/schemas';
+import type {Team} from '../teams/schemas';
+import {getFuelPrice} from './fuelPrice';
+
+export interface PlanInput {
+  team: Pick<Team, 'fuelPrices'>;
+  /** `startedAt` is set for a route that is under way. */
+  fields: Omit<RouteFields, 'vehicleId' | 'driverId'> & {startedAt?: Instant | null};
+  stops: RouteStop[];
+  orders: OrdersById;
+  vehicle: Vehicle;
+}
+
+export interface PlanResult {
+  plan: RoutePlan;
+  /** One for each open stop. */
+  etas: StopEta[];
+}
+
+type RoutedStop = RouteStop & ScheduleStop;
+
+/** A finished stop is left at `now`, so that time bans on the remaining legs are checked for the present. */
+function createRequestStop(stop: RouteStop, now: Instant): RequestStop {
+  const {lat, lon, serviceMin, windowStart} = stop;
+  return isStopOpen(stop) ? {lat, lon, serviceMin, windowStart} : {lat, lon, serviceMin: 0, windowStart: now};
+}
+
+/** Under way, the vehicle left when its last stop was finished, but it reaches the next one no earlier than `now`. */
+function getDepartureTime(
+  {startAt, startedAt}: PlanInput['fields'],
+  stops: RoutedStop[],
+  now: Instant,
+): Instant {
+  if (!startedAt) return startAt;
+  const nextLegMs = (stops.find(isStopOpen)?.legDurationMin ?? 0) * MINUTE_MS;
+  const finishTimes = stops.flatMap(stop => stop.finishedAt ?? []);
+  return [startedAt, ...finishTimes, formatInstant(Date.parse(now) - nextLegMs)].reduce(getLaterInstant);
+}
+
+function calculateEtas(fields: PlanInput['fields'], stops: RoutedStop[], now: Instant): StopEta[] {
+  const openStops = stops.filter(isStopOpen);
+  const schedule = calculateSchedule(
+    getDepartureTime(fields, stops, now),
+    openStops,
+    getDriverHours(fields.drivenMin),
+  );
+  return openStops.map((stop, index) => ({stopId: stop.id, eta: getItem(schedule.stops, index).eta}));
+}
+
+/**
+ * Routes and costs the whole tour, finished stops included, and stores nothing. Throws the errors of
+ * `calculateRoute`. Do not call it while holding the team's lock.
+ */
+export async function calculatePlan(
+  dependencies: Dependencies,
+  {team, fields, stops, orders, vehicle}: PlanInput,
+): Promise<PlanResult> {
+  const now = dependencies.clock.getNow().toISOString();
+  const routingInput = getRoutingInput({...fields, stops}, orders, vehicle);
+  const planStops = getPlanStops(stops);
+  const driverHours = getDriverHours(fields.drivenMin);
+  const startAt = fields.startedAt ?? fields.startAt;
+  const isOnFirstLeg = Boolean(fields.startedAt) && planStops.every(isStopOpen);
+
+  const {alternatives, timeSavedMin, ...directions} = await calculateRoute(dependencies, {
+    stops: [getItem(routingInput.points, 0), ...planStops.map(stop => createRequestStop(stop, now))],
+    vehicle: getVehicleProfile(vehicle),
+    ...routingInput.hazmat,
+    departAt: isOnFirstLeg ? now : startAt,
+    preference: fields.preference,
+    fuelCostPerKm: (vehicle.fuelLPer100 / 100) * team.fuelPrices[vehicle.fuelType],
+    driverHours,
+  });
+
+  const routedStops = planStops.map((stop, index) => ({
+    ...stop,
+    legDurationMin: getItem(directions.legs, index).durationMin,
+  }));
+  const {breaks, durationMin} = calculateSchedule(startAt, routedStops, driverHours);
+  const legLoads = getLegLoads(planStops, orders);
+  const sumDistanceKm = (isLoaded: boolean) =>
+    sumBy(
+      directions.legs.filter((_leg, index) => getItem(legLoads, index).isLoaded === isLoaded),
+      leg => leg.distanceKm,
+    );
+  const fuelPrice = await getFuelPrice(dependencies, {team, fuelType: vehicle.fuelType, directions});
+
+  const plan: RoutePlan = {
+    ...routingInput,
+    ...calculateCost({...directions, fuelLPer100: vehicle.fuelLPer100, fuelPrice: fuelPrice.price}),
+    directions,
+    breaks,
+    durationMin,
+    loadedKm: sumDistanceKm(true),
+    emptyKm: sumDistanceKm(false),
+    fuelPrice,
+  };
+  return {plan, etas: calculateEtas(fields, routedStops, now)};
+}

@@ -1,0 +1,96 @@
+import type {RouteRecord} from '@domain/route';
+import {getRouteViewerIds} from '@domain/sync/permissions';
+import type {EntityType} from '@domain/sync/protocol';
+import type {Database} from '../../db/database';
+import type {Dependencies} from '../../dependencies';
+import {ApiError} from '../../http/apiError';
+
+/** A transaction that holds the team's lock. Every write of a synchronised entity happens in one. */
+export interface TeamTransaction {
+  db: Database;
+  teamId: string;
+  now: Date;
+}
+
+export interface Change {
+  entityType: EntityType;
+  entityId: string;
+  /** The users who see the entity even as drivers. */
+  viewerIds: string[];
+}
+
+export interface LoggedChange extends Omit<Change, 'viewerIds'> {
+  version: number;
+  isVisible: boolean;
+}
+
+export interface LogPosition {
+  epoch: string;
+  version: number;
+}
+
+function createTeamDeletedError(teamId: string): ApiError {
+  return new ApiError(403, 'team_required', `teamId ${teamId} has been deleted`);
+}
+
+export function runTeamTransaction<Result>(
+  {db: pool, clock}: Pick<Dependencies, 'db' | 'clock'>,
+  teamId: string,
+  run: (transaction: TeamTransaction) => Promise<Result>,
+): Promise<Result> {
+  return pool.runTransaction(async db => {
+    // Unlike FOR UPDATE, this mode does not block inserts that reference the team.
+    const rowCount = await db.execute('SELECT FROM teams WHERE id = $1 FOR NO KEY UPDATE', [teamId]);
+    if (rowCount === 0) throw createTeamDeletedError(teamId);
+    return run({db, teamId, now: clock.getNow()});
+  });
+}
+
+export function createRouteChange(entityType: 'routes' | 'plans', route: RouteRecord): Change {
+  return {entityType, entityId: route.id, viewerIds: getRouteViewerIds(route)};
+}
+
+/** Gives each entity the next version. Call it when an entity is written or deleted, or its viewers change. */
+export async function recordChanges(
+  {db, teamId}: TeamTransaction,
+  changes: readonly Change[],
+): Promise<void> {
+  if (changes.length === 0) return;
+  await db.execute(
+    `WITH team AS (UPDATE teams SET sync_version = sync_version + $3 WHERE id = $1 RETURNING sync_version)
+     INSERT INTO sync_changes AS stored (team_id, entity_type, entity_id, version, viewer_ids, recipient_ids)
+     SELECT $1, "entityType", "entityId", sync_version - $3 + ordinality, "viewerIds", "viewerIds"
+     FROM team, ROWS FROM (jsonb_to_recordset($2) AS ("entityType" text, "entityId" uuid, "viewerIds" uuid[]))
+       WITH ORDINALITY
+     ON CONFLICT (team_id, entity_type, entity_id) DO UPDATE SET
+       version = excluded.version,
+       viewer_ids = excluded.viewer_ids,
+       recipient_ids = ARRAY(SELECT DISTINCT unnest(stored.recipient_ids || excluded.viewer_ids))`,
+    [teamId, JSON.stringify(changes), changes.length],
+  );
+}
+
+export async function getLogPosition(db: Database, teamId: string): Promise<LogPosition> {
+  const position = await db.queryOptionalRow<LogPosition>(
+    'SELECT sync_epoch AS epoch, sync_version AS version FROM teams WHERE id = $1',
+    [teamId],
+  );
+  if (!position) throw createTeamDeletedError(teamId);
+  return position;
+}
+
+/** `viewerId` null lists the changes of the whole team. */
+export function listChanges(
+  db: Database,
+  teamId: string,
+  {viewerId, afterVersion, limit}: {viewerId: string | null; afterVersion: number; limit: number},
+): Promise<LoggedChange[]> {
+  return db.queryRows<LoggedChange>(
+    `SELECT entity_type AS "entityType", entity_id AS "entityId", version,
+       ($2::uuid IS NULL OR $2 = ANY(viewer_ids)) AS "isVisible"
+     FROM sync_changes
+     WHERE team_id = $1 AND version > $3 AND ($2::uuid IS NULL OR $2 = ANY(recipient_ids))
+     ORDER BY version LIMIT $4`,
+    [teamId, viewerId, afterVersion, limit],
+  );
+}

@@ -1,0 +1,49 @@
+import type {RouteRecord} from '@domain/route';
+import {applyMutation} from '@domain/sync/applyMutation';
+import {MutationError, type Mutation, type MutationContext} from '@domain/sync/mutation';
+import {getEarlierInstant} from '@domain/time';
+import {insertStopEvent} from '../routes/repository';
+import {isTeamMember} from '../teams/members';
+import type {TeamTransaction} from './changeLog';
+import {loadMutationEntities, type LoadedEntities} from './loadEntities';
+import {storeEffect} from './storeEffect';
+
+export type Author = Pick<MutationContext, 'actor' | 'trialExpiredAt'>;
+
+/** The app's copies of the fleet and the team may be out of date, so only the server checks these references. */
+async function requireReferences(
+  {db, teamId}: TeamTransaction,
+  previous: LoadedEntities,
+  route: RouteRecord,
+): Promise<void> {
+  const {id, vehicleId, driverId} = route;
+  if (!previous.vehicles.has(vehicleId))
+    throw new MutationError('vehicle_not_found', `vehicleId ${vehicleId} does not exist`);
+  const isNewDriver = driverId !== null && driverId !== previous.routes.get(id)?.driverId;
+  if (isNewDriver && !(await isTeamMember(db, teamId, driverId)))
+    throw new MutationError('driver_not_found', `driverId ${driverId} is not a member of the team`);
+}
+
+/**
+ * Applies and stores one mutation, or throws a `MutationError` before any write.
+ * Returns the route IDs to pass to `processPlanRequests` after the commit.
+ */
+export async function executeMutation(
+  transaction: TeamTransaction,
+  author: Author,
+  clientMutation: Mutation,
+): Promise<string[]> {
+  const {db, teamId, now} = transaction;
+  const mutation = {
+    ...clientMutation,
+    createdAt: getEarlierInstant(clientMutation.createdAt, now.toISOString()),
+  };
+  const entities = await loadMutationEntities(transaction, mutation);
+  const effect = applyMutation({...entities, ...author}, mutation);
+  if (mutation.type === 'createRoute' || mutation.type === 'updateRoute') {
+    for (const route of effect.routes ?? []) await requireReferences(transaction, entities, route);
+  }
+
+  if (mutation.type === 'recordStopEvent') await insertStopEvent(db, teamId, author.actor.id, mutation);
+  return storeEffect(transaction, entities, effect);
+}

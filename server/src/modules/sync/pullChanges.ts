@@ -1,0 +1,102 @@
+import {getLastItem} from '@domain/arrays';
+import type {Actor} from '@domain/sync/mutation';
+import {canDispatch} from '@domain/sync/permissions';
+import type {EntityChanges, EntityType, SyncChanges, SyncResponse} from '@domain/sync/protocol';
+import type {Database} from '../../db/database';
+import {listOrders} from '../orders/repository';
+import {listPlans} from '../routes/planRepository';
+import {listRoutes} from '../routes/repository';
+import {getLogPosition, listChanges, type LoggedChange, type LogPosition} from './changeLog';
+
+type Page = Omit<SyncResponse, 'results'>;
+
+/** Typical sizes in kB of JSON. They keep a page small enough for a poor connection. */
+const ENTITY_SIZES_KB: Record<EntityType, number> = {orders: 1, routes: 10, plans: 100};
+export const MAX_PAGE_SIZE_KB = 1000;
+
+/** A cursor is valid for one epoch and one visibility, so a change of role causes a full download. */
+function formatCursor({epoch, version}: LogPosition, viewerId: string | null): string {
+  return `${epoch}:${viewerId ?? 'team'}:${version}`;
+}
+
+/** Returns null for a cursor that the client cannot continue from. */
+function parseCursorVersion(
+  cursor: string | null,
+  position: LogPosition,
+  viewerId: string | null,
+): number | null {
+  const version = Number(cursor?.match(/:(\d+)$/)?.[1]);
+  const isValid = version <= position.version && cursor === formatCursor({...position, version}, viewerId);
+  return isValid ? version : null;
+}
+
+function takePage(loggedChanges: LoggedChange[]): LoggedChange[] {
+  let sizeKb = 0;
+  const overflowIndex = loggedChanges.findIndex(change => {
+    sizeKb += ENTITY_SIZES_KB[change.entityType];
+    return sizeKb > MAX_PAGE_SIZE_KB;
+  });
+  return overflowIndex === -1 ? loggedChanges : loggedChanges.slice(0, overflowIndex);
+}
+
+async function loadChanges(
+  db: Database,
+  teamId: string,
+  loggedChanges: LoggedChange[],
+): Promise<SyncChanges> {
+  async function loadEntities<Entity extends {id: string}>(
+    entityType: EntityType,
+    listEntities: (db: Database, teamId: string, ids: string[]) => Promise<Entity[]>,
+  ): Promise<EntityChanges<Entity>> {
+    const changes = loggedChanges.filter(change => change.entityType === entityType);
+    const visibleIds = changes.filter(change => change.isVisible).map(change => change.entityId);
+    const updated = await listEntities(db, teamId, visibleIds);
+    const updatedIds = new Set(updated.map(entity => entity.id));
+    return {updated, removedIds: changes.map(change => change.entityId).filter(id => !updatedIds.has(id))};
+  }
+
+  return {
+    orders: await loadEntities('orders', listOrders),
+    routes: await loadEntities('routes', listRoutes),
+    plans: await loadEntities('plans', listPlans),
+  };
+}
+
+async function readPage(
+  db: Database,
+  teamId: string,
+  viewerId: string | null,
+  cursor: string | null,
+): Promise<Page> {
+  const position = await getLogPosition(db, teamId);
+  const cursorVersion = parseCursorVersion(cursor, position, viewerId);
+  const query = {viewerId, afterVersion: cursorVersion ?? 0, limit: MAX_PAGE_SIZE_KB + 1};
+  const loggedChanges = await listChanges(db, teamId, query);
+  const pageChanges = takePage(loggedChanges);
+  const hasMore = pageChanges.length < loggedChanges.length;
+  const version = hasMore ? getLastItem(pageChanges).version : position.version;
+  return {
+    changes: await loadChanges(db, teamId, pageChanges),
+    cursor: formatCursor({...position, version}, viewerId),
+    hasMore,
+    isReset: cursorVersion === null,
+  };
+}
+
+/** Returns the next page of what `actor` may see. It takes no lock, and costs one query when nothing has changed. */
+export async function pullChanges(
+  db: Database,
+  teamId: string,
+  actor: Actor,
+  cursor: string | null,
+): Promise<Page> {
+  const viewerId = canDispatch(actor) ? null : actor.id;
+  if (cursor === formatCursor(await getLogPosition(db, teamId), viewerId))
+    return {changes: await loadChanges(db, teamId, []), cursor, hasMore: false, isReset: false};
+
+  return db.runTransaction(async snapshot => {
+    // One snapshot for the cursor, the log and the entities, so that they agree with each other.
+    await snapshot.execute('SET TRANSACTION ISOLATION LEVEL REPEATABLE READ, READ ONLY');
+    return readPage(snapshot, teamId, viewerId, cursor);
+  });
+}

@@ -1,0 +1,74 @@
+import type {Order} from '@domain/order';
+import {getRouteOrderIds, type RouteRecord} from '@domain/route';
+import type {MutationEffect} from '@domain/sync/mutation';
+import {getOrderViewerIds} from '@domain/sync/permissions';
+import {indexById} from '@domain/sync/protocol';
+import {upsertOrders} from '../orders/repository';
+import {requestPlan} from '../routes/planRequests';
+import {listOrderRoutes, upsertRoute} from '../routes/repository';
+import {createRouteChange, recordChanges, type Change, type TeamTransaction} from './changeLog';
+import type {LoadedEntities} from './loadEntities';
+
+function isReassigned(route: RouteRecord, previousRoute: RouteRecord | undefined): boolean {
+  return previousRoute !== undefined && previousRoute.driverId !== route.driverId;
+}
+
+/** Returns the orders that a driver may gain or lose through the change of a route. */
+function getOrderIdsWithNewViewers(route: RouteRecord, previousRoute: RouteRecord | undefined): string[] {
+  const orderIds = getRouteOrderIds(route);
+  const previousOrderIds = previousRoute ? getRouteOrderIds(previousRoute) : [];
+  const allOrderIds = [...orderIds, ...previousOrderIds];
+  if (isReassigned(route, previousRoute)) return allOrderIds;
+  return allOrderIds.filter(id => orderIds.includes(id) !== previousOrderIds.includes(id));
+}
+
+async function createOrderChanges({db, teamId}: TeamTransaction, orders: Order[]): Promise<Change[]> {
+  const routes = await listOrderRoutes(
+    db,
+    teamId,
+    orders.map(order => order.id),
+  );
+  return orders.map(order => ({
+    entityType: 'orders',
+    entityId: order.id,
+    viewerIds: getOrderViewerIds(
+      order,
+      routes.filter(route => route.orderIds.includes(order.id)),
+    ),
+  }));
+}
+
+/** Writes `effect` and logs its changes. Returns the IDs of the routes that need a new plan. */
+export async function storeEffect(
+  transaction: TeamTransaction,
+  previous: LoadedEntities,
+  {orders = [], deletedOrders = [], routes = []}: MutationEffect,
+): Promise<string[]> {
+  const {db, teamId} = transaction;
+  await upsertOrders(db, teamId, [
+    ...orders.map(order => ({order, isDeleted: false})),
+    ...deletedOrders.map(order => ({order, isDeleted: true})),
+  ]);
+
+  const ordersById = indexById([...previous.orders.values(), ...orders, ...deletedOrders]);
+  const changedOrderIds = new Set([...orders, ...deletedOrders].map(order => order.id));
+  const routeChanges: Change[] = [];
+  const unplannedRouteIds: string[] = [];
+  for (const route of routes) {
+    const previousRoute = previous.routes.get(route.id);
+    await upsertRoute(db, teamId, route);
+    if (await requestPlan(transaction, route, ordersById, previous.vehicles.get(route.vehicleId)))
+      unplannedRouteIds.push(route.id);
+
+    routeChanges.push(createRouteChange('routes', route));
+    if (isReassigned(route, previousRoute)) routeChanges.push(createRouteChange('plans', route));
+    for (const orderId of getOrderIdsWithNewViewers(route, previousRoute)) changedOrderIds.add(orderId);
+  }
+
+  const changedOrders = [...changedOrderIds].flatMap(id => ordersById.get(id) ?? []);
+  await recordChanges(transaction, [
+    ...(await createOrderChanges(transaction, changedOrders)),
+    ...routeChanges,
+  ]);
+  return unplannedRouteIds;
+}

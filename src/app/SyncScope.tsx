@@ -1,0 +1,85 @@
+import {useQueryClient} from '@tanstack/react-query';
+import {useEffect, useLayoutEffect, useState, type PropsWithChildren} from 'react';
+import {AppState} from 'react-native';
+import {createStore, useStore} from 'zustand';
+import {indexById} from '@domain/sync/protocol';
+import {useMember} from '@/entities/user/model/member';
+import {FLEET_QUERY_KEY, useFleet} from '@/entities/vehicle/model/useFleet';
+import {useApi} from '@/shared/api/useApi';
+import {useServices} from '@/shared/services/services';
+import {useMemberStorage} from '@/shared/storage/memberStorage';
+import {createSyncEngine, type SyncEngine} from '@/shared/sync/syncEngine';
+import {startSyncScheduler} from '@/shared/sync/syncScheduler';
+import {createSyncTransport} from '@/shared/sync/syncTransport';
+import {SyncEngineProvider} from '@/shared/sync/useSync';
+
+/** The engine outlives a change of the token, the role or the fleet, so it reads them from a store. */
+function useMemberSyncEngine(): SyncEngine {
+  const {clock, system} = useServices();
+  const storage = useMemberStorage();
+  const api = useApi();
+  const member = useMember();
+  const {vehicles} = useFleet();
+  const [inputStore] = useState(() => createStore(() => ({api, member, vehicles})));
+  useLayoutEffect(() => inputStore.setState({api, member, vehicles}), [api, inputStore, member, vehicles]);
+
+  const [engine] = useState(() =>
+    createSyncEngine({
+      storage,
+      clock,
+      transport: request =>
+        createSyncTransport(inputStore.getState().api, () => system.getDeviceId())(request),
+      getRuleContext() {
+        const {
+          member: {user, team, isReadOnly},
+          vehicles: fleet = [],
+        } = inputStore.getState();
+        return {
+          actor: user,
+          trialExpiredAt: isReadOnly ? team.trialEndsAt : null,
+          vehicles: indexById(fleet),
+        };
+      },
+    }),
+  );
+  return engine;
+}
+
+/** Runs the sync of the signed-in member, and mounts `children` once the cache has been read. */
+export function SyncScope({children}: PropsWithChildren) {
+  const {connectivity} = useServices();
+  const api = useApi();
+  const queryClient = useQueryClient();
+  const engine = useMemberSyncEngine();
+  const isLoaded = useStore(engine.store, state => state.isLoaded);
+
+  // `api` changes with the token, which resumes a scheduler that a 401 has paused.
+  useEffect(() => startSyncScheduler(engine), [api, engine]);
+
+  useEffect(
+    () =>
+      connectivity.subscribe(() => {
+        if (connectivity.isOnline()) void engine.synchronize();
+      }),
+    [connectivity, engine],
+  );
+
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', appState => {
+      if (appState === 'active') void engine.synchronize();
+    });
+    return () => subscription.remove();
+  }, [engine]);
+
+  // A new plan can result from an edited vehicle, and would look stale beside the cached fleet.
+  useEffect(
+    () =>
+      engine.store.subscribe(({entities}, previousState) => {
+        if (previousState.syncedAt !== null && entities.plans !== previousState.entities.plans)
+          void queryClient.invalidateQueries({queryKey: FLEET_QUERY_KEY});
+      }),
+    [engine, queryClient],
+  );
+
+  return <SyncEngineProvider value={engine}>{isLoaded ? children : null}</SyncEngineProvider>;
+}

@@ -1,0 +1,210 @@
+import {v4 as generateId} from 'uuid';
+import {createStore, type StoreApi} from 'zustand/vanilla';
+import {getItem} from '@domain/arrays';
+import {MutationError, type Mutation, type MutationBody} from '@domain/sync/mutation';
+import type {Rejection} from '@domain/sync/protocol';
+import type {Clock, Instant} from '@domain/time';
+import {ApiError} from '@/shared/api/apiError';
+import type {KeyValueStorage} from '@/shared/services/storage';
+import {
+  applyLocalMutation,
+  mergeChanges,
+  NO_ENTITIES,
+  replayMutations,
+  type EntityMaps,
+  type RuleContext,
+} from './entityMaps';
+import {
+  appendMutation,
+  createMutation,
+  getWaitingMutations,
+  requeueEntry,
+  selectBatch,
+  settleEntries,
+  type QueueEntry,
+} from './queue';
+import {createRecordStorage} from './recordStorage';
+import {EMPTY_STATE, getRecordChanges, parseStoredState, type StoredState} from './storedState';
+import type {SyncTransport} from './syncTransport';
+
+export interface SyncState {
+  /** The first attempt to read the storage has ended. */
+  isLoaded: boolean;
+  /** The server's state with the waiting mutations applied. An unchanged entity or map keeps its identity. */
+  entities: EntityMaps;
+  queue: readonly QueueEntry[];
+  syncedAt: Instant | null;
+  isSyncing: boolean;
+  /** Why the last load or sync failed; null if it succeeded. */
+  error: unknown;
+}
+
+export interface SyncEngine {
+  store: Pick<StoreApi<SyncState>, 'getState' | 'getInitialState' | 'subscribe'>;
+  /** Never rejects: a failure is stored in `error`. */
+  load: () => Promise<void>;
+  /**
+   * Checks the mutations, stores them in one write and applies them locally: all or none.
+   * Rejects with an `ApiError` when a rule refuses one or the write fails. `createdAt` defaults to the present.
+   */
+  enqueue: (bodies: readonly MutationBody[], createdAt?: Instant) => Promise<void>;
+  /** Sends the queue and downloads all changes. Never rejects: a failure is stored in `error`. */
+  synchronize: () => Promise<void>;
+  /** Queues a rejected mutation again. */
+  retryEntry: (entryId: string) => Promise<void>;
+  discardEntry: (entryId: string) => Promise<void>;
+}
+
+export interface SyncEngineOptions {
+  storage: KeyValueStorage;
+  transport: SyncTransport;
+  clock: Clock;
+  getRuleContext: () => RuleContext;
+}
+
+/** The pages of one download. They are published together, so that a route never appears without its orders. */
+interface Download {
+  serverEntities: EntityMaps;
+  cursor: string | null;
+  rejections: Map<string, Rejection | null>;
+}
+
+function throwStorageError(error: unknown): never {
+  throw new ApiError({code: 'storage_failed', message: `Storage access failed: ${String(error)}`}, null);
+}
+
+function throwAsApiError(error: unknown): never {
+  throw error instanceof MutationError ? new ApiError(error, null) : error;
+}
+
+export function createSyncEngine({storage, transport, clock, getRuleContext}: SyncEngineOptions): SyncEngine {
+  const recordStorage = createRecordStorage(storage);
+  const store = createStore<SyncState>(() => ({
+    isLoaded: false,
+    entities: NO_ENTITIES,
+    queue: EMPTY_STATE.queue,
+    syncedAt: null,
+    isSyncing: false,
+    error: null,
+  }));
+  const getNow = () => clock.getNow().toISOString();
+
+  let storedState: StoredState | null = null;
+  let lastUpdate: Promise<unknown> = Promise.resolve();
+  let runningSync: Promise<void> | null = null;
+  let isSyncRequested = false;
+  let interruptedDownload: Download | null = null;
+
+  function publishState(state: StoredState, knownEntities?: EntityMaps): StoredState {
+    const {serverEntities, queue, checkpoint} = state;
+    const isUnchanged = serverEntities === storedState?.serverEntities && queue === storedState.queue;
+    const entities = isUnchanged
+      ? store.getState().entities
+      : (knownEntities ?? replayMutations(serverEntities, getRuleContext(), getWaitingMutations(queue)));
+    storedState = state;
+    store.setState({isLoaded: true, entities, queue, syncedAt: checkpoint.syncedAt});
+    return state;
+  }
+
+  async function readState(): Promise<StoredState> {
+    const {state, repairs} = parseStoredState(await recordStorage.readAll());
+    if (repairs.size > 0) await recordStorage.write(repairs);
+    return publishState(state);
+  }
+
+  /** Runs `task` on the loaded state, after all earlier tasks have ended. */
+  function runExclusively<Result>(task: (state: StoredState) => Result | Promise<Result>): Promise<Result> {
+    const result = lastUpdate.then(async () =>
+      task(storedState ?? (await readState().catch(throwStorageError))),
+    );
+    lastUpdate = Promise.allSettled([result]);
+    return result;
+  }
+
+  async function commitState(previous: StoredState, next: StoredState, entities?: EntityMaps): Promise<void> {
+    await recordStorage.write(getRecordChanges(previous, next)).catch(throwStorageError);
+    publishState(next, entities);
+  }
+
+  function enqueue(bodies: readonly MutationBody[], createdAt = getNow()): Promise<void> {
+    return runExclusively(state => {
+      let {entities, queue} = store.getState();
+      for (const body of bodies) {
+        const mutation = createMutation(entities, body, generateId(), createdAt);
+        queue = appendMutation(queue, entities, mutation);
+        entities = applyLocalMutation(entities, getRuleContext(), mutation);
+      }
+      return commitState(state, {...state, queue}, entities);
+    }).catch(throwAsApiError);
+  }
+
+  /** Returns whether more pages follow. */
+  async function requestPage(download: Download, mutations: Mutation[]): Promise<boolean> {
+    const {results, changes, cursor, hasMore, isReset} = await transport({
+      cursor: download.cursor,
+      mutations,
+    });
+    download.serverEntities = mergeChanges(isReset ? NO_ENTITIES : download.serverEntities, changes);
+    download.cursor = cursor;
+    mutations.forEach(({id}, index) => download.rejections.set(id, getItem(results, index).error));
+    return hasMore;
+  }
+
+  async function exchangeBatch(): Promise<void> {
+    const {serverEntities, checkpoint, queue} = await runExclusively(state => state);
+    const download = interruptedDownload ?? {
+      serverEntities,
+      cursor: checkpoint.cursor,
+      rejections: new Map(),
+    };
+    let hasMore = await requestPage(download, selectBatch(queue));
+    interruptedDownload = download;
+    while (hasMore) hasMore = await requestPage(download, []);
+    interruptedDownload = null;
+
+    await runExclusively(state =>
+      commitState(state, {
+        serverEntities: download.serverEntities,
+        checkpoint: {cursor: download.cursor, syncedAt: getNow()},
+        queue: settleEntries(state.queue, download.rejections),
+      }),
+    );
+  }
+
+  async function runSync(): Promise<void> {
+    let error: unknown = null;
+    try {
+      while (isSyncRequested || getWaitingMutations(store.getState().queue).length > 0) {
+        isSyncRequested = false;
+        await exchangeBatch();
+      }
+    } catch (syncError) {
+      error = syncError;
+    }
+    runningSync = null;
+    store.setState({isLoaded: true, isSyncing: false, error});
+  }
+
+  function synchronize(): Promise<void> {
+    // A request that is already under way may have missed the change that the caller is waiting for.
+    isSyncRequested = true;
+    const sync = (runningSync ??= runSync());
+    store.setState({isSyncing: true});
+    return sync;
+  }
+
+  function updateQueue(getQueue: (queue: readonly QueueEntry[]) => QueueEntry[]): Promise<void> {
+    return runExclusively(state => commitState(state, {...state, queue: getQueue(state.queue)}));
+  }
+
+  return {
+    store,
+    enqueue,
+    synchronize,
+    load: () =>
+      runExclusively(() => undefined).catch((error: unknown) => store.setState({isLoaded: true, error})),
+    retryEntry: entryId => updateQueue(queue => requeueEntry(queue, entryId, generateId(), getNow())),
+    discardEntry: entryId =>
+      updateQueue(queue => queue.filter(entry => entry.id !== entryId || !entry.rejection)),
+  };
+}
