@@ -1,0 +1,59 @@
+import type {LatLon} from '@domain/geometry';
+import type {Database} from '../../db/database';
+import type {IndexedPlace} from './indexedPlace';
+import {locateMatch, type LocatedMatch} from './ranking/locateMatch';
+import {matchPlace} from './ranking/matchPlace';
+import {MAX_COST_SPREAD, rankMatches} from './ranking/rankMatches';
+import {listNearestHouses, listPlacesByKey, listPlacesByPrefix} from './repository';
+import type {GeocodeResult} from './schemas';
+import {listCorrectedKeys, listExactKeys, listKeyPrefixes} from './text/lookupKeys';
+import {parseQuery, type ParsedQuery} from './text/parseQuery';
+
+async function matchPlaces(
+  db: Database,
+  regionVersion: number,
+  query: ParsedQuery,
+  places: IndexedPlace[],
+): Promise<LocatedMatch[]> {
+  const allMatches = places.flatMap(place => matchPlace(query, place) ?? []);
+  const maxCost = Math.min(...allMatches.map(match => match.cost)) + MAX_COST_SPREAD;
+  const matches = allMatches.filter(match => match.cost <= maxCost);
+
+  const houseRequests = matches.flatMap(({place, houseNumber}) =>
+    houseNumber ? [{placeId: place.id, houseValue: houseNumber.value}] : [],
+  );
+  const houses = houseRequests.length > 0 ? await listNearestHouses(db, regionVersion, houseRequests) : [];
+  return matches.flatMap(match =>
+    locateMatch(
+      match,
+      houses.filter(house => house.placeId === match.place.id),
+    ),
+  );
+}
+
+/** Looks the text up as typed. Unless that identifies one building, also tries completions and corrections. */
+export async function searchIndex(
+  db: Database,
+  regionVersion: number,
+  text: string,
+  origin: LatLon | null,
+): Promise<GeocodeResult[]> {
+  const query = parseQuery(text);
+  const lastWord = query.words.at(-1)?.text;
+  if (!lastWord) return [];
+
+  const selection = {regionVersion, queryKeys: listExactKeys(query), lastWord, origin};
+  const exactPlaces = await listPlacesByKey(db, selection, selection.queryKeys);
+  const exactMatches = await matchPlaces(db, regionVersion, query, exactPlaces);
+  const results = rankMatches(exactMatches, origin);
+  if (results[0]?.isExactMatch) return results;
+
+  const similarPlaces = await Promise.all([
+    listPlacesByPrefix(db, selection, listKeyPrefixes(query)),
+    listPlacesByKey(db, selection, listCorrectedKeys(query)),
+  ]);
+  const newPlacesById = new Map(similarPlaces.flat().map(place => [place.id, place]));
+  exactPlaces.forEach(place => newPlacesById.delete(place.id));
+  const similarMatches = await matchPlaces(db, regionVersion, query, [...newPlacesById.values()]);
+  return rankMatches([...exactMatches, ...similarMatches], origin);
+}

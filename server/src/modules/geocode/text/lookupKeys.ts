@@ -1,0 +1,42 @@
+import {listSingleEdits} from './edits';
+import type {ParsedQuery} from './parseQuery';
+
+// These limits bound the number of index lookups for a query of any length.
+const MAX_EDITED_CHARACTER_COUNT = 100;
+const MAX_PREFIX_COUNT = 12;
+
+const MIN_STEM_LENGTH = 3;
+const MAX_SUFFIX_LENGTH = 9;
+
+export function listExactKeys({spans}: ParsedQuery): string[] {
+  return [...new Set(spans.flatMap(span => [span.fullText, span.coreText]))].filter(Boolean);
+}
+
+/** Returns the texts that may be the beginning of a key. Inside a query, very short ones are too ambiguous. */
+export function listKeyPrefixes({spans, words}: ParsedQuery): string[] {
+  const prefixes = spans.flatMap(({startIndex, endIndex, fullText, coreText}) => {
+    if (startIndex === 0 && endIndex === words.length) return [fullText, coreText];
+    return /[a-z]{3}/.test(coreText) ? [coreText] : [];
+  });
+  return [...new Set(prefixes)].filter(prefix => prefix.length > 1).slice(-MAX_PREFIX_COUNT);
+}
+
+/** A compound word whose street type is misspelled or incomplete is found by its stem. */
+function listStems(text: string): string[] {
+  return Array.from({length: MAX_SUFFIX_LENGTH}, (_item, index) => text.slice(0, -index - 1)).filter(
+    stem => stem.length >= MIN_STEM_LENGTH,
+  );
+}
+
+/** Returns the keys that the query may mean if it has a typo. */
+export function listCorrectedKeys({spans}: ParsedQuery): string[] {
+  const texts = [...new Set(spans.map(span => span.coreText))].filter(text => /^[a-z]{3,}\d*$/.test(text));
+  const keys: string[] = [];
+  let characterCount = 0;
+  for (const text of texts.sort((left, right) => left.length - right.length)) {
+    characterCount += text.length;
+    if (characterCount > MAX_EDITED_CHARACTER_COUNT) break;
+    keys.push(...listSingleEdits(text), ...listStems(text));
+  }
+  return [...new Set(keys)].filter(key => !texts.includes(key));
+}
