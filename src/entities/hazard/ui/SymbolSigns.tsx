@@ -6,14 +6,15 @@ import {InformationSquare, ProhibitionDisc, SIGN_COLORS, SignText, WarningTriang
 const STROKE_PROPS = {fill: 'none', strokeWidth: 2, strokeLinecap: 'round', strokeLinejoin: 'round'} as const;
 const EU_STAR_ANGLES_DEG = Array.from({length: 12}, (_star, index) => index * 30);
 
-const TRAFFIC_SYMBOL_PATHS: Record<TrafficCause, string> = {
+const TRAFFIC_SYMBOL_PATHS: Record<TrafficCause | 'closure', string> = {
+  closure: 'M16 27h16v5H16ZM18 32h2.5v7H18ZM27.5 32H30v7h-2.5Z',
   jam: 'M19.5 21h9l1.5 4H18ZM17.5 27h13l2 5H34v5h-2v2h-3v-2H19v2h-3v-2h-2v-5h1.5ZM19 28.5l-1.2 3.5h12.4l-1.2-3.5Z',
   roadworks: 'M22.5 19h3l1.5 5h-6ZM20.3 26.5h7.4l1.2 4h-9.8ZM18.4 33h11.2l1 3.5H33V39H15v-2.5h2.4Z',
   accident: 'M24 19l2 7 5-3-2.5 6 6 2.5-6 1.5 2.5 6-6.5-4-5 4.5.5-6-6.5-1.5 6-3-2.5-6 5 3Z',
   obstruction: 'M22 19h4l-.7 13h-2.6ZM24 34a2.3 2.3 0 1 0 .01 0Z',
 };
 
-export function TrafficSign({cause}: {cause: TrafficCause}) {
+export function TrafficSign({cause}: {cause: TrafficCause | 'closure'}) {
   return (
     <>
       <WarningTriangle />
