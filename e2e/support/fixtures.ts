@@ -36,7 +36,10 @@ export const test = base.extend({
     page.on('console', message => {
       // Chromium itself logs every 4xx response, including the refusals that tests provoke.
       const isRefusalNotice = /^Failed to load resource: .* status of 4\d\d/.test(message.text());
-      if (['error', 'warning'].includes(message.type()) && !isRefusalNotice) problems.push(message.text());
+      // Chromium's software compositor causes this notice when it copies a WebGL canvas.
+      const isCompositorNotice = message.text().includes('GPU stall due to ReadPixels');
+      if (['error', 'warning'].includes(message.type()) && !isRefusalNotice && !isCompositorNotice)
+        problems.push(message.text());
     });
     page.on('request', pageRequest => {
       const url = pageRequest.url();

@@ -4,6 +4,7 @@ import {useMemo, useState, type PropsWithChildren} from 'react';
 import {createMember, isTrialExpired, MemberProvider, type Member} from '@/entities/user/model/member';
 import {isPersistedQuery} from '@/shared/api/queryClient';
 import {useNow} from '@/shared/lib/useNow';
+import {TileScope} from '@/shared/map/tiles/TileScope';
 import {useServices} from '@/shared/services/services';
 import {createMemberStorage, MemberStorageProvider} from '@/shared/storage/memberStorage';
 import {SyncScope} from './SyncScope';
@@ -27,7 +28,9 @@ export function MemberScope({user, team, children}: PropsWithChildren<Pick<Membe
     <MemberProvider value={member}>
       <MemberStorageProvider value={storage}>
         <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
-          <SyncScope>{children}</SyncScope>
+          <SyncScope>
+            <TileScope>{children}</TileScope>
+          </SyncScope>
         </PersistQueryClientProvider>
       </MemberStorageProvider>
     </MemberProvider>

@@ -9,6 +9,7 @@ import {MapBridge} from './mapBridge';
 import type {MapCamera, MapLine, MapMarker, MapPadding, MapVehicle} from './mapTypes';
 import type {PageMessage} from './protocol';
 import {useIsMapVisible} from './useIsMapVisible';
+import {useTileRequests} from './useTileRequests';
 
 export interface MapHandle {
   /** Sends one message to the page and renders no component. */
@@ -53,6 +54,7 @@ export function MapCanvas({
   const styles = useStyles();
   const isVisible = useIsMapVisible();
   const [bridge] = useState(() => new MapBridge());
+  const answerTileRequest = useTileRequests(bridge, isVisible);
   const attachView = useCallback((view: MapViewHandle | null) => bridge.attachView(view), [bridge]);
 
   useImperativeHandle(ref, () => ({setVehicle: vehicle => bridge.setVehicle(vehicle)}), [bridge]);
@@ -68,6 +70,8 @@ export function MapCanvas({
     switch (message.type) {
       case 'ready':
         return bridge.resetPage();
+      case 'tileRequest':
+        return void answerTileRequest(message.tile);
       case 'linePress':
         return handlers.onLinePress?.(message.lineId);
       case 'markerPress':

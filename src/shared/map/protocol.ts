@@ -1,12 +1,7 @@
 // The JSON messages between the app and the page in map-page/. The app holds all state.
 import type {LatLon} from '@domain/geometry';
 import type {MapCamera, MapLine, MapMarker, MapPadding, MapVehicle} from './mapTypes';
-
-export interface TileAddress {
-  z: number;
-  x: number;
-  y: number;
-}
+import type {TileAddress} from './tiles/tileAddress';
 
 export interface MapScene<Line = MapLine> {
   lines: Line[];
@@ -28,7 +23,7 @@ export type AppMessage =
   | {type: 'setScene'; scene: PageScene}
   | {type: 'setVehicle'; vehicle: MapVehicle | null}
   /** `base64` is empty for a tile without content, and null when the tile is unavailable. */
-  | {type: 'tileResponse'; requestId: number; base64: string | null}
+  | {type: 'tileResponse'; tile: TileAddress; base64: string | null}
   | {type: 'retryTiles'};
 
 export type MapEvent =
@@ -42,4 +37,4 @@ export type MapEvent =
 
 export type PageMessage =
   /** Sent after each load of the page, which then holds no state. */
-  {type: 'ready'} | {type: 'tileRequest'; requestId: number; tile: TileAddress} | MapEvent;
+  {type: 'ready'} | {type: 'tileRequest'; tile: TileAddress} | MapEvent;

@@ -1,0 +1,111 @@
+import {Marker, type Map as MapLibreMap} from 'maplibre-gl';
+import type {LatLon} from '@domain/geometry';
+import type {MapMarker} from '@/shared/map/mapTypes';
+import type {MapEvent} from '@/shared/map/protocol';
+import {postToApp} from './bridge';
+import {createElement} from './elements';
+import {createPointFeature, setFeatures} from './geoJson';
+import {findLabelPoint, type DecodedLine} from './lineGeometry';
+
+interface MarkerView {
+  point: LatLon;
+  className: string;
+  text?: string;
+  anchor?: 'bottom';
+  /** A marker with a higher priority is drawn on top. */
+  priority: number;
+  pressEvent: MapEvent;
+}
+
+function describeMarker(marker: MapMarker): MarkerView {
+  const base = {point: marker, pressEvent: {type: 'markerPress', markerId: marker.id}} as const;
+  switch (marker.kind) {
+    case 'start':
+      return {...base, className: 'start', priority: 0};
+    case 'pin':
+      return {...base, className: 'pin', anchor: 'bottom', priority: 3};
+    case 'stop': {
+      const className = `stop ${marker.stopKind} ${marker.isDone ? 'done' : ''}`;
+      return {...base, className, text: String(marker.number), priority: marker.isDone ? 0 : 1};
+    }
+    case 'label': {
+      const {text, tone = 'neutral'} = marker;
+      return {
+        ...base,
+        className: `label collapsible ${tone}`,
+        text,
+        priority: {neutral: 2, success: 3, brand: 4}[tone],
+      };
+    }
+  }
+}
+
+function describeLineLabel(line: DecodedLine, lines: DecodedLine[]): MarkerView {
+  const otherGeometries = lines.filter(other => other !== line).map(other => other.geometry);
+  const isSelected = line.kind === 'route';
+  return {
+    point: findLabelPoint(line.geometry, otherGeometries),
+    className: `label ${isSelected ? 'brand' : 'neutral'}`,
+    text: line.label,
+    priority: isSelected ? 4 : 2,
+    pressEvent: {type: 'linePress', lineId: line.id},
+  };
+}
+
+function hasOverlap(first: DOMRect, second: DOMRect): boolean {
+  return (
+    first.left < second.right &&
+    second.left < first.right &&
+    first.top < second.bottom &&
+    second.top < first.bottom
+  );
+}
+
+/** Draws the scene's markers and the labels of its lines. */
+export class MarkerOverlay {
+  /** From top to bottom. */
+  private markers: Marker[] = [];
+
+  constructor(private readonly map: MapLibreMap) {
+    map.on('zoomend', () => this.collapseCoveredLabels());
+  }
+
+  setMarkers(markers: MapMarker[], lines: DecodedLine[]): void {
+    const lineLabels = lines.filter(line => line.label).map(line => describeLineLabel(line, lines));
+    const views = [...markers.map(describeMarker), ...lineLabels].sort(
+      (left, right) => right.priority - left.priority,
+    );
+    this.markers.forEach(marker => marker.remove());
+    this.markers = views.map((view, index) => this.addMarker(view, views.length - index));
+    setFeatures(
+      this.map,
+      'markers',
+      views.map(view => createPointFeature(view.point)),
+    );
+    this.collapseCoveredLabels();
+  }
+
+  private addMarker({point, className, text, anchor, pressEvent}: MarkerView, zIndex: number): Marker {
+    const element = createElement(`marker ${className}`, text);
+    element.style.zIndex = String(zIndex);
+    element.addEventListener('click', event => {
+      event.stopPropagation();
+      postToApp(pressEvent);
+    });
+    return new Marker({element, anchor, subpixelPositioning: true}).setLngLat(point).addTo(this.map);
+  }
+
+  /** Reduces a label to a dot when it overlaps a label above it. */
+  private collapseCoveredLabels(): void {
+    const labels = this.markers
+      .map(marker => marker.getElement())
+      .filter(element => element.matches('.collapsible'));
+    const occupiedBoxes: DOMRect[] = [];
+    for (const label of labels) {
+      label.classList.remove('collapsed');
+      const box = label.getBoundingClientRect();
+      if (occupiedBoxes.some(occupiedBox => hasOverlap(box, occupiedBox))) label.classList.add('collapsed');
+      else occupiedBoxes.push(box);
+    }
+  }
+}
