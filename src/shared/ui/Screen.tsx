@@ -14,6 +14,11 @@ interface ScreenProps extends HeaderProps {
   isScrollable?: boolean;
 }
 
+export function ScreenFooter({children}: {children: ReactNode}) {
+  const insets = useSafeAreaInsets();
+  return <View style={[useStyles().footer, {paddingBottom: 12 + insets.bottom}]}>{children}</View>;
+}
+
 export function Screen({children, banner, footer, isScrollable = true, ...headerProps}: ScreenProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -33,7 +38,7 @@ export function Screen({children, banner, footer, isScrollable = true, ...header
         ) : (
           <View style={styles.body}>{children}</View>
         )}
-        {footer ? <View style={[styles.footer, {paddingBottom: 12 + insets.bottom}]}>{footer}</View> : null}
+        {footer ? <ScreenFooter>{footer}</ScreenFooter> : null}
       </View>
     </KeyboardAvoidingView>
   );

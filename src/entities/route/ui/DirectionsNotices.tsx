@@ -1,0 +1,40 @@
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import {useTranslation} from 'react-i18next';
+import type {Directions} from '@domain/directions';
+import {DrivingBanBanner} from '@/entities/toll/ui/DrivingBanBanner';
+import {useFormatters} from '@/shared/i18n/useFormatters';
+import {Banner} from '@/shared/ui/Banner';
+
+// A smaller distance is the normal one between a building and its street.
+const MIN_REPORTED_SHORTFALL_M = 100;
+
+interface DirectionsNoticesProps {
+  directions: Directions;
+  /** The name of the stop at the end of each leg; undefined for a stop that needs no notice any more. */
+  stopNames: readonly (string | undefined)[];
+}
+
+/** Warns of truck bans, and of stops that the legal road does not reach. */
+export function DirectionsNotices({directions, stopNames}: DirectionsNoticesProps) {
+  const {t} = useTranslation();
+  const {formatDistance} = useFormatters();
+  return (
+    <>
+      {directions.drivingBans.map(ban => (
+        <DrivingBanBanner key={ban.country + ban.startsAt} ban={ban} />
+      ))}
+      {directions.legs.map(({shortfallM}, index) => {
+        const name = stopNames[index];
+        if (shortfallM < MIN_REPORTED_SHORTFALL_M || name === undefined) return null;
+        return (
+          <Banner
+            key={index}
+            tone="warning"
+            icon={MapPinOff}
+            message={t('routeNotices.shortfall', {name, distance: formatDistance(shortfallM / 1000)})}
+          />
+        );
+      })}
+    </>
+  );
+}
