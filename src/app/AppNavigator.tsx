@@ -5,7 +5,9 @@ import {useAccountRefresh} from '@/entities/user/model/useAccountRefresh';
 import {useSession} from '@/entities/user/model/useSession';
 import {SignInScreen} from '@/features/auth/ui/SignInScreen';
 import {MoreScreen} from '@/features/more/ui/MoreScreen';
+import {RoutePreviewScreen} from '@/features/route-preview/ui/RoutePreviewScreen';
 import {SyncStatusScreen} from '@/features/sync-status/ui/SyncStatusScreen';
+import {TodayScreen} from '@/features/today/ui/TodayScreen';
 import {VehicleEditorScreen} from '@/features/vehicles/ui/VehicleEditorScreen';
 import {VehiclesScreen} from '@/features/vehicles/ui/VehiclesScreen';
 import type {ScreenParams} from '@/shared/navigation/screenParams';
@@ -38,8 +40,10 @@ export function AppNavigator({initialState}: {initialState?: InitialState}) {
               screenLayout={({route, children}) => (
                 <RootScreenLayout screenName={route.name}>{children}</RootScreenLayout>
               )}>
+              <Stack.Screen name="Today" component={TodayScreen} />
               <Stack.Screen name="More" component={MoreScreen} />
             </Stack.Group>
+            <Stack.Screen name="RoutePreview" component={RoutePreviewScreen} />
             <Stack.Screen name="Vehicles" component={VehiclesScreen} />
             <Stack.Screen name="VehicleEditor" component={VehicleEditorScreen} />
             <Stack.Screen name="SyncStatus" component={SyncStatusScreen} />

@@ -1,0 +1,94 @@
+import Navigation from 'lucide-react-native/icons/navigation';
+import Package from 'lucide-react-native/icons/package';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import type {Route} from '@domain/route';
+import type {RouteStop} from '@domain/stop';
+import {useOrdersById} from '@/entities/order/model/useOrders';
+import {HazmatPlate} from '@/entities/order/ui/HazmatPlate';
+import {useStopText} from '@/entities/stop/model/useStopText';
+import {WindowStatusChip} from '@/entities/stop/ui/WindowStatusChip';
+import {MapCanvas} from '@/shared/map/MapCanvas';
+import {createRouteLine, createStartMarker, createStopMarkers} from '@/shared/map/mapContent';
+import {Button} from '@/shared/ui/Button';
+import {Card} from '@/shared/ui/Card';
+import {Column, Row} from '@/shared/ui/Layout';
+import {Text} from '@/shared/ui/Text';
+import {Touchable} from '@/shared/ui/Touchable';
+import type {RouteOverview} from '../model/useRouteOverview';
+
+interface NextStopCardProps {
+  route: Route;
+  stop: RouteStop;
+  overview: RouteOverview;
+}
+
+export function NextStopCard({route, stop, overview}: NextStopCardProps) {
+  const {t} = useTranslation();
+  const {formatStopTime} = useStopText();
+  const ordersById = useOrdersById();
+  const order = stop.orderId === null ? undefined : ordersById.get(stop.orderId);
+  const hasArrived = stop.status === 'arrived';
+  const arrivalTime = hasArrived ? stop.arrivedAt : stop.eta;
+
+  return (
+    <Card style={styles.card}>
+      <Touchable aria-label={t('today.routeDetails')} onPress={overview.openRoute}>
+        <MapCanvas
+          isInteractive={false}
+          style={styles.map}
+          lines={route.plan ? [createRouteLine(route.plan.directions)] : []}
+          markers={[createStartMarker(route.start), ...createStopMarkers(route.stops)]}
+        />
+      </Touchable>
+      <Column gap={12} style={styles.details}>
+        <Row gap={12} align="flex-start">
+          <Column grow gap={2}>
+            <Text variant="label">
+              {t('today.nextStop', {
+                kind: t(`stop.kinds.${stop.kind}`),
+                number: overview.stops.indexOf(stop) + 1,
+                total: overview.stops.length,
+              })}
+            </Text>
+            <Text variant="title">{stop.name}</Text>
+            <Text variant="secondary">{stop.address}</Text>
+          </Column>
+          {arrivalTime && (
+            <Column accessible style={styles.arrival}>
+              <Text variant="label" align="right">
+                {hasArrived ? t('stop.statuses.arrived') : t('today.arrival')}
+              </Text>
+              <Text variant="figure" align="right">
+                {formatStopTime(arrivalTime, stop.timeZone)}
+              </Text>
+            </Column>
+          )}
+        </Row>
+        {order && (
+          <Row wrap>
+            <WindowStatusChip stop={stop} eta={arrivalTime} />
+            <HazmatPlate order={order} />
+          </Row>
+        )}
+        {hasArrived && order ? (
+          <Button icon={Package} label={t('today.openStop')} onPress={() => overview.openStop(stop)} />
+        ) : (
+          <Button
+            icon={Navigation}
+            label={route.status === 'active' ? t('today.continueNavigation') : t('today.startNavigation')}
+            isDisabled={!overview.canNavigate}
+            onPress={overview.startNavigation}
+          />
+        )}
+      </Column>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {gap: 0, padding: 0, overflow: 'hidden'},
+  map: {height: 190},
+  details: {padding: 16},
+  arrival: {maxWidth: '40%'},
+});
