@@ -34,8 +34,8 @@ export const DAY_COLORS = {
   jamCasing: '#9B1318',
   empty: '#AAB6C8',
   emptyCasing: '#66758C',
-  alternative: '#B3CBF7',
-  alternativeCasing: '#6C8FD1',
+  alternative: '#9DB9F0',
+  alternativeCasing: '#4F74BC',
 };
 
 export type MapColors = typeof DAY_COLORS;

@@ -1,6 +1,7 @@
 import {createAsyncStoragePersister} from '@tanstack/query-async-storage-persister';
 import {PersistQueryClientProvider} from '@tanstack/react-query-persist-client';
 import {useMemo, useState, type PropsWithChildren} from 'react';
+import {OfflineMapScope} from '@/entities/offline-map/ui/OfflineMapScope';
 import {createMember, isTrialExpired, MemberProvider, type Member} from '@/entities/user/model/member';
 import {isPersistedQuery} from '@/shared/api/queryClient';
 import {useNow} from '@/shared/lib/useNow';
@@ -29,7 +30,9 @@ export function MemberScope({user, team, children}: PropsWithChildren<Pick<Membe
       <MemberStorageProvider value={storage}>
         <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
           <SyncScope>
-            <TileScope>{children}</TileScope>
+            <TileScope>
+              <OfflineMapScope>{children}</OfflineMapScope>
+            </TileScope>
           </SyncScope>
         </PersistQueryClientProvider>
       </MemberStorageProvider>

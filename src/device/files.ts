@@ -1,3 +1,4 @@
+import {Platform} from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 import {v4 as generateUuid} from 'uuid';
 import type {Files, FileStore} from '@/shared/services/files';
@@ -61,5 +62,11 @@ function createFileStore(rootDirectory: string): FileStore {
 }
 
 export function createFiles(): Files {
-  return {documents: createFileStore(fs.dirs.DocumentDir), cache: createFileStore(fs.dirs.CacheDir)};
+  const documentsDirectory = `${fs.dirs.DocumentDir}/files`;
+  // Apple does not allow data that can be downloaded again, such as map tiles, in iCloud backups.
+  if (Platform.OS === 'ios')
+    void ensureDirectory(documentsDirectory).then(() =>
+      BlobUtil.ios.excludeFromBackupKey(documentsDirectory),
+    );
+  return {documents: createFileStore(documentsDirectory), cache: createFileStore(fs.dirs.CacheDir)};
 }

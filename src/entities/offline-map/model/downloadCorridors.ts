@@ -1,13 +1,8 @@
-import type {TileAddress} from '@/shared/map/tiles/tileAddress';
 import type {TileLoader} from '@/shared/map/tiles/tileLoader';
+import type {Corridor} from './corridor';
 
 // Leaves connections to the server free for the visible map and for rerouting.
 const PARALLEL_DOWNLOAD_COUNT = 3;
-
-export interface Corridor {
-  id: string;
-  tiles: TileAddress[];
-}
 
 export interface DownloadProgress {
   status: 'downloading' | 'interrupted' | 'ready';
@@ -17,11 +12,11 @@ export interface DownloadProgress {
 interface DownloadOptions {
   loader: TileLoader;
   signal: AbortSignal;
-  onProgress: (corridorId: string, progress: DownloadProgress) => void;
+  onProgress: (polyline: string, progress: DownloadProgress) => void;
 }
 
 async function downloadCorridor(
-  {id, tiles}: Corridor,
+  {polyline, tiles}: Corridor,
   {loader, signal, onProgress}: DownloadOptions,
 ): Promise<boolean> {
   const queue = await loader.findMissingTiles(tiles);
@@ -32,7 +27,7 @@ async function downloadCorridor(
     if (signal.aborted) return;
     const percent = Math.floor((100 * (tiles.length - missingCount)) / tiles.length);
     onProgress(
-      id,
+      polyline,
       missingCount === 0 ? {status: 'ready', percent: 100} : {status: incompleteStatus, percent},
     );
   }
