@@ -4,11 +4,17 @@ import type {Dependencies} from '../src/dependencies';
 import {instantSchema} from '../src/http/schemas';
 import type {DevClock} from './devClock';
 import {seedDatabase} from './seed/seedDatabase';
+import type {DevTrafficFeed} from './traffic/devTrafficFeed';
+import {createTrafficRouter} from './traffic/trafficRouter';
 
 const resetSchema = z.object({now: instantSchema});
 
 /** Endpoints under /dev for the simulator and the end-to-end tests. */
-export function createDevRouter(dependencies: Dependencies, clock: DevClock): Router {
+export function createDevRouter(
+  dependencies: Dependencies,
+  clock: DevClock,
+  trafficFeed: DevTrafficFeed,
+): Router {
   const router = Router().use(express.json());
 
   router.get('/state', (_request, response) => {
@@ -19,8 +25,11 @@ export function createDevRouter(dependencies: Dependencies, clock: DevClock): Ro
     clock.setNow(new Date(resetSchema.parse(request.body).now));
     await dependencies.db.execute('DELETE FROM teams; DELETE FROM users; DELETE FROM rate_limits');
     await seedDatabase(dependencies);
+    await trafficFeed.resetEvents(dependencies);
     response.status(204).end();
   });
+
+  router.use('/traffic', createTrafficRouter(dependencies, trafficFeed));
 
   return router;
 }

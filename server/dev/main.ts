@@ -6,18 +6,25 @@ import {runMain} from '../src/operatorError';
 import {serveUntilSignal} from '../src/server';
 import {createDatabaseIfMissing} from './databaseAdmin';
 import {createDevClock} from './devClock';
+import {createDevFeedClient} from './devFeedClient';
 import {createDevRouter} from './devRouter';
 import {readDevEnvironment} from './environment';
 import {seedDatabase} from './seed/seedDatabase';
+import {createDevTrafficFeed} from './traffic/devTrafficFeed';
 
 runMain(async () => {
   const config = parseConfig(readDevEnvironment());
   await createDatabaseIfMissing(config.DATABASE_URL);
   const clock = createDevClock();
-  const dependencies = await openDependencies(config, {clock});
+  const trafficFeed = createDevTrafficFeed(clock);
+  config.TRAFFIC_FEED_URLS = [trafficFeed.url, ...config.TRAFFIC_FEED_URLS];
+  const feedClient = createDevFeedClient([trafficFeed]);
+  const dependencies = await openDependencies(config, {clock, feedClient});
   await seedDatabase(dependencies);
 
-  const app = express().use('/dev', createDevRouter(dependencies, clock)).use(createApp(dependencies));
+  const app = express()
+    .use('/dev', createDevRouter(dependencies, clock, trafficFeed))
+    .use(createApp(dependencies));
   const url = await serveUntilSignal(app, dependencies);
   console.log(`API:     ${url}`);
   // Defined when startApiProcess has forked this process.
