@@ -1,6 +1,6 @@
 import {z} from 'zod';
-import {DAY_MS} from '@domain/time';
 import {getItem} from '@domain/arrays';
+import {DAY_MS} from '@domain/time';
 import {formatMonthDay} from '../tolls/calendar';
 
 const WEEKDAYS = ['sunday', 'monday', 'tuesday', 'wednesday', 'thursday', 'friday', 'saturday'];

@@ -6,7 +6,7 @@ import {MAX_LIGHT_VEHICLE_WEIGHT_T, type VehicleProfile} from '@domain/vehicle';
 import type {RoadSegment} from '../routing/roadSegment';
 import {createLocalTimeConverter, isInSeason} from '../tolls/calendar';
 import {groupItems, splitIntoRuns} from '../tolls/grouping';
-import {findRoadRule, includesRoad} from '../tolls/roadRules';
+import {createRoadMatcher, includesRoad} from '../tolls/roadRules';
 import {listBanPeriods, type BanPeriod} from './banPeriods';
 import {BANS_BY_COUNTRY, type BanRule, type CountryBans} from './banRules';
 
@@ -61,11 +61,13 @@ function findViolatedPeriods(rules: BanRule[], segments: RoadSegment[], timeZone
 }
 
 function findVisitPeriods(bans: CountryBans, visit: CountryVisit, vehicle: VehicleProfile): BanPeriod[] {
-  const segmentsByRoad = groupItems(visit.segments, segment => findRoadRule(bans.roads, segment));
+  const vehicleRules = bans.rules.filter(rule => isRuleApplicable(rule, visit, vehicle));
+  // Most routes meet no ban on any road, which makes the slower matching of roads unnecessary.
+  if (findViolatedPeriods(vehicleRules, visit.segments, bans.timeZone).length === 0) return [];
+
+  const segmentsByRoad = groupItems(visit.segments, createRoadMatcher(bans.roads));
   const periods = [...segmentsByRoad].flatMap(([road, segments]) => {
-    const rules = bans.rules.filter(
-      rule => includesRoad(rule.roads, road) && isRuleApplicable(rule, visit, vehicle),
-    );
+    const rules = vehicleRules.filter(rule => includesRoad(rule.roads, road));
     const generalRules = rules.filter(rule => !rule.isMotorwayOnly);
     const motorwayRules = rules.filter(rule => rule.isMotorwayOnly);
     const motorwaySegments = segments.filter(segment => segment.roadClass === 'motorway');

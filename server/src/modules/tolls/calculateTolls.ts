@@ -3,10 +3,10 @@ import type {Hazard} from '@domain/directions';
 import type {TollItem} from '@domain/toll';
 import type {VehicleProfile} from '@domain/vehicle';
 import type {RoadSegment} from '../routing/roadSegment';
-import {splitIntoRuns} from './grouping';
+import {addToGroup, splitIntoRuns} from './grouping';
 import {PRICING_FUNCTIONS} from './pricing';
 import {rateSegments, type MatchedSegment} from './ratedSegments';
-import {findRoadRule} from './roadRules';
+import {createRoadMatcher} from './roadRules';
 import type {Tariffs} from './tariffs';
 import type {Scheme} from './tariffSchema';
 import {createUnknownTolls, findUnpricedSegments} from './unknownTolls';
@@ -20,15 +20,31 @@ export interface RouteTolls {
   tollStarts: Hazard[];
 }
 
-function matchSegment(tariffs: Tariffs, segment: RoadSegment): MatchedSegment {
-  const network = segment.country && !segment.isFerry ? tariffs.get(segment.country) : undefined;
-  const road = network && findRoadRule(network.roads, segment);
-  return {segment, road, schemes: road?.schemes ?? network?.countrywideSchemes ?? []};
+function matchSegments(tariffs: Tariffs, segments: readonly RoadSegment[]): MatchedSegment[] {
+  const matches: MatchedSegment[] = [];
+  const runs = splitIntoRuns(
+    segments,
+    (previous, next) => next.country === previous.country && next.isFerry === previous.isFerry,
+  );
+  for (const run of runs) {
+    const {country, isFerry} = getItem(run, 0);
+    const network = country && !isFerry ? tariffs.get(country) : undefined;
+    const findRoad = createRoadMatcher(network?.roads ?? []);
+    const defaultSchemes = network?.countrywideSchemes ?? [];
+    for (const segment of run) {
+      const road = findRoad(segment);
+      matches.push({segment, road, schemes: road?.schemes ?? defaultSchemes});
+    }
+  }
+  return matches;
 }
 
-function listSchemes(matches: readonly MatchedSegment[]): Set<Scheme> {
-  const schemeLists = new Set(matches.map(match => match.schemes));
-  return new Set([...schemeLists].flat());
+function groupByScheme(matches: readonly MatchedSegment[]): Map<Scheme, MatchedSegment[]> {
+  const groups = new Map<Scheme, MatchedSegment[]>();
+  for (const match of matches) {
+    for (const scheme of match.schemes) addToGroup(groups, scheme, match);
+  }
+  return groups;
 }
 
 function getEndOffsetM(segment: RoadSegment): number {
@@ -55,14 +71,13 @@ export function calculateTolls(
   routeSegments: readonly RoadSegment[],
   vehicle: VehicleProfile,
 ): RouteTolls {
-  const matches = routeSegments.map(segment => matchSegment(tariffs, segment));
+  const matches = matchSegments(tariffs, routeSegments);
   const unpricedSegments = findUnpricedSegments(tariffs, matches, vehicle);
   const chargedSegments = [...unpricedSegments];
   const paidDayKeys = new Set<string>();
   const tolls: TollItem[] = [];
 
-  for (const scheme of listSchemes(matches)) {
-    const schemeMatches = matches.filter(match => match.schemes.includes(scheme));
+  for (const [scheme, schemeMatches] of groupByScheme(matches)) {
     const segments = rateSegments(scheme, schemeMatches, vehicle);
     if (segments.length === 0) continue;
 

@@ -1,4 +1,5 @@
 // A local time is the reading of a wall clock, counted in milliseconds from 1970-01-01 00:00 on that clock.
+import {LRUCache} from 'lru-cache';
 import {z} from 'zod';
 import {DAY_MS, HOUR_MS} from '@domain/time';
 import {getUtcOffsetMs} from '@domain/timeZone';
@@ -16,7 +17,10 @@ export const seasonSchema = z.tuple([monthDaySchema, monthDaySchema]);
 /** The start and the exclusive end. The interval may span midnight. */
 export const hoursSchema = z.tuple([timeOfDaySchema, timeOfDaySchema]);
 
-/** Returns a converter from epoch to local time that reads the zone's offset once per hour of input. */
+/** Intl is slower than the rest of a city route's toll calculation. European zones change on the hour. */
+const offsetsMsByZoneAndHour = new LRUCache<string, number>({max: 10_000});
+
+/** Returns a converter from epoch to local time. */
 export function createLocalTimeConverter(timeZone: string): (epochMs: number) => number {
   let cachedHourIndex = NaN;
   let offsetMs = 0;
@@ -24,7 +28,9 @@ export function createLocalTimeConverter(timeZone: string): (epochMs: number) =>
     const hourIndex = Math.floor(epochMs / HOUR_MS);
     if (hourIndex !== cachedHourIndex) {
       cachedHourIndex = hourIndex;
-      offsetMs = getUtcOffsetMs(epochMs, timeZone);
+      const key = `${timeZone}:${hourIndex}`;
+      offsetMs = offsetsMsByZoneAndHour.get(key) ?? getUtcOffsetMs(epochMs, timeZone);
+      offsetsMsByZoneAndHour.set(key, offsetMs);
     }
     return epochMs + offsetMs;
   };

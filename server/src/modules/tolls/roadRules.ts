@@ -62,22 +62,32 @@ function getMidpoint(segment: RoadSegment): LatLon {
   return interpolatePoint(segment.start, segment.end, 0.5);
 }
 
-function matchesRoadRule(segment: RoadSegment, {classes, ref, anyTag, corridor, polygon}: RoadRule): boolean {
+function matchesClassAndRef(segment: RoadSegment, {classes, ref}: RoadRule): boolean {
+  return (!classes || classes.includes(segment.roadClass)) && (!ref || ref.test(segment.tags.ref ?? ''));
+}
+
+function matchesTagsAndPosition(segment: RoadSegment, {anyTag, corridor, polygon}: RoadRule): boolean {
   return (
-    (!classes || classes.includes(segment.roadClass)) &&
-    (!ref || ref.test(segment.tags.ref ?? '')) &&
     (!anyTag || hasAnyTag(segment, anyTag)) &&
     (!corridor || isInCorridor(getMidpoint(segment), corridor)) &&
     (!polygon || isInPolygon(getMidpoint(segment), polygon))
   );
 }
 
-/** Returns the first matching rule, so specific rules are listed before general ones. */
-export function findRoadRule<Rule extends RoadRule>(
+/** Returns a function that finds a segment's first matching rule, so specific rules precede general ones. */
+export function createRoadMatcher<Rule extends RoadRule>(
   rules: readonly Rule[],
-  segment: RoadSegment,
-): Rule | undefined {
-  return rules.find(rule => matchesRoadRule(segment, rule));
+): (segment: RoadSegment) => Rule | undefined {
+  let previous: RoadSegment | undefined;
+  let candidates: Rule[] = [];
+  return segment => {
+    // Consecutive segments mostly lie on one road, so the regular expressions rarely run.
+    if (segment.roadClass !== previous?.roadClass || segment.tags.ref !== previous.tags.ref) {
+      candidates = rules.filter(rule => matchesClassAndRef(segment, rule));
+    }
+    previous = segment;
+    return candidates.find(rule => matchesTagsAndPosition(segment, rule));
+  };
 }
 
 /** Omitted `roadIds` stand for every road. */

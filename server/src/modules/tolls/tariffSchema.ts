@@ -8,7 +8,7 @@ import {roadRuleSchema, tagSchema, validateRoadIds} from './roadRules';
 
 /** Euro classes in CO2 class 1, Euro VI in CO2 classes 2 to 4, and zero emission. */
 // prettier-ignore
-export const EMISSION_CODES = ['E0', 'E1', 'E2', 'E3', 'E4', 'E5', 'EEV', 'E6', 'C2', 'C3', 'C4', 'C5'];
+const EMISSION_CODES = ['E0', 'E1', 'E2', 'E3', 'E4', 'E5', 'EEV', 'E6', 'C2', 'C3', 'C4', 'C5'];
 
 type Currency = keyof typeof exchangeRates.unitsPerEur;
 
@@ -115,6 +115,11 @@ const tollRoadSchema = roadRuleSchema.extend({
   hasUnlistedTolls: z.boolean().default(false),
 });
 
+function requiresCorridor({kind, tariffs}: z.output<typeof schemeSchema>): boolean {
+  const hasDirection = tariffs.some(tariff => tariff.rates.some(rate => rate.direction));
+  return kind === 'section' || kind === 'crossing' || hasDirection;
+}
+
 export const countryTariffsSchema = z
   .strictObject({
     country: countryCodeSchema,
@@ -126,9 +131,9 @@ export const countryTariffsSchema = z
     const rates = schemes.flatMap(scheme => scheme.tariffs).flatMap(tariff => tariff.rates);
     validateRoadIds(roads, [...schemes, ...rates], context);
 
-    for (const scheme of schemes.filter(({kind}) => kind === 'section' || kind === 'crossing')) {
+    for (const scheme of schemes.filter(requiresCorridor)) {
       if (!scheme.roads || roads.some(road => scheme.roads?.includes(road.id) && !road.corridor)) {
-        context.addIssue(`every road of the ${scheme.kind} "${scheme.name}" must have a corridor`);
+        context.addIssue(`every road of scheme "${scheme.name}" must have a corridor`);
       }
     }
   });
