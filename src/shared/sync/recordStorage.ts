@@ -1,6 +1,5 @@
 import type {KeyValueStorage} from '@/shared/services/storage';
 
-const KEY_PREFIX = 'sync/';
 // Android cannot read a value above about 2 MB. A code point takes at most 4 bytes, so a chunk stays below 1 MB.
 const CHUNK_PATTERN = /[^]{1,240000}/gu;
 // SQLite before 3.32 allows 999 parameters in a statement.
@@ -12,26 +11,23 @@ export interface RecordStorage {
   write(changes: ReadonlyMap<string, string | null>): Promise<void>;
 }
 
-function getChunkKey(recordKey: string, chunkIndex: number): string {
-  return `${KEY_PREFIX}${recordKey}#${chunkIndex}`;
-}
-
 function splitKeys(keys: string[]): string[][] {
   return Array.from({length: Math.ceil(keys.length / MAX_KEYS_PER_CALL)}, (_value, index) =>
     keys.slice(index * MAX_KEYS_PER_CALL, (index + 1) * MAX_KEYS_PER_CALL),
   );
 }
 
-/** Stores texts of any length, each as one or more chunks. */
-export function createRecordStorage(storage: KeyValueStorage): RecordStorage {
+/** Stores texts of any length, each as one or more chunks under `keyPrefix`. */
+export function createRecordStorage(storage: KeyValueStorage, keyPrefix: string): RecordStorage {
   const chunkCounts = new Map<string, number>();
+  const getChunkKey = (recordKey: string, chunkIndex: number) => `${keyPrefix}${recordKey}#${chunkIndex}`;
 
   async function readAll(): Promise<Map<string, string>> {
-    const storedKeys = (await storage.getAllKeys()).filter(key => key.startsWith(KEY_PREFIX));
+    const storedKeys = (await storage.getAllKeys()).filter(key => key.startsWith(keyPrefix));
     const batches = await Promise.all(splitKeys(storedKeys).map(keys => storage.getMany(keys)));
     const chunksByKey = new Map<string, string[]>();
     for (const [storedKey, chunk] of batches.flatMap(batch => Object.entries(batch))) {
-      const [recordKey = '', chunkIndex = '0'] = storedKey.slice(KEY_PREFIX.length).split('#');
+      const [recordKey = '', chunkIndex = '0'] = storedKey.slice(keyPrefix.length).split('#');
       const chunks = chunksByKey.get(recordKey) ?? [];
       chunks[Number(chunkIndex)] = chunk ?? '';
       chunksByKey.set(recordKey, chunks);

@@ -78,7 +78,7 @@ function throwAsApiError(error: unknown): never {
 }
 
 export function createSyncEngine({storage, transport, clock, getRuleContext}: SyncEngineOptions): SyncEngine {
-  const recordStorage = createRecordStorage(storage);
+  const recordStorage = createRecordStorage(storage, 'sync/');
   const store = createStore<SyncState>(() => ({
     isLoaded: false,
     entities: NO_ENTITIES,
