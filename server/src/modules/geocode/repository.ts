@@ -8,8 +8,8 @@ export interface PlaceSelection {
   regionVersion: number;
   /** Places with more of these among their area keys come first. */
   queryKeys: string[];
-  /** The query's last word, which may be the beginning of an area key. */
-  lastWord: string;
+  /** An area key that begins with this text also counts. */
+  areaPrefix: string | null;
   origin: LatLon | null;
 }
 
@@ -26,35 +26,32 @@ function getLonScale(point: LatLon): number {
   return getMetersPerLonDegree(point.lat) / METERS_PER_DEGREE;
 }
 
-/** `matchesSql` selects `key` and `place_id`. Its `parameters` start at $7. */
+/**
+ * Returns the most relevant places for each text of the array $7. `placeIdsSql` selects the IDs for one `term`.
+ * The subqueries around the arrays hide their sizes from the planner, which would otherwise scan whole tables.
+ */
 function listMatchedPlaces(
   db: Database,
-  {regionVersion, queryKeys, lastWord, origin}: PlaceSelection,
-  matchesSql: string,
+  {regionVersion, queryKeys, areaPrefix, origin}: PlaceSelection,
+  placeIdsSql: string,
   parameters: unknown[],
 ): Promise<IndexedPlace[]> {
+  const relevanceOrder = `area_count DESC, kind = 'settlement' DESC, distance, importance DESC, id`;
   return db.queryRows<IndexedPlace>(
-    `WITH ranked AS (
-       SELECT id, row_number() OVER (
-         PARTITION BY matches.key
-         ORDER BY
+    `SELECT ${PLACE_COLUMNS} FROM places WHERE region_version = $1 AND id = ANY(ARRAY(
+       SELECT id FROM unnest((SELECT $7::text[])) term, LATERAL (
+         SELECT id, kind, importance, (lat - $4) ^ 2 + ((lon - $5) * $6) ^ 2 AS distance,
            (SELECT count(*) FROM unnest(area_keys || nearby_keys) area_key
-            WHERE area_key = ANY($2) OR starts_with(area_key, $3)) DESC,
-           kind = 'settlement' DESC,
-           (lat - $4) ^ 2 + ((lon - $5) * $6) ^ 2,
-           importance DESC,
-           id
-       ) AS rank
-       FROM (${matchesSql}) matches JOIN places ON id = place_id AND region_version = $1
-     )
-     SELECT ${PLACE_COLUMNS} FROM places
-     WHERE region_version = $1 AND id = ANY(ARRAY(
-       SELECT id FROM ranked WHERE rank <= ${MAX_PLACES_PER_KEY} ORDER BY rank, id LIMIT ${MAX_PLACE_COUNT}
+            WHERE area_key = ANY($2) OR starts_with(area_key, $3)) AS area_count
+         FROM places WHERE region_version = $1 AND id = ANY(ARRAY(${placeIdsSql}))
+         ORDER BY ${relevanceOrder} LIMIT ${MAX_PLACES_PER_KEY}
+       ) matches
+       ORDER BY ${relevanceOrder} LIMIT ${MAX_PLACE_COUNT}
      ))`,
     [
       regionVersion,
       queryKeys,
-      lastWord,
+      areaPrefix,
       origin?.lat,
       origin?.lon,
       origin && getLonScale(origin),
@@ -68,12 +65,8 @@ export function listPlacesByKey(
   selection: PlaceSelection,
   keys: string[],
 ): Promise<IndexedPlace[]> {
-  // OFFSET 0 keeps one index lookup per key. Given thousands of keys, the planner would scan the table.
-  const matchesSql = `
-    SELECT key, place_id FROM unnest($7::text[]) query_key, LATERAL (
-      SELECT key, place_id FROM place_keys WHERE key = query_key AND region_version = $1 OFFSET 0
-    ) lookup`;
-  return listMatchedPlaces(db, selection, matchesSql, [keys]);
+  const placeIdsSql = 'SELECT place_id FROM place_keys WHERE region_version = $1 AND key = term';
+  return listMatchedPlaces(db, selection, placeIdsSql, [keys]);
 }
 
 /** A short prefix has too many keys to read, so the cells around the origin get scans of their own. */
@@ -82,20 +75,17 @@ export function listPlacesByPrefix(
   selection: PlaceSelection,
   prefixes: string[],
 ): Promise<IndexedPlace[]> {
-  const nearbyCellIndexes = selection.origin
-    ? listCellIndexesAround(selection.origin, NAME_CELL_SIZE_DEG)
-    : [];
+  const {origin} = selection;
+  const nearbyCellIndexes = origin ? listCellIndexesAround(origin, NAME_CELL_SIZE_DEG) : [];
   // "~" sorts after every character of a key.
-  const scanSql = `SELECT place_id FROM place_keys WHERE key >= prefix AND key < prefix || '~' AND region_version = $1`;
-  const matchesSql = `
-    SELECT prefix AS key, place_id FROM unnest($7::text[]) prefix, LATERAL (
-      (${scanSql} ORDER BY key LIMIT ${MAX_KEYS_PER_PREFIX_SCAN})
-      UNION
-      SELECT place_id FROM unnest($8::bigint[]) cell, LATERAL (
-        ${scanSql} AND cell_index = cell ORDER BY key LIMIT ${MAX_KEYS_PER_PREFIX_SCAN}
-      ) cell_scan
-    ) scans`;
-  return listMatchedPlaces(db, selection, matchesSql, [prefixes, [GLOBAL_CELL_INDEX, ...nearbyCellIndexes]]);
+  const scanSql = `SELECT place_id FROM place_keys WHERE region_version = $1 AND key >= term AND key < term || '~'`;
+  const placeIdsSql = `
+    (${scanSql} ORDER BY key LIMIT ${MAX_KEYS_PER_PREFIX_SCAN})
+    UNION ALL
+    SELECT place_id FROM unnest($8::bigint[]) cell, LATERAL (
+      ${scanSql} AND cell_index = cell ORDER BY key LIMIT ${MAX_KEYS_PER_PREFIX_SCAN}
+    ) cell_scan`;
+  return listMatchedPlaces(db, selection, placeIdsSql, [prefixes, [GLOBAL_CELL_INDEX, ...nearbyCellIndexes]]);
 }
 
 /** Returns each street's buildings whose number is nearest to `houseValue`, preferring the same side. */

@@ -6,7 +6,7 @@ import {matchPlace} from './ranking/matchPlace';
 import {MAX_COST_SPREAD, rankMatches} from './ranking/rankMatches';
 import {listNearestHouses, listPlacesByKey, listPlacesByPrefix} from './repository';
 import type {GeocodeResult} from './schemas';
-import {listCorrectedKeys, listExactKeys, listKeyPrefixes} from './text/lookupKeys';
+import {findAreaPrefix, listCorrectedKeys, listExactKeys, listKeyPrefixes} from './text/lookupKeys';
 import {parseQuery, type ParsedQuery} from './text/parseQuery';
 
 async function matchPlaces(
@@ -39,10 +39,14 @@ export async function searchIndex(
   origin: LatLon | null,
 ): Promise<GeocodeResult[]> {
   const query = parseQuery(text);
-  const lastWord = query.words.at(-1)?.text;
-  if (!lastWord) return [];
+  if (query.words.length === 0) return [];
 
-  const selection = {regionVersion, queryKeys: listExactKeys(query), lastWord, origin};
+  const selection = {
+    regionVersion,
+    queryKeys: listExactKeys(query),
+    areaPrefix: findAreaPrefix(query),
+    origin,
+  };
   const exactPlaces = await listPlacesByKey(db, selection, selection.queryKeys);
   const exactMatches = await matchPlaces(db, regionVersion, query, exactPlaces);
   const results = rankMatches(exactMatches, origin);

@@ -1,3 +1,4 @@
+import {Readable} from 'node:stream';
 import {getItem, sumBy} from '@domain/arrays';
 import {getDistanceM, type LatLon} from '@domain/geometry';
 import type {Database} from '../../db/database';
@@ -24,6 +25,12 @@ import {
   insertStreetPoints,
   type PointOfInterest,
 } from './repository';
+
+interface Batch {
+  streetPoints: StreetPoint[];
+  pointsOfInterest: PointOfInterest[];
+  progress: number;
+}
 
 const PLACE_BATCH_SIZE = 5000;
 const MIN_ROAD_POINT_SPACING_M = 60;
@@ -100,6 +107,13 @@ function listPointsOfInterest(features: Feature[]): PointOfInterest[] {
   });
 }
 
+async function* readBatches(pbfPath: string, catalog: PlaceCatalog): AsyncGenerator<Batch> {
+  for await (const {features, progress} of readFeatures(pbfPath, isIndexed)) {
+    const streetPoints = features.flatMap(feature => addFeature(catalog, feature));
+    yield {streetPoints, pointsOfInterest: listPointsOfInterest(features), progress};
+  }
+}
+
 /**
  * Builds the address index and the points of interest of the existing region `regionVersion`. Buildings are
  * written as they are read; only named places stay in memory. `reportProgress` receives 0 to 1.
@@ -111,13 +125,11 @@ export async function importPlaces(
   reportProgress: (fraction: number) => void,
 ): Promise<void> {
   const catalog = new PlaceCatalog();
-  for await (const {features, progress} of readFeatures(pbfPath, isIndexed)) {
-    await insertStreetPoints(
-      db,
-      regionVersion,
-      features.flatMap(feature => addFeature(catalog, feature)),
-    );
-    await insertPointsOfInterest(db, regionVersion, listPointsOfInterest(features));
+  // The stream decodes the next block while PostgreSQL stores the current one.
+  const batches: AsyncIterable<Batch> = Readable.from(readBatches(pbfPath, catalog));
+  for await (const {streetPoints, pointsOfInterest, progress} of batches) {
+    await insertStreetPoints(db, regionVersion, streetPoints);
+    await insertPointsOfInterest(db, regionVersion, pointsOfInterest);
     reportProgress(progress * READ_PROGRESS_FRACTION);
   }
   catalog.addPostcodes();

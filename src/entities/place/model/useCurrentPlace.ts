@@ -1,5 +1,4 @@
 import {useCallback, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useServices} from '@/shared/services/services';
 import type {NamedPlace} from './namedPlace';
 import {useDescribePoint} from './useDescribePoint';
@@ -8,7 +7,6 @@ export type LocationStatus = 'idle' | 'locating' | 'denied' | 'unavailable';
 
 /** `findCurrentPlace` prompts for the permission. When it resolves to null, `locationStatus` gives the cause. */
 export function useCurrentPlace() {
-  const {t} = useTranslation();
   const {location, permissions} = useServices();
   const describePoint = useDescribePoint();
   const [locationStatus, setLocationStatus] = useState<LocationStatus>('idle');
@@ -20,10 +18,10 @@ export function useCurrentPlace() {
       return null;
     }
     const fix = await location.getCurrentFix();
-    const place = fix && (await describePoint(fix, t('place.mapPoint')));
+    const place = fix && (await describePoint(fix));
     setLocationStatus(place ? 'idle' : 'unavailable');
     return place;
-  }, [describePoint, location, permissions, t]);
+  }, [describePoint, location, permissions]);
 
   return {findCurrentPlace, locationStatus};
 }

@@ -3,9 +3,11 @@ import {useTranslation} from 'react-i18next';
 import {MAX_ADDRESS_LENGTH} from '@domain/place';
 import {SearchField} from '@/shared/forms/SearchField';
 import {EmptyState} from '@/shared/ui/EmptyState';
+import {Screen} from '@/shared/ui/Screen';
 import type {NamedPlace} from '../model/namedPlace';
 import {useAddressSearch} from '../model/useAddressSearch';
-import {ModalScreen} from './ModalScreen';
+import {FullScreenModal} from './FullScreenModal';
+import {MapPointPicker} from './MapPointPicker';
 import {RecentPlaces} from './RecentPlaces';
 import {SearchResults} from './SearchResults';
 import {SearchShortcuts} from './SearchShortcuts';
@@ -23,26 +25,40 @@ export function AddressSearch({title, initialText = '', onSelect, onClose}: Addr
   const {t} = useTranslation();
   const search = useAddressSearch(initialText, onSelect);
 
-  return (
-    <ModalScreen
-      title={title}
-      onBack={onClose}
-      headerContent={
-        <SearchField
-          autoFocus
-          label={t('place.searchLabel')}
-          value={search.text}
-          maxLength={MAX_ADDRESS_LENGTH}
-          isLoading={search.hasQuery && search.isSearching}
-          onChangeText={search.setText}
+  if (search.mapPicker.isOpen) {
+    return (
+      <FullScreenModal onBack={search.mapPicker.close}>
+        <MapPointPicker
+          initialPoint={search.mapCenter}
+          onSelect={search.selectPlace}
+          onBack={search.mapPicker.close}
         />
-      }>
-      {!search.hasQuery && <SearchShortcuts search={search} />}
-      <RecentPlaces search={search} />
-      {search.hasQuery && <SearchResults search={search} />}
-      {!search.hasQuery && search.recentPlaces?.length === 0 && (
-        <EmptyState icon={MapPin} title={t('place.empty.title')} message={t('place.empty.message')} />
-      )}
-    </ModalScreen>
+      </FullScreenModal>
+    );
+  }
+
+  return (
+    <FullScreenModal onBack={onClose}>
+      <Screen
+        title={title}
+        onBack={onClose}
+        headerContent={
+          <SearchField
+            autoFocus
+            label={t('place.searchLabel')}
+            value={search.text}
+            maxLength={MAX_ADDRESS_LENGTH}
+            isLoading={search.hasQuery && search.isSearching}
+            onChangeText={search.setText}
+          />
+        }>
+        {!search.hasQuery && <SearchShortcuts search={search} />}
+        <RecentPlaces search={search} />
+        {search.hasQuery && <SearchResults search={search} />}
+        {!search.hasQuery && search.recentPlaces?.length === 0 && (
+          <EmptyState icon={MapPin} title={t('place.empty.title')} message={t('place.empty.message')} />
+        )}
+      </Screen>
+    </FullScreenModal>
   );
 }

@@ -2,10 +2,12 @@ import type {LucideIcon} from 'lucide-react-native';
 import Building from 'lucide-react-native/icons/building';
 import Crosshair from 'lucide-react-native/icons/crosshair';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import MapPinned from 'lucide-react-native/icons/map-pinned';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Signpost from 'lucide-react-native/icons/signpost';
 import Warehouse from 'lucide-react-native/icons/warehouse';
 import {useTranslation} from 'react-i18next';
+import {Button} from '@/shared/ui/Button';
 import {EmptyState} from '@/shared/ui/EmptyState';
 import {ErrorBanner, ErrorState} from '@/shared/ui/ErrorState';
 import {SkeletonList} from '@/shared/ui/Skeleton';
@@ -38,7 +40,14 @@ export function SearchResults({search}: {search: AddressSearchModel}) {
     if (search.isSearching) return <SkeletonList />;
     if (hasRecentMatches) return null;
     return (
-      <EmptyState icon={SearchX} title={t('place.noResults.title')} message={t('place.noResults.message')} />
+      <EmptyState icon={SearchX} title={t('place.noResults.title')} message={t('place.noResults.message')}>
+        <Button
+          variant="secondary"
+          icon={MapPinned}
+          label={t('place.chooseOnMap')}
+          onPress={search.mapPicker.open}
+        />
+      </EmptyState>
     );
   }
 
@@ -47,7 +56,7 @@ export function SearchResults({search}: {search: AddressSearchModel}) {
       <PlaceSection title={t('place.results')}>
         {results.map(result => (
           <PlaceRow
-            key={`${result.name}\n${result.detail}`}
+            key={[result.label, result.precision, result.lat, result.lon].join()}
             place={convertToPlace(result, t('place.mapPoint'))}
             icon={PRECISION_ICONS[result.precision]}
             tone={result.precision === 'approximate' ? 'warning' : 'brand'}

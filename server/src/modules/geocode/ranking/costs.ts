@@ -19,9 +19,9 @@ export const COSTS = {
   houseNumberGap: 0.15,
   houseNumberPart: 0.05,
   nearbyArea: 0.3,
-  incompleteArea: 0.1,
-  omittedStreetType: 0.05,
-  extraGenericWord: 0.1,
+  incompleteArea: 0.35,
+  omittedGenericWords: 0.08,
+  extraGenericWord: 0.35,
   /** Multiplied by ln(1 + distance in km). */
   distance: 0.08,
   /** Multiplied by the place's importance. */

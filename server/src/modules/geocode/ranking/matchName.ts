@@ -12,7 +12,7 @@ export interface NameMatch extends WordRange {
   cost: number;
 }
 
-const FORM_COSTS = {full: 0, core: COSTS.omittedStreetType, partial: COSTS.partialName};
+const FORM_COSTS = {full: 0, core: COSTS.omittedGenericWords, partial: COSTS.partialName};
 const MIN_LENGTH_FOR_TYPO = 4;
 const MIN_LENGTH_FOR_TWO_TYPOS = 10;
 

@@ -69,19 +69,27 @@ function takeInexactAreas({query, place, unmatched}: MatchContext): {
 
 /** A generic word may also be contracted, as `boulevard` is to `bd`. */
 function isAbbreviation(word: QueryWord, nameWord: string): boolean {
+  if (/\d/.test(word.text)) return word.text === nameWord;
   if (nameWord.startsWith(word.text)) return true;
   if (!word.isGeneric || word.text[0] !== nameWord[0]) return false;
   return new RegExp([...word.text].join('.*')).test(nameWord);
 }
 
-/** Takes the words that stand for parts of the name that its key omits. */
-function takeAbbreviations({place, nameMatch, unmatched}: MatchContext): void {
-  const omittedText = nameMatch.form === 'full' ? place.street : `${nameMatch.name} ${place.street}`;
-  const nameWords = splitNameWords(omittedText);
-  unmatched.removeWords(word => nameWords.some(nameWord => isAbbreviation(word, nameWord)));
-  if (!splitNameWords(nameMatch.name).some(nameWord => STREET_TYPES.has(nameWord))) {
-    unmatched.removeWords(word => IMPLIED_STREET_TYPES.has(word.text));
-  }
+/**
+ * Takes the words that stand for parts of the name that its key omits. Returns whether the query then has
+ * the whole name with its street type, which distinguishes "Marktstr." from "Marktplatz".
+ */
+function takeAbbreviations({place, nameMatch, unmatched}: MatchContext): boolean {
+  const nameWords = splitNameWords(nameMatch.name);
+  const streetTypes = nameWords.filter(nameWord => STREET_TYPES.has(nameWord));
+  const omittedWords = [...(nameMatch.form === 'full' ? [] : nameWords), ...splitNameWords(place.street)];
+  const abbreviations = unmatched.removeWords(word =>
+    omittedWords.some(omitted => isAbbreviation(word, omitted)),
+  );
+  if (streetTypes.length === 0) unmatched.removeWords(word => IMPLIED_STREET_TYPES.has(word.text));
+
+  if (nameMatch.form !== 'core') return nameMatch.form === 'full';
+  return streetTypes.every(streetType => abbreviations.some(word => isAbbreviation(word, streetType)));
 }
 
 /** Takes the unknown words before `addressStartIndex` as the addressee, and returns their cost. */
@@ -123,7 +131,7 @@ function matchRemainingWords(
   const hasArea = unmatched.removeKeys(place.areaKeys);
   unmatched.removeKeys(getCountryKeys(place.countryCode));
   unmatched.removeKeys([getHouseKey(place.houseNumber).replaceAll('-', '')]);
-  takeAbbreviations(context);
+  const isNameComplete = takeAbbreviations(context);
   const {nearbyCost, spellingCost} = takeInexactAreas(context);
   const companyCost = houseNumber
     ? takeCompany(context, Math.min(nameMatch.startIndex, houseNumber.startIndex))
@@ -133,10 +141,10 @@ function matchRemainingWords(
   if (countSignificantWords(extraWords) > countSignificantWords(query.words) / 2) return null;
 
   const isSpelledExactly = nameMatch.isSpelledExactly && spellingCost === 0;
-  const isAreaConfirmed = hasPostcode || (hasArea && nameMatch.form !== 'partial');
+  const isAreaConfirmed = hasPostcode || (hasArea && isNameComplete);
   const isContradicted =
     companyCost === COSTS.unseparatedCompany ||
-    extraWords.some(word => !word.isGeneric || STREET_TYPES.has(word.text));
+    extraWords.some(word => !isNameComplete || !word.isGeneric || STREET_TYPES.has(word.text));
   return {
     place,
     houseNumber,

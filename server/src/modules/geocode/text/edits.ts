@@ -20,13 +20,13 @@ export function isWithinEditDistance(left: string, right: string, maxEditCount: 
 
   let index = 0;
   while (left[index] === right[index]) index++;
-  const matchesAfterSkipping = (leftCount: number, rightCount: number) =>
-    isWithinEditDistance(left.slice(index + leftCount), right.slice(index + rightCount), maxEditCount - 1);
-  const isTransposed = left[index] === right[index + 1] && left[index + 1] === right[index];
+  const leftRest = left.slice(index + 1);
+  const rightRest = right.slice(index + 1);
+  const isTransposed = left[index] === rightRest[0] && leftRest[0] === right[index];
   return (
-    matchesAfterSkipping(1, 1) ||
-    matchesAfterSkipping(1, 0) ||
-    matchesAfterSkipping(0, 1) ||
-    (isTransposed && matchesAfterSkipping(2, 2))
+    isWithinEditDistance(leftRest, rightRest, maxEditCount - 1) ||
+    isWithinEditDistance(leftRest, right.slice(index), maxEditCount - 1) ||
+    isWithinEditDistance(left.slice(index), rightRest, maxEditCount - 1) ||
+    (isTransposed && isWithinEditDistance(leftRest.slice(1), rightRest.slice(1), maxEditCount - 1))
   );
 }

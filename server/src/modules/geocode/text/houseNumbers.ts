@@ -33,5 +33,6 @@ function expandRange(houseKey: string): string[] {
 
 /** Returns the key of each number in a list or a range: `2-6;9` covers 2, 4, 6 and 9. */
 export function listHouseKeys(houseNumber: string): string[] {
+  if (/^\d+[a-z]?$/i.test(houseNumber)) return [houseNumber.toLowerCase()];
   return [...new Set(houseNumber.split(/[;,]/).map(getHouseKey).flatMap(expandRange))].filter(Boolean);
 }

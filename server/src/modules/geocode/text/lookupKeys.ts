@@ -1,15 +1,24 @@
 import {listSingleEdits} from './edits';
 import type {ParsedQuery} from './parseQuery';
+import {STREET_TYPES} from './vocabulary';
 
 // These limits bound the number of index lookups for a query of any length.
 const MAX_EDITED_CHARACTER_COUNT = 100;
 const MAX_PREFIX_COUNT = 12;
+const MAX_SUFFIX_COUNT = 2;
 
 const MIN_STEM_LENGTH = 3;
 const MAX_SUFFIX_LENGTH = 9;
 
 export function listExactKeys({spans}: ParsedQuery): string[] {
   return [...new Set(spans.flatMap(span => [span.fullText, span.coreText]))].filter(Boolean);
+}
+
+/** Returns the last word if it may be an incomplete city or postcode after a name. */
+export function findAreaPrefix({words}: ParsedQuery): string | null {
+  const significantWords = words.filter(word => !word.isGeneric);
+  const lastText = significantWords.slice(1).at(-1)?.text ?? '';
+  return /^(?:[a-z]{2}|\d{4})/.test(lastText) ? lastText : null;
 }
 
 /** Returns the texts that may be the beginning of a key. Inside a query, very short ones are too ambiguous. */
@@ -29,7 +38,7 @@ function listStems(text: string): string[] {
 }
 
 /** Returns the keys that the query may mean if it has a typo. */
-export function listCorrectedKeys({spans}: ParsedQuery): string[] {
+export function listCorrectedKeys({spans, words}: ParsedQuery): string[] {
   const texts = [...new Set(spans.map(span => span.coreText))].filter(text => /^[a-z]{3,}\d*$/.test(text));
   const keys: string[] = [];
   let characterCount = 0;
@@ -38,5 +47,10 @@ export function listCorrectedKeys({spans}: ParsedQuery): string[] {
     if (characterCount > MAX_EDITED_CHARACTER_COUNT) break;
     keys.push(...listSingleEdits(text), ...listStems(text));
   }
-  return [...new Set(keys)].filter(key => !texts.includes(key));
+  // A name that consists of street types, such as "Chausseestraße", has no key without its suffix.
+  const suffixes = words.filter(word => word.isSuffix).slice(0, MAX_SUFFIX_COUNT);
+  const compoundKeys = keys
+    .filter(key => STREET_TYPES.has(key))
+    .flatMap(key => suffixes.map(suffix => key + suffix.text));
+  return [...new Set([...keys, ...compoundKeys])].filter(key => !texts.includes(key));
 }

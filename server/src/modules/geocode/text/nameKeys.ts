@@ -32,17 +32,20 @@ function getPartialTexts(coreWords: string[], kind: PlaceKind): string[] {
   return texts.filter(text => DISTINCTIVE_TEXT.test(text));
 }
 
+/** "Straße 52" and "Ringstraße" have no word to omit, but can be written "Str. 52" and "Ringstr.". */
+function getAbbreviatedKeys(words: string[]): NameKey[] {
+  return words.flatMap((word, index): NameKey[] =>
+    STREET_TYPES.has(word) ? [{text: words.with(index, word.slice(0, 3)).join(''), form: 'full'}] : [],
+  );
+}
+
 export function getNameKeys(name: string, kind: PlaceKind): NameKey[] {
   if (kind === 'postcode') return [{text: getPostcodeKey(name), form: 'full'}];
 
   const words = splitNameWords(name);
   const coreWords = words.filter(word => !isGenericWord(word));
   const fullKey: NameKey = {text: words.join(''), form: 'full'};
-  if (!DISTINCTIVE_TEXT.test(coreWords.join(''))) {
-    // "Straße 52" cannot omit its street type, but it can be written "Str. 52".
-    const abbreviatedWords = words.map(word => (STREET_TYPES.has(word) ? word.slice(0, 3) : word));
-    return [fullKey, {text: abbreviatedWords.join(''), form: 'full'}];
-  }
+  if (!DISTINCTIVE_TEXT.test(coreWords.join(''))) return [fullKey, ...getAbbreviatedKeys(words)];
   return [
     fullKey,
     {text: coreWords.join(''), form: 'core'},

@@ -69,7 +69,7 @@ function listSpansFrom(words: QueryWord[], startIndex: number): QuerySpan[] {
 }
 
 function continuesHouseNumber({text, separator}: QueryWord): boolean {
-  if (/^\d{1,3}$/.test(text)) return /^ ?[-–/+] ?$/.test(separator);
+  if (/^\d{1,3}$/.test(text)) return /^(?: ?[-–/+] ?|[,;])$/.test(separator);
   return (/^[a-z]$/.test(text) || HOUSE_NUMBER_SUFFIXES.has(text)) && /^[-/ ]?$/.test(separator);
 }
 
