@@ -62,7 +62,7 @@ export interface Leg {
 export const LIMIT_KINDS = ['height', 'width', 'length', 'weight', 'axle_load'] as const;
 export type LimitKind = (typeof LIMIT_KINDS)[number];
 
-export const TRAFFIC_CAUSES = ['jam', 'roadworks', 'accident', 'obstruction'] as const;
+export const TRAFFIC_CAUSES = ['jam', 'roadworks', 'accident', 'obstruction', 'closure'] as const;
 export type TrafficCause = (typeof TRAFFIC_CAUSES)[number];
 
 export type Hazard = {offsetM: number; lengthM: number} & (

@@ -8,6 +8,7 @@ import {createGeocoder, type Geocoder} from './modules/geocode/geocoder';
 import {createEmbeddedEngine} from './modules/routing/engine/embeddedEngine';
 import {createHttpEngine} from './modules/routing/engine/httpEngine';
 import type {RoutingEngine} from './modules/routing/engine/routingEngine';
+import {createPathCache, type PathCache} from './modules/routing/path/pathCache';
 import {createTileStore, type TileStore} from './modules/tiles/tileStore';
 import {loadTariffs, type Tariffs} from './modules/tolls/tariffs';
 
@@ -19,6 +20,7 @@ export interface Dependencies {
   feedClient: FeedClient;
   geocoder: Geocoder;
   routingEngine: RoutingEngine;
+  pathCache: PathCache;
   tariffs: Tariffs;
   tileStore: TileStore;
 }
@@ -50,6 +52,7 @@ export async function openDependencies(
     feedClient: overrides.feedClient ?? createFeedClient(),
     geocoder: overrides.geocoder ?? createGeocoder(db),
     routingEngine,
+    pathCache: overrides.pathCache ?? createPathCache(),
     tariffs: overrides.tariffs ?? loadTariffs(),
     tileStore,
     async close() {

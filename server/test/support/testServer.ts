@@ -3,6 +3,7 @@ import supertest from 'supertest';
 import {afterAll, beforeAll, beforeEach} from 'vitest';
 import {TEST_NOW} from '../../../test/factories/time';
 import {createDatabaseIfMissing, dropDatabase, generateTemporaryDatabaseUrl} from '../../dev/databaseAdmin';
+import {SAMPLE_PBF_PATH} from '../../dev/devRegion';
 import {DEV_DEFAULTS, readDevEnvironment} from '../../dev/environment';
 import {createApp} from '../../src/app';
 import {parseConfig} from '../../src/config';
@@ -12,6 +13,7 @@ import {hashPassword} from '../../src/modules/auth/passwords';
 import {createSession} from '../../src/modules/auth/sessions';
 import {createTeam} from '../../src/modules/teams/service';
 import {insertUser} from '../../src/modules/users/repository';
+import {importRegion} from '../../src/region/importRegion';
 import {startHttpServer} from '../../src/server';
 
 export const TEST_PASSWORD = 'correct horse battery';
@@ -29,9 +31,10 @@ function createTestClock() {
 
 /**
  * Runs the API on its own database for the tests of one file. Tests isolate themselves by creating teams.
- * `settings` are environment variables, and `overrides` replace dependencies.
+ * `settings` are environment variables, and `overrides` replace dependencies. `region` is 'sample' or the
+ * path of an extract to import; its graph is built once and reused by later runs.
  */
-export function setUpTestServer({settings = {}, overrides = {}} = {}) {
+export function setUpTestServer({settings = {}, overrides = {}, region} = {}) {
   const databaseUrl = generateTemporaryDatabaseUrl(readDevEnvironment().DATABASE_URL);
   let httpServer;
 
@@ -73,6 +76,13 @@ export function setUpTestServer({settings = {}, overrides = {}} = {}) {
     const config = parseConfig({...DEV_DEFAULTS, DATABASE_URL: databaseUrl, ...settings});
     const logger = createLogger('info', {write: line => server.logLines.push(line)});
     server.dependencies = await openDependencies(config, {clock: server.clock, logger, ...overrides});
+    if (region) {
+      await importRegion(server.dependencies.db, {
+        pbfPath: region === 'sample' ? SAMPLE_PBF_PATH : region,
+        regionDirectory: config.REGION_DIRECTORY,
+        reportProgress: () => undefined,
+      });
+    }
     httpServer = await startHttpServer(createApp(server.dependencies), '127.0.0.1', 0);
     server.url = httpServer.url;
   });

@@ -1,6 +1,9 @@
 import {z} from 'zod';
 import {ApiError} from '../../http/apiError';
 import {defineOperation} from '../../http/operation';
+import {listRoadPoints} from '../../region/repository';
+import {probeEngine} from '../routing/engine/probeEngine';
+import {getActiveRegion} from '../routing/routingContext';
 
 export const healthOperations = [
   defineOperation({
@@ -10,10 +13,13 @@ export const healthOperations = [
     path: '/health',
     access: 'public',
     response: z.object({status: z.literal('ok')}),
-    async handleRequest({db}) {
+    async handleRequest({db, routingEngine}) {
       await db.execute('SELECT 1').catch(() => {
         throw new ApiError(503, 'service_unavailable', 'PostgreSQL is unreachable');
       });
+      const region = await getActiveRegion(db);
+      if (!(await probeEngine(routingEngine, region, await listRoadPoints(db, region.version))))
+        throw new ApiError(503, 'service_unavailable', `Valhalla does not have graph ${region.graphId}`);
       return {status: 'ok' as const};
     },
   }),

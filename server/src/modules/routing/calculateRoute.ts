@@ -1,7 +1,88 @@
+import {getItem} from '@domain/arrays';
+import {ROUTE_PREFERENCES} from '@domain/directions';
+import {getVehicleProfile} from '@domain/vehicle';
 import type {Dependencies} from '../../dependencies';
-import {createUnavailableError} from './engine/routingEngine';
-import type {RouteRequest, RouteResponse} from './schemas';
+import {listRoadPoints} from '../../region/repository';
+import {getTrafficSnapshot} from '../traffic/trafficSnapshot';
+import {estimateFuelCostPerKm, selectCandidate, type Candidate} from './choice/candidate';
+import {findAlternatives} from './choice/findAlternatives';
+import {isClearlyBetter, planWithCurrentLeg} from './choice/keepCurrentLeg';
+import {createDirections} from './directions/createDirections';
+import {findOpenLeg} from './leg/findOpenLeg';
+import {createLegClock, type Itinerary} from './leg/timeline';
+import {createEndpoint, createLegQuery, planLegs} from './planLegs';
+import {assertStopCount, assertStopsInRegion, createNoLegalRouteError} from './refusals';
+import {getActiveRegion, type RoutingContext} from './routingContext';
+import type {RequestStop, RouteRequest, RouteResponse} from './schemas';
 
-export function calculateRoute(_dependencies: Dependencies, _request: RouteRequest): Promise<RouteResponse> {
-  return Promise.reject(createUnavailableError('No region is imported; run import:region'));
+/** Returns the index of the end of a failed leg that is cut off from the main roads of the region. */
+async function findIsolatedStopIndex(
+  context: RoutingContext,
+  itinerary: Itinerary,
+  stopIndex: number,
+): Promise<number> {
+  const mainRoadPoint = getItem(await listRoadPoints(context.dependencies.db, context.region.version), 0);
+  const clock = createLegClock(itinerary, []);
+  const findLeg = (origin: RequestStop, destination: RequestStop) =>
+    findOpenLeg(context, createLegQuery(createEndpoint(origin), createEndpoint(destination), clock));
+
+  if (await findLeg(getItem(itinerary.stops, stopIndex - 1), mainRoadPoint)) return stopIndex;
+  return (await findLeg(mainRoadPoint, getItem(itinerary.stops, stopIndex))) ? stopIndex - 1 : stopIndex;
+}
+
+async function planFastestCandidate(context: RoutingContext, itinerary: Itinerary): Promise<Candidate> {
+  const {stops} = itinerary;
+  const result = await planLegs(context, itinerary);
+  if ('legs' in result)
+    return {legs: result.legs, preferences: [], directions: createDirections(context, stops, result.legs)};
+
+  await assertStopsInRegion(context.dependencies.routingEngine, context.region, stops);
+  throw createNoLegalRouteError(
+    stops,
+    await findIsolatedStopIndex(context, itinerary, result.unreachableStopIndex),
+  );
+}
+
+function listChoices(candidates: readonly Candidate[], fuelCostPerKm: number): RouteResponse['alternatives'] {
+  const winners = ROUTE_PREFERENCES.map(preference => selectCandidate(candidates, preference, fuelCostPerKm));
+  return [...new Set(winners)].map(winner => ({
+    ...winner.directions,
+    preferences: ROUTE_PREFERENCES.filter((_preference, index) => winners[index] === winner),
+  }));
+}
+
+/** Returns a verified route, or throws a 422 `ApiError` whose `details.stopIndex` names the stop. */
+export async function calculateRoute(
+  dependencies: Dependencies,
+  request: RouteRequest,
+): Promise<RouteResponse> {
+  const {stops, hasHazmat, tunnelCode, avoidWaterZones, currentLegPolyline, preference = 'fastest'} = request;
+  assertStopCount(stops);
+  const [region, traffic] = await Promise.all([
+    getActiveRegion(dependencies.db),
+    getTrafficSnapshot(dependencies),
+  ]);
+  const vehicle = getVehicleProfile(request.vehicle);
+  const context = {dependencies, region, traffic, vehicle, hazmat: {hasHazmat, tunnelCode, avoidWaterZones}};
+  const departAt = request.departAt ?? dependencies.clock.getNow().toISOString();
+  const itinerary = {stops, departAt, driverHours: request.driverHours ?? null};
+  const fuelCostPerKm = request.fuelCostPerKm ?? estimateFuelCostPerKm(vehicle);
+
+  const fastest = await planFastestCandidate(context, itinerary);
+  const needsAlternatives = preference !== 'fastest' || request.includeAlternatives;
+  const candidates = [
+    fastest,
+    ...(needsAlternatives ? await findAlternatives(context, itinerary, fastest) : []),
+  ];
+  const best = selectCandidate(candidates, preference, fuelCostPerKm);
+  const alternatives = request.includeAlternatives ? listChoices(candidates, fuelCostPerKm) : [];
+
+  const current = currentLegPolyline
+    ? await planWithCurrentLeg(context, itinerary, currentLegPolyline, best)
+    : null;
+  if (current && !isClearlyBetter(best.directions, current, preference, fuelCostPerKm))
+    return {...current, alternatives, timeSavedMin: null};
+
+  const timeSavedMin = current ? Math.round(current.durationMin - best.directions.durationMin) : 0;
+  return {...best.directions, alternatives, timeSavedMin: timeSavedMin > 0 ? timeSavedMin : null};
 }

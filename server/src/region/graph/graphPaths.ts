@@ -7,5 +7,7 @@ export function getGraphPaths(graphDirectory: string) {
     /** One `WayRow` per line. */
     waysPath: path.join(graphDirectory, 'ways.jsonl'),
     roadPointsPath: path.join(graphDirectory, 'road-points.json'),
+    /** The configuration for a Valhalla service behind `VALHALLA_URL`. */
+    serviceConfigPath: path.join(graphDirectory, 'valhalla.json'),
   };
 }

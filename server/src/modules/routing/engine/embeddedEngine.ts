@@ -35,7 +35,6 @@ function createPool({maxProcessCount, maxQueueLength}: PoolLimits, logger: Logge
   const pool = new Tinypool({
     filename: getWorkerPath('valhalla'),
     runtime: 'child_process',
-    serialization: 'advanced',
     minThreads: 1,
     maxThreads: maxProcessCount,
     maxQueue: maxQueueLength,

@@ -17,8 +17,7 @@ async function postAction(baseUrl: string, action: EngineAction, request: object
     body: JSON.stringify(request),
     signal: AbortSignal.timeout(getActionTimeoutMs(action)),
   });
-  const isJson = response.headers.get('content-type')?.includes('json');
-  if (response.ok) return isJson ? response.json() : new Uint8Array(await response.arrayBuffer());
+  if (response.ok) return response.json();
   if (response.status !== 400) throw new Error(`Valhalla answered ${action} with status ${response.status}`);
 
   const refusal = refusalSchema.parse(await response.json());

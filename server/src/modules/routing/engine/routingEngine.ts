@@ -5,8 +5,8 @@ export type EngineAction = 'route' | 'trace_route' | 'trace_attributes' | 'locat
 
 export interface RoutingEngine {
   /**
-   * Returns Valhalla's JSON response, or a `Uint8Array` when `request.format` is `pbf`. Rejects with
-   * `EngineRefusalError` when Valhalla refuses the request, and with a 503 `ApiError` when it is unavailable.
+   * Returns Valhalla's JSON response. Rejects with `EngineRefusalError` when Valhalla refuses the request,
+   * and with a 503 `ApiError` when it is unavailable.
    */
   runAction<Response>(region: Region, action: EngineAction, request: object): Promise<Response>;
   close(): Promise<void>;

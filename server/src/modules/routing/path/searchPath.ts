@@ -1,0 +1,103 @@
+import {getItem} from '@domain/arrays';
+import {hashText} from '../../../hash';
+import {listWays} from '../../../region/repository';
+import {EngineRefusalError} from '../engine/routingEngine';
+import {UNRESTRICTED_COSTING} from '../engine/valhallaRequest';
+import {
+  TRACE_ATTRIBUTES,
+  type ValhallaLeg,
+  type ValhallaRoute,
+  type ValhallaTrace,
+} from '../engine/valhallaResponse';
+import type {RoutingContext} from '../routingContext';
+import {createRoadPath} from './createRoadPath';
+import type {RoadPath} from './roadPath';
+
+type SearchAction = 'route' | 'trace_route';
+
+export type SearchRequest = Record<string, unknown>;
+
+const OUTPUT_OPTIONS = {directions_type: 'maneuvers', turn_lanes: true};
+// Distance limit, unconnected regions, no road nearby, and no path.
+const NO_PATH_CODES = [154, 170, 171, 442];
+const UNMATCHED_COST_FACTOR_CODES = [173, 233];
+const REPLACED_OPTION_WARNING_CODE = 500;
+
+async function requestLeg(
+  context: RoutingContext,
+  action: SearchAction,
+  request: SearchRequest,
+): Promise<ValhallaLeg | null> {
+  const {routingEngine} = context.dependencies;
+  try {
+    const {trip} = await routingEngine.runAction<ValhallaRoute>(context.region, action, {
+      ...request,
+      ...OUTPUT_OPTIONS,
+    });
+    // Valhalla replaces an out-of-range dimension with a default and only emits a warning.
+    const warning = trip.warnings?.find(({code}) => code === REPLACED_OPTION_WARNING_CODE);
+    if (warning) throw new RangeError(`Valhalla replaced a costing option: ${warning.text}`);
+    return getItem(trip.legs, 0);
+  } catch (error) {
+    if (!(error instanceof EngineRefusalError)) throw error;
+    if (action === 'trace_route' || NO_PATH_CODES.includes(error.valhallaCode)) return null;
+    // Cost factors are preferences, so a shape that does not match the graph must not prevent a route.
+    if (request.linear_cost_factors && UNMATCHED_COST_FACTOR_CODES.includes(error.valhallaCode))
+      return requestLeg(context, action, {...request, linear_cost_factors: undefined});
+    throw error;
+  }
+}
+
+/** Returns the graph edges under `leg`. A leg that cannot be traced cannot be verified, and is not used. */
+async function traceLeg(
+  {dependencies, region}: RoutingContext,
+  leg: ValhallaLeg,
+): Promise<ValhallaTrace | null> {
+  try {
+    return await dependencies.routingEngine.runAction<ValhallaTrace>(region, 'trace_attributes', {
+      encoded_polyline: leg.shape,
+      shape_match: 'walk_or_snap',
+      filters: {action: 'include', attributes: TRACE_ATTRIBUTES},
+      ...UNRESTRICTED_COSTING,
+    });
+  } catch (error) {
+    if (!(error instanceof EngineRefusalError)) throw error;
+    dependencies.logger.warn({err: error}, 'Discarded a leg that trace_attributes cannot match');
+    return null;
+  }
+}
+
+async function requestPath(
+  context: RoutingContext,
+  action: SearchAction,
+  request: SearchRequest,
+): Promise<RoadPath | null> {
+  const leg = await requestLeg(context, action, request);
+  const trace = leg && (await traceLeg(context, leg));
+  if (!trace) return null;
+  const wayIds = new Set(trace.edges.map(edge => edge.way_id));
+  return createRoadPath(
+    leg,
+    trace,
+    await listWays(context.dependencies.db, context.region.version, [...wayIds]),
+    context,
+  );
+}
+
+/**
+ * Returns the path for a Valhalla request, or null when there is none. Only the search is cached:
+ * verification and traffic run on every use, so no entry ever needs to be invalidated.
+ */
+export async function searchPath(
+  context: RoutingContext,
+  action: SearchAction,
+  request: SearchRequest,
+): Promise<RoadPath | null> {
+  const {dependencies, region, vehicle, hazmat} = context;
+  const cacheKey = hashText(JSON.stringify([region.version, vehicle, hazmat, request])).toString('base64');
+  const cacheEntry = dependencies.pathCache.get(cacheKey) ?? {
+    path: await requestPath(context, action, request),
+  };
+  dependencies.pathCache.set(cacheKey, cacheEntry);
+  return cacheEntry.path;
+}

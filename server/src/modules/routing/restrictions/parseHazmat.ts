@@ -1,0 +1,35 @@
+import {TUNNEL_CATEGORIES} from '@domain/hazmat';
+import type {Tags} from '../../../region/osm/types';
+import {parseConditionalRules} from './conditionalRules';
+import {parseAccessLevel} from './parseAccess';
+import type {Direction, Restriction, RestrictionSubject} from './restriction';
+
+const HAZMAT_KEY =
+  /^hazmat(?::(water|[A-E]|adr_tunnel_cat|tunnel_cat))?(?::(forward|backward))?(?::conditional)?$/;
+
+function createTunnelSubject(letter: string): RestrictionSubject | null {
+  const category = TUNNEL_CATEGORIES.find(candidate => candidate === letter.trim().toUpperCase());
+  return category ? {kind: 'tunnel', category} : null;
+}
+
+function parseSubject(subkey: string | undefined, value: string): RestrictionSubject | null {
+  if (subkey?.endsWith('tunnel_cat')) return createTunnelSubject(value);
+  // Whether a delivery of dangerous goods is exempt depends on a local permit, so "destination" is a ban.
+  if (parseAccessLevel(value) === 'yes') return null;
+  if (!subkey) return {kind: 'hazmat'};
+  return subkey === 'water' ? {kind: 'water'} : createTunnelSubject(subkey);
+}
+
+/** Returns general bans on dangerous goods, water protection zones and ADR tunnel categories. */
+export function parseHazmat(tags: Tags, direction: Direction): Restriction[] {
+  return Object.entries(tags).flatMap(([key, text]) => {
+    const [matchedKey, subkey, keyDirection = direction] = HAZMAT_KEY.exec(key) ?? [];
+    if (!matchedKey || keyDirection !== direction) return [];
+
+    const rules = text.includes('@') ? parseConditionalRules(text) : [{value: text, period: null}];
+    return rules.flatMap(({value, period}) => {
+      const subject = parseSubject(subkey, value);
+      return subject ? {...subject, isDestinationExempt: false, period} : [];
+    });
+  });
+}
