@@ -1,14 +1,13 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import type {Dependencies} from '../src/dependencies';
-import {resolveUserPath, SERVER_DIRECTORY} from '../src/paths';
+import {resolveUserPath} from '../src/paths';
 import {calculateGraphId} from '../src/region/graph/buildGraph';
 import {importRegion} from '../src/region/importRegion';
 import {createProgressPrinter} from '../src/region/progress';
 import {findActiveRegion} from '../src/region/repository';
 import {readDevEnvironment} from './environment';
-
-export const SAMPLE_PBF_PATH = path.join(SERVER_DIRECTORY, 'dev/sample-region/sample-region.osm.pbf');
+import {SAMPLE_PBF_PATH} from './sample-region/paths';
 
 export function getDevPbfPath(): string {
   return resolveUserPath(readDevEnvironment().REGION_PBF ?? SAMPLE_PBF_PATH);

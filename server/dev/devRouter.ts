@@ -3,6 +3,8 @@ import {z} from 'zod';
 import type {Dependencies} from '../src/dependencies';
 import {instantSchema} from '../src/http/schemas';
 import type {DevClock} from './devClock';
+import {findRegionPlaces} from './regionPlaces';
+import {DEPOT} from './sample-region/landmarks';
 import {seedDatabase} from './seed/seedDatabase';
 import type {DevTrafficFeed} from './traffic/devTrafficFeed';
 import {createTrafficRouter} from './traffic/trafficRouter';
@@ -17,8 +19,9 @@ export function createDevRouter(
 ): Router {
   const router = Router().use(express.json());
 
-  router.get('/state', (_request, response) => {
-    response.json({now: clock.getNow(), depot: null});
+  router.get('/state', async (_request, response) => {
+    const depot = (await findRegionPlaces(dependencies))?.[0] ?? DEPOT;
+    response.json({now: clock.getNow(), depot});
   });
 
   router.post('/reset', async (request, response) => {

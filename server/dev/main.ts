@@ -7,6 +7,7 @@ import {serveUntilSignal} from '../src/server';
 import {createDatabaseIfMissing} from './databaseAdmin';
 import {createDevClock} from './devClock';
 import {createDevFeedClient} from './devFeedClient';
+import {importDevRegion} from './devRegion';
 import {createDevRouter} from './devRouter';
 import {readDevEnvironment} from './environment';
 import {seedDatabase} from './seed/seedDatabase';
@@ -20,6 +21,7 @@ runMain(async () => {
   config.TRAFFIC_FEED_URLS = [trafficFeed.url, ...config.TRAFFIC_FEED_URLS];
   const feedClient = createDevFeedClient([trafficFeed]);
   const dependencies = await openDependencies(config, {clock, feedClient});
+  await importDevRegion(dependencies);
   await seedDatabase(dependencies);
 
   const app = express()

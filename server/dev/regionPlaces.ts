@@ -1,4 +1,3 @@
-import {getLastItem} from '@domain/arrays';
 import {getDistanceM} from '@domain/geometry';
 import type {Place} from '@domain/place';
 import {getVehiclePreset} from '@domain/vehiclePresets';
@@ -8,7 +7,8 @@ import {findTimeZone} from '../src/modules/geocode/findTimeZone';
 import {calculateRoute} from '../src/modules/routing/calculateRoute';
 import {getActiveRegion} from '../src/modules/routing/routingContext';
 import {listRoadPoints, type RoadPoint} from '../src/region/repository';
-import {getDevPbfPath, SAMPLE_PBF_PATH} from './devRegion';
+import {getDevPbfPath} from './devRegion';
+import {SAMPLE_PBF_PATH} from './sample-region/paths';
 
 const PLACE_COUNT = 12;
 const MAX_DEPOT_CANDIDATE_COUNT = 5;
@@ -46,7 +46,7 @@ async function findConnectedPoints(
       const isApart = points.every(other => getDistanceM(point, other) >= MIN_SPACING_M);
       if (isApart && (await hasRoundTrip(dependencies, depot, point))) points.push(point);
     }
-    if (getLastItem(points) !== depot) return points;
+    if (points.length > 1) return points;
   }
   return roadPoints.slice(0, 1);
 }

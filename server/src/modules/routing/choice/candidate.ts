@@ -15,6 +15,8 @@ export interface Candidate {
 
 // For ranking only: an unknown toll is not free. The rate is above that of any known scheme.
 const UNKNOWN_TOLL_EUR_PER_KM = 2;
+// Prevents a long detour that saves a few cents.
+const MIN_SAVING_EUR_PER_MIN = 0.02;
 
 /** In EUR: about 0.13 for a car and 0.54 for a 40 t truck. */
 export function estimateFuelCostPerKm({grossWeightT}: VehicleProfile): number {
@@ -34,17 +36,12 @@ export function getScore(directions: Directions, preference: RoutePreference, fu
   return roundToCents(fuelCost + getComparableToll(directions));
 }
 
-/** The faster candidate wins a tie. */
 export function selectCandidate(
   candidates: readonly Candidate[],
   preference: RoutePreference,
   fuelCostPerKm: number,
 ): Candidate {
-  return candidates.reduce((best, candidate) => {
-    const difference =
-      getScore(candidate.directions, preference, fuelCostPerKm) -
-        getScore(best.directions, preference, fuelCostPerKm) ||
-      candidate.directions.durationMin - best.directions.durationMin;
-    return difference < 0 ? candidate : best;
-  });
+  const getRank = ({directions}: Candidate) =>
+    getScore(directions, preference, fuelCostPerKm) + directions.durationMin * MIN_SAVING_EUR_PER_MIN;
+  return candidates.reduce((best, candidate) => (getRank(candidate) < getRank(best) ? candidate : best));
 }
