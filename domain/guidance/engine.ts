@@ -5,9 +5,9 @@ import {estimatePosition} from './estimation';
 import {applyMotionSample} from './motion';
 import {promptHazards, promptManeuver} from './prompts';
 import {requestRouteIfDue} from './routeRequests';
-import {isAccurateFix, isFrozenFix} from './signal';
+import {acceptFix, isAccurateFix, isFrozenFix} from './signal';
 import type {GuidanceEvent, GuidanceState, GuidanceUpdate, Prompt} from './state';
-import {trackFix} from './tracking';
+import {OFF_ROUTE_MISS_COUNT, trackFix} from './tracking';
 
 function applyFix(course: Course, state: GuidanceState, fix: LocationFix): GuidanceUpdate {
   const isInaccurate = !isAccurateFix(fix);
@@ -49,8 +49,16 @@ function addPrompts(
   };
 }
 
+function requestFirstCourse(state: GuidanceState, event: GuidanceEvent): GuidanceUpdate {
+  if (event.type !== 'fix' || !isAccurateFix(event.fix)) return {state, effects: []};
+  const awayState = {...acceptFix(state, event.fix), missCount: OFF_ROUTE_MISS_COUNT, isArrivalOffered: false};
+  return requestRouteIfDue(awayState, event.fix);
+}
+
 /** The guidance state machine. The caller sends a tick about once per second and performs the effects. */
-export function updateGuidance(course: Course, state: GuidanceState, event: GuidanceEvent): GuidanceUpdate {
+export function updateGuidance(course: Course | null, state: GuidanceState, event: GuidanceEvent): GuidanceUpdate {
+  if (!course) return requestFirstCourse(state, event);
+
   switch (event.type) {
     case 'fix':
       return addPrompts(course, state, applyFix(course, state, event.fix));

@@ -13,6 +13,8 @@ const MIN_PROMPT_GAP_S = 7;
 const FOLLOWING_MANEUVER_LEAD_S = 12;
 const MIN_FOLLOWING_MANEUVER_DISTANCE_M = 100;
 const HAZARD_LEAD_S = 35;
+/** Each refresh reports the jam around the vehicle as starting at its position. */
+const MIN_HAZARD_DISTANCE_M = 30;
 const MAX_HAZARD_PROMPT_COUNT = 3;
 
 function getLeadDistanceM(speedMps: number, leadS: number): number {
@@ -74,7 +76,7 @@ export function promptHazards(course: Course, state: GuidanceState): GuidanceUpd
   const maxOffsetM = offsetM + getLeadDistanceM(speedMps, HAZARD_LEAD_S);
   const hazards = findHazardsAhead(
     course,
-    Math.max(offsetM, hazardPromptOffsetM),
+    Math.max(offsetM + MIN_HAZARD_DISTANCE_M, hazardPromptOffsetM),
     MAX_HAZARD_PROMPT_COUNT,
   ).filter(hazard => hazard.offsetM <= maxOffsetM);
   if (hazards.length === 0) return {state, effects: []};

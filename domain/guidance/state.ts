@@ -73,17 +73,3 @@ export const INITIAL_GUIDANCE_STATE: GuidanceState = {
   lastManeuverPrompt: null,
   hazardPromptOffsetM: 0,
 };
-
-/** Returns the state for another course. The signal, the sensor calibration and the request throttle carry over. */
-export function resetProgress(state: GuidanceState, offsetM: number): GuidanceState {
-  return {
-    ...state,
-    offsetM,
-    adherence: 'joining',
-    lastMatch: null,
-    missCount: 0,
-    isArrivalOffered: false,
-    lastManeuverPrompt: null,
-    hazardPromptOffsetM: 0,
-  };
-}

@@ -5,7 +5,7 @@ import {acceptFix} from './signal';
 import {snapToCourse, type Match} from './snapping';
 import type {GuidanceState} from './state';
 
-const OFF_ROUTE_MISS_COUNT = 3;
+export const OFF_ROUTE_MISS_COUNT = 3;
 const MAX_ALIGNED_HEADING_ERROR_DEG = 60;
 /** Narrower than the corridor, so that a parallel road at its edge does not toggle the state. */
 const MAX_REJOIN_DISTANCE_M = 30;
@@ -64,4 +64,19 @@ export function trackFix(course: Course, previousState: GuidanceState, fix: Loca
     lastMatch: {offsetM: match.offsetM, fix},
     missCount: 0,
   };
+}
+
+/** Moves the state to `course`. The signal, the sensor calibration and the request throttle carry over. */
+export function switchCourse(course: Course, state: GuidanceState, offsetM: number): GuidanceState {
+  const joiningState: GuidanceState = {
+    ...state,
+    offsetM,
+    adherence: 'joining',
+    lastMatch: null,
+    missCount: 0,
+    isArrivalOffered: false,
+    lastManeuverPrompt: null,
+    hazardPromptOffsetM: 0,
+  };
+  return state.lastFix && state.positionSource === 'gps' ? trackFix(course, joiningState, state.lastFix) : joiningState;
 }

@@ -1,0 +1,90 @@
+// Each selector returns primitives or stable references, rounded as they are displayed, so that a fix renders only
+// the components whose text changes.
+import {findHazardsAhead, findNextManeuverIndex, findSpeedLimitKmh} from '@domain/guidance/course';
+import {findFollowingManeuver} from '@domain/guidance/prompts';
+import {getBearingAtOffsetDeg, getPointAtOffset} from '@domain/measuredLine';
+import {getNextBreak} from '@domain/schedule';
+import type {MapVehicle} from '@/shared/map/mapTypes';
+import type {GuidanceSnapshot} from './guidanceStore';
+
+export type GuidanceStatus = 'searching' | 'lost' | 'routing' | 'joining' | 'guiding';
+
+const KMH_PER_MPS = 3.6;
+const SPEEDING_TOLERANCE_KMH = 3;
+const MAX_LANE_DISTANCE_M = 1200;
+const MAX_FOLLOWING_GAP_M = 1000;
+
+function roundDistanceM(distanceM: number): number {
+  const stepM = distanceM < 300 ? 10 : 50;
+  const displayedStepM = distanceM < 1000 ? stepM : 100;
+  return Math.max(0, Math.round(distanceM / displayedStepM) * displayedStepM);
+}
+
+export function selectDistanceM({state}: GuidanceSnapshot, targetOffsetM: number): number {
+  return roundDistanceM(targetOffsetM - state.offsetM);
+}
+
+export function selectStatus({leg, state}: GuidanceSnapshot): GuidanceStatus {
+  if (state.positionSource === 'searching') return 'searching';
+  if (!leg) return 'routing';
+  if (state.isArrivalOffered) return 'guiding';
+  if (state.positionSource === 'lost') return 'lost';
+  return ({joining: 'joining', off_route: 'routing', on_route: 'guiding'} as const)[state.adherence];
+}
+
+export function selectStep({leg, state}: GuidanceSnapshot) {
+  if (!leg) return null;
+  const isInYard = state.isArrivalOffered && state.adherence !== 'on_route';
+  const maneuverIndex = findNextManeuverIndex(leg.course, isInYard ? leg.course.endOffsetM : state.offsetM);
+  const maneuver = leg.course.maneuvers[maneuverIndex];
+  if (!maneuver) return null;
+
+  const following = findFollowingManeuver(leg.course, maneuverIndex);
+  return {
+    maneuver,
+    followingManeuver: following && following.offsetM - maneuver.offsetM <= MAX_FOLLOWING_GAP_M ? following : null,
+    hasLanes: maneuver.lanes.length > 0 && maneuver.offsetM - state.offsetM <= MAX_LANE_DISTANCE_M,
+    isInYard,
+  };
+}
+
+export function selectSpeed(snapshot: GuidanceSnapshot) {
+  const {leg, state} = snapshot;
+  const hasSpeed = state.positionSource === 'gps' || state.positionSource === 'estimate';
+  const speedKmh = Math.round(state.speedMps * KMH_PER_MPS);
+  const limitKmh = leg && selectStatus(snapshot) === 'guiding' ? findSpeedLimitKmh(leg.course, state.offsetM) : null;
+  const isSpeeding = state.positionSource === 'gps' && limitKmh !== null && speedKmh > limitKmh + SPEEDING_TOLERANCE_KMH;
+  return {speedKmh: hasSpeed ? speedKmh : null, limitKmh, isSpeeding};
+}
+
+export function selectHazards(snapshot: GuidanceSnapshot, maxCount: number) {
+  const {leg, state} = snapshot;
+  return leg && selectStatus(snapshot) === 'guiding' ? findHazardsAhead(leg.course, state.offsetM, maxCount) : [];
+}
+
+/** Returns null when the route ends before a break is due. */
+export function selectDueBreak({hours, forecast}: GuidanceSnapshot) {
+  if (!hours || !forecast?.breaks.length) return null;
+  const {kind, remainingDrivingMin} = getNextBreak(hours);
+  return {kind, remainingMin: Math.ceil(remainingDrivingMin)};
+}
+
+export function selectMapVehicle(snapshot: GuidanceSnapshot): MapVehicle | null {
+  const {lastFix, positionSource, adherence, offsetM, speedMps} = snapshot.state;
+  if (!lastFix) return null;
+  const motion = {speedMps, isEstimate: positionSource !== 'gps'};
+  if (!snapshot.leg || adherence !== 'on_route') {
+    const {lat, lon, headingDeg} = lastFix;
+    return {...motion, lat, lon, headingDeg: headingDeg ?? 0, offsetM: null, turnOffsetM: null};
+  }
+
+  const {line} = snapshot.leg.course;
+  const maneuver = selectStep(snapshot)?.maneuver;
+  return {
+    ...motion,
+    ...getPointAtOffset(line, offsetM),
+    headingDeg: getBearingAtOffsetDeg(line, offsetM),
+    offsetM,
+    turnOffsetM: maneuver && maneuver.type !== 'arrive' ? maneuver.offsetM : null,
+  };
+}

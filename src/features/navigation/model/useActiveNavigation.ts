@@ -1,0 +1,33 @@
+import {useEffect, useState} from 'react';
+import {useStore} from 'zustand';
+import {useRouteActions} from '@/entities/route/model/useRouteActions';
+import {useIsOnline} from '@/shared/services/useIsOnline';
+import type {Assignment} from './assignment';
+import {useGuidance} from './useGuidance';
+
+/** Starts guidance, and makes the route active once geometry exists for its vehicle and load. */
+export function useActiveNavigation(assignment: Assignment) {
+  const {store, retryRouting} = useGuidance(assignment);
+  const {startRoute} = useRouteActions();
+  const isOnline = useIsOnline();
+  const [startError, setStartError] = useState<unknown>(null);
+
+  const isRunning = useStore(store, ({nowMs}) => nowMs > 0);
+  const hasLeg = useStore(store, ({leg}) => leg !== null);
+  const blockingFailure = useStore(store, ({leg, failure}) => (leg ? null : failure));
+
+  const routeId = assignment.route.id;
+  const needsStart = hasLeg && assignment.route.status !== 'active' && startError === null;
+  useEffect(() => {
+    if (needsStart) startRoute(routeId).catch(setStartError);
+  }, [needsStart, routeId, startRoute]);
+
+  return {
+    store,
+    needsConnection: isRunning && !hasLeg && !isOnline,
+    blockingFailure,
+    retryRouting,
+    startError,
+    retryStart: () => setStartError(null),
+  };
+}

@@ -1,0 +1,80 @@
+import BottomSheet, {BottomSheetScrollView} from '@gorhom/bottom-sheet';
+import MapPinCheck from 'lucide-react-native/icons/map-pin-check';
+import {useRef, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import type {RouteStop} from '@domain/stop';
+import {Button} from '@/shared/ui/Button';
+import {Column} from '@/shared/ui/Layout';
+import {SheetBackground, SheetHandle} from '@/shared/ui/SheetParts';
+import type {Assignment} from '../model/assignment';
+import {useGuidanceSelector} from '../model/useGuidanceSelector';
+import {useStopArrival} from '../model/useStopArrival';
+import {ProfileChips} from './ProfileChips';
+import {TripDetails} from './TripDetails';
+import {TripSummary} from './TripSummary';
+
+interface TripSheetProps {
+  assignment: Assignment;
+  nextStop: RouteStop;
+  /** The expanded sheet ends this far below the top of the screen. */
+  topInset: number;
+  collapsedHeight: number;
+  onCollapsedHeightChange: (height: number) => void;
+}
+
+export function TripSheet({assignment, nextStop, topInset, collapsedHeight, onCollapsedHeightChange}: TripSheetProps) {
+  const {t} = useTranslation();
+  const paddingBottom = Math.max(16, useSafeAreaInsets().bottom);
+  const sheetRef = useRef<BottomSheet>(null);
+  const [isExpanded, setIsExpanded] = useState(false);
+  const recordArrival = useStopArrival(assignment);
+  const hasArrived = nextStop.status === 'arrived';
+  const isAtStop = useGuidanceSelector(({state}) => state.isArrivalOffered) || hasArrived;
+
+  function setExpansion(shouldExpand: boolean) {
+    setIsExpanded(shouldExpand);
+    sheetRef.current?.snapToIndex(shouldExpand ? 1 : 0);
+  }
+
+  function confirmArrival() {
+    setExpansion(false);
+    recordArrival(nextStop);
+  }
+
+  return (
+    <BottomSheet
+      ref={sheetRef}
+      accessible={false}
+      accessibilityLabel={t('navigation.title')}
+      animateOnMount={false}
+      enableDynamicSizing={false}
+      snapPoints={[collapsedHeight, '100%']}
+      topInset={topInset}
+      backgroundComponent={SheetBackground}
+      handleComponent={null}
+      onChange={index => setIsExpanded(index === 1)}>
+      <View
+        style={[styles.content, {paddingBottom}]}
+        onLayout={({nativeEvent}) => onCollapsedHeightChange(nativeEvent.layout.height)}>
+        <SheetHandle />
+        <Column gap={8}>
+          <TripSummary stop={nextStop} isExpanded={isExpanded} onToggle={() => setExpansion(!isExpanded)} />
+          {isAtStop ? (
+            <Button icon={MapPinCheck} label={hasArrived ? t('navigation.openStop') : t('navigation.arrived')} onPress={confirmArrival} />
+          ) : (
+            <ProfileChips assignment={assignment} />
+          )}
+        </Column>
+      </View>
+      <BottomSheetScrollView>
+        <View aria-hidden={!isExpanded} style={[styles.content, {paddingBottom}]}>
+          <TripDetails assignment={assignment} onManualArrival={isAtStop ? undefined : confirmArrival} />
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({content: {paddingHorizontal: 16}});
