@@ -8,7 +8,11 @@ import {simulateDrive} from './simulator/drive/simulateDrive';
 import {simulatorStore} from './simulator/simulatorStore';
 
 const SPEED_FACTORS = [1, 5, 20];
-const TOGGLE_TITLES = {isPaused: 'Stop or start the vehicle', isOffRoute: 'Leave or rejoin the route', isGpsLost: 'Lose or regain GPS'};
+const TOGGLE_TITLES = {
+  isPaused: 'Stop or start the vehicle',
+  isOffRoute: 'Leave or rejoin the route',
+  isGpsLost: 'Lose or regain GPS',
+};
 
 for (const speedFactor of SPEED_FACTORS)
   DevSettings.addMenuItem(`Drive at ${speedFactor}×`, () => simulatorStore.setState({speedFactor}));

@@ -14,14 +14,20 @@ export function DriveSection() {
     <section>
       <h2>Drive</h2>
       {SPEED_FACTORS.map(factor => (
-        <button key={factor} aria-pressed={factor === speedFactor} onClick={() => simulatorStore.setState({speedFactor: factor})}>
+        <button
+          key={factor}
+          aria-pressed={factor === speedFactor}
+          onClick={() => simulatorStore.setState({speedFactor: factor})}>
           {factor}×
         </button>
       ))}
       <button aria-pressed={isPaused} onClick={() => simulatorStore.setState({isPaused: !isPaused})}>
         Stop the vehicle
       </button>
-      <button aria-pressed={isOffRoute} disabled={!isNavigating} onClick={() => simulatorStore.setState({isOffRoute: !isOffRoute})}>
+      <button
+        aria-pressed={isOffRoute}
+        disabled={!isNavigating}
+        onClick={() => simulatorStore.setState({isOffRoute: !isOffRoute})}>
         Leave the route
       </button>
       <p>{isNavigating ? `Voice: ${lastUtterance ?? '…'}` : 'The vehicle starts when navigation does.'}</p>

@@ -51,12 +51,20 @@ function addPrompts(
 
 function requestFirstCourse(state: GuidanceState, event: GuidanceEvent): GuidanceUpdate {
   if (event.type !== 'fix' || !isAccurateFix(event.fix)) return {state, effects: []};
-  const awayState = {...acceptFix(state, event.fix), missCount: OFF_ROUTE_MISS_COUNT, isArrivalOffered: false};
+  const awayState = {
+    ...acceptFix(state, event.fix),
+    missCount: OFF_ROUTE_MISS_COUNT,
+    isArrivalOffered: false,
+  };
   return requestRouteIfDue(awayState, event.fix);
 }
 
 /** The guidance state machine. The caller sends a tick about once per second and performs the effects. */
-export function updateGuidance(course: Course | null, state: GuidanceState, event: GuidanceEvent): GuidanceUpdate {
+export function updateGuidance(
+  course: Course | null,
+  state: GuidanceState,
+  event: GuidanceEvent,
+): GuidanceUpdate {
   if (!course) return requestFirstCourse(state, event);
 
   switch (event.type) {

@@ -32,9 +32,14 @@ function getRemainingServiceMin({arrivedAt, windowStart, serviceMin}: RouteStop,
 }
 
 /** Schedules the open stops as far as the itinerary connects them in their present order. */
-export function calculateForecast(leg: ActiveLeg, {offsetM, openStops, hours, nowMs}: ForecastInput): Forecast {
+export function calculateForecast(
+  leg: ActiveLeg,
+  {offsetM, openStops, hours, nowMs}: ForecastInput,
+): Forecast {
   const {itinerary, legIndex} = leg;
-  const unroutedIndex = openStops.findIndex((stop, index) => !isSameStop(itinerary.stops[legIndex + index], stop));
+  const unroutedIndex = openStops.findIndex(
+    (stop, index) => !isSameStop(itinerary.stops[legIndex + index], stop),
+  );
   const stops = (unroutedIndex === -1 ? openStops : openStops.slice(0, unroutedIndex)).map((stop, index) => ({
     ...stop,
     serviceMin: getRemainingServiceMin(stop, nowMs),

@@ -49,7 +49,9 @@ export function isSameStop(left: ItineraryStop | undefined, right: ItineraryStop
 
 /** Returns -1 when `itinerary` does not lead to `stop`, or is for another vehicle or load. */
 export function findLegIndex(itinerary: Itinerary, profileKey: string, stop: ItineraryStop): number {
-  return itinerary.profileKey === profileKey ? itinerary.stops.findIndex(other => isSameStop(other, stop)) : -1;
+  return itinerary.profileKey === profileKey
+    ? itinerary.stops.findIndex(other => isSameStop(other, stop))
+    : -1;
 }
 
 export function activateLeg({itinerary, legIndex, offsetM}: ItineraryPosition): ActiveLeg {
@@ -80,9 +82,15 @@ export function findCachedPosition(
   return planPosition && legIndex > current.legIndex + 1 ? planPosition : {...current, legIndex};
 }
 
-function findLegStart(itinerary: Itinerary, profileKey: string, stop: ItineraryStop): ItineraryPosition | null {
+function findLegStart(
+  itinerary: Itinerary,
+  profileKey: string,
+  stop: ItineraryStop,
+): ItineraryPosition | null {
   const legIndex = findLegIndex(itinerary, profileKey, stop);
-  return legIndex === -1 ? null : {itinerary, legIndex, offsetM: getLegStartOffsetM(itinerary.directions, legIndex)};
+  return legIndex === -1
+    ? null
+    : {itinerary, legIndex, offsetM: getLegStartOffsetM(itinerary.directions, legIndex)};
 }
 
 type Road = Pick<Course, 'line' | 'endOffsetM'>;
@@ -119,7 +127,12 @@ export function mergeRefreshedLeg(leg: ActiveLeg, refreshed: ActiveLeg): ActiveL
   return {...leg, itinerary: {...itinerary, directions}, course: {...course, hazards: directions.hazards}};
 }
 
-function mergeDirections(current: Directions, refreshed: Directions, legIndex: number, shiftM: number): Directions {
+function mergeDirections(
+  current: Directions,
+  refreshed: Directions,
+  legIndex: number,
+  shiftM: number,
+): Directions {
   const legs = current.legs.map((leg, index) => {
     const {distanceKm, durationMin, trafficDelayMin} = refreshed.legs[index - legIndex] ?? leg;
     return {...leg, distanceKm, durationMin, trafficDelayMin};

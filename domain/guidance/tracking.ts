@@ -78,5 +78,7 @@ export function switchCourse(course: Course, state: GuidanceState, offsetM: numb
     lastManeuverPrompt: null,
     hazardPromptOffsetM: 0,
   };
-  return state.lastFix && state.positionSource === 'gps' ? trackFix(course, joiningState, state.lastFix) : joiningState;
+  return state.lastFix && state.positionSource === 'gps'
+    ? trackFix(course, joiningState, state.lastFix)
+    : joiningState;
 }

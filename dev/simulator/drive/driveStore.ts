@@ -9,7 +9,11 @@ interface DriveState {
   headingDeg: number | null;
 }
 
-export const driveStore = createStore<DriveState>(() => ({isNavigating: false, drive: null, headingDeg: null}));
+export const driveStore = createStore<DriveState>(() => ({
+  isNavigating: false,
+  drive: null,
+  headingDeg: null,
+}));
 
 /** Returns the route from the simulated vehicle to the next stop. */
 export function getRoadAhead(): LatLon[] | null {

@@ -46,7 +46,8 @@ function moveVehicle(): void {
   const drive = advanceOneSecond(previousDrive, simulatorStore.getState().isPaused);
   driveStore.setState({drive});
   // A leg ends on a vertex, so the last segment of its line has no length and no bearing.
-  if (drive.offsetM < drive.line.lengthM - 1) driveStore.setState({headingDeg: getBearingAtOffsetDeg(drive.line, drive.offsetM)});
+  if (drive.offsetM < drive.line.lengthM - 1)
+    driveStore.setState({headingDeg: getBearingAtOffsetDeg(drive.line, drive.offsetM)});
   simulatorStore.setState({position: getPointAtOffset(drive.line, drive.offsetM)});
 }
 
@@ -55,7 +56,8 @@ function simulateOneSecond(): void {
   moveVehicle();
   const motion = {startTimeMs: sensorTimeMs, startSpeedMps, endSpeedMps: getSpeedMps()};
   sensorTimeMs += SECOND_MS;
-  for (const sample of generateMotionSamples(motion, Math.random)) sampleListeners.forEach(listener => listener(sample));
+  for (const sample of generateMotionSamples(motion, Math.random))
+    sampleListeners.forEach(listener => listener(sample));
   const fix = readReceivedFix();
   if (fix) fixListeners.forEach(listener => listener(fix));
 }
@@ -66,14 +68,18 @@ function scheduleStep(): void {
   const secondCount = Math.ceil(speedFactor / MAX_STEPS_PER_SECOND);
   const startTimeMs = clock.getNow().getTime();
 
-  setTimeout(() => {
-    for (let second = 1; second <= secondCount; second++) {
-      const skippedMs = Math.max(0, startTimeMs + second * SECOND_MS - clock.getNow().getTime());
-      if (speedFactor > 1) simulatorStore.setState(state => ({clockOffsetMs: state.clockOffsetMs + skippedMs}));
-      simulateOneSecond();
-    }
-    scheduleStep();
-  }, (secondCount * SECOND_MS) / speedFactor);
+  setTimeout(
+    () => {
+      for (let second = 1; second <= secondCount; second++) {
+        const skippedMs = Math.max(0, startTimeMs + second * SECOND_MS - clock.getNow().getTime());
+        if (speedFactor > 1)
+          simulatorStore.setState(state => ({clockOffsetMs: state.clockOffsetMs + skippedMs}));
+        simulateOneSecond();
+      }
+      scheduleStep();
+    },
+    (secondCount * SECOND_MS) / speedFactor,
+  );
 }
 
 /** Starts a vehicle at the depot that drives whatever the app navigates. Returns the services that it replaces. */

@@ -10,7 +10,9 @@ export function createSteering(readTrueFix: () => LocationFix | null): (session:
   let position: ItineraryPosition | null = null;
 
   function followLeg(): void {
-    driveStore.setState({drive: position && followCourse(activateLeg(position).course, position.offsetM, readTrueFix())});
+    driveStore.setState({
+      drive: position && followCourse(activateLeg(position).course, position.offsetM, readTrueFix()),
+    });
   }
 
   simulatorStore.subscribe(({isOffRoute}, previousState) => {

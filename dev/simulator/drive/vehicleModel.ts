@@ -53,10 +53,14 @@ function getRoadSpeedMps(drive: Drive): number {
   const limitMps = (findSpeedLimitKmh(course, offsetM) ?? DEFAULT_SPEED_KMH) / 3.6;
   const nextLimit = course.speedLimits[findIndexAfter(course.speedLimits, offsetM)];
   const maneuver = course.maneuvers[findIndexAfter(course.maneuvers, offsetM)];
-  const isTurn = maneuver && (maneuver.type.startsWith('roundabout') || Math.abs(maneuver.turnAngleDeg) >= MIN_TURN_ANGLE_DEG);
+  const isTurn =
+    maneuver &&
+    (maneuver.type.startsWith('roundabout') || Math.abs(maneuver.turnAngleDeg) >= MIN_TURN_ANGLE_DEG);
   return Math.min(
     limitMps,
-    nextLimit?.limitKmh ? getBrakingSpeedMps(nextLimit.offsetM - offsetM, nextLimit.limitKmh / 3.6 - 1) : Infinity,
+    nextLimit?.limitKmh
+      ? getBrakingSpeedMps(nextLimit.offsetM - offsetM, nextLimit.limitKmh / 3.6 - 1)
+      : Infinity,
     isTurn ? getBrakingSpeedMps(maneuver.offsetM - offsetM, TURN_SPEED_MPS) : Infinity,
   );
 }
@@ -64,7 +68,12 @@ function getRoadSpeedMps(drive: Drive): number {
 export function advanceOneSecond(drive: Drive, isBraking: boolean): Drive {
   const accelerationMps2 = isBraking ? -HARD_DECELERATION_MPS2 : ACCELERATION_MPS2;
   const remainingM = Math.max(0, drive.line.lengthM - drive.offsetM);
-  const speedMps = Math.min(Math.max(0, drive.speedMps + accelerationMps2), getRoadSpeedMps(drive), getBrakingSpeedMps(remainingM, 0), remainingM);
+  const speedMps = Math.min(
+    Math.max(0, drive.speedMps + accelerationMps2),
+    getRoadSpeedMps(drive),
+    getBrakingSpeedMps(remainingM, 0),
+    remainingM,
+  );
   return {...drive, speedMps, offsetM: drive.offsetM + speedMps};
 }
 
@@ -72,6 +81,7 @@ export function isInTunnel(drive: Drive): boolean {
   if (!drive.course) return false;
   const offsetM = getCourseOffsetM(drive, drive.course);
   return drive.course.hazards.some(
-    hazard => hazard.type === 'tunnel' && offsetM > hazard.offsetM && offsetM < hazard.offsetM + hazard.lengthM,
+    hazard =>
+      hazard.type === 'tunnel' && offsetM > hazard.offsetM && offsetM < hazard.offsetM + hazard.lengthM,
   );
 }

@@ -85,11 +85,16 @@ export class GuidanceController {
 
   private subscribeToServices(): Unsubscribe[] {
     const {connectivity, location, motionSensors} = this.dependencies.services;
-    const timer = setInterval(() => this.handleEvent({type: 'tick', timestampMs: this.getNowMs()}), SECOND_MS);
+    const timer = setInterval(
+      () => this.handleEvent({type: 'tick', timestampMs: this.getNowMs()}),
+      SECOND_MS,
+    );
     return [
       () => clearInterval(timer),
       // The receiver's clock can differ from the phone's, which times the ticks.
-      location.watchFixes(fix => this.handleEvent({type: 'fix', fix: {...fix, timestampMs: this.getNowMs()}})),
+      location.watchFixes(fix =>
+        this.handleEvent({type: 'fix', fix: {...fix, timestampMs: this.getNowMs()}}),
+      ),
       motionSensors.watchSamples(sample => this.handleEvent({type: 'motion', sample})),
       connectivity.subscribe(() => {
         if (connectivity.isOnline()) this.requestRouteAtNextFix();
@@ -162,7 +167,9 @@ export class GuidanceController {
   private isLegCurrent(): boolean {
     const {openStops, profileKey} = this.assignment;
     const [nextStop] = openStops;
-    return !!this.leg && !!nextStop && findLegIndex(this.leg.itinerary, profileKey, nextStop) === this.leg.legIndex;
+    return (
+      !!this.leg && !!nextStop && findLegIndex(this.leg.itinerary, profileKey, nextStop) === this.leg.legIndex
+    );
   }
 
   private selectLeg(current: ItineraryPosition | null): void {
@@ -197,11 +204,19 @@ export class GuidanceController {
   private saveSession(isRunning: boolean): void {
     const routeId = this.assignment.route.id;
     const hoursLog = this.hoursTracker.log;
-    this.dependencies.saveSession({routeId, isRunning, savedAtMs: this.getNowMs(), hoursLog, position: this.getPosition()});
+    this.dependencies.saveSession({
+      routeId,
+      isRunning,
+      savedAtMs: this.getNowMs(),
+      hoursLog,
+      position: this.getPosition(),
+    });
   }
 
   private getPosition(): ItineraryPosition | null {
-    return this.leg && {itinerary: this.leg.itinerary, legIndex: this.leg.legIndex, offsetM: this.state.offsetM};
+    return (
+      this.leg && {itinerary: this.leg.itinerary, legIndex: this.leg.legIndex, offsetM: this.state.offsetM}
+    );
   }
 
   private getNowMs(): number {

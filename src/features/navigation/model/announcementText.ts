@@ -31,7 +31,11 @@ function getSpokenHazard(t: TFunction, {formatNumber}: Formatters, hazard: Hazar
   return t(`hazard.limits.${hazard.limitKind}`, {limit});
 }
 
-export function getAnnouncementText(t: TFunction, formatters: Formatters, announcement: Announcement): string {
+export function getAnnouncementText(
+  t: TFunction,
+  formatters: Formatters,
+  announcement: Announcement,
+): string {
   switch (announcement.type) {
     case 'maneuver': {
       const {maneuver, distanceM, followingManeuver} = announcement;

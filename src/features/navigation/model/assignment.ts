@@ -15,7 +15,13 @@ export interface Assignment {
 }
 
 export function createAssignment(route: Route, vehicle: Vehicle, hazmat: HazmatProfile): Assignment {
-  return {route, vehicle, hazmat, profileKey: getProfileKey(vehicle, hazmat), openStops: route.stops.filter(isStopOpen)};
+  return {
+    route,
+    vehicle,
+    hazmat,
+    profileKey: getProfileKey(vehicle, hazmat),
+    openStops: route.stops.filter(isStopOpen),
+  };
 }
 
 /** Omits the ETAs, which guidance itself reports. */
@@ -30,6 +36,7 @@ export function getChangeNotice(previous: Assignment, next: Assignment): Notice 
   const previousStops = previous.route.stops;
   const {stops} = next.route;
   const hasSameStops =
-    stops.length === previousStops.length && stops.every((stop, index) => isSameStop(previousStops[index], stop));
+    stops.length === previousStops.length &&
+    stops.every((stop, index) => isSameStop(previousStops[index], stop));
   return hasSameStops ? null : {type: 'stops_changed'};
 }

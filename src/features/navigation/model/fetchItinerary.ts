@@ -25,7 +25,10 @@ export interface ItineraryResult {
 function createRequestBody(request: ItineraryRequest): Schemas['RouteRequest'] {
   const {route, vehicle, hazmat, openStops, origin, nowMs, hours, currentLegPolyline} = request;
   return {
-    stops: [origin, ...openStops.map(({lat, lon, serviceMin, windowStart}) => ({lat, lon, serviceMin, windowStart}))],
+    stops: [
+      origin,
+      ...openStops.map(({lat, lon, serviceMin, windowStart}) => ({lat, lon, serviceMin, windowStart})),
+    ],
     vehicle: getVehicleProfile(vehicle),
     ...hazmat,
     departAt: formatInstant(nowMs),
@@ -52,7 +55,8 @@ export async function fetchItinerary(
     // In the request, index 0 is the origin.
     const openStopIndex = error instanceof ApiError ? Number(error.details.stopIndex) - 1 : -1;
     const failure = {error, stopName: openStops[openStopIndex]?.name ?? null};
-    if (failure.stopName === null || openStopIndex === 0) return {itinerary: null, timeSavedMin: null, failure};
+    if (failure.stopName === null || openStopIndex === 0)
+      return {itinerary: null, timeSavedMin: null, failure};
     const reachableStops = openStops.slice(0, openStopIndex);
     return {...(await fetchItinerary(api, {...request, openStops: reachableStops}, signal)), failure};
   }

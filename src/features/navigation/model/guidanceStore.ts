@@ -7,8 +7,7 @@ import type {DriverHours} from '@domain/schedule';
 
 /** A change of the route that is both shown and spoken. */
 export type Notice =
-  | {type: 'time_saved'; timeSavedMin: number}
-  | {type: 'road_changed' | 'stops_changed' | 'profile_changed'};
+  {type: 'time_saved'; timeSavedMin: number} | {type: 'road_changed' | 'stops_changed' | 'profile_changed'};
 
 export type Announcement = Prompt | BreakPrompt | Notice;
 

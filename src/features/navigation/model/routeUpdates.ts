@@ -25,13 +25,18 @@ export function getRequestOrigin(
   {reason, fix}: RouteRequest,
 ): Pick<ItineraryRequest, 'origin' | 'currentLegPolyline'> {
   if (!leg || reason === 'reroute')
-    return {origin: {lat: fix.lat, lon: fix.lon, headingDeg: getReliableHeadingDeg(fix)}, currentLegPolyline: undefined};
+    return {
+      origin: {lat: fix.lat, lon: fix.lon, headingDeg: getReliableHeadingDeg(fix)},
+      currentLegPolyline: undefined,
+    };
 
   const {line, endOffsetM} = leg.course;
   const leadsThroughEarlierStop = offsetM < getLegStartOffsetM(leg.itinerary.directions, leg.legIndex);
   return {
     origin: {...getPointAtOffset(line, offsetM), headingDeg: getBearingAtOffsetDeg(line, offsetM)},
-    currentLegPolyline: leadsThroughEarlierStop ? undefined : encodePolyline(sliceLine(line, offsetM, endOffsetM)),
+    currentLegPolyline: leadsThroughEarlierStop
+      ? undefined
+      : encodePolyline(sliceLine(line, offsetM, endOffsetM)),
   };
 }
 
@@ -47,7 +52,11 @@ export function isResponseOutdated(newLeg: ActiveLeg, state: GuidanceState, requ
 }
 
 /** Explains a refresh that replaces the geometry. */
-export function getRefreshNotice(leg: ActiveLeg, newLeg: ActiveLeg, timeSavedMin: number | null): Notice | null {
+export function getRefreshNotice(
+  leg: ActiveLeg,
+  newLeg: ActiveLeg,
+  timeSavedMin: number | null,
+): Notice | null {
   if (isRestOfRoad(leg.course, newLeg.course)) return null;
   return timeSavedMin !== null && timeSavedMin >= 1
     ? {type: 'time_saved', timeSavedMin: Math.round(timeSavedMin)}

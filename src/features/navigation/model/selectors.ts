@@ -42,7 +42,8 @@ export function selectStep({leg, state}: GuidanceSnapshot) {
   const following = findFollowingManeuver(leg.course, maneuverIndex);
   return {
     maneuver,
-    followingManeuver: following && following.offsetM - maneuver.offsetM <= MAX_FOLLOWING_GAP_M ? following : null,
+    followingManeuver:
+      following && following.offsetM - maneuver.offsetM <= MAX_FOLLOWING_GAP_M ? following : null,
     hasLanes: maneuver.lanes.length > 0 && maneuver.offsetM - state.offsetM <= MAX_LANE_DISTANCE_M,
     isInYard,
   };
@@ -52,14 +53,18 @@ export function selectSpeed(snapshot: GuidanceSnapshot) {
   const {leg, state} = snapshot;
   const hasSpeed = state.positionSource === 'gps' || state.positionSource === 'estimate';
   const speedKmh = Math.round(state.speedMps * KMH_PER_MPS);
-  const limitKmh = leg && selectStatus(snapshot) === 'guiding' ? findSpeedLimitKmh(leg.course, state.offsetM) : null;
-  const isSpeeding = state.positionSource === 'gps' && limitKmh !== null && speedKmh > limitKmh + SPEEDING_TOLERANCE_KMH;
+  const limitKmh =
+    leg && selectStatus(snapshot) === 'guiding' ? findSpeedLimitKmh(leg.course, state.offsetM) : null;
+  const isSpeeding =
+    state.positionSource === 'gps' && limitKmh !== null && speedKmh > limitKmh + SPEEDING_TOLERANCE_KMH;
   return {speedKmh: hasSpeed ? speedKmh : null, limitKmh, isSpeeding};
 }
 
 export function selectHazards(snapshot: GuidanceSnapshot, maxCount: number) {
   const {leg, state} = snapshot;
-  return leg && selectStatus(snapshot) === 'guiding' ? findHazardsAhead(leg.course, state.offsetM, maxCount) : [];
+  return leg && selectStatus(snapshot) === 'guiding'
+    ? findHazardsAhead(leg.course, state.offsetM, maxCount)
+    : [];
 }
 
 /** Returns null when the route ends before a break is due. */

@@ -10,7 +10,10 @@ const MIN_STACKED_HEIGHT = 440;
 /** Ignores the height of 0 that a view reports while its screen is covered. */
 function useMeasuredHeight(initialHeight: number): [number, (height: number) => void] {
   const [height, setHeight] = useState(initialHeight);
-  return [height, measuredHeight => setHeight(previousHeight => Math.round(measuredHeight) || previousHeight)];
+  return [
+    height,
+    measuredHeight => setHeight(previousHeight => Math.round(measuredHeight) || previousHeight),
+  ];
 }
 
 /** In landscape, the banner and the sheet share a panel to the left of the map. */
@@ -30,7 +33,10 @@ export function useDrivingLayout() {
 
   return {
     mapPadding,
-    bannerFrame: {top: bannerTop, ...(isLandscape ? panelFrame : {left: OVERLAY_MARGIN, right: OVERLAY_MARGIN})},
+    bannerFrame: {
+      top: bannerTop,
+      ...(isLandscape ? panelFrame : {left: OVERLAY_MARGIN, right: OVERLAY_MARGIN}),
+    },
     sheetFrame: isLandscape ? panelFrame : {left: 0, right: 0},
     sheetTopInset: isLandscape ? bannerTop : mapPadding.top + OVERLAY_MARGIN,
     isCompact: height - mapPadding.top - mapPadding.bottom < MIN_STACKED_HEIGHT,

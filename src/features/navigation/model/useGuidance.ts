@@ -42,7 +42,8 @@ export function useGuidance(assignment: Assignment) {
   );
   const speakAnnouncement = useEffectEvent((announcement: Announcement) => {
     // A turn must not wait behind queued speech.
-    if (announcement.type === 'maneuver' && announcement.distanceM === null) services.speechSynthesis.stopSpeaking();
+    if (announcement.type === 'maneuver' && announcement.distanceM === null)
+      services.speechSynthesis.stopSpeaking();
     speakText(getAnnouncementText(t, formatters, announcement));
   });
   // The next report replaces a failed one.
@@ -52,7 +53,14 @@ export function useGuidance(assignment: Assignment) {
 
   useEffect(() => {
     const {loadSession, saveSession} = createGuidanceStorage(memberStorage);
-    const dependencies = {services, store, fetchItinerary: requestItinerary, speakAnnouncement, reportEtas, saveSession};
+    const dependencies = {
+      services,
+      store,
+      fetchItinerary: requestItinerary,
+      speakAnnouncement,
+      reportEtas,
+      saveSession,
+    };
     let isMounted = true;
     void loadSession().then(session => {
       if (isMounted) controllerRef.current = new GuidanceController(dependencies, getAssignment(), session);

@@ -22,7 +22,14 @@ function BlockedState({guidance}: {guidance: ReturnType<typeof useActiveNavigati
   const {needsConnection, blockingFailure, retryRouting, startError, retryStart} = guidance;
 
   if (needsConnection)
-    return <EmptyState isWarning icon={CloudOff} title={t('errors.needs_connection')} message={t('navigation.staleRoute')} />;
+    return (
+      <EmptyState
+        isWarning
+        icon={CloudOff}
+        title={t('errors.needs_connection')}
+        message={t('navigation.staleRoute')}
+      />
+    );
   if (!blockingFailure) return <ErrorState error={startError} onRetry={retryStart} />;
 
   const {error, stopName} = blockingFailure;

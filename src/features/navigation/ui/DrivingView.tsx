@@ -23,7 +23,9 @@ const MAP_ATTRIBUTION_HEIGHT = 14;
 function useCameraMode(): [CameraMode, (mode: CameraMode) => void] {
   // Each gesture stores a new object, which restarts the timer.
   const [camera, setCamera] = useState<{mode: CameraMode}>({mode: 'follow'});
-  const shouldRecenter = useGuidanceSelector(({state}) => camera.mode === 'free' && state.speedMps >= MIN_RECENTER_SPEED_MPS);
+  const shouldRecenter = useGuidanceSelector(
+    ({state}) => camera.mode === 'free' && state.speedMps >= MIN_RECENTER_SPEED_MPS,
+  );
 
   useEffect(() => {
     if (!shouldRecenter) return;
@@ -45,7 +47,12 @@ export function DrivingView({assignment}: {assignment: Assignment}) {
   return (
     <View style={styles.screen}>
       {isFocused && <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />}
-      <NavigationMap stops={route.stops} cameraMode={cameraMode} padding={layout.mapPadding} onUserMove={() => setCameraMode('free')} />
+      <NavigationMap
+        stops={route.stops}
+        cameraMode={cameraMode}
+        padding={layout.mapPadding}
+        onUserMove={() => setCameraMode('free')}
+      />
       <View style={[styles.overlay, styles.instruments, layout.mapPadding]}>
         <View style={[styles.warnings, layout.isCompact && styles.compactWarnings]}>
           <HazardLane isHorizontal={layout.isCompact} />
@@ -60,7 +67,9 @@ export function DrivingView({assignment}: {assignment: Assignment}) {
           <MapControls routeId={route.id} cameraMode={cameraMode} onCameraModeChange={setCameraMode} />
         </View>
       </View>
-      <View style={[styles.overlay, layout.bannerFrame]} onLayout={({nativeEvent}) => layout.setBannerHeight(nativeEvent.layout.height)}>
+      <View
+        style={[styles.overlay, layout.bannerFrame]}
+        onLayout={({nativeEvent}) => layout.setBannerHeight(nativeEvent.layout.height)}>
         <ManeuverBanner stopName={nextStop.name} />
       </View>
       <View style={[styles.overlay, styles.sheet, layout.sheetFrame]}>

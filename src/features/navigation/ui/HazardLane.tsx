@@ -33,7 +33,9 @@ function HazardItem({hazard, children}: PropsWithChildren<{hazard: Hazard}>) {
   const {t} = useTranslation();
   const {formatDistance} = useFormatters();
   const getHazardText = useHazardText();
-  const distance = formatDistance(useGuidanceSelector(snapshot => selectDistanceM(snapshot, hazard.offsetM)) / 1000);
+  const distance = formatDistance(
+    useGuidanceSelector(snapshot => selectDistanceM(snapshot, hazard.offsetM)) / 1000,
+  );
   return (
     <LaneItem label={t('navigation.hazardIn', {hazard: getHazardText(hazard), distance})} caption={distance}>
       {children}
@@ -47,7 +49,9 @@ export function HazardLane({isHorizontal}: {isHorizontal: boolean}) {
   const styles = useStyles();
   const {formatDuration} = useFormatters();
   const dueBreak = useGuidanceSelector(selectDueBreak);
-  const hazards = useGuidanceSelector(snapshot => selectHazards(snapshot, dueBreak ? ITEM_COUNT - 1 : ITEM_COUNT));
+  const hazards = useGuidanceSelector(snapshot =>
+    selectHazards(snapshot, dueBreak ? ITEM_COUNT - 1 : ITEM_COUNT),
+  );
   if (!dueBreak && hazards.length === 0) return null;
 
   return (

@@ -29,7 +29,12 @@ export function LaneGuide({lanes}: {lanes: Lane[]}) {
   const {t} = useTranslation();
   const laneNumbers = lanes.flatMap((lane, index) => (lane.activeDirection ? [index + 1] : []));
   return (
-    <Row grow gap={2} accessible role="img" aria-label={t('navigation.lanes', {lanes: laneNumbers.join(', ')})}>
+    <Row
+      grow
+      gap={2}
+      accessible
+      role="img"
+      aria-label={t('navigation.lanes', {lanes: laneNumbers.join(', ')})}>
       {lanes.map((lane, index) => (
         <LaneArrows key={index} lane={lane} />
       ))}

@@ -27,7 +27,12 @@ export function Arrow({shape, weight = 1}: {shape: ArrowShape; weight?: number})
       transform={shape.isMirrored ? MIRROR_TRANSFORM : undefined}>
       {shape.branch ? <Path d={shape.branch} opacity={INACTIVE_OPACITY} /> : null}
       <Path d={shape.shaft} />
-      <Path d={HEAD_PATH} fill={color} strokeWidth={2} transform={`translate(${x} ${y}) rotate(${angleDeg}) scale(${weight})`} />
+      <Path
+        d={HEAD_PATH}
+        fill={color}
+        strokeWidth={2}
+        transform={`translate(${x} ${y}) rotate(${angleDeg}) scale(${weight})`}
+      />
     </G>
   );
 }

@@ -33,7 +33,11 @@ function StatusMessage({status}: {status: WaitingStatus}) {
 
   return (
     <Row role="alert" gap={18} style={styles.status}>
-      <Icon icon={failure ? RouteOff : STATUS_ICONS[status]} color={failure ? 'accent' : 'onBrand'} size={44} />
+      <Icon
+        icon={failure ? RouteOff : STATUS_ICONS[status]}
+        color={failure ? 'accent' : 'onBrand'}
+        size={44}
+      />
       <Column grow gap={2}>
         <DrivingText variant="title" color="onBrand">
           {failure ? t('navigation.offRoute') : t(`navigation.statuses.${status}.title`)}

@@ -102,8 +102,19 @@ export function ManeuverStep({stopName}: {stopName: string}) {
 const useStyles = createThemedStyles(colors => ({
   step: {paddingHorizontal: 16, paddingTop: 8, paddingBottom: 12},
   roadName: {fontSize: 20, lineHeight: 26},
-  exit: {paddingHorizontal: 10, paddingVertical: 3, borderRadius: RADII.pill, backgroundColor: colors.onBrand},
-  shield: {maxWidth: '50%', paddingHorizontal: 7, paddingVertical: 1, borderRadius: 6, backgroundColor: colors.brand},
+  exit: {
+    paddingHorizontal: 10,
+    paddingVertical: 3,
+    borderRadius: RADII.pill,
+    backgroundColor: colors.onBrand,
+  },
+  shield: {
+    maxWidth: '50%',
+    paddingHorizontal: 7,
+    paddingVertical: 1,
+    borderRadius: 6,
+    backgroundColor: colors.brand,
+  },
   strip: {minHeight: 44, paddingHorizontal: 16},
   stripShade: {
     position: 'absolute',

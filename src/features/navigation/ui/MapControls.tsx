@@ -27,9 +27,20 @@ export function MapControls({routeId, cameraMode, onCameraModeChange}: MapContro
   return (
     <Column gap={8}>
       {cameraMode === 'follow' ? (
-        <IconButton {...BUTTON_PROPS} icon={Route} label={t('navigation.overview')} onPress={() => onCameraModeChange('fit')} />
+        <IconButton
+          {...BUTTON_PROPS}
+          icon={Route}
+          label={t('navigation.overview')}
+          onPress={() => onCameraModeChange('fit')}
+        />
       ) : (
-        <IconButton {...BUTTON_PROPS} variant="primary" icon={Navigation2} label={t('navigation.recenter')} onPress={() => onCameraModeChange('follow')} />
+        <IconButton
+          {...BUTTON_PROPS}
+          variant="primary"
+          icon={Navigation2}
+          label={t('navigation.recenter')}
+          onPress={() => onCameraModeChange('follow')}
+        />
       )}
       <IconButton
         {...BUTTON_PROPS}
@@ -38,7 +49,12 @@ export function MapControls({routeId, cameraMode, onCameraModeChange}: MapContro
         label={isVoiceEnabled ? t('navigation.mute') : t('navigation.unmute')}
         onPress={toggleVoice}
       />
-      <IconButton {...BUTTON_PROPS} icon={Fuel} label={t('navigation.fuel')} onPress={() => navigation.navigate('FuelStations', {routeId})} />
+      <IconButton
+        {...BUTTON_PROPS}
+        icon={Fuel}
+        label={t('navigation.fuel')}
+        onPress={() => navigation.navigate('FuelStations', {routeId})}
+      />
     </Column>
   );
 }

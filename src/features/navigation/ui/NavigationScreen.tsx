@@ -25,7 +25,11 @@ export function NavigationScreen({route: {params}}: ScreenProps<'Navigation'>) {
   if (locationPermission === 'denied') {
     return (
       <Screen title={t('navigation.title')}>
-        <PermissionDeniedState icon={MapPinOff} title={t('navigation.locationDenied.title')} message={t('navigation.locationDenied.message')} />
+        <PermissionDeniedState
+          icon={MapPinOff}
+          title={t('navigation.locationDenied.title')}
+          message={t('navigation.locationDenied.message')}
+        />
       </Screen>
     );
   }

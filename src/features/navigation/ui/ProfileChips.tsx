@@ -17,11 +17,21 @@ export function ProfileChips({assignment: {vehicle, hazmat}}: {assignment: Assig
 
   return (
     <Row wrap gap={6}>
-      <Chip icon={VEHICLE_ICONS[vehicle.type]} label={joinParts(formatMeters(vehicle.heightM), formatTonnes(vehicle.grossWeightT))} />
+      <Chip
+        icon={VEHICLE_ICONS[vehicle.type]}
+        label={joinParts(formatMeters(vehicle.heightM), formatTonnes(vehicle.grossWeightT))}
+      />
       {hazmat.hasHazmat && (
-        <Chip tone="hazmat" label={hazmat.tunnelCode ? t('navigation.tunnelCode', {code: hazmat.tunnelCode}) : t('vehicle.adr')} />
+        <Chip
+          tone="hazmat"
+          label={hazmat.tunnelCode ? t('navigation.tunnelCode', {code: hazmat.tunnelCode}) : t('vehicle.adr')}
+        />
       )}
-      {tolls && <Chip label={tolls.length > 0 ? t('navigation.tolls', {total: getTollTotalText(tolls)}) : t('toll.none')} />}
+      {tolls && (
+        <Chip
+          label={tolls.length > 0 ? t('navigation.tolls', {total: getTollTotalText(tolls)}) : t('toll.none')}
+        />
+      )}
     </Row>
   );
 }

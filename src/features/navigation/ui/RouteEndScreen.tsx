@@ -34,7 +34,9 @@ export function RouteEndScreen({ending, stops}: {ending: RouteEnding; stops: rea
   }, [ending]);
 
   return (
-    <Screen title={t('navigation.title')} footer={<Button label={t('common.done')} onPress={() => openRootScreen('Today')} />}>
+    <Screen
+      title={t('navigation.title')}
+      footer={<Button label={t('common.done')} onPress={() => openRootScreen('Today')} />}>
       <EmptyState {...content} icon={ENDING_ICONS[ending]} isWarning={!isCompleted}>
         {isCompleted && stops.length > 1 && (
           <Card>

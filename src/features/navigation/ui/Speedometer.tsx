@@ -34,7 +34,11 @@ export function Speedometer() {
   return (
     <Row gap={0} style={[styles.speedometer, isSpeeding && styles.speeding]}>
       {limitKmh !== null && <SpeedLimitSign limitKmh={limitKmh} />}
-      <Column accessible align="center" justify="center" style={[styles.speed, limitKmh !== null && styles.besideSign]}>
+      <Column
+        accessible
+        align="center"
+        justify="center"
+        style={[styles.speed, limitKmh !== null && styles.besideSign]}>
         <DrivingText variant="figure" color={isSpeeding ? 'onBrand' : 'textPrimary'} style={styles.figure}>
           {speedKmh ?? UNKNOWN_SPEED}
         </DrivingText>

@@ -56,10 +56,18 @@ export function StatusBadges() {
 
   return (
     <>
-      {positionSource === 'estimate' && <Badge icon={Radar} tone={ESTIMATE_TONE} label={t('navigation.sensorEstimate')} />}
-      {positionSource === 'lost' && <Badge icon={LocateOff} tone={TONES.danger} label={t('navigation.gpsLost')} />}
+      {positionSource === 'estimate' && (
+        <Badge icon={Radar} tone={ESTIMATE_TONE} label={t('navigation.sensorEstimate')} />
+      )}
+      {positionSource === 'lost' && (
+        <Badge icon={LocateOff} tone={TONES.danger} label={t('navigation.gpsLost')} />
+      )}
       {unreachableStopName ? (
-        <Badge icon={RouteOff} tone={TONES.danger} label={t('navigation.noRouteTo', {name: unreachableStopName})} />
+        <Badge
+          icon={RouteOff}
+          tone={TONES.danger}
+          label={t('navigation.noRouteTo', {name: unreachableStopName})}
+        />
       ) : null}
       {notice && <NoticeBadge notice={notice} />}
       {!isOnline && <Badge icon={CloudOff} tone={TONES.warning} label={t('navigation.offline')} />}

@@ -22,15 +22,25 @@ export function TripDetails({assignment, onManualArrival}: TripDetailsProps) {
   const {formatDistance} = useFormatters();
   const etas = useGuidanceSelector(({forecast}) => forecast?.etas ?? []);
   const drivingBans = useGuidanceSelector(({leg}) => leg?.itinerary.directions.drivingBans ?? []);
-  const shortfallM = useGuidanceSelector(({leg}) => leg?.itinerary.directions.legs[leg.legIndex]?.shortfallM ?? 0);
+  const shortfallM = useGuidanceSelector(
+    ({leg}) => leg?.itinerary.directions.legs[leg.legIndex]?.shortfallM ?? 0,
+  );
 
   return (
     <Column gap={12}>
       {onManualArrival && (
-        <Button variant="secondary" icon={MapPinCheck} label={t('navigation.arriveManually')} onPress={onManualArrival} />
+        <Button
+          variant="secondary"
+          icon={MapPinCheck}
+          label={t('navigation.arriveManually')}
+          onPress={onManualArrival}
+        />
       )}
       {shortfallM > ARRIVAL_RADIUS_M && (
-        <Banner tone="warning" message={t('navigation.shortfall', {distance: formatDistance(shortfallM / 1000)})} />
+        <Banner
+          tone="warning"
+          message={t('navigation.shortfall', {distance: formatDistance(shortfallM / 1000)})}
+        />
       )}
       {drivingBans.map(ban => (
         <DrivingBanBanner key={`${ban.country}/${ban.startsAt}/${ban.reason}`} ban={ban} />

@@ -24,7 +24,13 @@ interface TripSheetProps {
   onCollapsedHeightChange: (height: number) => void;
 }
 
-export function TripSheet({assignment, nextStop, topInset, collapsedHeight, onCollapsedHeightChange}: TripSheetProps) {
+export function TripSheet({
+  assignment,
+  nextStop,
+  topInset,
+  collapsedHeight,
+  onCollapsedHeightChange,
+}: TripSheetProps) {
   const {t} = useTranslation();
   const paddingBottom = Math.max(16, useSafeAreaInsets().bottom);
   const sheetRef = useRef<BottomSheet>(null);
@@ -62,7 +68,11 @@ export function TripSheet({assignment, nextStop, topInset, collapsedHeight, onCo
         <Column gap={8}>
           <TripSummary stop={nextStop} isExpanded={isExpanded} onToggle={() => setExpansion(!isExpanded)} />
           {isAtStop ? (
-            <Button icon={MapPinCheck} label={hasArrived ? t('navigation.openStop') : t('navigation.arrived')} onPress={confirmArrival} />
+            <Button
+              icon={MapPinCheck}
+              label={hasArrived ? t('navigation.openStop') : t('navigation.arrived')}
+              onPress={confirmArrival}
+            />
           ) : (
             <ProfileChips assignment={assignment} />
           )}

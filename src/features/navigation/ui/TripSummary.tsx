@@ -28,7 +28,11 @@ function RemainingTrip({stopName, eta}: {stopName: string; eta: Instant | null})
   );
   return (
     <DrivingText color="textSecondary" numberOfLines={1}>
-      {joinParts(remaining && formatDuration(remaining.durationMin), remaining && formatDistance(remaining.distanceM / 1000), stopName)}
+      {joinParts(
+        remaining && formatDuration(remaining.durationMin),
+        remaining && formatDistance(remaining.distanceM / 1000),
+        stopName,
+      )}
     </DrivingText>
   );
 }
@@ -43,7 +47,9 @@ export function TripSummary({stop, isExpanded, onToggle}: TripSummaryProps) {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const {formatStopTime} = useStopText();
-  const forecastEta = useGuidanceSelector(({forecast}) => forecast?.etas.find(({stopId}) => stopId === stop.id)?.eta);
+  const forecastEta = useGuidanceSelector(
+    ({forecast}) => forecast?.etas.find(({stopId}) => stopId === stop.id)?.eta,
+  );
   const eta = stop.arrivedAt ?? forecastEta ?? null;
 
   return (
@@ -59,7 +65,13 @@ export function TripSummary({stop, isExpanded, onToggle}: TripSummaryProps) {
         </Row>
         <RemainingTrip stopName={stop.name} eta={stop.arrivedAt ? null : eta} />
       </Touchable>
-      <IconButton variant="filled" size={SIZES.drivingTouchTarget} icon={X} label={t('navigation.end')} onPress={() => navigation.goBack()} />
+      <IconButton
+        variant="filled"
+        size={SIZES.drivingTouchTarget}
+        icon={X}
+        label={t('navigation.end')}
+        onPress={() => navigation.goBack()}
+      />
     </Row>
   );
 }

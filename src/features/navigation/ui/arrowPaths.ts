@@ -20,9 +20,17 @@ const SLIGHT: ArrowShape = {shaft: 'M16 43V32q0-4 3-7L28 16', head: [28, 16, 45]
 const TURN: ArrowShape = {shaft: 'M11 43V26q0-9 9-9H31', head: [31, 17, 90]};
 const SHARP: ArrowShape = {shaft: 'M11 43V14q0-10 7-3L31 24', head: [31, 24, 135]};
 const U_TURN: ArrowShape = {shaft: 'M11 43V18a11 11 0 0 1 22 0V29', head: [33, 29, 180]};
-const KEEP: ArrowShape = {shaft: 'M23 43V34q0-5 3-9L32 17', head: [32, 17, 36], branch: 'M23 34q0-5-3-9L9 10'};
+const KEEP: ArrowShape = {
+  shaft: 'M23 43V34q0-5 3-9L32 17',
+  head: [32, 17, 36],
+  branch: 'M23 34q0-5-3-9L9 10',
+};
 const EXIT: ArrowShape = {shaft: 'M13 43V37q0-4 3-7L29 18', head: [29, 18, 47], branch: 'M13 37V6'};
-const MERGE: ArrowShape = {shaft: 'M36 43c0-11-12-9-12-21V17', head: [24, 17, 0], branch: 'M12 43c0-11 12-9 12-21'};
+const MERGE: ArrowShape = {
+  shaft: 'M36 43c0-11-12-9-12-21V17',
+  head: [24, 17, 0],
+  branch: 'M12 43c0-11 12-9 12-21',
+};
 
 const MANEUVER_SHAPES: Record<Exclude<ManeuverType, 'roundabout'>, ArrowShape> = {
   depart: STRAIGHT,
@@ -31,7 +39,11 @@ const MANEUVER_SHAPES: Record<Exclude<ManeuverType, 'roundabout'>, ArrowShape> =
   ferry: STRAIGHT,
   ferry_exit: STRAIGHT,
   merge: MERGE,
-  roundabout_exit: {shaft: 'M18 41a11 11 0 0 0 9-17L33 17', head: [33, 17, 42], branch: 'M18 41a11 11 0 1 1 9-17'},
+  roundabout_exit: {
+    shaft: 'M18 41a11 11 0 0 0 9-17L33 17',
+    head: [33, 17, 42],
+    branch: 'M18 41a11 11 0 1 1 9-17',
+  },
   slight_right: SLIGHT,
   right: TURN,
   sharp_right: SHARP,
@@ -76,7 +88,10 @@ function getRingPoint(angleDeg: number, radius: number): [x: number, y: number] 
 /** Drawn anticlockwise, so an exit back along the entry road is a full turn to the left. */
 function createRoundaboutShape({turnAngleDeg, roundaboutExit}: Maneuver): ArrowShape {
   const isFullTurn = turnAngleDeg > 150 && roundaboutExit !== 1;
-  const angleDeg = Math.max(-MAX_EXIT_ANGLE_DEG, Math.min(MAX_EXIT_ANGLE_DEG, isFullTurn ? -180 : turnAngleDeg));
+  const angleDeg = Math.max(
+    -MAX_EXIT_ANGLE_DEG,
+    Math.min(MAX_EXIT_ANGLE_DEG, isFullTurn ? -180 : turnAngleDeg),
+  );
   const entry = getRingPoint(180, RING.radius).join(' ');
   const exit = getRingPoint(angleDeg, RING.radius).join(' ');
   const headPoint = getRingPoint(angleDeg, RING.radius + 5.5);
