@@ -19,7 +19,10 @@ export async function driveAlong(services, directions, {fromM = 0, toM, speedMps
 }
 
 /** Runs a `GuidanceController` on fake services. Passing the same `storage` again simulates a restart. */
-export async function startGuidance(route, {vehicle = route.plan.vehicle, hazmat = NO_HAZMAT, response, storage} = {}) {
+export async function startGuidance(
+  route,
+  {vehicle = route.plan.vehicle, hazmat = NO_HAZMAT, response, storage} = {},
+) {
   const services = {...createFakeServices(), clock: systemClock, ...(storage && {storage})};
   if (response) services.network.setResponse('POST /route', response);
   const api = createApiClient(services);
@@ -36,7 +39,11 @@ export async function startGuidance(route, {vehicle = route.plan.vehicle, hazmat
     fetchItinerary: (request, signal) => fetchItinerary(api, request, signal),
     speakAnnouncement: announcement => announcements.push(announcement),
   };
-  const controller = new GuidanceController(dependencies, createAssignment(route, vehicle, hazmat), await loadSession());
+  const controller = new GuidanceController(
+    dependencies,
+    createAssignment(route, vehicle, hazmat),
+    await loadSession(),
+  );
 
   return {
     services,
@@ -48,6 +55,8 @@ export async function startGuidance(route, {vehicle = route.plan.vehicle, hazmat
     getRequests: () => services.network.getRequests('POST /route').map(request => request.body),
     driveAlong: (directions, options) => driveAlong(services, directions, options),
     changeAssignment: changes =>
-      controller.setAssignment(createAssignment(changes.route ?? route, changes.vehicle ?? vehicle, changes.hazmat ?? hazmat)),
+      controller.setAssignment(
+        createAssignment(changes.route ?? route, changes.vehicle ?? vehicle, changes.hazmat ?? hazmat),
+      ),
   };
 }

@@ -1,5 +1,6 @@
 import type {Services} from '@/shared/services/services';
 import {DeviceSection} from './DeviceSection';
+import {DriveSection} from './DriveSection';
 import {SignInSection} from './SignInSection';
 
 export function SimulatorPanel({services}: {services: Services}) {
@@ -7,6 +8,7 @@ export function SimulatorPanel({services}: {services: Services}) {
     <>
       <h1>Simulator</h1>
       <SignInSection services={services} />
+      <DriveSection />
       <DeviceSection />
     </>
   );

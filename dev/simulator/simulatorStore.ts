@@ -7,6 +7,12 @@ export interface SimulatorState {
   isGpsLost: boolean;
   deniedPermissions: PermissionName[];
   position: LatLon | null;
+  /** Simulated seconds per real second while the vehicle moves. */
+  speedFactor: number;
+  isPaused: boolean;
+  isOffRoute: boolean;
+  /** The app's clock minus the real clock. */
+  clockOffsetMs: number;
 }
 
 export const simulatorStore = createStore<SimulatorState>(() => ({
@@ -14,4 +20,8 @@ export const simulatorStore = createStore<SimulatorState>(() => ({
   isGpsLost: false,
   deniedPermissions: [],
   position: null,
+  speedFactor: 1,
+  isPaused: false,
+  isOffRoute: false,
+  clockOffsetMs: 0,
 }));

@@ -10,7 +10,8 @@ const LOG = {hours: getDriverHours(200), restMin: 0, position: POSITION, timesta
 function recordActivities(...periods) {
   const activities = periods.flatMap(([activity, durationMin]) => Array(durationMin).fill(activity));
   return activities.reduce(
-    (log, activity) => updateHoursLog(log, {activity, position: POSITION, timestampMs: log.timestampMs + MINUTE_MS}),
+    (log, activity) =>
+      updateHoursLog(log, {activity, position: POSITION, timestampMs: log.timestampMs + MINUTE_MS}),
     LOG,
   ).hours;
 }
@@ -28,14 +29,21 @@ it('does not add up standstills that driving interrupts', () => {
 });
 
 it('does not count work at a stop as a break', () => {
-  expect(recordActivities(['working', 60])).toEqual({continuousDrivingMin: 200, dailyDrivingMin: 200, dutyMin: 260});
+  expect(recordActivities(['working', 60])).toEqual({
+    continuousDrivingMin: 200,
+    dailyDrivingMin: 200,
+    dutyMin: 260,
+  });
 });
 
-it.each(['standing', 'working'])('starts a new day when guidance resumes %s after 11 h at one position', activity => {
-  const log = updateHoursLog(LOG, {activity, position: POSITION, timestampMs: 660 * MINUTE_MS});
+it.each(['standing', 'working'])(
+  'starts a new day when guidance resumes %s after 11 h at one position',
+  activity => {
+    const log = updateHoursLog(LOG, {activity, position: POSITION, timestampMs: 660 * MINUTE_MS});
 
-  expect(log.hours).toEqual(RESTED_DRIVER_HOURS);
-});
+    expect(log.hours).toEqual(RESTED_DRIVER_HOURS);
+  },
+);
 
 it('counts a displacement without guidance as driving', () => {
   const position = translatePoint(POSITION, 0, 50_000);

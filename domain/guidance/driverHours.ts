@@ -56,7 +56,8 @@ function addUnobservedTime(log: HoursLog, position: LatLon, durationMin: number)
 
 export function updateHoursLog(log: HoursLog, {activity, ...observation}: HoursObservation): HoursLog {
   const durationMin = Math.max(0, observation.timestampMs - log.timestampMs) / MINUTE_MS;
-  if (activity === 'working' && durationMin < DAILY_REST_DURATION_MIN) return {...observation, hours: addDutyTime(log.hours, durationMin), restMin: 0};
+  if (activity === 'working' && durationMin < DAILY_REST_DURATION_MIN)
+    return {...observation, hours: addDutyTime(log.hours, durationMin), restMin: 0};
   if (durationMin > MAX_OBSERVATION_INTERVAL_MIN)
     return {...observation, ...addUnobservedTime(log, observation.position, durationMin)};
   if (activity === 'standing') return {...observation, ...addRest(log, durationMin)};

@@ -39,7 +39,10 @@ describe('GPS loss', () => {
   });
 
   it('announces an exit 800 m into a tunnel before the vehicle reaches it', () => {
-    const replay = enterTunnel([[90, 1000], [135, 1000]]);
+    const replay = enterTunnel([
+      [90, 1000],
+      [135, 1000],
+    ]);
 
     replay.driveLine({fromM: 220, toM: 900, mapFix: NO_FIX});
 
@@ -59,7 +62,11 @@ describe('GPS loss', () => {
 
     replay.driveLine({fromM: 220, toM: 6220, mapFix: (fix, offsetM) => (offsetM > 6200 ? fix : null)});
 
-    expect(replay.state).toMatchObject({positionSource: 'gps', adherence: 'on_route', offsetM: expect.closeTo(6220, 0)});
+    expect(replay.state).toMatchObject({
+      positionSource: 'gps',
+      adherence: 'on_route',
+      offsetM: expect.closeTo(6220, 0),
+    });
   });
 
   it('moves back in steps when the estimate has run ahead', () => {
@@ -96,8 +103,14 @@ describe('motion sensors', () => {
     let trueOffsetM = 0;
 
     return speedsMps.map((endSpeedMps, second) => {
-      const motion = {startTimeMs: second * 1000, startSpeedMps: speedsMps[second - 1] ?? endSpeedMps, endSpeedMps};
-      generateMotionSamples(motion, random).forEach(sample => replay.sendEvent({type: 'motion', sample: mapSample(sample)}));
+      const motion = {
+        startTimeMs: second * 1000,
+        startSpeedMps: speedsMps[second - 1] ?? endSpeedMps,
+        endSpeedMps,
+      };
+      generateMotionSamples(motion, random).forEach(sample =>
+        replay.sendEvent({type: 'motion', sample: mapSample(sample)}),
+      );
       trueOffsetM += endSpeedMps;
       const hasFix = second < APPROACH_SPEEDS_MPS.length;
       replay.advanceSecond(hasFix ? buildFixOnLine(replay.course.line, trueOffsetM, endSpeedMps) : null);
@@ -112,7 +125,10 @@ describe('motion sensors', () => {
   });
 
   it('detects the standstill without a gyroscope', () => {
-    const states = driveTunnel([...BRAKING_SPEEDS_MPS, ...holdSpeed(0, 5)], sample => ({...sample, rotationRadps: null}));
+    const states = driveTunnel([...BRAKING_SPEEDS_MPS, ...holdSpeed(0, 5)], sample => ({
+      ...sample,
+      rotationRadps: null,
+    }));
 
     expect(states.at(-1).speedMps).toBe(0);
   });
@@ -136,7 +152,10 @@ describe('motion sensors', () => {
   });
 
   it.each([0.002, -0.002])('keeps a steady speed for 2.4 km with a gyroscope bias of %d rad/s', biasRadps => {
-    const states = driveTunnel(holdSpeed(20, 120), sample => ({...sample, rotationRadps: {x: biasRadps, y: 0, z: 0}}));
+    const states = driveTunnel(holdSpeed(20, 120), sample => ({
+      ...sample,
+      rotationRadps: {x: biasRadps, y: 0, z: 0},
+    }));
 
     expect(states.at(-1).errorM).toBeLessThan(25);
   });

@@ -4,7 +4,7 @@ import {isAtStandstill} from './motion';
 import {FIX_TIMEOUT_MS} from './signal';
 import type {GuidanceState} from './state';
 
-export const MAX_ESTIMATED_DISTANCE_M = 3000;
+const MAX_ESTIMATED_DISTANCE_M = 3000;
 /** The position advances from this fix age, so that it does not halt until the loss is reported. */
 const EXTRAPOLATION_DELAY_MS = 1500;
 /** Short of a standstill, the sensors reduce the speed of the last fix by at most this share. */

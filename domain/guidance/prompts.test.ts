@@ -8,7 +8,13 @@ function driveRoad(sections, speedMps, hazards = []) {
 }
 
 function getTurnPrompts(speedMps) {
-  return driveRoad([[90, 3000], [180, 1000]], speedMps)
+  return driveRoad(
+    [
+      [90, 3000],
+      [180, 1000],
+    ],
+    speedMps,
+  )
     .getEffects('maneuver')
     .filter(({maneuver}) => maneuver.type === 'right');
 }
@@ -30,13 +36,22 @@ it.each([
   [12, [3000, 1000, 300, null]],
   [23, [3000, 2000, 600, null]],
 ])('at %d m/s prompts at the distances %j', (speedMps, expectedDistancesM) => {
-  const distancesM = getTurnPrompts(speedMps).map(({distanceM}) => distanceM && Math.round(distanceM / 100) * 100);
+  const distancesM = getTurnPrompts(speedMps).map(
+    ({distanceM}) => distanceM && Math.round(distanceM / 100) * 100,
+  );
 
   expect(distancesM).toEqual(expectedDistancesM);
 });
 
 it('adds a maneuver that follows closely to the last prompt', () => {
-  const replay = driveRoad([[90, 500], [180, 60], [90, 500]], 10);
+  const replay = driveRoad(
+    [
+      [90, 500],
+      [180, 60],
+      [90, 500],
+    ],
+    10,
+  );
 
   const finalPrompt = replay.getEffects('maneuver').find(({distanceM}) => distanceM === null);
 
@@ -46,5 +61,7 @@ it('adds a maneuver that follows closely to the last prompt', () => {
 it('announces a hazard once, at least 30 s ahead', () => {
   const hazard = {type: 'clearance', limitKind: 'height', limit: 4.2, offsetM: 2010, lengthM: 20};
 
-  expect(driveRoad([[90, 3000]], 20, [hazard]).getEffects('hazard')).toMatchObject([{hazard, drivenOffsetM: 1220}]);
+  expect(driveRoad([[90, 3000]], 20, [hazard]).getEffects('hazard')).toMatchObject([
+    {hazard, drivenOffsetM: 1220},
+  ]);
 });

@@ -14,7 +14,12 @@ function leaveCourse(replay, offsetM, sections, speedMps = 10) {
 }
 
 // Crosses itself northwards at 500 m and at 5,500 m.
-const LOOP = [[90, 2000], [180, 1000], [270, 1500], [0, 15_000]];
+const LOOP = [
+  [90, 2000],
+  [180, 1000],
+  [270, 1500],
+  [0, 15_000],
+];
 
 describe('on the route', () => {
   it('does not reroute in 20 km with 5 m of noise', () => {
@@ -43,11 +48,19 @@ describe('on the route', () => {
 
     replay.driveLine({toM: 3000});
 
-    expect(replay.getEffects('request_route')).toMatchObject([1, 61, 121].map(timeS => ({timeS, reason: 'refresh'})));
+    expect(replay.getEffects('request_route')).toMatchObject(
+      [1, 61, 121].map(timeS => ({timeS, reason: 'refresh'})),
+    );
   });
 
   it('stays on the first pass of a section that the route drives twice', () => {
-    const replay = startReplay([[90, 1000], [180, 200], [270, 800], [0, 200], [90, 2000]]);
+    const replay = startReplay([
+      [90, 1000],
+      [180, 200],
+      [270, 800],
+      [0, 200],
+      [90, 2000],
+    ]);
 
     replay.driveLine({toM: 800});
 
@@ -71,7 +84,15 @@ describe('on the route', () => {
   });
 
   it('keeps the offset on the course for any sequence of fixes and outages', () => {
-    const course = buildCourse(buildRoad([[[90, 500], [0, 300]], [[0, 500]]]));
+    const course = buildCourse(
+      buildRoad([
+        [
+          [90, 500],
+          [0, 300],
+        ],
+        [[0, 500]],
+      ]),
+    );
     const reading = fc.record({
       offsetM: fc.nat(1300),
       accuracyM: fc.nat(80),
@@ -81,7 +102,9 @@ describe('on the route', () => {
     fc.assert(
       fc.property(fc.array(fc.option(reading), {minLength: 20, maxLength: 40}), readings => {
         const replay = new DriveReplay(course);
-        readings.forEach(next => replay.advanceSecond(next && {...getPointAtOffset(course.line, next.offsetM), ...next}));
+        readings.forEach(next =>
+          replay.advanceSecond(next && {...getPointAtOffset(course.line, next.offsetM), ...next}),
+        );
         expect(replay.state.offsetM).toBeGreaterThanOrEqual(0);
         expect(replay.state.offsetM).toBeLessThanOrEqual(course.endOffsetM);
       }),
@@ -123,9 +146,15 @@ describe('off the route', () => {
   });
 
   it('gives one notice and no turn prompt on a road 200 m parallel to the route', () => {
-    const replay = startReplay([[90, 3000], [180, 1000]]);
+    const replay = startReplay([
+      [90, 3000],
+      [180, 1000],
+    ]);
 
-    leaveCourse(replay, 100, [[0, 200], [90, 3200]]);
+    leaveCourse(replay, 100, [
+      [0, 200],
+      [90, 3200],
+    ]);
 
     const prompts = replay.effects.filter(({type, timeS}) => type !== 'request_route' && timeS > 1);
     expect(prompts).toMatchObject([{type: 'off_route'}]);
@@ -161,7 +190,10 @@ describe('arrival', () => {
   });
 
   it('is offered once for a stop 8 m after a turn', () => {
-    const replay = startReplay([[90, 500], [180, 8]]);
+    const replay = startReplay([
+      [90, 500],
+      [180, 8],
+    ]);
 
     replay.driveLine({speedMps: 4});
 
@@ -169,7 +201,11 @@ describe('arrival', () => {
   });
 
   it('is not offered where the route only passes the stop', () => {
-    const replay = startReplay([[90, 1500], [0, 30], [270, 700]]);
+    const replay = startReplay([
+      [90, 1500],
+      [0, 30],
+      [270, 700],
+    ]);
 
     replay.driveLine({toM: 1500});
 

@@ -1,10 +1,17 @@
-import {DefaultTheme, NavigationContainer, type InitialState} from '@react-navigation/native';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+  type InitialState,
+} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useMemo} from 'react';
 import {useAccountRefresh} from '@/entities/user/model/useAccountRefresh';
 import {useSession} from '@/entities/user/model/useSession';
 import {SignInScreen} from '@/features/auth/ui/SignInScreen';
 import {MoreScreen} from '@/features/more/ui/MoreScreen';
+import {useResumeNavigation} from '@/features/navigation/model/useResumeNavigation';
+import {NavigationScreen} from '@/features/navigation/ui/NavigationScreen';
 import {RoutePreviewScreen} from '@/features/route-preview/ui/RoutePreviewScreen';
 import {SyncStatusScreen} from '@/features/sync-status/ui/SyncStatusScreen';
 import {TodayScreen} from '@/features/today/ui/TodayScreen';
@@ -19,6 +26,8 @@ const Stack = createNativeStackNavigator<ScreenParams>();
 export function AppNavigator({initialState}: {initialState?: InitialState}) {
   const {session} = useSession();
   const {colors, isDark} = useTheme();
+  const navigationRef = useNavigationContainerRef<ScreenParams>();
+  const resumeNavigation = useResumeNavigation(navigationRef);
   useAccountRefresh();
 
   const theme = useMemo(
@@ -31,7 +40,11 @@ export function AppNavigator({initialState}: {initialState?: InitialState}) {
   );
 
   return (
-    <NavigationContainer theme={theme} initialState={initialState}>
+    <NavigationContainer
+      ref={navigationRef}
+      theme={theme}
+      initialState={initialState}
+      onReady={resumeNavigation}>
       <Stack.Navigator screenOptions={{headerShown: false, orientation: 'portrait_up'}}>
         {session?.team ? (
           <>
@@ -44,6 +57,11 @@ export function AppNavigator({initialState}: {initialState?: InitialState}) {
               <Stack.Screen name="More" component={MoreScreen} />
             </Stack.Group>
             <Stack.Screen name="RoutePreview" component={RoutePreviewScreen} />
+            <Stack.Screen
+              name="Navigation"
+              component={NavigationScreen}
+              options={{orientation: 'default', gestureEnabled: false}}
+            />
             <Stack.Screen name="Vehicles" component={VehiclesScreen} />
             <Stack.Screen name="VehicleEditor" component={VehicleEditorScreen} />
             <Stack.Screen name="SyncStatus" component={SyncStatusScreen} />

@@ -16,7 +16,11 @@ export function buildGuidedRoute(
 ): Route {
   const line = measureLine(decodePolyline(directions.polyline));
   const stops = directions.legs.map(({endOffsetM}, index) =>
-    buildRouteStop({...getPointAtOffset(line, endOffsetM), name: `Stop ${index + 1}`, ...stopOverrides[index]}),
+    buildRouteStop({
+      ...getPointAtOffset(line, endOffsetM),
+      name: `Stop ${index + 1}`,
+      ...stopOverrides[index],
+    }),
   );
   const route = buildRoute({vehicle, stops, ...overrides});
   return {...route, plan: buildPlan(route, {vehicle, directions}), ...overrides};

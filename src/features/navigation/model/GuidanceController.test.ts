@@ -10,18 +10,51 @@ import {createErrorResponse} from '@test/fakes/network';
 import {startGuidance} from '@test/guidanceHarness';
 import {selectStatus, selectStep} from './selectors';
 
-const ROAD = buildRoad([[[90, 6000]], [[90, 1000], [180, 2000]]]);
+const ROAD = buildRoad([
+  [[90, 6000]],
+  [
+    [90, 1000],
+    [180, 2000],
+  ],
+]);
 const ROUTE = buildGuidedRoute(ROAD, {preference: 'lowest_toll', stops: [{serviceMin: 10}]});
 const [FIRST_STOP, SECOND_STOP] = ROUTE.stops;
 const HAZMAT = {hasHazmat: true, tunnelCode: 'D', avoidWaterZones: true};
 
 const JUNCTION = translatePoint(ROAD_START, 90, 400);
-const DETOUR = buildRoad([[[0, 1000], [90, 5600], [180, 1000]], [[90, 1000], [180, 2000]]], JUNCTION);
-const BYPASS = buildRoad([[[90, 400], [0, 1000], [90, 5600], [180, 1000]], [[90, 1000], [180, 2000]]]);
+const DETOUR = buildRoad(
+  [
+    [
+      [0, 1000],
+      [90, 5600],
+      [180, 1000],
+    ],
+    [
+      [90, 1000],
+      [180, 2000],
+    ],
+  ],
+  JUNCTION,
+);
+const BYPASS = buildRoad([
+  [
+    [90, 400],
+    [0, 1000],
+    [90, 5600],
+    [180, 1000],
+  ],
+  [
+    [90, 1000],
+    [180, 2000],
+  ],
+]);
 
 const buildResponse = (directions, timeSavedMin = null) => ({...directions, alternatives: [], timeSavedMin});
 const respondToReroute = ({body}) => buildResponse(body.currentLegPolyline ? ROAD : DETOUR);
-const getEtas = guidance => guidance.getSnapshot().forecast.etas.map(({eta}) => Math.round((Date.parse(eta) - Date.parse(TEST_NOW)) / 60_000));
+const getEtas = guidance =>
+  guidance
+    .getSnapshot()
+    .forecast.etas.map(({eta}) => Math.round((Date.parse(eta) - Date.parse(TEST_NOW)) / 60_000));
 
 function respondAfter(delayMs, respond) {
   return request => new Promise(resolve => setTimeout(() => resolve(respond(request)), delayMs));
@@ -43,12 +76,25 @@ describe('ETA refresh', () => {
     await guidance.driveAlong(ROAD, {toM: 1200});
 
     const [, request] = guidance.getRequests();
-    expect(request).toMatchObject({...HAZMAT, vehicle: getVehicleProfile(ROUTE.plan.vehicle), preference: 'lowest_toll'});
+    expect(request).toMatchObject({
+      ...HAZMAT,
+      vehicle: getVehicleProfile(ROUTE.plan.vehicle),
+      preference: 'lowest_toll',
+    });
     expect(measureLine(decodePolyline(request.currentLegPolyline)).lengthM).toBeCloseTo(4800, -1);
   });
 
   it('adds a traffic delay to every ETA and keeps the geometry', async () => {
-    const rest = buildRoad([[[90, 5600]], [[90, 1000], [180, 2000]]], JUNCTION);
+    const rest = buildRoad(
+      [
+        [[90, 5600]],
+        [
+          [90, 1000],
+          [180, 2000],
+        ],
+      ],
+      JUNCTION,
+    );
     rest.legs[0].durationMin = 25;
     const guidance = await startGuidance(ROUTE, {response: buildResponse(rest)});
 
@@ -86,7 +132,9 @@ describe('ETA refresh', () => {
   });
 
   it('drops a faster road whose junction the vehicle has passed', async () => {
-    const guidance = await startGuidance(ROUTE, {response: respondAfter(14_000, () => buildResponse(BYPASS, 12))});
+    const guidance = await startGuidance(ROUTE, {
+      response: respondAfter(14_000, () => buildResponse(BYPASS, 12)),
+    });
 
     await guidance.driveAlong(ROAD, {fromM: 300, toM: 700});
 
@@ -125,14 +173,28 @@ describe('reroute', () => {
   });
 
   it('leads to the next stop when a later stop has no legal route', async () => {
-    const firstLeg = buildRoad([[[0, 1000], [90, 5600], [180, 1000]]], JUNCTION);
+    const firstLeg = buildRoad(
+      [
+        [
+          [0, 1000],
+          [90, 5600],
+          [180, 1000],
+        ],
+      ],
+      JUNCTION,
+    );
     const response = ({body}) =>
-      body.stops.length === 3 ? createErrorResponse(422, 'no_legal_route', {stopIndex: 2}) : buildResponse(firstLeg);
+      body.stops.length === 3
+        ? createErrorResponse(422, 'no_legal_route', {stopIndex: 2})
+        : buildResponse(firstLeg);
     const guidance = await startGuidance({...ROUTE, plan: null}, {vehicle: ROUTE.plan.vehicle, response});
 
     await guidance.driveAlong(DETOUR, {toM: 20});
 
-    expect([guidance.getPolyline(), guidance.getSnapshot().failure.stopName]).toEqual([firstLeg.polyline, 'Stop 2']);
+    expect([guidance.getPolyline(), guidance.getSnapshot().failure.stopName]).toEqual([
+      firstLeg.polyline,
+      'Stop 2',
+    ]);
   });
 });
 
@@ -144,14 +206,18 @@ describe('a changed assignment', () => {
     guidance.changeAssignment({route: {...ROUTE, stops: [{...FIRST_STOP, status: 'done'}, SECOND_STOP]}});
 
     const snapshot = guidance.getSnapshot();
-    expect([snapshot.leg.course.stop.id, selectStatus(snapshot), selectStep(snapshot).maneuver.type]).toEqual([SECOND_STOP.id, 'guiding', 'right']);
+    expect([snapshot.leg.course.stop.id, selectStatus(snapshot), selectStep(snapshot).maneuver.type]).toEqual(
+      [SECOND_STOP.id, 'guiding', 'right'],
+    );
   });
 
   it('routes through an inserted stop at the next fix', async () => {
     const guidance = await startGuidance(ROUTE);
     await guidance.driveAlong(ROAD, {toM: 20});
 
-    guidance.changeAssignment({route: {...ROUTE, stops: [buildRouteStop({kind: 'fuel', ...JUNCTION}), ...ROUTE.stops]}});
+    guidance.changeAssignment({
+      route: {...ROUTE, stops: [buildRouteStop({kind: 'fuel', ...JUNCTION}), ...ROUTE.stops]},
+    });
     await guidance.driveAlong(ROAD, {fromM: 40, toM: 40});
 
     expect(guidance.getRequests().at(-1).stops).toMatchObject([{}, JUNCTION, {}, {}]);
@@ -191,7 +257,10 @@ describe('a restart without a connection', () => {
   it('restores the latest reroute and the next stop', async () => {
     const guidance = await restartAfterReroute();
 
-    expect([guidance.getPolyline(), guidance.getSnapshot().leg.course.stop.id]).toEqual([DETOUR.polyline, FIRST_STOP.id]);
+    expect([guidance.getPolyline(), guidance.getSnapshot().leg.course.stop.id]).toEqual([
+      DETOUR.polyline,
+      FIRST_STOP.id,
+    ]);
   });
 
   it('restores no geometry for another load', async () => {
@@ -204,5 +273,9 @@ it('releases the location, the sensors and its timers when it stops', async () =
 
   controller.stopGuidance();
 
-  expect([services.location.listeners.size, services.motionSensors.listeners.size, jest.getTimerCount()]).toEqual([0, 0, 0]);
+  expect([
+    services.location.listeners.size,
+    services.motionSensors.listeners.size,
+    jest.getTimerCount(),
+  ]).toEqual([0, 0, 0]);
 });

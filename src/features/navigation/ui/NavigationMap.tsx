@@ -2,6 +2,7 @@ import {useEffect, useRef} from 'react';
 import {StyleSheet} from 'react-native';
 import {shallow} from 'zustand/shallow';
 import type {RouteStop} from '@domain/stop';
+import {useGuidedLineDownload} from '@/entities/offline-map/model/offlineMapStore';
 import {MapCanvas, type MapHandle} from '@/shared/map/MapCanvas';
 import {createRouteLine, createStopMarkers} from '@/shared/map/mapContent';
 import type {MapPadding, MapVehicle} from '@/shared/map/mapTypes';
@@ -23,6 +24,7 @@ export function NavigationMap({stops, cameraMode, padding, onUserMove}: Navigati
   const directions = useGuidanceSelector(({leg}) => leg?.itinerary.directions);
   const mapRef = useRef<MapHandle>(null);
   const polyline = directions?.polyline;
+  useGuidedLineDownload(polyline ?? null);
 
   useEffect(() => {
     let sentVehicle: MapVehicle | null = null;

@@ -1,11 +1,8 @@
 import MapPinCheck from 'lucide-react-native/icons/map-pin-check';
 import {useTranslation} from 'react-i18next';
-import {ARRIVAL_RADIUS_M} from '@domain/guidance/arrival';
 import {applyEtas} from '@domain/stop';
+import {DirectionsNotices} from '@/entities/route/ui/DirectionsNotices';
 import {StopRow} from '@/entities/stop/ui/StopRow';
-import {DrivingBanBanner} from '@/entities/toll/ui/DrivingBanBanner';
-import {useFormatters} from '@/shared/i18n/useFormatters';
-import {Banner} from '@/shared/ui/Banner';
 import {Button} from '@/shared/ui/Button';
 import {Column} from '@/shared/ui/Layout';
 import type {Assignment} from '../model/assignment';
@@ -19,12 +16,8 @@ interface TripDetailsProps {
 
 export function TripDetails({assignment, onManualArrival}: TripDetailsProps) {
   const {t} = useTranslation();
-  const {formatDistance} = useFormatters();
   const etas = useGuidanceSelector(({forecast}) => forecast?.etas ?? []);
-  const drivingBans = useGuidanceSelector(({leg}) => leg?.itinerary.directions.drivingBans ?? []);
-  const shortfallM = useGuidanceSelector(
-    ({leg}) => leg?.itinerary.directions.legs[leg.legIndex]?.shortfallM ?? 0,
-  );
+  const itinerary = useGuidanceSelector(({leg}) => leg?.itinerary);
 
   return (
     <Column gap={12}>
@@ -36,15 +29,12 @@ export function TripDetails({assignment, onManualArrival}: TripDetailsProps) {
           onPress={onManualArrival}
         />
       )}
-      {shortfallM > ARRIVAL_RADIUS_M && (
-        <Banner
-          tone="warning"
-          message={t('navigation.shortfall', {distance: formatDistance(shortfallM / 1000)})}
+      {itinerary && (
+        <DirectionsNotices
+          directions={itinerary.directions}
+          stopNames={itinerary.stops.map(({id}) => assignment.openStops.find(stop => stop.id === id)?.name)}
         />
       )}
-      {drivingBans.map(ban => (
-        <DrivingBanBanner key={`${ban.country}/${ban.startsAt}/${ban.reason}`} ban={ban} />
-      ))}
       <Column>
         {applyEtas(assignment.route.stops, etas).map((stop, index) => (
           <StopRow key={stop.id} stop={stop} stopNumber={index + 1} />
