@@ -3,9 +3,8 @@ import {z} from 'zod';
 import type {Dependencies} from '../src/dependencies';
 import {instantSchema} from '../src/http/schemas';
 import type {DevClock} from './devClock';
-import {findRegionPlaces} from './regionPlaces';
-import {DEPOT} from './sample-region/landmarks';
 import {seedDatabase} from './seed/seedDatabase';
+import {getSeedSites} from './seed/sites';
 import type {DevTrafficFeed} from './traffic/devTrafficFeed';
 import {createTrafficRouter} from './traffic/trafficRouter';
 
@@ -20,7 +19,7 @@ export function createDevRouter(
   const router = Router().use(express.json());
 
   router.get('/state', async (_request, response) => {
-    const depot = (await findRegionPlaces(dependencies))?.[0] ?? DEPOT;
+    const {depot} = await getSeedSites(dependencies);
     response.json({now: clock.getNow(), depot});
   });
 

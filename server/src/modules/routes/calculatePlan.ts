@@ -31,10 +31,14 @@ export interface PlanResult {
 
 type RoutedStop = RouteStop & ScheduleStop;
 
-/** A finished stop is left at `now`, so that time bans on the remaining legs are checked for the present. */
-function createRequestStop(stop: RouteStop, now: Instant): RequestStop {
-  const {lat, lon, serviceMin, windowStart} = stop;
-  return isStopOpen(stop) ? {lat, lon, serviceMin, windowStart} : {lat, lon, serviceMin: 0, windowStart: now};
+/** The remaining legs start at `now`, so that their time bans are checked for the present. */
+function createRequestStops(planStops: RouteStop[], now: Instant): RequestStop[] {
+  const lastFinishedIndex = planStops.findIndex(isStopOpen) - 1;
+  return planStops.map((stop, index) => {
+    const {lat, lon, serviceMin, windowStart, finishedAt} = stop;
+    if (isStopOpen(stop)) return {lat, lon, serviceMin, windowStart};
+    return {lat, lon, serviceMin: 0, windowStart: index === lastFinishedIndex ? now : finishedAt};
+  });
 }
 
 /** Under way, the vehicle left when its last stop was finished, but it reaches the next one no earlier than `now`. */
@@ -75,7 +79,7 @@ export async function calculatePlan(
   const isOnFirstLeg = Boolean(fields.startedAt) && planStops.every(isStopOpen);
 
   const {alternatives, timeSavedMin, ...directions} = await calculateRoute(dependencies, {
-    stops: [getItem(routingInput.points, 0), ...planStops.map(stop => createRequestStop(stop, now))],
+    stops: [getItem(routingInput.points, 0), ...createRequestStops(planStops, now)],
     vehicle: getVehicleProfile(vehicle),
     ...routingInput.hazmat,
     departAt: isOnFirstLeg ? now : startAt,
