@@ -20,9 +20,12 @@ CREATE TABLE route_plans (
   team_id uuid NOT NULL,
   route_id uuid NOT NULL,
   plan json NOT NULL,
+  -- From this time a closed route's plan is reduced to an outline. Null once that has happened.
+  compact_at timestamptz,
   PRIMARY KEY (team_id, route_id),
   FOREIGN KEY (team_id, route_id) REFERENCES routes ON DELETE CASCADE
 );
+CREATE INDEX ON route_plans (compact_at) WHERE compact_at IS NOT NULL;
 
 -- Append-only. The stops in routes.record hold the progress that results from these events.
 CREATE TABLE stop_events (

@@ -1,7 +1,8 @@
-import {HOUR_MS} from '@domain/time';
+import {HOUR_MS, MINUTE_MS} from '@domain/time';
 import {deleteExpiredRateLimits} from './http/rateLimit';
 import type {Job} from './jobScheduler';
 import {deleteExpiredSessions} from './modules/auth/sessions';
+import {compactOldPlans} from './modules/routes/compactPlans';
 import {PLAN_RETRY_DELAY_MS, processDuePlanRequests} from './modules/routes/planRequests';
 import {trafficPollingJob} from './modules/traffic/pollTrafficFeeds';
 
@@ -9,5 +10,6 @@ export const jobs: Job[] = [
   {name: 'deleteExpiredRateLimits', intervalMs: HOUR_MS, run: deleteExpiredRateLimits},
   {name: 'deleteExpiredSessions', intervalMs: HOUR_MS, run: deleteExpiredSessions},
   {name: 'processDuePlanRequests', intervalMs: PLAN_RETRY_DELAY_MS, run: processDuePlanRequests},
+  {name: 'compactOldPlans', intervalMs: MINUTE_MS, run: compactOldPlans},
   trafficPollingJob,
 ];

@@ -1,6 +1,8 @@
+import type {KeyValueStorage} from '@/shared/services/storage';
+
 /** An in-memory `KeyValueStorage`. `entries` exposes its content. */
-export function createFakeStorage() {
-  const entries = new Map();
+export function createFakeStorage(): KeyValueStorage & {entries: Map<string, string>} {
+  const entries = new Map<string, string>();
   return {
     entries,
     getItem: async key => entries.get(key) ?? null,

@@ -1,4 +1,7 @@
 import {beforeEach, describe, expect, it, vi} from 'vitest';
+import {getDistanceM} from '@domain/geometry';
+import {getPointAtOffset, measureLine} from '@domain/measuredLine';
+import {decodePolyline} from '@domain/polyline';
 import {isPlanStale} from '@domain/routePlan';
 import {indexById} from '@domain/sync/protocol';
 import {HOUR_MS, MINUTE_MS} from '@domain/time';
@@ -16,6 +19,7 @@ import {
 import {PAINT_HAZMAT} from '../../../test/factories/order';
 import {buildRoute, buildRouteStop, buildStraightDirections} from '../../../test/factories/route';
 import {ApiError} from '../../src/http/apiError';
+import {compactOldPlans, PLAN_DETAIL_RETENTION_MS} from '../../src/modules/routes/compactPlans';
 import {PLAN_RETRY_DELAY_MS, processDuePlanRequests} from '../../src/modules/routes/planRequests';
 import {calculateRoute} from '../../src/modules/routing/calculateRoute';
 import {createSyncTeam, createTeamWithRoute} from '../support/syncTeam';
@@ -167,6 +171,31 @@ describe('a route that is under way', () => {
     );
 
     expect((await driver.fetchPlan(route)).stopIds).toEqual([order.pickup.id, depot.id]);
+  });
+});
+
+describe('an old plan', () => {
+  async function fetchOldPlan({dispatcher, route}) {
+    server.clock.advanceBy(PLAN_DETAIL_RETENTION_MS);
+    await compactOldPlans(server.dependencies);
+    return dispatcher.fetchPlan(route);
+  }
+
+  it('keeps its maneuvers while the route is live', async () => {
+    const {directions} = await fetchOldPlan(await createTeamWithRoute(server));
+
+    expect(directions.legs[0].maneuvers).toHaveLength(2);
+  });
+
+  it('is reduced to an outline through its stops once the route is closed', async () => {
+    const team = await createTeamWithRoute(server);
+    await team.dispatcher.applyMutations(buildCancelRoute(team.route));
+
+    const {polyline, legs} = (await fetchOldPlan(team)).directions;
+
+    const legEnd = getPointAtOffset(measureLine(decodePolyline(polyline)), legs[0].endOffsetM);
+    expect(getDistanceM(legEnd, team.order.pickup)).toBeLessThan(1);
+    expect(legs[0].maneuvers).toEqual([]);
   });
 });
 

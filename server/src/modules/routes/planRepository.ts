@@ -2,6 +2,11 @@ import type {RoutePlan, RouteRecord} from '@domain/route';
 import type {SyncEntities} from '@domain/sync/protocol';
 import type {Database} from '../../db/database';
 
+export interface RouteKey {
+  teamId: string;
+  routeId: string;
+}
+
 export interface PlanRequest {
   route: RouteRecord;
   inputHash: Buffer;
@@ -25,11 +30,12 @@ export async function upsertPlan(
   teamId: string,
   routeId: string,
   plan: RoutePlan,
+  compactAt: Date | null,
 ): Promise<void> {
   await db.execute(
-    `INSERT INTO route_plans (team_id, route_id, plan) VALUES ($1, $2, $3)
-     ON CONFLICT (team_id, route_id) DO UPDATE SET plan = $3`,
-    [teamId, routeId, plan],
+    `INSERT INTO route_plans (team_id, route_id, plan, compact_at) VALUES ($1, $2, $3, $4)
+     ON CONFLICT (team_id, route_id) DO UPDATE SET plan = $3, compact_at = $4`,
+    [teamId, routeId, plan, compactAt],
   );
 }
 
@@ -76,13 +82,19 @@ export async function updatePlanDueAt(
 }
 
 /** Across all teams, longest waiting first. */
-export function listDuePlanRequests(
-  db: Database,
-  now: Date,
-  limit: number,
-): Promise<{teamId: string; routeId: string}[]> {
+export function listDuePlanRequests(db: Database, now: Date, limit: number): Promise<RouteKey[]> {
   return db.queryRows(
     'SELECT team_id AS "teamId", id AS "routeId" FROM routes WHERE plan_due_at <= $1 ORDER BY plan_due_at LIMIT $2',
+    [now, limit],
+  );
+}
+
+/** Across all teams. */
+export function listCompactablePlans(db: Database, now: Date, limit: number): Promise<RouteKey[]> {
+  return db.queryRows(
+    `SELECT routes.team_id AS "teamId", route_id AS "routeId"
+     FROM route_plans JOIN routes ON routes.team_id = route_plans.team_id AND routes.id = route_id
+     WHERE compact_at <= $1 AND NOT is_live LIMIT $2`,
     [now, limit],
   );
 }

@@ -15,6 +15,7 @@ import {createRouteChange, recordChanges, runTeamTransaction, type TeamTransacti
 import {findTeamRow} from '../teams/repository';
 import {findVehicle} from '../vehicles/repository';
 import {calculatePlan, type PlanResult} from './calculatePlan';
+import {PLAN_DETAIL_RETENTION_MS} from './compactPlans';
 import {
   deletePlan,
   findPlanRequest,
@@ -22,6 +23,7 @@ import {
   updatePlanDueAt,
   updatePlanInputHash,
   upsertPlan,
+  type RouteKey,
 } from './planRepository';
 import {upsertRoute} from './repository';
 
@@ -89,8 +91,8 @@ async function storePlan(
   route: RouteRecord,
   {plan, etas}: PlanResult,
 ): Promise<void> {
-  const {db, teamId} = transaction;
-  await upsertPlan(db, teamId, route.id, plan);
+  const {db, teamId, now} = transaction;
+  await upsertPlan(db, teamId, route.id, plan, new Date(now.getTime() + PLAN_DETAIL_RETENTION_MS));
   await upsertRoute(db, teamId, {...route, stops: applyEtas(route.stops, etas), planError: null});
   await updatePlanDueAt(db, teamId, route.id, null);
   await recordChanges(transaction, [createRouteChange('routes', route), createRouteChange('plans', route)]);
@@ -131,10 +133,7 @@ async function processPlanRequest(
   });
 }
 
-async function processWithinBudget(
-  dependencies: Dependencies,
-  requests: readonly {teamId: string; routeId: string}[],
-): Promise<void> {
+async function processWithinBudget(dependencies: Dependencies, requests: readonly RouteKey[]): Promise<void> {
   const deadlineMs = performance.now() + CALCULATION_BUDGET_MS;
   for (const {teamId, routeId} of requests) {
     if (performance.now() > deadlineMs) return;

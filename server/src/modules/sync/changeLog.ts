@@ -22,6 +22,8 @@ export interface Change {
 export interface LoggedChange extends Omit<Change, 'viewerIds'> {
   version: number;
   isVisible: boolean;
+  /** The compressed size of a plan, and 0 for other entities. */
+  planByteCount: number;
 }
 
 export interface LogPosition {
@@ -87,7 +89,9 @@ export function listChanges(
 ): Promise<LoggedChange[]> {
   return db.queryRows<LoggedChange>(
     `SELECT entity_type AS "entityType", entity_id AS "entityId", version,
-       ($2::uuid IS NULL OR $2 = ANY(viewer_ids)) AS "isVisible"
+       ($2::uuid IS NULL OR $2 = ANY(viewer_ids)) AS "isVisible",
+       COALESCE((SELECT pg_column_size(plan) FROM route_plans
+         WHERE entity_type = 'plans' AND route_plans.team_id = $1 AND route_id = entity_id), 0) AS "planByteCount"
      FROM sync_changes
      WHERE team_id = $1 AND version > $3 AND ($2::uuid IS NULL OR $2 = ANY(recipient_ids))
      ORDER BY version LIMIT $4`,

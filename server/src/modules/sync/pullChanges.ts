@@ -10,9 +10,9 @@ import {getLogPosition, listChanges, type LoggedChange, type LogPosition} from '
 
 type Page = Omit<SyncResponse, 'results'>;
 
-/** Typical sizes in kB of JSON. They keep a page small enough for a poor connection. */
-const ENTITY_SIZES_KB: Record<EntityType, number> = {orders: 1, routes: 10, plans: 100};
-export const MAX_PAGE_SIZE_KB = 1000;
+/** Estimated compressed sizes, to which a plan adds its own. They keep a page small enough for a poor connection. */
+const ENTITY_SIZES_KB: Record<EntityType, number> = {orders: 1, routes: 2, plans: 1};
+export const MAX_PAGE_SIZE_KB = 500;
 
 /** A cursor is valid for one epoch and one visibility, so a change of role causes a full download. */
 function formatCursor({epoch, version}: LogPosition, viewerId: string | null): string {
@@ -33,10 +33,10 @@ function parseCursorVersion(
 function takePage(loggedChanges: LoggedChange[]): LoggedChange[] {
   let sizeKb = 0;
   const overflowIndex = loggedChanges.findIndex(change => {
-    sizeKb += ENTITY_SIZES_KB[change.entityType];
+    sizeKb += ENTITY_SIZES_KB[change.entityType] + change.planByteCount / 1000;
     return sizeKb > MAX_PAGE_SIZE_KB;
   });
-  return overflowIndex === -1 ? loggedChanges : loggedChanges.slice(0, overflowIndex);
+  return overflowIndex === -1 ? loggedChanges : loggedChanges.slice(0, Math.max(1, overflowIndex));
 }
 
 async function loadChanges(
