@@ -21,7 +21,7 @@ const JAM = {type: 'delay', delayS: 600};
 const sliceLeg = (startM, endM) => sliceLine(LEG.line, startM, endM);
 
 function createEvent(effect, points, {cause = 'jam', vehicleFilters = [], ...validity} = {}) {
-  const {lengthM} = measureLine(points);
+  const shape = {polyline: encodePolyline(points), lengthM: measureLine(points).lengthM};
   return {
     impact: {
       cause,
@@ -29,15 +29,7 @@ function createEvent(effect, points, {cause = 'jam', vehicleFilters = [], ...val
       vehicleFilters,
       validity: {startMs: null, endMs: null, periods: [], exceptions: [], ...validity},
     },
-    sections: [
-      {
-        polyline: encodePolyline(points),
-        bounds: getBounds(points),
-        lengthM,
-        roadSpeedKmh: 120,
-        lengthFraction: 1,
-      },
-    ],
+    sections: [{...shape, costShape: shape, bounds: getBounds(points), roadSpeedKmh: 120, lengthFraction: 1}],
   };
 }
 

@@ -8,11 +8,16 @@ import type {Span} from './lineOverlap';
 import type {AffectedSection} from './trafficEvent';
 import type {TrafficSnapshot} from './trafficSnapshot';
 
+interface CostFactor {
+  shape: string;
+  factor: number;
+}
+
 type ExcludedLocation = LatLon & {heading: number; heading_tolerance: number; node_snap_tolerance: number};
 
 /** Properties of a Valhalla route request. */
 export interface TrafficRequestOptions {
-  linear_cost_factors: {shape: string; factor: number}[];
+  linear_cost_factors: CostFactor[];
   exclude_locations: ExcludedLocation[];
 }
 
@@ -30,9 +35,11 @@ const CLOSURE_COST_FACTOR = 100;
 const DELAY_COST_WEIGHT = 2;
 const HEADING_TOLERANCE_DEG = 45;
 
-function getCostFactor(section: AffectedSection, vehicle: VehicleProfile): number {
-  if (section.effect.type === 'closure') return CLOSURE_COST_FACTOR;
-  return 1 + (DELAY_COST_WEIGHT * getSectionDelayS(section, vehicle)) / getFreeFlowTimeS(section, vehicle);
+function createCostFactor(section: AffectedSection, vehicle: VehicleProfile): CostFactor {
+  const {effect, lengthM, costShape} = section;
+  const delayRatio = getSectionDelayS(section, vehicle) / getFreeFlowTimeS(section, vehicle);
+  const penaltyRatio = effect.type === 'closure' ? CLOSURE_COST_FACTOR : DELAY_COST_WEIGHT * delayRatio;
+  return {shape: costShape.polyline, factor: 1 + (penaltyRatio * lengthM) / costShape.lengthM};
 }
 
 function createExcludedLocation(line: MeasuredLine, {startM, endM}: Span): ExcludedLocation {
@@ -66,16 +73,15 @@ export async function avoidTraffic<Leg extends FreeFlowLeg>(
   baseLeg: Leg,
   calculateLeg: (options: TrafficRequestOptions) => Promise<Leg | null>,
 ): Promise<LegWithTraffic<Leg>> {
-  const costFactors = new Map<string, number>();
+  const costFactors = new Map<AffectedSection, CostFactor>();
   const excludedLocations: ExcludedLocation[] = [];
 
   /** Returns whether the options changed. */
   function addEvents({leg, traffic}: LegWithTraffic<Leg>): boolean {
     const previousCount = costFactors.size + excludedLocations.length;
     for (const span of traffic.spans) {
-      const factor = getCostFactor(span.section, trip.vehicle);
-      if (factor > (costFactors.get(span.section.polyline) ?? 1))
-        costFactors.set(span.section.polyline, factor);
+      const costFactor = createCostFactor(span.section, trip.vehicle);
+      if (costFactor.factor > 1) costFactors.set(span.section, costFactor);
       if (span.isBlocking) excludedLocations.push(createExcludedLocation(leg.line, span));
     }
     return costFactors.size + excludedLocations.length > previousCount;
@@ -89,7 +95,7 @@ export async function avoidTraffic<Leg extends FreeFlowLeg>(
     if (!best.traffic.isBlocked && attemptCount >= MAX_DELAY_ATTEMPT_COUNT) break;
     if (!addEvents(candidate)) break;
     const leg = await calculateLeg({
-      linear_cost_factors: [...costFactors].map(([shape, factor]) => ({shape, factor})),
+      linear_cost_factors: [...costFactors.values()],
       exclude_locations: [...excludedLocations],
     });
     if (!leg) break;

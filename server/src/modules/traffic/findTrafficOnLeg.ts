@@ -119,7 +119,7 @@ export function findTrafficOnLeg(snapshot: TrafficSnapshot, trip: Trip, leg: Fre
   return {
     delayS: sumBy(delays, delay => delay.delayS),
     hazards: [
-      ...closures.map(closure => createHazard(closure, 'obstruction', 0)),
+      ...closures.map(closure => createHazard(closure, 'closure', 0)),
       ...delays.map(delay => createHazard(delay, delay.cause, delay.delayS)),
     ],
     isBlocked: spans.some(span => span.isBlocking),

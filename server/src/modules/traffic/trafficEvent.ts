@@ -27,6 +27,8 @@ export interface RoadSection {
   roadSpeedKmh: number;
   /** This section's fraction of the event's length in this direction. */
   lengthFraction: number;
+  /** The section, or the edge that contains it: Valhalla ignores a cost factor whose shape reaches no node. */
+  costShape: {polyline: string; lengthM: number};
 }
 
 export interface TrafficEvent {

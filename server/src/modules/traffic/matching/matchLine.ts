@@ -1,7 +1,9 @@
 import {getItem, getLastItem, sumBy} from '@domain/arrays';
-import {measureLine, type MeasuredLine} from '@domain/measuredLine';
+import {getBearingAtOffsetDeg, getPointAtOffset, measureLine, type MeasuredLine} from '@domain/measuredLine';
 import {decodePolyline, encodePolyline} from '@domain/polyline';
 import type {RoadClass} from '../../routing/roadSegment';
+import {BEARING_TOLERANCE_DEG} from '../datex/parseLocation';
+import {locateEdges, matchesHeading} from './locateEdges';
 import {isMainCarriageway, SEARCH_RADIUS_M, type QueryEngine, type RoadMatch} from './roadMatch';
 
 interface TracedEdge {
@@ -41,6 +43,16 @@ function groupConnectedEdges(edges: TracedEdge[]): TracedEdge[][] {
   return groups;
 }
 
+async function findContainingEdge(queryEngine: QueryEngine, line: MeasuredLine): Promise<MeasuredLine> {
+  const middleOffsetM = line.lengthM / 2;
+  const heading = {
+    bearingDeg: getBearingAtOffsetDeg(line, middleOffsetM),
+    toleranceDeg: BEARING_TOLERANCE_DEG,
+  };
+  const edges = await locateEdges(queryEngine, getPointAtOffset(line, middleOffsetM));
+  return edges.find(edge => matchesHeading(edge, heading))?.line ?? line;
+}
+
 /** Returns the continuous parts of the road graph that `line` follows in its own direction. */
 export async function matchLine(
   queryEngine: QueryEngine,
@@ -62,16 +74,20 @@ export async function matchLine(
   const edges = trimOvershoot(trace.edges).filter(
     edge => !(isSlipRoad && isMainCarriageway(edge.road_class, edge.use)),
   );
-  return groupConnectedEdges(edges).flatMap(group => {
+  const matches: RoadMatch[] = [];
+  for (const group of groupConnectedEdges(edges)) {
     const groupPoints = points.slice(
       getItem(group, 0).begin_shape_index,
       getLastItem(group).end_shape_index + 1,
     );
     const lengthKm = sumBy(group, edge => edge.length);
-    if (lengthKm === 0 || groupPoints.length < 2) return [];
-    return {
-      line: measureLine(groupPoints),
+    if (lengthKm === 0 || groupPoints.length < 2) continue;
+    const groupLine = measureLine(groupPoints);
+    matches.push({
+      line: groupLine,
+      costLine: group.length === 1 ? await findContainingEdge(queryEngine, groupLine) : groupLine,
       roadSpeedKmh: lengthKm / sumBy(group, edge => edge.length / edge.speed),
-    };
-  });
+    });
+  }
+  return matches;
 }

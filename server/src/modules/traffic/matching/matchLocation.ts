@@ -16,12 +16,13 @@ function createSections(matches: RoadMatch[]): RoadSection[] {
   const totalLengthM = sumBy(matches, ({line}) => line.lengthM);
   return matches
     .filter(({line}) => line.lengthM > 0)
-    .map(({line, roadSpeedKmh}) => ({
+    .map(({line, costLine, roadSpeedKmh}) => ({
       polyline: encodePolyline(line.points),
       bounds: getBounds(line.points),
       lengthM: line.lengthM,
       roadSpeedKmh,
       lengthFraction: line.lengthM / totalLengthM,
+      costShape: {polyline: encodePolyline(costLine.points), lengthM: costLine.lengthM},
     }));
 }
 

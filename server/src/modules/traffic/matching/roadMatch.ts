@@ -9,6 +9,8 @@ export type QueryEngine = <Response>(
 
 export interface RoadMatch {
   line: MeasuredLine;
+  /** See `RoadSection.costShape`. */
+  costLine: MeasuredLine;
   roadSpeedKmh: number;
 }
 
