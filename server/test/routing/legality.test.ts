@@ -1,0 +1,286 @@
+import {describe, expect, it} from 'vitest';
+import {TUNNEL_CATEGORIES, TUNNEL_CODES} from '@domain/hazmat';
+import {createRoadNetwork} from '../support/roadNetwork';
+import {buildHazmat, CAR, TRUCK, VAN} from '../support/routeRequest';
+import {setUpTestServer} from '../support/testServer';
+import {setUpRouteClient} from './routeClient';
+
+const NIGHT = '2027-01-12T23:00:00+01:00';
+const ROW_SPACING_M = 4000;
+
+const network = createRoadNetwork();
+let rowCount = 0;
+
+/** Adds a road from x = 0 to 5000 whose part from 2000 to 3000 has `tags`, and a detour around that part. */
+function addRow(tags, {hasDetour = true} = {}) {
+  const y = rowCount++ * ROW_SPACING_M;
+  const addWay = (name, positions, wayTags) =>
+    network.addWay(
+      name,
+      positions.map(([x, offsetY = 0]) => [x, y + offsetY]),
+      wayTags,
+    );
+  const westWayId = addWay('west', [[0], [500], [1000]]);
+  const approachWayId = addWay('approach', [[1000], [2000]]);
+  addWay('direct', [[2000], [2500], [3000]], tags);
+  addWay('east', [[3000], [4000], [5000]]);
+  if (hasDetour) addWay('detour', [[1000], [1000, 1200], [4000, 1200], [4000]]);
+
+  const getPoint = (x, offsetY = 0) => network.getPoint(x, y + offsetY);
+  const addNode = (x, nodeTags) => network.addNode(x, y, nodeTags);
+  return {addWay, addNode, getPoint, westWayId, approachWayId, stops: [getPoint(100), getPoint(4900)]};
+}
+
+const lowBridge = addRow({maxheight: '2.2'});
+const exactBridge = addRow({maxheight: '4.2'});
+const truckBan = addRow({hgv: 'no'});
+const axleLimit = addRow({maxaxles: '3'});
+const nightBan = addRow({'hgv:conditional': 'no @ (22:00-06:00)'});
+const nightWeightLimit = addRow({'maxweight:conditional': '7.5 @ (22:00-06:00)'});
+const waterZone = addRow({'hazmat:water': 'no'});
+const advisoryZone = addRow({'hazmat:water': 'permissive'});
+const accessOnly = addRow({hgv: 'destination'});
+const onlyAccess = addRow({hgv: 'destination'}, {hasDetour: false});
+const onlyLowBridge = addRow({maxheight: '3.5'}, {hasDetour: false});
+const onlyAxleLimit = addRow({maxaxles: '3'}, {hasDetour: false});
+const ferry = addRow(
+  {highway: '', route: 'ferry', motor_vehicle: 'yes', duration: '00:20'},
+  {hasDetour: false},
+);
+const tunnels = Object.fromEntries(
+  TUNNEL_CATEGORIES.map(category => [category, addRow({tunnel: 'yes', 'hazmat:adr_tunnel_cat': category})]),
+);
+
+const restrictor = addRow({});
+restrictor.addNode(2500, {barrier: 'height_restrictor', maxheight: '3'});
+
+const splitTurnBan = addRow({});
+splitTurnBan.addNode(500, {maxheight: '4.5'});
+network.addRelation(
+  [
+    {type: 'way', id: splitTurnBan.westWayId, role: 'from'},
+    {type: 'node', id: splitTurnBan.addNode(1000), role: 'via'},
+    {type: 'way', id: splitTurnBan.approachWayId, role: 'to'},
+  ],
+  {type: 'restriction', restriction: 'no_straight_on'},
+);
+
+const exemptShortcut = addRow({maxweight: '7.5', 'maxweight:conditional': 'none @ destination'});
+exemptShortcut.addWay('gate', [[5000], [5500]], {access: 'private'});
+exemptShortcut.addWay('yard', [[5500], [6000]]);
+exemptShortcut.addWay('ramp', [[6000], [6500]]);
+
+const oneWayTrap = addRow({});
+oneWayTrap.addWay('lane', [[2000], [2000, -100], [2300, -100]], {oneway: 'yes'});
+oneWayTrap.addWay('arch', [[2300, -100], [2500]], {oneway: 'yes', maxheight: '3'});
+
+const besideMotorway = addRow({highway: 'motorway', oneway: 'yes'});
+besideMotorway.addWay('estate', [[1000], [1000, -200], [2500, -200]]);
+
+const server = setUpTestServer({region: await network.writeExtract()});
+const {postRoute, getRoute} = setUpRouteClient(server);
+
+const getWayNames = async (stops, overrides) =>
+  network.listWayNames((await getRoute(stops, overrides)).polyline);
+const getHazardTypes = async (stops, overrides) =>
+  (await getRoute(stops, overrides)).hazards.map(({type}) => type);
+
+describe('limits and bans', () => {
+  it('routes a 2.6 m van around a 2.2 m bridge', async () => {
+    expect(await getWayNames(lowBridge.stops, {vehicle: {...VAN, heightM: 2.6}})).toContain('detour');
+  });
+
+  it('routes a car under a 2.2 m bridge', async () => {
+    expect(await getWayNames(lowBridge.stops, {vehicle: CAR})).toContain('direct');
+  });
+
+  it.each([
+    [4.2, 'direct'],
+    [4.21, 'detour'],
+  ])('at a 4.2 m bridge, routes a height of %d m over the way %s', async (heightM, expectedWayName) => {
+    expect(await getWayNames(exactBridge.stops, {vehicle: {...TRUCK, heightM}})).toContain(expectedWayName);
+  });
+
+  it('routes a truck around a truck ban', async () => {
+    expect(await getWayNames(truckBan.stops)).toContain('detour');
+  });
+
+  it('routes a van with dangerous goods through a truck ban', async () => {
+    expect(await getWayNames(truckBan.stops, {vehicle: VAN, ...buildHazmat('D')})).toContain('direct');
+  });
+
+  it('routes around an axle count limit, which only verification enforces', async () => {
+    expect(await getWayNames(axleLimit.stops)).toContain('detour');
+  });
+
+  it('routes around a limit on a node', async () => {
+    expect(await getWayNames(restrictor.stops)).toContain('detour');
+  });
+
+  it.each([2480, 2520])('reaches x = %d, 20 m beside a limit on a node', async x => {
+    const {legs} = await getRoute([restrictor.getPoint(100), restrictor.getPoint(x)]);
+
+    expect(legs[0].shortfallM).toBe(0);
+  });
+
+  it('obeys a turn restriction from a way that the import has split', async () => {
+    expect(await getWayNames(splitTurnBan.stops)).toContain('detour');
+  });
+});
+
+describe('dangerous goods', () => {
+  const BARRED_CATEGORIES = {B: 'BCDE', C: 'CDE', D: 'DE', E: 'E'};
+  const combinations = TUNNEL_CODES.flatMap(code => TUNNEL_CATEGORIES.map(category => [code, category]));
+
+  it.each(combinations)(
+    'acceptance check 4, tunnel exclusion: code %s at category %s',
+    async (code, category) => {
+      const expectedWayName = BARRED_CATEGORIES[code].includes(category) ? 'detour' : 'direct';
+
+      expect(await getWayNames(tunnels[category].stops, buildHazmat(code))).toContain(expectedWayName);
+    },
+  );
+
+  it('routes around a water protection zone', async () => {
+    expect(await getWayNames(waterZone.stops, buildHazmat('E'))).toContain('detour');
+  });
+});
+
+describe('time bans', () => {
+  it.each([
+    ['at 21:50', '2027-01-12T21:50:00+01:00', 'direct'],
+    ['at 21:59, to arrive during the ban', '2027-01-12T21:59:00+01:00', 'detour'],
+    ['at 05:56', '2027-01-13T05:56:00+01:00', 'detour'],
+    ['at 05:59, to arrive after the ban', '2027-01-13T05:59:00+01:00', 'direct'],
+    ['at 22:30 summer time', '2027-07-13T22:30:00+02:00', 'detour'],
+  ])('with a ban from 22:00 to 06:00, departs %s', async (_description, departAt, expectedWayName) => {
+    expect(await getWayNames(nightBan.stops, {departAt})).toContain(expectedWayName);
+  });
+
+  it('counts the service time of an earlier stop', async () => {
+    const stops = nightBan.stops.toSpliced(1, 0, {...nightBan.getPoint(400), serviceMin: 90});
+
+    expect(await getWayNames(stops, {departAt: '2027-01-12T21:00:00+01:00'})).toContain('detour');
+  });
+
+  it('counts a break that is due', async () => {
+    const driverHours = {continuousDrivingMin: 270, dailyDrivingMin: 270, dutyMin: 270};
+
+    expect(await getWayNames(nightBan.stops, {departAt: '2027-01-12T21:30:00+01:00', driverHours})).toContain(
+      'detour',
+    );
+  });
+
+  it('applies a weight limit at night to a heavier truck', async () => {
+    expect(await getWayNames(nightWeightLimit.stops, {departAt: NIGHT})).toContain('detour');
+  });
+
+  it('does not apply a weight limit at night during the day', async () => {
+    expect(await getWayNames(nightWeightLimit.stops)).toContain('direct');
+  });
+});
+
+describe('stops', () => {
+  it('does not use an access-only road for transit', async () => {
+    expect(await getWayNames(accessOnly.stops)).toContain('detour');
+  });
+
+  it('reaches a stop on an access-only road', async () => {
+    const {legs} = await getRoute([accessOnly.getPoint(100), accessOnly.getPoint(2700)]);
+
+    expect(legs[0].shortfallM).toBe(0);
+  });
+
+  it('takes no destination-exempt shortcut to a stop behind a private road', async () => {
+    const wayNames = await getWayNames([exemptShortcut.getPoint(100), exemptShortcut.getPoint(6400)]);
+
+    expect(wayNames).toEqual(['west', 'detour', 'east', 'gate', 'yard', 'ramp']);
+  });
+
+  it('reports by how much the legal road ends short of a stop', async () => {
+    const {legs} = await getRoute([onlyLowBridge.getPoint(100), onlyLowBridge.getPoint(2150)]);
+
+    expect(legs[0].shortfallM).toBeCloseTo(150, -1);
+  });
+
+  it('does not lead into a one-way street that the vehicle cannot leave', async () => {
+    const stops = oneWayTrap.stops.toSpliced(1, 0, oneWayTrap.getPoint(2200, -100));
+
+    expect(await getWayNames(stops)).toEqual(['west', 'approach', 'direct', 'east']);
+  });
+
+  it('does not end on a motorway that passes an address', async () => {
+    expect(await getWayNames([besideMotorway.getPoint(100), besideMotorway.getPoint(2400, -50)])).toContain(
+      'estate',
+    );
+  });
+
+  it('drives on after a stop instead of turning in the road', async () => {
+    const stops = [exactBridge.getPoint(100), exactBridge.getPoint(1500), exactBridge.getPoint(100)];
+
+    expect(await getWayNames(stops)).toContain('detour');
+  });
+
+  it('does not move between two stops at the same gate', async () => {
+    const {legs} = await getRoute([
+      exactBridge.getPoint(100),
+      exactBridge.getPoint(1500),
+      exactBridge.getPoint(1495),
+    ]);
+
+    expect(legs[1]).toMatchObject({distanceKm: 0, durationMin: 0, endOffsetM: legs[0].endOffsetM});
+  });
+
+  it.each([
+    ['the graph', onlyLowBridge],
+    ['verification', onlyAxleLimit],
+  ])('refuses a stop whose only access %s rejects, and names it', async (_description, row) => {
+    const {body} = await postRoute([row.getPoint(100), row.getPoint(800), row.getPoint(4900)]).expect(422);
+
+    expect(body).toMatchObject({code: 'no_legal_route', details: {stopIndex: 2}});
+  });
+});
+
+describe('hazards', () => {
+  it('reports a tight clearance with its position and limit', async () => {
+    const {hazards} = await getRoute(exactBridge.stops);
+
+    expect(hazards).toEqual([
+      {
+        type: 'clearance',
+        limitKind: 'height',
+        limit: 4.2,
+        offsetM: expect.closeTo(1900, -1),
+        lengthM: expect.closeTo(1000, -1),
+      },
+    ]);
+  });
+
+  it('does not report a clearance that is ample', async () => {
+    expect(await getHazardTypes(exactBridge.stops, {vehicle: VAN})).toEqual([]);
+  });
+
+  it('reports a tunnel with its category and extent', async () => {
+    const {hazards} = await getRoute(tunnels.D.stops);
+
+    expect(hazards).toMatchObject([{type: 'tunnel', category: 'D', lengthM: expect.closeTo(1000, -2)}]);
+  });
+
+  it('reports an advisory water zone to a vehicle with dangerous goods', async () => {
+    expect(await getHazardTypes(advisoryZone.stops, buildHazmat('E'))).toEqual(['water_zone']);
+  });
+
+  it('reports an access-only road that is the only access', async () => {
+    expect(await getHazardTypes(onlyAccess.stops)).toEqual(['access_only']);
+  });
+
+  it('reports a ferry', async () => {
+    expect(await getHazardTypes(ferry.stops)).toContain('ferry');
+  });
+
+  it('reports the U-turn after a stop in a dead end', async () => {
+    const stops = [onlyLowBridge.getPoint(100), onlyLowBridge.getPoint(1500), onlyLowBridge.getPoint(100)];
+
+    expect(await getHazardTypes(stops)).toEqual(['u_turn']);
+  });
+});
