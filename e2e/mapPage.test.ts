@@ -24,7 +24,11 @@ test('shows markup in a label as text', async ({map, page}) => {
 });
 
 test('reports a press beside an alternative', async ({map, page}) => {
-  await map.sendMessage({type: 'addPolyline', polylineId: 0, polyline: encodePolyline([BERLIN, {...BERLIN, lat: 52.6}])});
+  await map.sendMessage({
+    type: 'addPolyline',
+    polylineId: 0,
+    polyline: encodePolyline([BERLIN, {...BERLIN, lat: 52.6}]),
+  });
   await map.setScene({lines: [{id: 'cheapest', kind: 'alternative', polylineId: 0}]});
   await map.waitUntilIdle();
 

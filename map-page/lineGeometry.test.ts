@@ -10,7 +10,13 @@ it('shows a jam that lies inside slow traffic', () => {
     {kind: 'slow', startOffsetM: 100, endOffsetM: 400},
   ];
 
-  expect(splitIntoSections(spans, 0, 500).map(section => section.kind)).toEqual(['route', 'slow', 'jam', 'slow', 'route']);
+  expect(splitIntoSections(spans, 0, 500).map(section => section.kind)).toEqual([
+    'route',
+    'slow',
+    'jam',
+    'slow',
+    'route',
+  ]);
 });
 
 it('covers exactly the requested range for any spans', () => {
@@ -25,7 +31,12 @@ it('covers exactly the requested range for any spans', () => {
 });
 
 it('places a label where its line is apart from the other line', () => {
-  const [start, detour, junction, end] = [{lat: 52, lon: 13}, {lat: 52.05, lon: 13.1}, {lat: 52.1, lon: 13}, {lat: 52.4, lon: 13}];
+  const [start, detour, junction, end] = [
+    {lat: 52, lon: 13},
+    {lat: 52.05, lon: 13.1},
+    {lat: 52.1, lon: 13},
+    {lat: 52.4, lon: 13},
+  ];
 
   const point = findLabelPoint(measureLine([start, detour, junction, end]), [measureLine([start, end])]);
 

@@ -17,7 +17,22 @@ interface MarkerView {
   pressEvent: MapEvent;
 }
 
-function describeMarker(marker: MapMarker): MarkerView {
+/** Open stops at one address cover each other, so each also shows the number of the others. */
+function formatStopText(stop: MapMarker & {kind: 'stop'}, markers: MapMarker[]): string {
+  const coveredStops = markers.filter(
+    other =>
+      other !== stop &&
+      other.kind === 'stop' &&
+      !other.isDone &&
+      other.lat === stop.lat &&
+      other.lon === stop.lon,
+  );
+  return stop.isDone || coveredStops.length === 0
+    ? String(stop.number)
+    : `${stop.number} +${coveredStops.length}`;
+}
+
+function describeMarker(marker: MapMarker, markers: MapMarker[]): MarkerView {
   const base = {point: marker, pressEvent: {type: 'markerPress', markerId: marker.id}} as const;
   switch (marker.kind) {
     case 'start':
@@ -26,7 +41,7 @@ function describeMarker(marker: MapMarker): MarkerView {
       return {...base, className: 'pin', anchor: 'bottom', priority: 3};
     case 'stop': {
       const className = `stop ${marker.stopKind} ${marker.isDone ? 'done' : ''}`;
-      return {...base, className, text: String(marker.number), priority: marker.isDone ? 0 : 1};
+      return {...base, className, text: formatStopText(marker, markers), priority: marker.isDone ? 0 : 1};
     }
     case 'label': {
       const {text, tone = 'neutral'} = marker;
@@ -72,7 +87,7 @@ export class MarkerOverlay {
 
   setMarkers(markers: MapMarker[], lines: DecodedLine[]): void {
     const lineLabels = lines.filter(line => line.label).map(line => describeLineLabel(line, lines));
-    const views = [...markers.map(describeMarker), ...lineLabels].sort(
+    const views = [...markers.map(marker => describeMarker(marker, markers)), ...lineLabels].sort(
       (left, right) => right.priority - left.priority,
     );
     this.markers.forEach(marker => marker.remove());

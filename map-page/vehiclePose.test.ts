@@ -7,7 +7,8 @@ const START = {lat: 52.5, lon: 13.4};
 const CORNER = translatePoint(START, 0, 500);
 const LINE = measureLine([START, CORNER, translatePoint(CORNER, 90, 500)]);
 
-const buildVehicleAt = (offsetM, speedMps = 0) => buildMapVehicle({...getPointAtOffset(LINE, offsetM), offsetM, speedMps});
+const buildVehicleAt = (offsetM, speedMps = 0) =>
+  buildMapVehicle({...getPointAtOffset(LINE, offsetM), offsetM, speedMps});
 
 it('follows the road around a corner between two fixes', () => {
   const [start, end] = [480, 520].map(offsetM => predictPose(buildVehicleAt(offsetM), LINE, 0));
@@ -26,7 +27,9 @@ it('ignores an offset that belongs to another line', () => {
 });
 
 it('zooms out at a higher speed', () => {
-  const [townZoom, motorwayZoom] = [8, 23].map(speedMps => predictPose(buildVehicleAt(0, speedMps), LINE, 0).zoom);
+  const [townZoom, motorwayZoom] = [8, 23].map(
+    speedMps => predictPose(buildVehicleAt(0, speedMps), LINE, 0).zoom,
+  );
 
   expect(motorwayZoom).toBeLessThan(townZoom);
 });

@@ -12,5 +12,14 @@ export function buildMapScene(overrides = {}) {
 }
 
 export function buildMapVehicle(overrides = {}) {
-  return {lat: 52.5, lon: 13.4, headingDeg: 0, speedMps: 0, isEstimate: false, offsetM: null, turnOffsetM: null, ...overrides};
+  return {
+    lat: 52.5,
+    lon: 13.4,
+    headingDeg: 0,
+    speedMps: 0,
+    isEstimate: false,
+    offsetM: null,
+    turnOffsetM: null,
+    ...overrides,
+  };
 }

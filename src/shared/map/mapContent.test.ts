@@ -7,11 +7,23 @@ it.each([
 ])('colours cause %s with a delay of %d min as %s', (cause, delayMin, kind) => {
   const hazards = [{type: 'traffic', cause, delayMin, offsetM: 500, lengthM: 300}];
 
-  expect(createRouteLine({polyline: '', hazards}).spans).toEqual([{kind, startOffsetM: 500, endOffsetM: 800}]);
+  expect(createRouteLine({polyline: '', hazards}).spans).toEqual([
+    {kind, startOffsetM: 500, endOffsetM: 800},
+  ]);
 });
 
 it('passes no customer data to the page', () => {
-  const stop = {id: 'a', kind: 'pickup', lat: 52, lon: 13, status: 'done', name: 'Spree Lacke', contactPhone: '030 1'};
+  const stop = {
+    id: 'a',
+    kind: 'pickup',
+    lat: 52,
+    lon: 13,
+    status: 'done',
+    name: 'Spree Lacke',
+    contactPhone: '030 1',
+  };
 
-  expect(createStopMarkers([stop])).toEqual([{id: 'a', kind: 'stop', stopKind: 'pickup', lat: 52, lon: 13, number: 1, isDone: true}]);
+  expect(createStopMarkers([stop])).toEqual([
+    {id: 'a', kind: 'stop', stopKind: 'pickup', lat: 52, lon: 13, number: 1, isDone: true},
+  ]);
 });

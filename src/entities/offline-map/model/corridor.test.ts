@@ -21,13 +21,22 @@ it('covers every point within 300 m of a line in Europe at every zoom', () => {
     z: fc.integer({min: 6, max: 14}),
   });
   fc.assert(
-    fc.property(input, bearingDeg, bearingDeg, ({start, lengthM, percent, z}, lineBearingDeg, sideBearingDeg) => {
-      const end = translatePoint(start, lineBearingDeg, lengthM);
-      const point = translatePoint(interpolatePoint(start, end, percent / 100), sideBearingDeg, 300);
-      const {x, y} = getGridPosition(point, z);
+    fc.property(
+      input,
+      bearingDeg,
+      bearingDeg,
+      ({start, lengthM, percent, z}, lineBearingDeg, sideBearingDeg) => {
+        const end = translatePoint(start, lineBearingDeg, lengthM);
+        const point = translatePoint(interpolatePoint(start, end, percent / 100), sideBearingDeg, 300);
+        const {x, y} = getGridPosition(point, z);
 
-      expect(createCorridor(encodePolyline([start, end])).tiles).toContainEqual({z, x: Math.floor(x), y: Math.floor(y)});
-    }),
+        expect(createCorridor(encodePolyline([start, end])).tiles).toContainEqual({
+          z,
+          x: Math.floor(x),
+          y: Math.floor(y),
+        });
+      },
+    ),
   );
 });
 

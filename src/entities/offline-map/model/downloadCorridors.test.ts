@@ -27,7 +27,9 @@ it('pins the tiles of the corridors', async () => {
 
 it('reports the stored share when a request fails', async () => {
   const {loader, server} = createTestTileLoader();
-  server.fetchTile.mockImplementation(async ({x}) => (x < 4 ? '' : Promise.reject(new Error('Network Error'))));
+  server.fetchTile.mockImplementation(async ({x}) =>
+    x < 4 ? '' : Promise.reject(new Error('Network Error')),
+  );
 
   expect(await runDownload(loader)).toEqual({status: 'interrupted', percent: 40});
 });
