@@ -47,10 +47,15 @@ export class SceneRenderer {
 
   setVehicle(vehicle: MapVehicle | null): void {
     // On the route, the sign of a road that crosses above or below would read as a limit ahead.
-    const isOnRoute = vehicle !== null && vehicle.offsetM !== null;
-    this.map.setLayoutProperty(RESTRICTION_LAYER_ID, 'visibility', isOnRoute ? 'none' : 'visible');
+    this.setRestrictionVisibility(vehicle && vehicle.offsetM !== null ? 'none' : 'visible');
     this.routeOverlay.setTurnOffset(vehicle?.turnOffsetM ?? null);
     if (vehicle) this.vehicleOverlay.moveVehicle(vehicle, this.routeOverlay.getRouteGeometry());
     else this.vehicleOverlay.hideVehicle();
+  }
+
+  private setRestrictionVisibility(visibility: 'visible' | 'none'): void {
+    // setLayoutProperty renders a frame even when the value is unchanged.
+    if (this.map.getLayoutProperty(RESTRICTION_LAYER_ID, 'visibility') !== visibility)
+      this.map.setLayoutProperty(RESTRICTION_LAYER_ID, 'visibility', visibility);
   }
 }

@@ -88,7 +88,9 @@ export function createPlaceNameLayers(colors: MapColors): LayerSpecification[] {
       id: 'lake-name',
       type: 'symbol',
       ...selectTileLayer('water_name'),
-      minzoom: 11,
+      minzoom: 10,
+      // tilemaker repeats a lake's centroid in all of its tiles, and MapLibre warns when it lies far outside one.
+      maxzoom: 13,
       layout: {...NAME_LAYOUT, 'text-size': 12, 'text-max-width': 7},
       paint: {'text-color': colors.waterText},
     },

@@ -4,17 +4,17 @@ import type {MapColors} from './colors';
 import {interpolateZoom, matchClass, selectTileLayer} from './expressions';
 
 const WIDTH_ZOOMS = [8, 10, 12, 14, 16, 18];
-const CASING_WIDTHS = [0.8, 0.9, 1, 1.4, 2, 3];
+const CASING_WIDTHS = [1, 1.2, 1.5, 1.8, 2, 3];
 /** Width in points at each of `WIDTH_ZOOMS`. The classes are in drawing order. */
 const ROAD_WIDTHS = {
   track: [0, 0, 0, 0.2, 1.5, 6],
   service: [0, 0, 0, 0.6, 3.5, 11],
-  minor: [0, 0, 0.5, 2.4, 9, 28],
-  tertiary: [0, 0.4, 1.3, 4, 12, 36],
-  secondary: [0.3, 0.8, 2, 5, 14, 42],
-  primary: [0.8, 1.4, 2.8, 6, 16, 46],
-  trunk: [1, 1.6, 3, 6, 16, 48],
-  motorway: [1.4, 2.2, 3.4, 6.5, 18, 54],
+  minor: [0, 0, 0.9, 3, 9, 28],
+  tertiary: [0, 0.7, 1.8, 4.5, 12, 36],
+  secondary: [0.5, 1.1, 2.4, 5.5, 14, 42],
+  primary: [1, 1.8, 3.2, 6.5, 16, 46],
+  trunk: [1.2, 2, 3.4, 6.5, 16, 48],
+  motorway: [1.6, 2.4, 3.6, 7, 18, 54],
 };
 const ROAD_CLASSES = Object.keys(ROAD_WIDTHS);
 const CLASS_INDEX: ExpressionSpecification = ['index-of', ['get', 'class'], ['literal', ROAD_CLASSES]];
@@ -69,14 +69,14 @@ function createLevelLayers(colors: MapColors, level: 'tunnel' | 'surface' | 'bri
 export function createRoadLayers(colors: MapColors): LayerSpecification[] {
   return [
     ...createLevelLayers(colors, 'tunnel'),
+    ...createLevelLayers(colors, 'surface'),
     {
       id: 'rail',
       type: 'line',
       ...selectTileLayer('transportation'),
       filter: matchClass('rail'),
-      paint: {'line-color': colors.rail, 'line-width': interpolateZoom([12, 0.6], [17, 2])},
+      paint: {'line-color': colors.rail, 'line-width': interpolateZoom([12, 0.8], [17, 3])},
     },
-    ...createLevelLayers(colors, 'surface'),
     ...createLevelLayers(colors, 'bridge'),
   ];
 }

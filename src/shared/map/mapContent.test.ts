@@ -2,6 +2,7 @@ import {createRouteLine, createStopMarkers} from './mapContent';
 
 it.each([
   ['jam', 1, 'jam'],
+  ['closure', 0, 'jam'],
   ['roadworks', 2, 'slow'],
   ['roadworks', 5, 'jam'],
 ])('colours cause %s with a delay of %d min as %s', (cause, delayMin, kind) => {

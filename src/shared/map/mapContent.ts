@@ -11,7 +11,7 @@ function createTrafficSpans(hazards: readonly Hazard[]): LineSpan[] {
   return hazards
     .filter(hazard => hazard.type === 'traffic')
     .map(({cause, delayMin, offsetM, lengthM}) => ({
-      kind: cause === 'jam' || delayMin >= MIN_JAM_DELAY_MIN ? 'jam' : 'slow',
+      kind: cause === 'jam' || cause === 'closure' || delayMin >= MIN_JAM_DELAY_MIN ? 'jam' : 'slow',
       startOffsetM: offsetM,
       endOffsetM: offsetM + Math.max(lengthM, MIN_TRAFFIC_SPAN_M),
     }));
