@@ -8,7 +8,7 @@ export type DecodedLine = PageLine & {geometry: MeasuredLine};
 
 export type LineSection = Omit<LineSpan, 'kind'> & {kind: LineSpan['kind'] | 'route'};
 
-const SPAN_PRIORITY = ['jam', 'slow', 'empty'] as const;
+const SPAN_PRIORITY = ['jam', 'slow', 'later', 'empty'] as const;
 const LABEL_CANDIDATE_COUNT = 25;
 const OBSTACLE_SAMPLE_COUNT = 200;
 

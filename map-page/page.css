@@ -133,6 +133,7 @@ canvas {
 .vehicle {
   --arrowColor: var(--routeLine);
   --haloColor: rgb(31 107 255 / 20%);
+  --haloWidth: 15px;
   z-index: 1000;
   width: 48px;
   height: 48px;
@@ -140,8 +141,14 @@ canvas {
   background: var(--onBrand);
   box-shadow:
     0 0 8px rgb(9 20 45 / 35%),
-    0 0 0 15px var(--haloColor);
+    0 0 0 var(--haloWidth) var(--haloColor);
   pointer-events: none;
+}
+
+.vehicle.small {
+  --haloWidth: 6px;
+  width: 30px;
+  height: 30px;
 }
 
 .vehicle.estimate {
@@ -152,7 +159,7 @@ canvas {
 .vehicle::after {
   content: '';
   position: absolute;
-  inset: 10px 13px 13px;
+  inset: 21% 27% 27%;
   background: var(--arrowColor);
   clip-path: polygon(50% 0, 100% 100%, 50% 76%, 0 100%);
 }

@@ -11,6 +11,7 @@ const INTERVAL_SMOOTHING_FACTOR = 0.5;
 const DEFAULT_INTERVAL_MS = 1000;
 // After a longer interval, such as with the screen off, the marker jumps.
 const MAX_INTERVAL_MS = 10_000;
+const MIN_FULL_SIZE_ZOOM = 14;
 
 interface Animation {
   start: VehiclePose;
@@ -36,7 +37,11 @@ export class VehicleOverlay {
   constructor(
     private readonly map: MapLibreMap,
     private readonly onPoseChange: (pose: VehiclePose | null) => void,
-  ) {}
+  ) {
+    map.on('zoom', () =>
+      this.marker.getElement().classList.toggle('small', map.getZoom() < MIN_FULL_SIZE_ZOOM),
+    );
+  }
 
   hideVehicle(): void {
     this.animation = null;

@@ -34,6 +34,8 @@ export const DAY_COLORS = {
   jamCasing: '#9B1318',
   empty: '#AAB6C8',
   emptyCasing: '#66758C',
+  later: '#BDD2FA',
+  laterCasing: '#7C9FE0',
   alternative: '#9DB9F0',
   alternativeCasing: '#4F74BC',
 };
@@ -74,6 +76,8 @@ export const NIGHT_COLORS: MapColors = {
   jamCasing: '#FFA3A5',
   empty: '#66758C',
   emptyCasing: '#AAB6C8',
+  later: '#2E4570',
+  laterCasing: '#5B74A3',
   alternative: '#35507F',
   alternativeCasing: '#7791BF',
 };

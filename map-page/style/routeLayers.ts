@@ -6,7 +6,9 @@ export const OVERLAY_SOURCES = ['alternatives', 'route-far', 'route-near', 'turn
 export type OverlaySource = (typeof OVERLAY_SOURCES)[number];
 
 /** From bottom to top, where a route overlaps itself. */
-export const SECTION_KINDS = ['empty', 'route', 'slow', 'jam'] as const;
+const SECTION_KINDS = ['later', 'empty', 'route', 'slow', 'jam'] as const;
+const SECTION_KIND_INDEX: ExpressionSpecification = ['index-of', ['get', 'kind'], ['literal', SECTION_KINDS]];
+
 export const PRESSABLE_LAYER_IDS = ['alternatives-casing', 'route-far-casing'];
 
 const MIN_TURN_ARROW_ZOOM = 14.5;
@@ -30,7 +32,7 @@ function createLineLayer(
     id: `${source}-${part}`,
     type: 'line',
     source,
-    layout: {...ROUND_LINE, 'line-sort-key': ['index-of', ['get', 'kind'], ['literal', SECTION_KINDS]]},
+    layout: {...ROUND_LINE, 'line-sort-key': SECTION_KIND_INDEX},
     paint: {'line-color': color, 'line-width': LINE_WIDTHS[part]},
   };
 }
@@ -67,23 +69,14 @@ export const TURN_ARROW_LAYERS = [
   createArrowShaftLayer('fill', SIGN_COLORS.white),
 ];
 
-function selectSectionColor(
-  empty: string,
-  slow: string,
-  jam: string,
-  route: string,
-): ExpressionSpecification {
-  return ['match', ['get', 'kind'], 'empty', empty, 'slow', slow, 'jam', jam, route];
+function selectSectionColor(colors: MapColors, suffix: '' | 'Casing'): ExpressionSpecification {
+  const sectionColors = SECTION_KINDS.map(kind => colors[`${kind}${suffix}`]);
+  return ['to-color', ['at', SECTION_KIND_INDEX, ['literal', sectionColors]]];
 }
 
 export function createRouteLayers(colors: MapColors): LayerSpecification[] {
-  const casingColor = selectSectionColor(
-    colors.emptyCasing,
-    colors.slowCasing,
-    colors.jamCasing,
-    colors.routeCasing,
-  );
-  const fillColor = selectSectionColor(colors.empty, colors.slow, colors.jam, colors.route);
+  const casingColor = selectSectionColor(colors, 'Casing');
+  const fillColor = selectSectionColor(colors, '');
   return [
     createLineLayer('alternatives', 'casing', colors.alternativeCasing),
     createLineLayer('alternatives', 'fill', colors.alternative),

@@ -1,4 +1,4 @@
-import {createRouteLine, createStopMarkers} from './mapContent';
+import {createGuidedLine, createRouteLine, createStopMarkers} from './mapContent';
 
 it.each([
   ['jam', 1, 'jam'],
@@ -10,6 +10,12 @@ it.each([
 
   expect(createRouteLine({polyline: '', hazards}).spans).toEqual([
     {kind, startOffsetM: 500, endOffsetM: 800},
+  ]);
+});
+
+it('dims a guided line from the end of the current leg', () => {
+  expect(createGuidedLine({polyline: '', hazards: []}, 4000).spans).toMatchObject([
+    {kind: 'later', startOffsetM: 4000},
   ]);
 });
 

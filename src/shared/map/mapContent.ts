@@ -25,6 +25,19 @@ export function createRouteLine(
   return {id, kind: 'route', polyline, spans: createTrafficSpans(hazards)};
 }
 
+/** Dims the route after `legEndOffsetM`, so that a junction which it passes again shows only one way to go. */
+export function createGuidedLine(
+  directions: Pick<Directions, 'polyline' | 'hazards'>,
+  legEndOffsetM: number,
+): MapLine {
+  const {spans = [], ...line} = createRouteLine(directions);
+  // JSON cannot represent Infinity.
+  return {
+    ...line,
+    spans: [...spans, {kind: 'later', startOffsetM: legEndOffsetM, endOffsetM: Number.MAX_SAFE_INTEGER}],
+  };
+}
+
 export function createStartMarker({lat, lon}: LatLon): MapMarker {
   return {id: 'start', kind: 'start', lat, lon};
 }

@@ -1,9 +1,9 @@
 import type {LatLon} from '@domain/geometry';
 import type {StopKind} from '@domain/stop';
 
-/** A section of a route in another colour: traffic, or a leg without load. */
+/** A section of a route in another colour: traffic, a leg without load, or the legs after the next stop. */
 export interface LineSpan {
-  kind: 'slow' | 'jam' | 'empty';
+  kind: 'slow' | 'jam' | 'empty' | 'later';
   startOffsetM: number;
   endOffsetM: number;
 }
