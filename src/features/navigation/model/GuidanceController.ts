@@ -33,6 +33,8 @@ export interface GuidanceDependencies {
 }
 
 const NOTICE_DURATION_MS = 12 * SECOND_MS;
+/** A refresh updates the ETAs. The margin lets the fix that triggers it arrive first. */
+const MAX_FORECAST_AGE_MS = REFRESH_INTERVAL_MS + 2 * SECOND_MS;
 
 /** Runs the guidance state machine for one route: feeds it events, performs its effects and publishes snapshots. */
 export class GuidanceController {
@@ -117,7 +119,7 @@ export class GuidanceController {
     if (breakPrompt) this.dependencies.speakAnnouncement(breakPrompt);
 
     const isFirstFix = !hadFix && state.lastFix !== null;
-    const isForecastDue = !this.pendingRequest && nowMs - this.forecastTimeMs >= REFRESH_INTERVAL_MS;
+    const isForecastDue = !this.pendingRequest && nowMs - this.forecastTimeMs >= MAX_FORECAST_AGE_MS;
     if (isFirstFix || isForecastDue) this.updateForecast();
     else this.dependencies.store.setState({state, nowMs, hours: this.hoursTracker.hours});
   }

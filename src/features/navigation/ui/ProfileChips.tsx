@@ -24,7 +24,7 @@ export function ProfileChips({assignment: {vehicle, hazmat}}: {assignment: Assig
       {hazmat.hasHazmat && (
         <Chip
           tone="hazmat"
-          label={hazmat.tunnelCode ? t('navigation.tunnelCode', {code: hazmat.tunnelCode}) : t('vehicle.adr')}
+          label={hazmat.tunnelCode ? t('hazmat.adrCode', {code: hazmat.tunnelCode}) : t('vehicle.adr')}
         />
       )}
       {tolls && (

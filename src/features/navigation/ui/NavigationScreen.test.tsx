@@ -1,0 +1,198 @@
+import {act, screen} from '@testing-library/react-native';
+import {translatePoint} from '@domain/geometry';
+import {Text} from '@/shared/ui/Text';
+import {buildCourse, buildFixOnLine, buildManeuver, buildRoad, ROAD_START} from '@test/factories/drive';
+import {buildGuidedRoute} from '@test/factories/guidedRoute';
+import {buildSession} from '@test/factories/session';
+import {TEST_NOW} from '@test/factories/time';
+import {buildVehicle} from '@test/factories/vehicle';
+import {createFakeServices} from '@test/fakes/services';
+import {pressButton, renderApp} from '@test/renderApp';
+
+// Records each render of a text.
+jest.mock('@/shared/ui/Text', () => ({Text: jest.fn(jest.requireActual('@/shared/ui/Text').Text)}));
+
+const SESSION = buildSession();
+const VEHICLE = buildVehicle();
+const EXIT = buildManeuver('exit_right', 800, {
+  exitNumber: '12',
+  roadRefs: ['A 111'],
+  signDestinations: ['Heckerdamm'],
+  lanes: [
+    {directions: ['straight'], activeDirection: null},
+    {directions: ['straight', 'slight_right'], activeDirection: 'slight_right'},
+  ],
+});
+
+function buildMotorway() {
+  const road = buildRoad([[[90, 20_000]]]);
+  const maneuvers = [EXIT, buildManeuver('left', 1000), buildManeuver('arrive', 20_000)];
+  return {
+    ...road,
+    legs: [{...road.legs[0], maneuvers}],
+    speedLimits: [{offsetM: 0, limitKmh: 80}],
+    hazards: [{type: 'clearance', limitKind: 'height', limit: 4.2, offsetM: 3000, lengthM: 20}],
+  };
+}
+
+const ROAD = buildMotorway();
+const LINE = buildCourse(ROAD).line;
+
+async function openNavigation({services = createFakeServices(), fleetVehicle = VEHICLE, ...overrides} = {}) {
+  const route = buildGuidedRoute(ROAD, {vehicle: VEHICLE, driverId: SESSION.user.id, ...overrides});
+  let nowMs = Date.parse(TEST_NOW);
+  services.clock = {getNow: () => new Date(nowMs)};
+  const app = await renderApp({
+    services,
+    session: SESSION,
+    routes: [route],
+    vehicles: [fleetVehicle],
+    screens: ['Today', {name: 'Navigation', params: {routeId: route.id}}],
+  });
+
+  async function emitFix(offsetM, fixOverrides = {}) {
+    nowMs += 1000;
+    await act(async () => services.location.emitFix({...buildFixOnLine(LINE, offsetM, 20), ...fixOverrides}));
+  }
+  return {...app, route, emitFix};
+}
+
+async function startDriving(options) {
+  const navigation = await openNavigation(options);
+  await screen.findByText('Waiting for GPS');
+  await navigation.emitFix(600);
+  return navigation;
+}
+
+it('shows the maneuver with its distance, shield, exit, lanes and successor', async () => {
+  await startDriving();
+
+  ['200 m', 'A 111', 'Heckerdamm', 'Exit 12'].forEach(text => expect(screen.getByText(text)).toBeOnTheScreen());
+  ['Lanes to use, from the left: 2', 'Turn left'].forEach(label => expect(screen.getByLabelText(label)).toBeOnTheScreen());
+});
+
+it('shows a low bridge ahead with its distance', async () => {
+  await startDriving();
+
+  expect(screen.getByLabelText('Height limit 4.2 m in 2.4 km')).toBeOnTheScreen();
+});
+
+it('marks a speed above the limit', async () => {
+  const {emitFix} = await startDriving();
+
+  await emitFix(625, {speedMps: 25});
+
+  expect(screen.getByText('Too fast')).toBeOnTheScreen();
+});
+
+it('makes the route active', async () => {
+  const {syncServer, route} = await startDriving();
+
+  expect(syncServer.getRoute(route.id).status).toBe('active');
+});
+
+it('speaks no prompt after the voice is muted', async () => {
+  const {services, emitFix} = await openNavigation();
+  await screen.findByText('Waiting for GPS');
+  await emitFix(300);
+
+  await pressButton('Mute voice');
+  await emitFix(700);
+
+  expect(services.speechSynthesis.spokenTexts).toEqual(['In 500 metres: Take exit 12 on the right, towards Heckerdamm']);
+});
+
+it('renders only the distance to the maneuver when a fix changes nothing else', async () => {
+  const {emitFix} = await startDriving();
+  Text.mockClear();
+
+  await emitFix(620);
+
+  expect(Text.mock.calls.map(([{children}]) => [children].flat()[0])).toEqual(['180', ' m']);
+});
+
+it('sends the route to the map once across fixes and ETA refreshes', async () => {
+  const {services, network, emitFix} = await startDriving();
+  const rest = buildRoad([[[90, 18_200]]], translatePoint(ROAD_START, 90, 1800));
+  network.setResponse('POST /route', {...rest, alternatives: [], timeSavedMin: null});
+
+  for (let offsetM = 620; offsetM <= 1820; offsetM += 20) await emitFix(offsetM);
+
+  expect(network.getRequests('POST /route')).toHaveLength(2);
+  expect(services.map.messages.filter(({type}) => type === 'addPolyline')).toHaveLength(1);
+});
+
+it('follows the vehicle again after a pan and Re-centre', async () => {
+  const {services} = await startDriving();
+  await act(async () => services.map.emit({type: 'userMove'}));
+
+  await pressButton('Re-centre');
+
+  expect(services.map.getScene().camera).toEqual({mode: 'follow'});
+});
+
+it('shows "Needs connection" off the route while offline', async () => {
+  const {network, emitFix} = await startDriving();
+  await act(async () => network.setOnline(false));
+
+  for (const distanceM of [100, 120, 140]) await emitFix(600, translatePoint(ROAD_START, 0, distanceM));
+
+  expect(screen.getByText('Needs connection')).toBeOnTheScreen();
+});
+
+it('completes the route and releases the phone on arrival at its last waypoint', async () => {
+  const {services, emitFix} = await startDriving();
+  await emitFix(19_950);
+
+  await pressButton('Arrived');
+
+  expect(await screen.findByText('You have arrived')).toBeOnTheScreen();
+  expect([services.location.listeners.size, services.power.locks.size]).toEqual([0, 0]);
+});
+
+it('blocks navigation with a link to the settings when location is denied', async () => {
+  const services = createFakeServices();
+  services.permissions.deniedNames.add('location');
+  const {syncServer} = await openNavigation({services});
+
+  await pressButton('Open settings');
+
+  expect(services.permissions.openSettings).toHaveBeenCalled();
+  expect([services.location.listeners.size, syncServer.mutations]).toEqual([0, []]);
+});
+
+it('blocks navigation offline when the plan is for a lower vehicle', async () => {
+  const {network} = await openNavigation({fleetVehicle: {...VEHICLE, heightM: 4.3}});
+
+  await act(async () => network.setOnline(false));
+
+  expect(await screen.findByText(/no route for the current vehicle/)).toBeOnTheScreen();
+});
+
+it.each([
+  ['Route cancelled', {status: 'cancelled'}],
+  ['Route no longer yours', {driverId: buildSession().user.id}],
+])('ends guidance with "%s" after a change by the dispatcher', async (expectedTitle, changes) => {
+  const {services, network, syncServer, route} = await startDriving();
+  await act(async () => network.setOnline(false));
+
+  syncServer.publish({routes: [{...route, ...changes}]});
+  await act(async () => network.setOnline(true));
+
+  expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
+  expect(services.location.listeners.size).toBe(0);
+});
+
+it('resumes offline after the process is killed', async () => {
+  const {services, network, emitFix} = await startDriving();
+  const storedEntries = Object.fromEntries(services.storage.entries);
+  await screen.unmountAsync();
+  await services.storage.setMany(storedEntries);
+  network.setOnline(false);
+
+  await renderApp({services, session: null});
+  await screen.findByText('Waiting for GPS');
+  await emitFix(700);
+
+  expect(screen.getByText('Heckerdamm')).toBeOnTheScreen();
+});
