@@ -1,7 +1,7 @@
 import {getItem, sumBy} from '../arrays';
 import {calculateSchedule, type DriverHours, type ScheduledBreak} from '../schedule';
 import type {RouteStop, StopEta} from '../stop';
-import {formatInstant, MINUTE_MS} from '../time';
+import {formatInstant, MINUTE_MS, type Instant} from '../time';
 import {getLegStartOffsetM} from './course';
 import {isSameStop, type ActiveLeg} from './itinerary';
 
@@ -31,6 +31,11 @@ function getRemainingServiceMin({arrivedAt, windowStart, serviceMin}: RouteStop,
   return Math.max(0, serviceMin - Math.max(0, nowMs - serviceStartMs) / MINUTE_MS);
 }
 
+/** Lateness is rounded up too, so the displayed time and the displayed lateness agree. */
+function roundUpToMinute(instant: Instant): Instant {
+  return formatInstant(Math.ceil(Date.parse(instant) / MINUTE_MS) * MINUTE_MS);
+}
+
 /** Schedules the open stops as far as the itinerary connects them in their present order. */
 export function calculateForecast(
   leg: ActiveLeg,
@@ -50,6 +55,9 @@ export function calculateForecast(
   }));
 
   const schedule = calculateSchedule(formatInstant(nowMs), stops, hours);
-  const etas = schedule.stops.map(({eta}, index) => ({stopId: getItem(stops, index).id, eta}));
+  const etas = schedule.stops.map(({eta}, index) => ({
+    stopId: getItem(stops, index).id,
+    eta: roundUpToMinute(eta),
+  }));
   return {etas, breaks: schedule.breaks};
 }

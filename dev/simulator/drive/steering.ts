@@ -9,17 +9,17 @@ import {followCourse, leaveCourse} from './vehicleModel';
 export function createSteering(readTrueFix: () => LocationFix | null): (session: GuidanceSession) => void {
   let position: ItineraryPosition | null = null;
 
-  function followLeg(): void {
-    driveStore.setState({
-      drive: position && followCourse(activateLeg(position).course, position.offsetM, readTrueFix()),
-    });
+  function followLeg(shouldApproach: boolean): void {
+    const drive =
+      position && followCourse(activateLeg(position).course, position.offsetM, readTrueFix(), shouldApproach);
+    driveStore.setState({drive});
   }
 
   simulatorStore.subscribe(({isOffRoute}, previousState) => {
     if (isOffRoute === previousState.isOffRoute) return;
     const fix = readTrueFix();
     if (isOffRoute && fix) driveStore.setState({drive: leaveCourse(fix, fix.headingDeg ?? 0)});
-    else followLeg();
+    else followLeg(true);
   });
 
   return session => {
@@ -30,7 +30,7 @@ export function createSteering(readTrueFix: () => LocationFix | null): (session:
       position?.legIndex === previousPosition?.legIndex &&
       position?.itinerary.directions.polyline === previousPosition?.itinerary.directions.polyline;
     if (isSameLeg) return;
-    simulatorStore.setState({isOffRoute: false});
-    followLeg();
+    if (simulatorStore.getState().isOffRoute) simulatorStore.setState({isOffRoute: false});
+    else followLeg(false);
   };
 }

@@ -1,4 +1,4 @@
-import {getDistanceM, translatePoint, type LatLon} from '@domain/geometry';
+import {translatePoint, type LatLon} from '@domain/geometry';
 import {findIndexAfter, findSpeedLimitKmh, type Course} from '@domain/guidance/course';
 import {snapToCourse} from '@domain/guidance/snapping';
 import {INITIAL_GUIDANCE_STATE} from '@domain/guidance/state';
@@ -21,15 +21,17 @@ const TURN_SPEED_MPS = 7;
 const MIN_TURN_ANGLE_DEG = 45;
 const DEFAULT_SPEED_KMH = 60;
 const DEPARTURE_DISTANCE_M = 150;
-/** From further away, the vehicle is moved to the course instead of driving there. */
-const MAX_APPROACH_DISTANCE_M = 400;
 
-export function followCourse(course: Course, startOffsetM: number, fix: LocationFix | null): Drive {
+/** A vehicle away from `course` is placed on it, unless `shouldApproach` makes it drive there. */
+export function followCourse(
+  course: Course,
+  startOffsetM: number,
+  fix: LocationFix | null,
+  shouldApproach: boolean,
+): Drive {
   const match = fix && snapToCourse(course, INITIAL_GUIDANCE_STATE, fix, startOffsetM);
-  const offsetM = match?.offsetM ?? startOffsetM;
-  const points = sliceLine(course.line, offsetM, course.endOffsetM);
-  const isNear = fix && getDistanceM(fix, getPointAtOffset(course.line, offsetM)) <= MAX_APPROACH_DISTANCE_M;
-  const line = measureLine(isNear && !match ? [fix, ...points] : points);
+  const points = sliceLine(course.line, match?.offsetM ?? startOffsetM, course.endOffsetM);
+  const line = measureLine(fix && shouldApproach ? [fix, ...points] : points);
   return {line, offsetM: 0, speedMps: fix?.speedMps ?? 0, course};
 }
 

@@ -4,7 +4,7 @@ import {shallow} from 'zustand/shallow';
 import type {RouteStop} from '@domain/stop';
 import {useGuidedLineDownload} from '@/entities/offline-map/model/offlineMapStore';
 import {MapCanvas, type MapHandle} from '@/shared/map/MapCanvas';
-import {createRouteLine, createStopMarkers} from '@/shared/map/mapContent';
+import {createGuidedLine, createStopMarkers} from '@/shared/map/mapContent';
 import type {MapPadding, MapVehicle} from '@/shared/map/mapTypes';
 import type {GuidanceSnapshot} from '../model/guidanceStore';
 import {selectMapVehicle} from '../model/selectors';
@@ -22,6 +22,7 @@ interface NavigationMapProps {
 export function NavigationMap({stops, cameraMode, padding, onUserMove}: NavigationMapProps) {
   const store = useGuidanceStore();
   const directions = useGuidanceSelector(({leg}) => leg?.itinerary.directions);
+  const legEndOffsetM = useGuidanceSelector(({leg}) => leg?.course.endOffsetM ?? 0);
   const mapRef = useRef<MapHandle>(null);
   const polyline = directions?.polyline;
   useGuidedLineDownload(polyline ?? null);
@@ -43,7 +44,7 @@ export function NavigationMap({stops, cameraMode, padding, onUserMove}: Navigati
     <MapCanvas
       ref={mapRef}
       style={StyleSheet.absoluteFill}
-      lines={directions ? [createRouteLine(directions)] : []}
+      lines={directions ? [createGuidedLine(directions, legEndOffsetM)] : []}
       markers={createStopMarkers(stops)}
       camera={{mode: cameraMode}}
       padding={padding}

@@ -67,8 +67,12 @@ async function startDriving(options) {
 it('shows the maneuver with its distance, shield, exit, lanes and successor', async () => {
   await startDriving();
 
-  ['200 m', 'A 111', 'Heckerdamm', 'Exit 12'].forEach(text => expect(screen.getByText(text)).toBeOnTheScreen());
-  ['Lanes to use, from the left: 2', 'Turn left'].forEach(label => expect(screen.getByLabelText(label)).toBeOnTheScreen());
+  ['200 m', 'A 111', 'Heckerdamm', 'Exit 12'].forEach(text =>
+    expect(screen.getByText(text)).toBeOnTheScreen(),
+  );
+  ['Lanes to use, from the left: 2', 'Turn left'].forEach(label =>
+    expect(screen.getByLabelText(label)).toBeOnTheScreen(),
+  );
 });
 
 it('shows a low bridge ahead with its distance', async () => {
@@ -99,7 +103,9 @@ it('speaks no prompt after the voice is muted', async () => {
   await pressButton('Mute voice');
   await emitFix(700);
 
-  expect(services.speechSynthesis.spokenTexts).toEqual(['In 500 metres: Take exit 12 on the right, towards Heckerdamm']);
+  expect(services.speechSynthesis.spokenTexts).toEqual([
+    'In 500 metres: Take exit 12 on the right, towards Heckerdamm',
+  ]);
 });
 
 it('renders only the distance to the maneuver when a fix changes nothing else', async () => {
