@@ -14,7 +14,7 @@ const samples = await Promise.all(
     .readdirSync(directory)
     .filter(fileName => fileName.endsWith('.xml'))
     .map(fileName => ({fileName, xml: fs.readFileSync(path.join(directory, fileName), 'utf8')}))
-    .filter(({xml}) => xml.includes('SituationPublication'))
+    .filter(({xml}) => xml.includes('situationRecord'))
     .map(async sample => ({...sample, records: await parseSituations(sample.xml)})),
 );
 

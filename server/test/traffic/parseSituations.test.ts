@@ -38,6 +38,12 @@ describe('documents', () => {
     expect(await parseSituations(createPublication([]))).toEqual([]);
   });
 
+  it('accepts a publication without a type', async () => {
+    const xml = createPublication([createClosure(LINE)]).replace('xsi:type="sit:SituationPublication"', '');
+
+    expect(await parseSituations(xml)).toHaveLength(1);
+  });
+
   it.each([
     ['an empty body', '', /root element/],
     [

@@ -41,7 +41,8 @@ export async function parseSituations(xml: string): Promise<SituationRecord[]> {
     if (element.name === 'situation') records.push(...parseSituation(element));
     else publicationTypes.push(getElementType(element));
   }
-  if (!publicationTypes.includes('SituationPublication')) {
+  // The Flemish publisher omits the type.
+  if (!publicationTypes.some(type => type === 'SituationPublication' || type === '')) {
     throw new Error(
       `Expected a DATEX II SituationPublication, got ${publicationTypes.join() || 'no publication'}`,
     );
