@@ -2,7 +2,7 @@ import {getRouteOrderIds, isRouteLive} from '@domain/route';
 import {isPlanStale} from '@domain/routePlan';
 import {deriveOrderFromRoute} from '@domain/routeStatus';
 import {ENTITY_TYPES, indexById} from '@domain/sync/protocol';
-import {applyLocalMutation, mergeChanges, NO_ENTITIES} from '@/shared/sync/entityMaps';
+import {createEntityDraft, mergeChanges, NO_ENTITIES} from '@/shared/sync/entityMaps';
 import {buildPlan} from '../factories/route';
 import {buildVehicle} from '../factories/vehicle';
 
@@ -54,7 +54,9 @@ export function createFakeSyncServer({actor, vehicles = []}) {
   function getResult(mutation) {
     mutations.push(mutation);
     try {
-      entities = applyLocalMutation(entities, context, mutation);
+      const draft = createEntityDraft(entities, context);
+      draft.applyMutation(mutation);
+      entities = draft.getEntities();
     } catch ({code, message, details}) {
       return {id: mutation.id, error: {code, message, details}};
     }

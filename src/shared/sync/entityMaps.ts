@@ -18,7 +18,7 @@ export const NO_ENTITIES: EntityMaps = {orders: new Map(), routes: new Map(), pl
 /** Returns `entities` itself when nothing changes, so that its subscribers do not render. */
 function mergeEntities<Entity extends {id: string}>(
   entities: ReadonlyMap<string, Entity>,
-  {updated = [], removedIds = []}: Partial<EntityChanges<Entity>>,
+  {updated, removedIds}: EntityChanges<Entity>,
 ): ReadonlyMap<string, Entity> {
   if (updated.length === 0 && removedIds.length === 0) return entities;
   const mergedEntities = new Map(entities);
@@ -36,18 +36,30 @@ export function mergeChanges(entities: EntityMaps, changes: SyncChanges): Entity
   return ENTITY_TYPES.every(type => mergedEntities[type] === entities[type]) ? entities : mergedEntities;
 }
 
-/** Throws a `MutationError` if a rule refuses `mutation`. */
-export function applyLocalMutation(
-  entities: EntityMaps,
-  context: RuleContext,
-  mutation: Mutation,
-): EntityMaps {
-  const effect = applyMutation({...context, ...entities, deletedOrders: NO_ENTITIES.orders}, mutation);
-  const deletedOrderIds = effect.deletedOrders?.map(order => order.id);
+/** Applies any number of mutations with one copy of each map that they change. `base` is not modified. */
+export function createEntityDraft(base: EntityMaps, context: RuleContext) {
+  let orders: Map<string, SyncEntities['orders']> | undefined;
+  let routes: Map<string, SyncEntities['routes']> | undefined;
+  const getWritableOrders = () => (orders ??= new Map(base.orders));
+  const getWritableRoutes = () => (routes ??= new Map(base.routes));
+  const getEntities = (): EntityMaps => ({
+    ...base,
+    orders: orders ?? base.orders,
+    routes: routes ?? base.routes,
+  });
+
   return {
-    ...entities,
-    orders: mergeEntities(entities.orders, {updated: effect.orders, removedIds: deletedOrderIds}),
-    routes: mergeEntities(entities.routes, {updated: effect.routes}),
+    getEntities,
+    /** Throws a `MutationError`, and changes nothing, if a rule refuses `mutation`. */
+    applyMutation(mutation: Mutation): void {
+      const effect = applyMutation(
+        {...context, ...getEntities(), deletedOrders: NO_ENTITIES.orders},
+        mutation,
+      );
+      effect.orders?.forEach(order => getWritableOrders().set(order.id, order));
+      effect.deletedOrders?.forEach(order => getWritableOrders().delete(order.id));
+      effect.routes?.forEach(route => getWritableRoutes().set(route.id, route));
+    },
   };
 }
 
@@ -57,12 +69,13 @@ export function replayMutations(
   context: RuleContext,
   mutations: readonly Mutation[],
 ): EntityMaps {
-  return mutations.reduce((currentEntities, mutation) => {
+  const draft = createEntityDraft(entities, context);
+  for (const mutation of mutations) {
     try {
-      return applyLocalMutation(currentEntities, context, mutation);
+      draft.applyMutation(mutation);
     } catch {
       // It stays queued: the server, which also knows deleted and reassigned entities, decides and reports.
-      return currentEntities;
     }
-  }, entities);
+  }
+  return draft.getEntities();
 }

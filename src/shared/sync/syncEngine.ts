@@ -7,7 +7,7 @@ import type {Clock, Instant} from '@domain/time';
 import {ApiError} from '@/shared/api/apiError';
 import type {KeyValueStorage} from '@/shared/services/storage';
 import {
-  applyLocalMutation,
+  createEntityDraft,
   mergeChanges,
   NO_ENTITIES,
   replayMutations,
@@ -128,13 +128,14 @@ export function createSyncEngine({storage, transport, clock, getRuleContext}: Sy
 
   function enqueue(bodies: readonly MutationBody[], createdAt = getNow()): Promise<void> {
     return runExclusively(state => {
-      let {entities, queue} = store.getState();
+      const draft = createEntityDraft(store.getState().entities, getRuleContext());
+      let {queue} = state;
       for (const body of bodies) {
-        const mutation = createMutation(entities, body, generateId(), createdAt);
-        queue = appendMutation(queue, entities, mutation);
-        entities = applyLocalMutation(entities, getRuleContext(), mutation);
+        const mutation = createMutation(draft.getEntities(), body, generateId(), createdAt);
+        queue = appendMutation(queue, draft.getEntities(), mutation);
+        draft.applyMutation(mutation);
       }
-      return commitState(state, {...state, queue}, entities);
+      return commitState(state, {...state, queue}, draft.getEntities());
     }).catch(throwAsApiError);
   }
 
