@@ -4,6 +4,7 @@ import {COMPANIES, DEPOT} from '../../dev/sample-region/landmarks';
 import {calculateRoute} from '../../src/modules/routing/calculateRoute';
 import {createEmbeddedEngine} from '../../src/modules/routing/engine/embeddedEngine';
 import {createHttpEngine} from '../../src/modules/routing/engine/httpEngine';
+import {probeEngine} from '../../src/modules/routing/engine/probeEngine';
 import {createPathCache} from '../../src/modules/routing/path/pathCache';
 import {findActiveRegion} from '../../src/region/repository';
 import {startHttpServer} from '../../src/server';
@@ -109,6 +110,14 @@ describe('HTTP engine', async () => {
       code: 'stop_outside_region',
       details: {stopIndex: 1},
     });
+  });
+
+  it('rejects with 503 when the service has the graph of another region', async () => {
+    const engine = createHttpEngine(`${mockService.url}/valhalla`);
+
+    await expect(
+      probeEngine(engine, {version: 2, graphId: '0123456789abcdef'}, LOCATIONS),
+    ).rejects.toMatchObject({status: 503});
   });
 
   it('rejects with 503 when the service fails', async () => {

@@ -7,11 +7,13 @@ import {createRoadNetwork} from '../support/roadNetwork';
 import {setUpTestServer} from '../support/testServer';
 import {setUpRouteClient} from './routeClient';
 
-const {getPoint} = createRoadNetwork();
+// Its time zone is an alias, which Valhalla does not accept.
+const VADUZ = {lat: 47.14, lon: 9.52};
+const {getPoint} = createRoadNetwork(VADUZ);
 const STOPS = [getPoint(100, 0), getPoint(900, 0)];
 
 function writeRoad(name, tags) {
-  const network = createRoadNetwork();
+  const network = createRoadNetwork(VADUZ);
   network.addWay(
     name,
     [

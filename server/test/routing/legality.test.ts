@@ -221,6 +221,12 @@ describe('stops', () => {
     expect(await getWayNames(stops)).toContain('detour');
   });
 
+  it('refuses a moving vehicle whose only way on is illegal, instead of starting on a nearby road', async () => {
+    const stops = [{...oneWayTrap.getPoint(2200, -100), headingDeg: 90}, oneWayTrap.getPoint(4900)];
+
+    expect((await postRoute(stops)).body.code).toBe('no_legal_route');
+  });
+
   it('does not move between two stops at the same gate', async () => {
     const {legs} = await getRoute([
       exactBridge.getPoint(100),

@@ -5,7 +5,7 @@ import {NO_HAZMAT} from '@domain/hazmat';
 import {getPointAtOffset, measureLine} from '@domain/measuredLine';
 import {decodePolyline} from '@domain/polyline';
 import {DAY_MS} from '@domain/time';
-import {COMPANIES, DEPOT, TOWN_HALLS} from '../../dev/sample-region/landmarks';
+import {COMPANIES, DEPOT, RESTRICTIONS, TOWN_HALLS} from '../../dev/sample-region/landmarks';
 import {calculateMatrix} from '../../src/modules/routing/calculateMatrix';
 import {buildHazmat, buildRouteRequest, CAR, TRUCK} from '../support/routeRequest';
 import {setUpTestServer} from '../support/testServer';
@@ -82,6 +82,12 @@ describe('POST /route', () => {
 
   it('routes from a point to itself', async () => {
     expect(await getRoute([DEPOT, DEPOT])).toMatchObject({distanceKm: 0, legs: [{endOffsetM: 0}]});
+  });
+
+  it('names the start when it is on a motorway without an exit before a barred tunnel', async () => {
+    const {body} = await postRoute([RESTRICTIONS.tunnelE.before, DEPOT], buildHazmat('B'));
+
+    expect(body).toMatchObject({code: 'no_legal_route', details: {stopIndex: 0}});
   });
 
   it('routes 202 stops', async () => {

@@ -7,7 +7,7 @@ import {pipeline} from 'node:stream/promises';
 import {createLogger} from '../../logger';
 import {createEmbeddedEngine} from '../../modules/routing/engine/embeddedEngine';
 import {probeEngine} from '../../modules/routing/engine/probeEngine';
-import {createValhallaConfig} from '../../modules/routing/engine/valhallaConfig';
+import {createValhallaConfig, getDatasetId} from '../../modules/routing/engine/valhallaConfig';
 import {OperatorError} from '../../operatorError';
 import type {ProgressReporter} from '../progress';
 import type {RoadPoint} from '../repository';
@@ -19,7 +19,7 @@ import {scanExtract} from './scanExtract';
 import {getGridCellBox, writeTimeZoneDatabase} from './timeZoneDatabase';
 
 // Increment when the normalization or Valhalla's version changes, so that stored graphs are built again.
-const GRAPH_FORMAT_VERSION = 1;
+const GRAPH_FORMAT_VERSION = 2;
 const GRAPH_ID_LENGTH = 16;
 
 export async function calculateGraphId(pbfPath: string): Promise<string> {
@@ -65,7 +65,12 @@ async function writeGraph(
   await fs.writeFile(roadPointsPath, JSON.stringify(roadPoints));
 
   reportProgress('Building countries and time zones');
-  const buildSettings = {admin: adminPath, timezone: timeZonePath, concurrency: os.availableParallelism()};
+  const buildSettings = {
+    admin: adminPath,
+    timezone: timeZonePath,
+    dataset_id: getDatasetId(path.basename(graphDirectory)),
+    concurrency: os.availableParallelism(),
+  };
   await fs.writeFile(configPath, JSON.stringify(createValhallaConfig(tileDirectory, buildSettings)));
   await buildAdminDatabase(adminPath, configPath, [...summary.gridCellIds].map(getGridCellBox));
   writeTimeZoneDatabase(timeZonePath, summary.gridCellIds);
@@ -83,6 +88,7 @@ export async function buildGraph(
   reportProgress: ProgressReporter,
 ): Promise<void> {
   if (existsSync(graphDirectory)) return;
+  // Its name begins with the graph ID, from which the dataset ID is derived.
   const temporaryDirectory = `${graphDirectory}.building-${process.pid}`;
   await fs.rm(temporaryDirectory, {recursive: true, force: true});
   await fs.mkdir(temporaryDirectory, {recursive: true});

@@ -1,8 +1,9 @@
 // Without a time zone database, Valhalla ignores time bans. Its own script downloads one and needs
 // SpatiaLite, so this module writes the few tables that valhalla_build_tiles queries.
+import {find} from 'geo-tz';
 import sqlite from 'node-sqlite3-wasm';
+import {getItem} from '@domain/arrays';
 import type {LatLon} from '@domain/geometry';
-import {findTimeZone} from '../../modules/geocode/findTimeZone';
 
 export interface Box {
   west: number;
@@ -64,7 +65,8 @@ export function writeTimeZoneDatabase(outputPath: string, gridCellIds: Iterable<
     for (const cellId of gridCellIds) {
       const box = getGridCellBox(cellId);
       const {west, south, east, north} = box;
-      const timeZone = findTimeZone({lat: (south + north) / 2, lon: (west + east) / 2});
+      // Unlike geo-tz/all, this data set has no aliases such as Europe/Vaduz, which abort the build.
+      const timeZone = getItem(find((south + north) / 2, (west + east) / 2), 0);
       database.run('INSERT INTO tz_world VALUES (?, ?, ?)', [cellId, timeZone, encodePolygon(box)]);
       database.run('INSERT INTO idx_tz_world_geom VALUES (?, ?, ?, ?, ?)', [
         cellId,

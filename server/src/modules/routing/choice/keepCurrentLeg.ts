@@ -26,6 +26,12 @@ function connectsSameStops(points: LatLon[], {stops}: Itinerary, newLeg: RouteLe
   );
 }
 
+function followsSameRoad(points: LatLon[], {line}: RouteLeg): boolean {
+  return (
+    points.length > 2 && encodePolyline(points.slice(1, -1)) === encodePolyline(line.points.slice(1, -1))
+  );
+}
+
 function isDrivable(leg: RouteLeg, newLeg: RouteLeg): boolean {
   return (
     leg.prohibitedEdges.length === 0 &&
@@ -47,6 +53,7 @@ export async function planWithCurrentLeg(
     (point, index, allPoints) => index === 0 || getDistanceM(point, getItem(allPoints, index - 1)) > 0,
   );
   if (!connectsSameStops(points, itinerary, newLeg)) return null;
+  if (followsSameRoad(points, newLeg)) return best.directions;
 
   const path = await searchPath(context, 'trace_route', {
     encoded_polyline: encodePolyline(points),

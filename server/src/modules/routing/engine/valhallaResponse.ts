@@ -49,6 +49,8 @@ export interface ValhallaEdge {
 
 export interface ValhallaTrace {
   shape: string;
+  /** The `dataset_id` with which the graph was built. */
+  osm_changeset?: number;
   edges: ValhallaEdge[];
   admins?: {country_code?: string}[];
 }
@@ -56,7 +58,7 @@ export interface ValhallaTrace {
 /** Selects the properties of `ValhallaTrace`. */
 // prettier-ignore
 export const TRACE_ATTRIBUTES = [
-  'shape', 'admin.country_code', 'node.admin_index', 'node.elapsed_time', 'node.transition_time',
+  'shape', 'osm_changeset', 'admin.country_code', 'node.admin_index', 'node.elapsed_time', 'node.transition_time',
   'edge.way_id', 'edge.forward', 'edge.traversability', 'edge.road_class', 'edge.use', 'edge.names',
   'edge.speed', 'edge.end_heading', 'edge.begin_shape_index', 'edge.end_shape_index',
 ];

@@ -1,7 +1,9 @@
 import {getItem, getLastItem} from '@domain/arrays';
 import {getDistanceM, type LatLon} from '@domain/geometry';
+import {UNRESTRICTED_COSTING} from '../engine/valhallaRequest';
 import type {PathEdge} from '../path/roadPath';
 import {searchPath} from '../path/searchPath';
+import {findUnmatchedIndexes} from '../refusals';
 import type {RoutingContext} from '../routingContext';
 import {createExcludedLocations, createLegRequest, type Endpoint, type LegQuery} from './legRequest';
 import {createRouteLeg, type RouteLeg} from './routeLeg';
@@ -92,10 +94,29 @@ async function removeAvoidableTransit(context: RoutingContext, initialSolution: 
   return solution.leg;
 }
 
+/** A vehicle that is moving or on a motorway cannot change to a nearby road, so it gets a refusal instead. */
+async function canMoveOrigin({dependencies, region}: RoutingContext, origin: Endpoint): Promise<boolean> {
+  if (origin.snapMode === 'exact' || typeof origin.headingDeg === 'number') return false;
+  const {lat, lon} = origin;
+  const motorwayLocation = {
+    lat,
+    lon,
+    search_cutoff: ON_ROAD_TOLERANCE_M,
+    search_filter: {min_road_class: 'motorway'},
+  };
+  const unmatchedIndexes = await findUnmatchedIndexes(
+    dependencies.routingEngine,
+    region,
+    [motorwayLocation],
+    UNRESTRICTED_COSTING,
+  );
+  return unmatchedIndexes.length > 0;
+}
+
 /** Returns a leg that has passed verification, or null. No restriction is ever relaxed. */
 export async function findLegalLeg(context: RoutingContext, query: LegQuery): Promise<RouteLeg | null> {
   for (const [originRadiusM, destinationRadiusM] of RADIUS_PAIRS_M) {
-    if (originRadiusM > 0 && query.origin.snapMode === 'exact') continue;
+    if (originRadiusM > 0 && !(await canMoveOrigin(context, query.origin))) continue;
     if (destinationRadiusM > 0 && query.destination.snapMode === 'exact') continue;
     const widenedQuery = {
       ...query,

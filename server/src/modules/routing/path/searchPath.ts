@@ -2,13 +2,8 @@ import {getItem} from '@domain/arrays';
 import {hashText} from '../../../hash';
 import {listWays} from '../../../region/repository';
 import {EngineRefusalError} from '../engine/routingEngine';
-import {UNRESTRICTED_COSTING} from '../engine/valhallaRequest';
-import {
-  TRACE_ATTRIBUTES,
-  type ValhallaLeg,
-  type ValhallaRoute,
-  type ValhallaTrace,
-} from '../engine/valhallaResponse';
+import {traceShape} from '../engine/traceShape';
+import type {ValhallaLeg, ValhallaRoute, ValhallaTrace} from '../engine/valhallaResponse';
 import type {RoutingContext} from '../routingContext';
 import {createRoadPath} from './createRoadPath';
 import type {RoadPath} from './roadPath';
@@ -54,12 +49,7 @@ async function traceLeg(
   leg: ValhallaLeg,
 ): Promise<ValhallaTrace | null> {
   try {
-    return await dependencies.routingEngine.runAction<ValhallaTrace>(region, 'trace_attributes', {
-      encoded_polyline: leg.shape,
-      shape_match: 'walk_or_snap',
-      filters: {action: 'include', attributes: TRACE_ATTRIBUTES},
-      ...UNRESTRICTED_COSTING,
-    });
+    return await traceShape(dependencies.routingEngine, region, leg.shape);
   } catch (error) {
     if (!(error instanceof EngineRefusalError)) throw error;
     dependencies.logger.warn({err: error}, 'Discarded a leg that trace_attributes cannot match');
