@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import type {Route} from '@domain/route';
+import {OfflineMapStatus} from '@/entities/offline-map/ui/OfflineMapStatus';
 import {useRouteVehicle} from '@/entities/route/model/useRoutes';
 import {StopRow} from '@/entities/stop/ui/StopRow';
 import {useTollTotalText} from '@/entities/toll/model/useTollTotalText';
@@ -36,6 +37,7 @@ export function RouteSummaryCard({route, overview}: {route: Route; overview: Rou
             label={joinParts(vehicle.name, formatMeters(vehicle.heightM))}
           />
         )}
+        <OfflineMapStatus route={route} />
       </Row>
       <Divider />
       {overview.stops.map((stop, index) => (
