@@ -6,7 +6,14 @@ import {matchPlace} from './ranking/matchPlace';
 import {MAX_COST_SPREAD, rankMatches} from './ranking/rankMatches';
 import {listNearestHouses, listPlacesByKey, listPlacesByPrefix} from './repository';
 import type {GeocodeResult} from './schemas';
-import {findAreaPrefix, listCorrectedKeys, listExactKeys, listKeyPrefixes} from './text/lookupKeys';
+import {
+  findAreaPrefix,
+  listCorrectedKeys,
+  listExactKeys,
+  listKeyPrefixes,
+  omitAreaSpans,
+} from './text/lookupKeys';
+import {getKeyTexts} from './text/nameKeys';
 import {parseQuery, type ParsedQuery} from './text/parseQuery';
 
 async function matchPlaces(
@@ -52,9 +59,14 @@ export async function searchIndex(
   const results = rankMatches(exactMatches, origin);
   if (results[0]?.isExactMatch) return results;
 
+  // A correctly spelled city needs no correction, and begins the names of very many places.
+  const nameQuery = omitAreaSpans(
+    query,
+    new Set(exactPlaces.flatMap(place => getKeyTexts([place.city], 'settlement'))),
+  );
   const similarPlaces = await Promise.all([
-    listPlacesByPrefix(db, selection, listKeyPrefixes(query)),
-    listPlacesByKey(db, selection, listCorrectedKeys(query)),
+    listPlacesByPrefix(db, selection, listKeyPrefixes(nameQuery)),
+    listPlacesByKey(db, selection, listCorrectedKeys(nameQuery)),
   ]);
   const newPlacesById = new Map(similarPlaces.flat().map(place => [place.id, place]));
   exactPlaces.forEach(place => newPlacesById.delete(place.id));

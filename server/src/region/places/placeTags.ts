@@ -44,7 +44,7 @@ const ROAD_TYPE =
 /** Returns the displayed name first, then its alternatives and each half of a bilingual name. */
 export function readNames(tags: Tags): string[] {
   const names = NAME_TAGS.filter(tag => tag in tags).flatMap(tag => tags[tag]?.split(';') ?? []);
-  return expandBilingualNames(names);
+  return expandBilingualNames(names).filter(name => /\p{L}/u.test(name));
 }
 
 export function expandBilingualNames(names: string[]): string[] {

@@ -3,7 +3,7 @@ import type {LatLon} from '@domain/geometry';
 import type {MapCamera} from '@/shared/map/mapTypes';
 import {useCurrentPlace} from './useCurrentPlace';
 
-const BUILDING_ZOOM = 16.5;
+const BUILDING_ZOOM = 16;
 
 export type MapPinModel = ReturnType<typeof useMapPin>;
 

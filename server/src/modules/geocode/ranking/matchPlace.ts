@@ -71,6 +71,9 @@ function takeInexactAreas({query, place, unmatched}: MatchContext): {
 function isAbbreviation(word: QueryWord, nameWord: string): boolean {
   if (/\d/.test(word.text)) return word.text === nameWord;
   if (nameWord.startsWith(word.text)) return true;
+  // The map may have the abbreviation, and the query the whole word.
+  if (STREET_TYPES.has(word.text) && STREET_TYPES.has(nameWord) && word.text.startsWith(nameWord))
+    return true;
   if (!word.isGeneric || word.text[0] !== nameWord[0]) return false;
   return new RegExp([...word.text].join('.*')).test(nameWord);
 }
@@ -141,7 +144,7 @@ function matchRemainingWords(
   if (countSignificantWords(extraWords) > countSignificantWords(query.words) / 2) return null;
 
   const isSpelledExactly = nameMatch.isSpelledExactly && spellingCost === 0;
-  const isAreaConfirmed = hasPostcode || (hasArea && isNameComplete);
+  const isAreaConfirmed = hasPostcode || (hasArea && isNameComplete && place.kind === 'street');
   const isContradicted =
     companyCost === COSTS.unseparatedCompany ||
     extraWords.some(word => !isNameComplete || !word.isGeneric || STREET_TYPES.has(word.text));

@@ -24,12 +24,9 @@ const isSameSite = (left: LocatedMatch, right: LocatedMatch) =>
 function isRedundant(match: LocatedMatch, better: LocatedMatch): boolean {
   if (match.place.names[0] !== better.place.names[0]) return false;
   if (isBuilding(match)) return isBuilding(better) && isSameSite(match, better);
+  if (match.place.city !== better.place.city) return false;
   if (match.precision === 'approximate' && better.precision === 'address') return true;
-  return (
-    match.place.kind === better.place.kind &&
-    match.place.city === better.place.city &&
-    match.place.postcode === better.place.postcode
-  );
+  return match.place.kind === better.place.kind && [better.place.postcode, ''].includes(match.place.postcode);
 }
 
 /** Compares costs without distance: being nearer to the user does not make an ambiguous address certain. */

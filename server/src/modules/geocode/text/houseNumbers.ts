@@ -15,15 +15,15 @@ export function getHouseValue(houseKey: string): number | null {
   return digits && Number(digits[0]);
 }
 
-function expandRange(houseKey: string): string[] {
-  const [firstKey = '', ...otherKeys] = houseKey.split('-');
+function expandRange(houseNumber: string): string[] {
+  const [firstKey = '', ...otherKeys] = getHouseKey(houseNumber).split('-');
   const firstValue = getHouseValue(firstKey);
   const lastValue = getHouseValue(otherKeys.at(-1) ?? '');
   if (firstValue === null || lastValue === null) return [firstKey];
 
-  // In "12/1" the second number is a unit, not the end of a range.
+  // In "3/7" the second number is a unit, not the end of a range.
   const width = lastValue - firstValue;
-  if (width < 0 || width > MAX_RANGE_WIDTH) return [firstKey];
+  if (houseNumber.includes('/') || width < 0 || width > MAX_RANGE_WIDTH) return [firstKey];
 
   const keys = [firstKey, ...otherKeys];
   const step = width % 2 === 0 ? 2 : 1;
@@ -34,5 +34,5 @@ function expandRange(houseKey: string): string[] {
 /** Returns the key of each number in a list or a range: `2-6;9` covers 2, 4, 6 and 9. */
 export function listHouseKeys(houseNumber: string): string[] {
   if (/^\d+[a-z]?$/i.test(houseNumber)) return [houseNumber.toLowerCase()];
-  return [...new Set(houseNumber.split(/[;,]/).map(getHouseKey).flatMap(expandRange))].filter(Boolean);
+  return [...new Set(houseNumber.split(/[;,]/).flatMap(expandRange))].filter(Boolean);
 }

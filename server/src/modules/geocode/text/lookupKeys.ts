@@ -1,14 +1,24 @@
 import {listSingleEdits} from './edits';
-import type {ParsedQuery} from './parseQuery';
+import type {ParsedQuery, WordRange} from './parseQuery';
 import {STREET_TYPES} from './vocabulary';
 
 // These limits bound the number of index lookups for a query of any length.
-const MAX_EDITED_CHARACTER_COUNT = 100;
+const MAX_EDITED_CHARACTER_COUNT = 60;
 const MAX_PREFIX_COUNT = 12;
 const MAX_SUFFIX_COUNT = 2;
 
 const MIN_STEM_LENGTH = 3;
 const MAX_SUFFIX_LENGTH = 9;
+
+const getWordCount = ({startIndex, endIndex}: WordRange) => endIndex - startIndex;
+
+/** Omits the spans that are among `areaKeys`, unless one is the whole query. */
+export function omitAreaSpans(query: ParsedQuery, areaKeys: Set<string>): ParsedQuery {
+  const spans = query.spans.filter(
+    span => !areaKeys.has(span.fullText) || getWordCount(span) === query.words.length,
+  );
+  return {...query, spans};
+}
 
 export function listExactKeys({spans}: ParsedQuery): string[] {
   return [...new Set(spans.flatMap(span => [span.fullText, span.coreText]))].filter(Boolean);
@@ -39,10 +49,16 @@ function listStems(text: string): string[] {
 
 /** Returns the keys that the query may mean if it has a typo. */
 export function listCorrectedKeys({spans, words}: ParsedQuery): string[] {
-  const texts = [...new Set(spans.map(span => span.coreText))].filter(text => /^[a-z]{3,}\d*$/.test(text));
+  // Single words come first, and later ones before earlier ones, which may be a company's name.
+  const orderedSpans = spans.toSorted(
+    (left, right) => getWordCount(left) - getWordCount(right) || right.startIndex - left.startIndex,
+  );
+  const texts = [...new Set(orderedSpans.map(span => span.coreText))].filter(text =>
+    /^[a-z]{3,}\d*$/.test(text),
+  );
   const keys: string[] = [];
   let characterCount = 0;
-  for (const text of texts.sort((left, right) => left.length - right.length)) {
+  for (const text of texts) {
     characterCount += text.length;
     if (characterCount > MAX_EDITED_CHARACTER_COUNT) break;
     keys.push(...listSingleEdits(text), ...listStems(text));

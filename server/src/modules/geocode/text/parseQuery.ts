@@ -1,6 +1,6 @@
 import {normalizeSearchText} from '@domain/searchText';
 import {removePostcodePrefixes, splitCompoundWord} from './nameKeys';
-import {HOUSE_NUMBER_SUFFIXES, isGenericWord} from './vocabulary';
+import {HOUSE_NUMBER_SUFFIXES, isGenericWord, UNIT_WORDS} from './vocabulary';
 
 export interface QueryWord {
   text: string;
@@ -37,6 +37,8 @@ export interface ParsedQuery {
 }
 
 const MAX_SPAN_WORD_COUNT = 8;
+/** An Italian province code or a French business postcode's marker. Maps have neither. */
+const POSTAL_ADDITIONS = /\([a-z]{2}\)|\bcedex(?: \d\d?)?\b/gi;
 
 export function isSegmentStart(word: QueryWord): boolean {
   return /[,;\n|·•]/.test(word.separator);
@@ -52,6 +54,14 @@ function splitQueryWords(text: string): QueryWord[] {
       isGeneric: isGenericWord(part),
     })),
   );
+}
+
+/** Removes a unit and its number after a house number. Elsewhere, "Tor" may belong to a street's name. */
+function removeUnits(words: QueryWord[]): QueryWord[] {
+  const isNumberAt = (index: number) => /^(?:\d{1,3}|[a-z])$/.test(words[index]?.text ?? '');
+  const isUnitAt = (index: number) =>
+    UNIT_WORDS.has(words[index]?.text ?? '') && isNumberAt(index - 1) && isNumberAt(index + 1);
+  return words.filter((_word, index) => !isUnitAt(index) && !isUnitAt(index - 1));
 }
 
 function listSpansFrom(words: QueryWord[], startIndex: number): QuerySpan[] {
@@ -88,7 +98,7 @@ function listHouseNumbers(words: QueryWord[]): QueryHouseNumber[] {
 }
 
 export function parseQuery(text: string): ParsedQuery {
-  const words = splitQueryWords(text);
+  const words = removeUnits(splitQueryWords(text.replace(POSTAL_ADDITIONS, ' ')));
   return {
     words,
     spans: words.flatMap((_word, index) => listSpansFrom(words, index)),

@@ -33,13 +33,19 @@ export const LEGAL_FORMS = createWordSet(`
 
 export const HOUSE_NUMBER_SUFFIXES = createWordSet('bis ter quater');
 
+/** Parts of a site, as in "Werkstraße 5, Tor 3". */
+export const UNIT_WORDS = createWordSet(`
+  tor halle rampe haus gebäude geb stiege top gate dock unit hall building door bâtiment bât porte poort hal
+  brama hala lok lokal nave puerta capannone kapu vrata
+`);
+
 /** Articles, prepositions, titles, and the words for "number" and "town". */
 const FILLER_WORDS = createWordSet(`
   am an auf bei im in zum zur der die das dem den des von vom und the of and
   de du la le les et sur del della dei di da do dos el los las van het
   sankt saint sainte st ste san santa św świętego świętej sv doktor doktora dr professor prof
   general generała gen księdza ks
-  nr no num čp cedex гр
+  nr no num čp гр
 `);
 
 /** Returns whether people commonly omit or abbreviate the normalised `word`. */
