@@ -36,6 +36,10 @@ export interface Order extends OrderFields {
 
 export type OrdersById = ReadonlyMap<string, Order>;
 
+/** The part of an order, apart from its stops, that a plan depends on. */
+export type OrderLoad = Pick<Order, 'id' | 'weightKg' | 'hazardClass' | 'tunnelCode'>;
+export type OrderLoadsById = ReadonlyMap<string, OrderLoad>;
+
 export function isOrderDeletable({status}: Pick<Order, 'status'>): boolean {
   return status === 'draft' || status === 'planned';
 }

@@ -2,7 +2,7 @@ import type {Cost} from './cost';
 import type {Directions, RoutePreference} from './directions';
 import type {LatLon} from './geometry';
 import {getHazmatProfile, TUNNEL_CODES, type HazmatProfile} from './hazmat';
-import type {Order, OrdersById} from './order';
+import type {OrderLoadsById} from './order';
 import type {Place} from './place';
 import type {DriverHours, ScheduledBreak} from './schedule';
 import {isStopOpen, type RouteStop} from './stop';
@@ -84,14 +84,17 @@ export function getRouteOrderIds({stops}: Pick<Route, 'stops'>): string[] {
   return [...new Set(stops.flatMap(stop => stop.orderId ?? []))];
 }
 
-export function getRouteOrders(route: Pick<Route, 'stops'>, orders: OrdersById): Order[] {
+export function getRouteOrders<OrderType>(
+  route: Pick<Route, 'stops'>,
+  orders: ReadonlyMap<string, OrderType>,
+): OrderType[] {
   return getRouteOrderIds(route).flatMap(orderId => orders.get(orderId) ?? []);
 }
 
 /** Combines the declared goods with every order of the route. The strictest tunnel code applies to all legs. */
 export function getRouteHazmatProfile(
   route: Pick<Route, 'stops' | 'declaredHazmat'>,
-  orders: OrdersById,
+  orders: OrderLoadsById,
 ): HazmatProfile {
   const profiles = [route.declaredHazmat, getHazmatProfile(getRouteOrders(route, orders))];
   return {

@@ -1,5 +1,5 @@
 import type {LatLon} from './geometry';
-import type {OrdersById} from './order';
+import type {OrderLoadsById} from './order';
 import {getRouteHazmatProfile, type Route, type RoutePlan} from './route';
 import {isStopOpen, type RouteStop} from './stop';
 import {getVehicleProfile, type Vehicle} from './vehicle';
@@ -18,7 +18,7 @@ export function getPlanStops(stops: readonly RouteStop[]): RouteStop[] {
 
 export function getRoutingInput(
   route: Pick<Route, 'start' | 'stops' | 'declaredHazmat'>,
-  orders: OrdersById,
+  orders: OrderLoadsById,
   vehicle: Vehicle,
 ): RoutingInput {
   const stops = getPlanStops(route.stops);
@@ -41,7 +41,7 @@ export function serializeRoutingInput({vehicle, hazmat, stopIds, points}: Routin
 }
 
 /** True when the plan is missing, or was calculated for another vehicle profile, hazmat profile or other stops. */
-export function isPlanStale(route: Route, orders: OrdersById, vehicle: Vehicle): boolean {
+export function isPlanStale(route: Route, orders: OrderLoadsById, vehicle: Vehicle): boolean {
   if (!route.plan) return true;
   return serializeRoutingInput(route.plan) !== serializeRoutingInput(getRoutingInput(route, orders, vehicle));
 }

@@ -1,5 +1,5 @@
 import {sumBy} from './arrays';
-import {isOrderPlannable, type OrdersById} from './order';
+import {isOrderPlannable, type Order, type OrderLoad, type OrderLoadsById} from './order';
 import {getRouteHazmatProfile, type RouteRecord} from './route';
 import {isStopOpen, type RouteStop} from './stop';
 import type {ValidationIssue} from './validation';
@@ -11,6 +11,8 @@ export const MAX_ROUTE_STOP_COUNT = 120;
 /** `id` is omitted for a route that has not been saved. */
 type RouteDraft = Pick<RouteRecord, 'stops' | 'declaredHazmat'> & {id?: string};
 
+type OrderStatesById = ReadonlyMap<string, OrderLoad & Pick<Order, 'status' | 'routeId'>>;
+
 export interface LegLoad {
   weightKg: number;
   /** An order of 0 kg also counts as a load. */
@@ -18,7 +20,7 @@ export interface LegLoad {
 }
 
 /** Returns the load on the leg that leads to each stop. The goods of a failed delivery stay on board. */
-export function getLegLoads(stops: readonly RouteStop[], orders: OrdersById): LegLoad[] {
+export function getLegLoads(stops: readonly RouteStop[], orders: OrderLoadsById): LegLoad[] {
   const loadedOrderIds = new Set<string>();
   return stops.map(({kind, orderId, status}) => {
     const weightKg = sumBy([...loadedOrderIds], id => orders.get(id)?.weightKg ?? 0);
@@ -35,7 +37,7 @@ function findStopViolation(
   route: RouteDraft,
   stop: RouteStop,
   index: number,
-  orders: OrdersById,
+  orders: OrderStatesById,
 ): string | null {
   if (route.stops.findIndex(other => other.id === stop.id) !== index) return 'duplicate_stop';
   if (stop.orderId === null || !isStopOpen(stop)) return null;
@@ -49,7 +51,11 @@ function findStopViolation(
   return stop.kind === 'delivery' && index < pairedIndex ? 'delivery_before_pickup' : null;
 }
 
-function validateVehicleLoad(route: RouteDraft, orders: OrdersById, vehicle: Vehicle): ValidationIssue[] {
+function validateVehicleLoad(
+  route: RouteDraft,
+  orders: OrderStatesById,
+  vehicle: Vehicle,
+): ValidationIssue[] {
   const issues: ValidationIssue[] = [];
   if (getRouteHazmatProfile(route, orders).hasHazmat && !vehicle.hazmatCapable)
     issues.push({path: ['vehicleId'], code: 'vehicle_not_hazmat_capable', params: {vehicle: vehicle.name}});
@@ -70,7 +76,7 @@ function validateVehicleLoad(route: RouteDraft, orders: OrdersById, vehicle: Veh
 /** The app words these codes as `errors.<code>`. Without `vehicle`, its rules are not checked. */
 export function validateRoute(
   route: RouteDraft,
-  orders: OrdersById,
+  orders: OrderStatesById,
   vehicle: Vehicle | undefined,
 ): ValidationIssue[] {
   if (route.stops.length === 0) return [{path: ['stops'], code: 'stops_required'}];

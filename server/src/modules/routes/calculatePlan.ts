@@ -1,6 +1,6 @@
 import {getItem, sumBy} from '@domain/arrays';
 import {calculateCost} from '@domain/cost';
-import type {OrdersById} from '@domain/order';
+import type {OrderLoadsById} from '@domain/order';
 import {getDriverHours, type RouteFields, type RoutePlan} from '@domain/route';
 import {getPlanStops, getRoutingInput} from '@domain/routePlan';
 import {getLegLoads} from '@domain/routeRules';
@@ -19,7 +19,7 @@ export interface PlanInput {
   /** `startedAt` is set for a route that is under way. */
   fields: Omit<RouteFields, 'vehicleId' | 'driverId'> & {startedAt?: Instant | null};
   stops: RouteStop[];
-  orders: OrdersById;
+  orders: OrderLoadsById;
   vehicle: Vehicle;
 }
 
