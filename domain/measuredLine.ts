@@ -19,7 +19,7 @@ export function measureLine(points: readonly LatLon[]): MeasuredLine {
 }
 
 /** Returns the index of the first point of the segment that contains `offsetM`, clamped to the line. */
-export function findSegmentIndex({offsetsM}: MeasuredLine, offsetM: number): number {
+export function findSegmentIndex({offsetsM}: Pick<MeasuredLine, 'offsetsM'>, offsetM: number): number {
   let lowIndex = 0;
   let highIndex = offsetsM.length - 2;
   while (lowIndex < highIndex) {

@@ -1,6 +1,7 @@
 import path from 'node:path';
 import {readEnvironment, type Environment} from '../src/config';
 import {SERVER_DIRECTORY} from '../src/paths';
+import {SAMPLE_TILES_PATH} from './sample-region/paths';
 
 /** The defaults of development, tests and benchmarks. Production has none of them. */
 export const DEV_DEFAULTS = {
@@ -8,7 +9,7 @@ export const DEV_DEFAULTS = {
   HOST: '127.0.0.1',
   LOG_LEVEL: 'warn',
   REGION_DIRECTORY: path.join(SERVER_DIRECTORY, '.cache/region'),
-  TILES_PATH: path.join(SERVER_DIRECTORY, 'dev/sample-region/sample-region.mbtiles'),
+  TILES_PATH: SAMPLE_TILES_PATH,
 };
 
 export function readDevEnvironment(): Environment & typeof DEV_DEFAULTS {

@@ -128,7 +128,8 @@ local function add_road(way)
     brunnel = find_brunnel(way),
   })
   if road.class ~= "service" then add_truck_restrictions(way) end
-  if is_ramp then return end
+  -- A label would wrap around a roundabout.
+  if is_ramp or way:Find("junction") == "roundabout" then return end
 
   if road.name_zoom and way:Holds("name") then
     add_feature(way, "transportation_name", road.name_zoom, {class = road.class, name = way:Find("name")})

@@ -3,148 +3,148 @@ export const LANDMARKS = {
   "companies": {
     "depot": {
       "name": "Salmach Spedition",
-      "address": "Ziegeleiring 11, 84601 Erlbruck",
-      "lat": 48.324828,
-      "lon": 12.778078,
+      "address": "Gaußstraße 13, 84601 Erlbruck",
+      "lat": 48.324972,
+      "lon": 12.777794,
       "timeZone": "Europe/Berlin"
     },
     "paintFactory": {
       "name": "Erlbach Lacke GmbH",
-      "address": "Keplerstraße 3, 84601 Erlbruck",
-      "lat": 48.304192,
-      "lon": 12.749591,
+      "address": "Hertzstraße 5, 84601 Erlbruck",
+      "lat": 48.307609,
+      "lon": 12.74172,
       "timeZone": "Europe/Berlin"
     },
     "beverageWholesaler": {
       "name": "Getränke Aumüller",
-      "address": "Lagerstraße 2, 84601 Erlbruck",
-      "lat": 48.324797,
-      "lon": 12.787414,
+      "address": "Faradaystraße 1, 84601 Erlbruck",
+      "lat": 48.318504,
+      "lon": 12.780175,
       "timeZone": "Europe/Berlin"
     },
     "hardwareStore": {
       "name": "Baumarkt Erlbruck",
-      "address": "Bunsenring 4, 84601 Erlbruck",
-      "lat": 48.324135,
-      "lon": 12.772047,
+      "address": "Industriestraße 5, 84601 Erlbruck",
+      "lat": 48.326412,
+      "lon": 12.787433,
       "timeZone": "Europe/Berlin"
     },
     "metalWorks": {
       "name": "Rettner Metallbau",
-      "address": "Ziegeleistraße 5, 84601 Erlbruck",
-      "lat": 48.304394,
-      "lon": 12.74385,
+      "address": "Kranstraße 3, 84601 Erlbruck",
+      "lat": 48.303114,
+      "lon": 12.746653,
       "timeZone": "Europe/Berlin"
     },
     "paperMill": {
       "name": "Papierwerk Erlbruck",
-      "address": "Liebigring 2, 84601 Erlbruck",
-      "lat": 48.306885,
-      "lon": 12.741273,
+      "address": "Fabrikstraße 12, 84601 Erlbruck",
+      "lat": 48.311075,
+      "lon": 12.748837,
       "timeZone": "Europe/Berlin"
     },
     "furnitureFactory": {
       "name": "Möbelwerk Tannfeld",
-      "address": "Kontorring 2, 84615 Tannstetten",
-      "lat": 48.344543,
-      "lon": 13.013197,
+      "address": "Frachtstraße 3, 84615 Tannstetten",
+      "lat": 48.345139,
+      "lon": 13.026085,
       "timeZone": "Europe/Berlin"
     },
     "machineFactory": {
       "name": "Hollrieder Maschinenbau",
-      "address": "Werkstraße 11, 84615 Tannstetten",
-      "lat": 48.346392,
-      "lon": 13.019899,
+      "address": "Curiestraße 1, 84615 Tannstetten",
+      "lat": 48.350806,
+      "lon": 13.01437,
       "timeZone": "Europe/Berlin"
     },
     "coldStore": {
       "name": "Kühlhaus Tannstetten",
-      "address": "Speicherring 3, 84615 Tannstetten",
-      "lat": 48.343135,
-      "lon": 13.021394,
+      "address": "Keplerstraße 2, 84615 Tannstetten",
+      "lat": 48.346008,
+      "lon": 13.02343,
       "timeZone": "Europe/Berlin"
     },
     "dairy": {
       "name": "Molkerei Moosbering",
-      "address": "Fabrikstraße 2, 84624 Moosbering",
-      "lat": 48.231533,
-      "lon": 12.744026,
+      "address": "Wattstraße 2, 84624 Moosbering",
+      "lat": 48.22983,
+      "lon": 12.741805,
       "timeZone": "Europe/Berlin"
     },
     "sawmill": {
       "name": "Sägewerk Lindacher",
-      "address": "Voltastraße 3, 84624 Moosbering",
-      "lat": 48.229575,
-      "lon": 12.749416,
+      "address": "Pascalstraße 6, 84624 Moosbering",
+      "lat": 48.231608,
+      "lon": 12.747791,
       "timeZone": "Europe/Berlin"
     },
     "chemicalPlant": {
       "name": "Florach Chemie GmbH",
-      "address": "Gewerbering 16, 5801 Sankt Florach",
-      "lat": 48.177427,
-      "lon": 13.140228,
+      "address": "Fabrikstraße 2, 5801 Sankt Florach",
+      "lat": 48.182349,
+      "lon": 13.145404,
       "timeZone": "Europe/Vienna"
     },
     "buildersMerchant": {
       "name": "Baustoffe Edtmaier",
-      "address": "Frachtring 3, 5801 Sankt Florach",
-      "lat": 48.178089,
-      "lon": 13.144275,
+      "address": "Gießereistraße 2, 5801 Sankt Florach",
+      "lat": 48.182502,
+      "lon": 13.137295,
       "timeZone": "Europe/Vienna"
     },
     "brewery": {
       "name": "Brauerei Sankt Florach",
-      "address": "Liebigstraße 1, 5801 Sankt Florach",
-      "lat": 48.175763,
-      "lon": 13.143093,
+      "address": "Keplerstraße 8, 5801 Sankt Florach",
+      "lat": 48.175677,
+      "lon": 13.144665,
       "timeZone": "Europe/Vienna"
     },
     "distributionCenter": {
       "name": "Kogel Zentrallager",
-      "address": "Voltastraße 1, 5801 Sankt Florach",
-      "lat": 48.177609,
-      "lon": 13.136806,
+      "address": "Zinnstraße 2, 5801 Sankt Florach",
+      "lat": 48.184861,
+      "lon": 13.149539,
       "timeZone": "Europe/Vienna"
     }
   },
   "townHalls": {
     "erlbruck": {
       "name": "Rathaus Erlbruck",
-      "address": "Stadtring 86, 84601 Erlbruck",
-      "lat": 48.302197,
-      "lon": 12.769201,
+      "address": "Stadtring 2, 84601 Erlbruck",
+      "lat": 48.304633,
+      "lon": 12.781706,
       "timeZone": "Europe/Berlin"
     },
     "tannstetten": {
       "name": "Rathaus Tannstetten",
-      "address": "Stadtring 53, 84615 Tannstetten",
-      "lat": 48.362017,
-      "lon": 13.026726,
+      "address": "Stadtring 47, 84615 Tannstetten",
+      "lat": 48.362412,
+      "lon": 13.026677,
       "timeZone": "Europe/Berlin"
     },
     "sanktFlorach": {
       "name": "Rathaus Sankt Florach",
-      "address": "Stadtring 108, 5801 Sankt Florach",
-      "lat": 48.1743,
-      "lon": 13.11308,
+      "address": "Stadtring 104, 5801 Sankt Florach",
+      "lat": 48.174955,
+      "lon": 13.115498,
       "timeZone": "Europe/Vienna"
     }
   },
   "fuelStations": {
     "motorwayEastbound": {
       "name": "Rasthof Lindholz Süd",
-      "address": "84669 Frauendorf",
-      "lat": 48.350208,
-      "lon": 12.847504,
+      "address": "84666 Ostlstetten",
+      "lat": 48.349785,
+      "lon": 12.847816,
       "timeZone": "Europe/Berlin",
       "osmId": 1,
       "brand": "Viatank"
     },
     "motorwayWestbound": {
       "name": "Rasthof Lindholz Nord",
-      "address": "84669 Frauendorf",
-      "lat": 48.351533,
-      "lon": 12.847125,
+      "address": "84666 Ostlstetten",
+      "lat": 48.351068,
+      "lon": 12.847188,
       "timeZone": "Europe/Berlin",
       "osmId": 4,
       "brand": "Viatank"
@@ -225,17 +225,17 @@ export const LANDMARKS = {
   "truckParkings": {
     "motorwayEastbound": {
       "name": "Rasthof Lindholz Süd",
-      "address": "84669 Frauendorf",
-      "lat": 48.350362,
-      "lon": 12.848792,
+      "address": "84666 Ostlstetten",
+      "lat": 48.350038,
+      "lon": 12.849057,
       "timeZone": "Europe/Berlin",
       "osmId": 2
     },
     "motorwayWestbound": {
       "name": "Rasthof Lindholz Nord",
-      "address": "84669 Frauendorf",
-      "lat": 48.351363,
-      "lon": 12.845818,
+      "address": "84666 Ostlstetten",
+      "lat": 48.350788,
+      "lon": 12.845921,
       "timeZone": "Europe/Berlin",
       "osmId": 5
     },
@@ -266,16 +266,16 @@ export const LANDMARKS = {
     "borderEastbound": {
       "name": "Parkplatz Salmachblick",
       "address": "84630 Uferding",
-      "lat": 48.3043,
-      "lon": 13.122532,
+      "lat": 48.323363,
+      "lon": 13.065621,
       "timeZone": "Europe/Berlin",
       "osmId": 21
     },
     "borderWestbound": {
       "name": "Rastplatz Florachtal",
-      "address": "5842 Rottberg",
-      "lat": 48.204802,
-      "lon": 13.168887,
+      "address": "5877 Birnenberg",
+      "lat": 48.204753,
+      "lon": 13.170833,
       "timeZone": "Europe/Vienna",
       "osmId": 22
     }
@@ -323,19 +323,19 @@ export const LANDMARKS = {
     },
     "weightLimit": {
       "before": {
-        "address": "84697 Irlbach",
+        "address": "5810 Bruckedt",
         "lat": 48.23279,
         "lon": 12.977949,
         "timeZone": "Europe/Berlin"
       },
       "middle": {
-        "address": "84697 Irlbach",
+        "address": "5810 Bruckedt",
         "lat": 48.231249,
         "lon": 12.982375,
         "timeZone": "Europe/Berlin"
       },
       "after": {
-        "address": "84697 Irlbach",
+        "address": "5810 Bruckedt",
         "lat": 48.22934,
         "lon": 12.986462,
         "timeZone": "Europe/Vienna"
@@ -369,13 +369,13 @@ export const LANDMARKS = {
         "timeZone": "Europe/Vienna"
       },
       "middle": {
-        "address": "5869 Engelhofen",
+        "address": "5847 Otzenwang",
         "lat": 48.152873,
         "lon": 12.933793,
         "timeZone": "Europe/Vienna"
       },
       "after": {
-        "address": "5869 Engelhofen",
+        "address": "5847 Otzenwang",
         "lat": 48.144295,
         "lon": 12.920945,
         "timeZone": "Europe/Vienna"
@@ -383,19 +383,19 @@ export const LANDMARKS = {
     },
     "tunnelB": {
       "before": {
-        "address": "84687 Otzstetten",
+        "address": "84661 Kolmenkirchen",
         "lat": 48.238926,
         "lon": 12.868457,
         "timeZone": "Europe/Berlin"
       },
       "middle": {
-        "address": "84687 Otzstetten",
+        "address": "84661 Kolmenkirchen",
         "lat": 48.237034,
         "lon": 12.862481,
         "timeZone": "Europe/Berlin"
       },
       "after": {
-        "address": "84687 Otzstetten",
+        "address": "84661 Kolmenkirchen",
         "lat": 48.235429,
         "lon": 12.856328,
         "timeZone": "Europe/Berlin"
@@ -403,19 +403,19 @@ export const LANDMARKS = {
     },
     "tunnelC": {
       "before": {
-        "address": "84655 Walchberg",
+        "address": "84630 Uferding",
         "lat": 48.281718,
         "lon": 13.004775,
         "timeZone": "Europe/Berlin"
       },
       "middle": {
-        "address": "84655 Walchberg",
+        "address": "84630 Uferding",
         "lat": 48.280577,
         "lon": 12.99727,
         "timeZone": "Europe/Berlin"
       },
       "after": {
-        "address": "84655 Walchberg",
+        "address": "84621 Salmhausen",
         "lat": 48.279725,
         "lon": 12.989681,
         "timeZone": "Europe/Berlin"
@@ -443,45 +443,45 @@ export const LANDMARKS = {
     },
     "tunnelE": {
       "before": {
-        "address": "5820 Frauenmoos",
-        "lat": 48.272818,
-        "lon": 13.158488,
+        "address": "5867 Kienlhausen",
+        "lat": 48.272536,
+        "lon": 13.15752,
         "timeZone": "Europe/Vienna"
       },
       "middle": {
-        "address": "5820 Frauenmoos",
-        "lat": 48.260713,
-        "lon": 13.165747,
+        "address": "5867 Kienlhausen",
+        "lat": 48.260678,
+        "lon": 13.16565,
         "timeZone": "Europe/Vienna"
       },
       "after": {
-        "address": "5820 Frauenmoos",
-        "lat": 48.248129,
-        "lon": 13.170784,
+        "address": "5867 Kienlhausen",
+        "lat": 48.248072,
+        "lon": 13.170435,
         "timeZone": "Europe/Vienna"
       }
     }
   },
   "roadworks": [
     {
-      "lat": 48.344621,
-      "lon": 12.950052
+      "lat": 48.343754,
+      "lon": 12.949675
     },
     {
-      "lat": 48.344014,
-      "lon": 12.955033
+      "lat": 48.342701,
+      "lon": 12.954486
     },
     {
-      "lat": 48.343383,
-      "lon": 12.960009
+      "lat": 48.341647,
+      "lon": 12.959297
     },
     {
-      "lat": 48.342729,
-      "lon": 12.964977
+      "lat": 48.340649,
+      "lon": 12.964135
     },
     {
-      "lat": 48.342053,
-      "lon": 12.969939
+      "lat": 48.339766,
+      "lon": 12.969023
     }
   ]
 };

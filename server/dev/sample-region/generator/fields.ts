@@ -7,19 +7,17 @@ import {findIntersection} from '../geometry/segment';
 import {SIDES, type Roadside} from './buildingRows';
 import type {MapModel} from './mapModel';
 
-const FRONTAGE_M: Range = [130, 330];
-const DEPTH_M: Range = [260, 420];
+const FRONTAGE_M: Range = [170, 420];
+const DEPTH_M: Range = [300, 520];
 // A field that does not fit is tried again with less depth.
-const DEPTH_FACTORS = [1, 0.65, 0.35];
+const DEPTH_FACTORS = [1, 0.7, 0.5];
 const MARGIN_M = 7;
-const MEADOW_PROBABILITY = 0.12;
+const MEADOW_PROBABILITY = 0.07;
 
-/** Lines the rural roads with fields, where `getFarmlandDepth` is positive. */
+/** Lines the rural roads and the railway with fields, where `getFarmlandDepth` is positive. */
 export function addFields(map: MapModel, random: Random, getFarmlandDepth: DepthField): void {
-  const ruralRoads = map.network.lines.filter(
-    ({kind, edges}) => kind !== 'water' && edges.some(({tags}) => 'maxspeed:hgv' in tags),
-  );
-  for (const {edges, halfWidthM} of ruralRoads) {
+  const ruralLines = map.network.lines.filter(({edges}) => edges.some(({tags}) => !tags.name));
+  for (const {edges, halfWidthM} of ruralLines) {
     const axis = createAxis(edges);
     for (const side of SIDES) addFieldRow(map, random, {axis, halfWidthM, side}, getFarmlandDepth);
   }

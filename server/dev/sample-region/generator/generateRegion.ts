@@ -36,15 +36,15 @@ export function generateRegion() {
   const restrictions = addRestrictions(network, mainLines);
   const settlements = addVillages(network, random, names);
   addThroughRoads(network, random, names, settlements);
-  addBridges(network);
 
   addStreets(map, random, names, settlements);
   const buildings = addAddressedBuildings(map, random, settlements);
-  const companies = addCompanies(buildings);
+  const companies = addCompanies(network, buildings);
   const townHalls = addTownHalls(buildings);
   addPlaceNodes(map, random, settlements);
 
   addRuralRoads(map, random, settlements);
+  addBridges(network);
   const hamlets = addHamlets(map, random, names, settlements);
   addLanduse(map, [...settlements, ...hamlets]);
   const getFarmlandDepth = addVegetation(map, hamlets);

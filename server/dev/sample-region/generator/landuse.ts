@@ -6,7 +6,7 @@ import {BUILDING_STYLES} from './buildingStyles';
 import type {Area, MapModel} from './mapModel';
 import {getParkDepth, MAX_ZONE_RATIO} from './zones';
 
-const CELL_SIZE_M = 45;
+const CELL_SIZE_M = 60;
 
 /** Outlines the built-up areas around the existing buildings, and the parks. */
 export function addLanduse(map: MapModel, residentialZones: Circle[]): void {

@@ -9,6 +9,7 @@ import {BUILDING_STYLES} from './buildingStyles';
 import type {MapModel} from './mapModel';
 import type {NameRegistry} from './nameRegistry';
 import {acceptsJunction, getEdgesWithin} from './network';
+import {getWoodlandDepth} from './zones';
 
 const INHABITANTS_PER_M2 = {town: 0.0032, village: 0.0014};
 const DISTRICT_SPACING_M = 420;
@@ -51,7 +52,7 @@ export function addHamlets(
 
   for (const {start: center, line} of shuffleItems(random, ruralEdges).slice(0, HAMLET_CANDIDATE_COUNT)) {
     const isTooNear = (other: Circle) => getDistance(other.center, center) < other.radiusM + MIN_HAMLET_GAP_M;
-    if (zones.some(isTooNear) || hamlets.some(isTooNear)) continue;
+    if (getWoodlandDepth(center) > -50 || zones.some(isTooNear) || hamlets.some(isTooNear)) continue;
 
     const radiusM = pickNumber(random, [40, 130]);
     const axis = createAxis(getEdgesWithin(line, center, radiusM));

@@ -20,6 +20,7 @@ export const MAIN_ROAD_HALF_WIDTH_M = 8;
 
 const CARRIAGEWAY_OFFSET_M = 9;
 const CURVES = {
+  motorway: {roughness: 0.055, bendLengthM: 4000, stepM: 60},
   primary: {roughness: 0.08, bendLengthM: 1500, stepM: 40},
   secondary: {roughness: 0.13, bendLengthM: 1450, stepM: 40},
 };
@@ -40,7 +41,7 @@ export function addMainLines(network: Network, random: Random, river: Line): Mai
   const roadLines = new Map(
     Object.values(MAIN_ROADS).map(road => [road, addMainRoad(network, random, road)]),
   );
-  const median = createSpline(MOTORWAY.waypoints, 60);
+  const median = createRandomCurve(random, MOTORWAY.waypoints, CURVES.motorway);
   return {
     river,
     railway: network.addLine('railway', createSpline(RAILWAY_WAYPOINTS, 60), 12, {railway: 'rail'}),

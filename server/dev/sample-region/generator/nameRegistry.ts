@@ -1,33 +1,29 @@
+import {getItem} from '@domain/arrays';
 import {pickRandomItem, type Random} from '@domain/random';
-import {RESERVE_STREET_NAMES, VILLAGE_NAMES} from '../layout/names';
+import {RESERVE_STREET_NAMES, VILLAGE_STEMS, VILLAGE_SUFFIXES} from '../layout/names';
 import type {Settlement} from '../layout/settlements';
 
-/** Allocates random names: a village's is unique in the region, and a street's in its settlement. */
+/** Allocates names: a village's is unique in the region, and a street's in its settlement. */
 export class NameRegistry {
-  private readonly usedNames = new Map<Settlement | 'region', Set<string>>();
+  private readonly streetNames = new Map<Settlement, Set<string>>();
+  private villageCount = 0;
 
   constructor(private readonly random: Random) {}
 
   takeVillageName(): string {
-    return this.takeName('region', VILLAGE_NAMES, []);
-  }
-
-  takeStreetName(settlement: Settlement, candidates: readonly string[]): string {
-    return this.takeName(settlement, candidates, RESERVE_STREET_NAMES);
-  }
-
-  private takeName(
-    scope: Settlement | 'region',
-    candidates: readonly string[],
-    reserve: readonly string[],
-  ): string {
-    const usedNames = this.usedNames.get(scope) ?? new Set<string>();
-    const isUnused = (name: string) => !usedNames.has(name);
-    const name = pickRandomItem(
-      this.random,
-      (candidates.some(isUnused) ? candidates : reserve).filter(isUnused),
+    const index = this.villageCount++;
+    return (
+      getItem(VILLAGE_STEMS, index % VILLAGE_STEMS.length) +
+      getItem(VILLAGE_SUFFIXES, index % VILLAGE_SUFFIXES.length)
     );
-    this.usedNames.set(scope, usedNames.add(name));
+  }
+
+  takeStreetName(settlement: Settlement, preferredNames: readonly string[]): string {
+    const usedNames = this.streetNames.get(settlement) ?? new Set<string>();
+    const isUnused = (name: string) => !usedNames.has(name);
+    const candidates = preferredNames.some(isUnused) ? preferredNames : RESERVE_STREET_NAMES;
+    const name = pickRandomItem(this.random, candidates.filter(isUnused));
+    this.streetNames.set(settlement, usedNames.add(name));
     return name;
   }
 }

@@ -32,6 +32,7 @@ export interface Section {
 }
 
 const VERTEX_TOLERANCE_M = 0.5;
+const JUNCTION_CLEARANCE_M = 25;
 
 /** The roads, railways and waterways, as a graph with a spatial index. */
 export class Network {
@@ -85,6 +86,10 @@ export class Network {
     );
   }
 
+  isJunctionSite(point: Point): boolean {
+    return this.findEdgesNear(point, JUNCTION_CLEARANCE_M).every(acceptsJunction);
+  }
+
   /** Returns the crossings in order from the start of `segment`. */
   findCrossings(segment: Segment): Crossing[] {
     const crossings = [];
@@ -111,6 +116,10 @@ export function acceptsJunction({line, tags}: Edge): boolean {
   return (
     line.kind === 'road' && tags.highway !== 'service' && !(tags.layer ?? tags.junction ?? tags.maxheight)
   );
+}
+
+export function acceptsBridge({tags}: Edge): boolean {
+  return tags.waterway === 'stream' || tags.railway === 'rail' || tags.highway === 'motorway';
 }
 
 export function getNearestEdge(edges: readonly Edge[], point: Point): Edge {

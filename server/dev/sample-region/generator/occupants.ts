@@ -5,6 +5,7 @@ import {COMPANIES} from '../layout/businesses';
 import {INDUSTRIAL_STREET_NAMES} from '../layout/names';
 import {TOWNS} from '../layout/settlements';
 import type {AddressedBuilding} from './addresses';
+import type {Network} from './network';
 import {RING_ROAD_NAME} from './throughRoads';
 import {findEstate} from './zones';
 
@@ -14,9 +15,16 @@ export interface Occupant {
   building: AddressedBuilding;
 }
 
+const MIN_CORNER_DISTANCE_M = 70;
+
 /** Gives each company the largest hall of its estate on a street that has no other company. */
-export function addCompanies(buildings: AddressedBuilding[]): Occupant[] {
-  let vacantHalls = buildings.filter(({street}) => INDUSTRIAL_STREET_NAMES.includes(street));
+export function addCompanies(network: Network, buildings: AddressedBuilding[]): Occupant[] {
+  // A route to a corner building could end in the other street.
+  let vacantHalls = buildings.filter(
+    ({street, center}) =>
+      INDUSTRIAL_STREET_NAMES.includes(street) &&
+      network.findEdgesNear(center, MIN_CORNER_DISTANCE_M).every(({tags}) => tags.name === street),
+  );
   return Object.entries(COMPANIES).map(([key, {name, estate}]) => {
     const candidates = vacantHalls.filter(({center}) => findEstate(center) === estate);
     const building = tagLargestBuilding(candidates, {name, office: 'company'});

@@ -1,11 +1,11 @@
-import {getItem, getLastItem} from '@domain/arrays';
+import {getLastItem} from '@domain/arrays';
 import type {Random} from '@domain/random';
-import {pickNumber} from '../geometry/noise';
+import {pickNumber, removeRandomItem} from '../geometry/noise';
 import {getDistance, getHeading, getMinimumBy, movePoint, type Point} from '../geometry/point';
 import {getCrossingAngleDeg, type Segment} from '../geometry/segment';
 import {getBox} from '../geometry/spatialIndex';
 import type {MapModel} from './mapModel';
-import {acceptsJunction, type Crossing, type Edge, type Line} from './network';
+import {acceptsBridge, acceptsJunction, type Crossing, type Edge, type Line} from './network';
 import type {StreetPattern} from './streetPatterns';
 
 export interface GrowthArea {
@@ -25,13 +25,15 @@ export function growStreets(map: MapModel, random: Random, pattern: StreetPatter
   const streets = [];
   const pendingEdges = area.edges.filter(acceptsJunction);
   while (pendingEdges.length > 0) {
-    const {start, end} = getItem(pendingEdges.splice(Math.floor(random() * pendingEdges.length), 1), 0);
+    const {start, end} = removeRandomItem(random, pendingEdges);
     for (const turn of [-Math.PI / 2, Math.PI / 2]) {
-      if (random() > pattern.branchProbability || !isJunctionSite(map, end)) continue;
+      if (random() > pattern.branchProbability || !map.network.isJunctionSite(end)) continue;
       const heading = getHeading(start, end) + turn + pickNumber(random, [-MAX_BRANCH_SKEW, MAX_BRANCH_SKEW]);
       const {points, isDeadEnd} = traceStreet(map, random, pattern, area, {origin: end, heading});
       if (getDistance(end, getLastItem(points)) < pattern.lengthM[0]) continue;
       if (isDeadEnd && random() >= pattern.deadEndProbability) continue;
+      // A dead end must not be on a bridge.
+      if (!map.network.isJunctionSite(getLastItem(points))) continue;
 
       const street = map.network.addLine('road', points, pattern.halfWidthM, pattern.tags);
       streets.push(street);
@@ -57,12 +59,14 @@ function traceStreet(
     const lookahead = {start, end: movePoint(start, heading, pattern.stepM * LOOKAHEAD_STEP_COUNT)};
     if (map.footprints.findItems(getBox([start, lookahead.end], CLEARANCE_M)).length > 0) break;
 
-    const [crossing] = map.network.findCrossings(lookahead);
+    const isObstacle = (edge: Edge) => !(pattern.hasBridges && canBridge(lookahead, edge));
+    const crossing = map.network.findCrossings(lookahead).find(({edge}) => isObstacle(edge));
     const junction = crossing && findJunction(map, start, crossing);
     if (junction) return {points: [...points, junction], isDeadEnd: false};
 
     const end = movePoint(start, heading, pattern.stepM);
-    if (crossing || !area.containsPoint(end) || isObstructed(map, {start, end}, spacingM)) break;
+    if (crossing || !area.containsPoint(end) || hasParallelRoad(map, {start, end}, spacingM)) break;
+    if (map.network.findEdgesNear(end, CLEARANCE_M).some(isObstacle)) break;
     points.push(end);
     // The turn is correlated between steps, which gives curves instead of zigzags.
     turn = 0.6 * turn + pickNumber(random, [-pattern.maxTurn, pattern.maxTurn]);
@@ -76,17 +80,16 @@ function findJunction(map: MapModel, start: Point, {edge, point}: Crossing): Poi
   const end = getMinimumBy([edge.start, edge.end], vertex => getDistance(vertex, point));
   const isValid =
     getCrossingAngleDeg({start, end}, edge) > MIN_JUNCTION_ANGLE_DEG &&
-    isJunctionSite(map, end) &&
+    map.network.isJunctionSite(end) &&
     map.network.findCrossings({start, end}).length === 0;
   return isValid ? end : null;
 }
 
-function isJunctionSite({network}: MapModel, point: Point): boolean {
-  return network.findEdgesNear(point, 25).every(acceptsJunction);
+function canBridge(step: Segment, edge: Edge): boolean {
+  return acceptsBridge(edge) && getCrossingAngleDeg(step, edge) > MIN_JUNCTION_ANGLE_DEG;
 }
 
-function isObstructed({network}: MapModel, step: Segment, spacingM: number): boolean {
-  if (network.findEdgesNear(step.end, CLEARANCE_M).length > 0) return true;
+function hasParallelRoad({network}: MapModel, step: Segment, spacingM: number): boolean {
   const heading = getHeading(step.start, step.end);
   const perpendicular = {
     start: movePoint(step.end, heading, 0, -spacingM),

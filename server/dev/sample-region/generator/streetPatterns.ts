@@ -14,6 +14,8 @@ export interface StreetPattern {
   branchProbability: number;
   /** The probability that a street that reaches no other road is kept. */
   deadEndProbability: number;
+  /** Whether streets continue across streams, the railway and the motorway. */
+  hasBridges?: boolean;
 }
 
 export const STREET_PATTERNS = {
@@ -21,18 +23,19 @@ export const STREET_PATTERNS = {
     tags: {highway: 'tertiary', maxspeed: '50'},
     halfWidthM: 7,
     stepM: 35,
-    spacingM: [340, 460],
+    spacingM: [260, 380],
     lengthM: [450, 2200],
     maxTurn: 0.05,
-    branchProbability: 0.8,
+    branchProbability: 1,
     deadEndProbability: 0,
+    hasBridges: true,
   },
   alley: {
     tags: {highway: 'residential', maxspeed: '20'},
     halfWidthM: 4.5,
     stepM: 20,
-    spacingM: [48, 75],
-    lengthM: [60, 700],
+    spacingM: [58, 90],
+    lengthM: [75, 700],
     maxTurn: 0.1,
     branchProbability: 0.7,
     deadEndProbability: 0,
@@ -41,11 +44,11 @@ export const STREET_PATTERNS = {
     tags: {highway: 'residential', maxspeed: '30'},
     halfWidthM: 5,
     stepM: 28,
-    spacingM: [66, 105],
-    lengthM: [125, 650],
+    spacingM: [78, 125],
+    lengthM: [135, 750],
     maxTurn: 0.09,
-    branchProbability: 0.55,
-    deadEndProbability: 0.25,
+    branchProbability: 0.8,
+    deadEndProbability: 0.3,
   },
   industrial: {
     tags: {highway: 'unclassified', maxspeed: '50'},
@@ -61,20 +64,21 @@ export const STREET_PATTERNS = {
     tags: {highway: 'unclassified', maxspeed: '50', 'maxspeed:hgv': '30'},
     halfWidthM: 5,
     stepM: 70,
-    spacingM: [550, 900],
+    spacingM: [650, 1000],
     lengthM: [900, 4500],
     maxTurn: 0.13,
-    branchProbability: 0.14,
-    deadEndProbability: 0.04,
+    branchProbability: 0.2,
+    deadEndProbability: 0.06,
+    hasBridges: true,
   },
   track: {
     tags: {highway: 'track', motor_vehicle: 'agricultural'},
     halfWidthM: 3,
     stepM: 90,
-    spacingM: [300, 500],
+    spacingM: [380, 560],
     lengthM: [400, 1600],
     maxTurn: 0.16,
-    branchProbability: 0.05,
-    deadEndProbability: 0.3,
+    branchProbability: 0.09,
+    deadEndProbability: 0.5,
   },
 } satisfies Record<string, StreetPattern>;

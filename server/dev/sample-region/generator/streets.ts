@@ -31,7 +31,11 @@ export function addStreets(
     const isInOldTown = (point: Point) =>
       getDistance(town.center, point) < town.radiusM * OLD_TOWN_RATIO * 1.3;
     nameStreets(fillZone(town, alley, isInOldTown), town, ALLEY_NAMES);
-    const avenues = fillZone(town, avenue, point => !isInOldTown(point) && getZoneDepth(town, point) > -250);
+    const avenues = fillZone(
+      town,
+      avenue,
+      point => !isInOldTown(point) && !findEstate(point) && getZoneDepth(town, point) > -250,
+    );
     nameStreets(avenues, town, AVENUE_NAMES);
   }
   for (const estate of Object.values(ESTATES)) {

@@ -6,6 +6,7 @@ import {getHeading, getPointBetween, movePoint, type Point} from '../geometry/po
 import {containsPoint, createRadialRing, type Ring} from '../geometry/ring';
 import {INDUSTRIAL_STREET_NAMES, MAIN_STREET_NAMES} from '../layout/names';
 import {ESTATES, TOWNS, VILLAGES, type IndustrialEstate, type Settlement} from '../layout/settlements';
+import {addTangentRoads} from './connectingRoads';
 import {MAIN_ROAD_HALF_WIDTH_M} from './mainLines';
 import type {NameRegistry} from './nameRegistry';
 import {getNearestEdge, type Edge, type Line, type Network} from './network';
@@ -32,6 +33,7 @@ export function addThroughRoads(
   names: NameRegistry,
   settlements: Settlement[],
 ): void {
+  for (const town of Object.values(TOWNS)) addTangentRoads(network, random, town);
   for (const settlement of settlements) nameThroughRoads(network, names, settlement);
   for (const town of Object.values(TOWNS)) addRingRoad(network, town);
   for (const estate of Object.values(ESTATES)) addEstateRoad(network, random, names, estate);

@@ -5,11 +5,9 @@ import {getBox, SpatialIndex} from '../geometry/spatialIndex';
 import {EXTENT, getExtentDepth} from '../layout/extent';
 import {ESTATES} from '../layout/settlements';
 import type {MapModel} from './mapModel';
-import {isNearLake} from './zones';
+import {getWoodlandDepth, isNearLake} from './zones';
 
 const CELL_SIZE_M = 125;
-const FOREST_NOISE_THRESHOLD = 0.535;
-const METERS_PER_NOISE_UNIT = 3000;
 // A depth below this has no effect on a contour.
 const MIN_DEPTH_M = -500;
 
@@ -18,7 +16,7 @@ export function addVegetation(map: MapModel, hamlets: Circle[]): DepthField {
   const edges = map.network.lines.flatMap(line => line.edges);
   const getWaterDepth = createUnionField(
     edges
-      .filter(({line}) => line.kind === 'water')
+      .filter(({line}, index) => line.kind === 'water' && index % 2 === 0)
       .map(({start, line}) => ({center: start, radiusM: 2 * line.halfWidthM})),
   );
   const getHillDepth = createUnionField(
@@ -34,16 +32,12 @@ export function addVegetation(map: MapModel, hamlets: Circle[]): DepthField {
   ]);
 
   const getMeadowDepth: DepthField = point => {
-    const depthM = getWaterDepth(point) + 520 * (getNoise(point, 900) - 0.28);
+    const depthM = getWaterDepth(point) + 520 * (getNoise(point, 900) - 0.32);
     return depthM < -CELL_SIZE_M ? depthM : Math.min(depthM, -getBuiltUpDepth(point));
   };
   const getForestDepth: DepthField = point => {
-    const noiseDepthM = (getNoise(point, 3100, 5) - FOREST_NOISE_THRESHOLD) * METERS_PER_NOISE_UNIT;
-    // Forests cover the hills above the tunnels, and end irregularly at the region's sides.
-    const depthM =
-      noiseDepthM +
-      (getHillDepth(point) - MIN_DEPTH_M) * 0.8 -
-      Math.max(0, 1500 - getExtentDepth(point)) * 0.4;
+    // Forests cover the hills above the tunnels.
+    const depthM = getWoodlandDepth(point) + (getHillDepth(point) - MIN_DEPTH_M) * 0.6;
     if (depthM < -CELL_SIZE_M) return depthM;
     if (isNearLake(point, 0)) return -CELL_SIZE_M;
     return Math.min(

@@ -1,24 +1,17 @@
-import {getItem, getLastItem} from '@domain/arrays';
 import type {Random} from '@domain/random';
-import {createRandomCurve} from '../geometry/curves';
 import {pickNumber} from '../geometry/noise';
-import {getDistance, getPointBetween, type Point} from '../geometry/point';
-import {getSegments} from '../geometry/polyline';
-import {getCrossingAngleDeg} from '../geometry/segment';
+import {getDistance, getPointBetween} from '../geometry/point';
 import {EXTENT, getCountry, getExtentDepth} from '../layout/extent';
 import {TOWNS, VILLAGES, type Settlement} from '../layout/settlements';
+import {tryAddConnectingRoad} from './connectingRoads';
 import type {NameRegistry} from './nameRegistry';
-import type {Edge, Network} from './network';
-import {findEstate, isNearLake} from './zones';
+import type {Network} from './network';
+import {getWoodlandDepth, isNearLake} from './zones';
 
 const CANDIDATE_COUNT = 1500;
 const MIN_GAP_M = 3700;
 const MAX_ROAD_LENGTH_M = 8500;
-const ROAD_CLEARANCE_M = 220;
-const MIN_CROSSING_ANGLE_DEG = 40;
 const FIRST_POSTCODES = {DE: 84_640, AT: 5820};
-const ROAD_CURVE = {roughness: 0.15, bendLengthM: 800, stepM: 45};
-const ROAD_TAGS = {highway: 'tertiary', maxspeed: '70', 'maxspeed:hgv': '50'};
 
 /** Adds villages between the main roads, and the roads to them. Returns all towns and villages. */
 export function addVillages(network: Network, random: Random, names: NameRegistry): Settlement[] {
@@ -29,9 +22,7 @@ export function addVillages(network: Network, random: Random, names: NameRegistr
   for (let pair = findNextPair(); pair; pair = findNextPair()) {
     pairs.delete(pair);
     const centers = pair.map(({center}) => center);
-    const points = createRandomCurve(random, centers, ROAD_CURVE);
-    if (!isRoadFeasible(network, points)) continue;
-    network.addRoad(points, 7, ROAD_TAGS);
+    if (!tryAddConnectingRoad(network, random, centers)) continue;
     for (const settlement of pair) connected.add(settlement);
   }
   return [...connected];
@@ -53,6 +44,7 @@ function scatterVillages(
       getExtentDepth(center) > 900 &&
       settlements.every(other => getDistance(other.center, center) > other.radiusM + MIN_GAP_M) &&
       !isNearLake(center, 500) &&
+      getWoodlandDepth(center) < 100 &&
       network.findEdgesNear(center, 800).every(edge => edge.tags.waterway === 'stream') &&
       network.findEdgesNear(center, 120).length === 0;
     if (!isVacant) continue;
@@ -80,23 +72,4 @@ function findNeighborPairs(settlements: Settlement[]): Settlement[][] {
     )
     .sort((first, second) => first.lengthM - second.lengthM)
     .map(({pair}) => pair);
-}
-
-function isRoadFeasible(network: Network, points: Point[]): boolean {
-  const ends = [getItem(points, 0), getLastItem(points)];
-  return getSegments(points.slice(1)).every(segment => {
-    if (findEstate(segment.start)) return false;
-    // Roads converge in a village, so the clearance decreases towards the ends.
-    const clearanceM = Math.min(ROAD_CLEARANCE_M, ...ends.map(end => getDistance(end, segment.start) * 0.4));
-    return network
-      .findEdgesNear(segment.start, clearanceM)
-      .filter(edge => edge.tags.waterway !== 'stream')
-      .every(edge => isCrossable(edge) && getCrossingAngleDeg(edge, segment) > MIN_CROSSING_ANGLE_DEG);
-  });
-}
-
-function isCrossable({line, tags}: Edge): boolean {
-  return (
-    line.kind !== 'water' && !tags.maxheight && tags.highway !== 'motorway_link' && tags.highway !== 'service'
-  );
 }

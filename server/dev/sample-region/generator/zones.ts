@@ -1,17 +1,19 @@
 import {getNoise} from '../geometry/noise';
 import {getDistance, type Circle, type Point} from '../geometry/point';
 import {getSegmentDistance} from '../geometry/segment';
-import {ESTATES, type IndustrialEstate, type Settlement} from '../layout/settlements';
+import {getExtentDepth} from '../layout/extent';
+import {ESTATES, TOWNS, type IndustrialEstate, type Settlement} from '../layout/settlements';
 import {LAKES} from '../layout/waters';
 
 /** The radius of a town's ring road, as a fraction of the town's. */
 export const OLD_TOWN_RATIO = 0.24;
 /** No part of a zone is further from its centre than this multiple of its radius. */
-export const MAX_ZONE_RATIO = 1.5;
+export const MAX_ZONE_RATIO = 1.45;
 
-const MIN_ZONE_RATIO = 0.45;
+const MIN_ZONE_RATIO = 0.55;
 // Houses continue along the through roads beyond the side streets.
 const RIBBON_RATIO = 1.1;
+const TOWN_LIST = Object.values(TOWNS);
 const ESTATE_LIST = Object.values(ESTATES);
 
 /** The `DepthField` of a circle with an irregular outline. */
@@ -40,10 +42,20 @@ export function getParkDepth(settlement: Settlement, point: Point): number {
   if (settlement.kind !== 'town' || findEstate(point)) return -settlement.radiusM;
   const oldTownDistanceM = getDistance(settlement.center, point) - settlement.radiusM * OLD_TOWN_RATIO;
   return Math.min(
-    (getNoise(point, 420) - 0.69) * 600,
+    (getNoise(point, 330, 1) - 0.8) * 400,
     getZoneDepth(settlement, point),
     oldTownDistanceM - 60,
   );
+}
+
+/** The `DepthField` of the forests before any clearing. They thin out near towns and the region's sides. */
+export function getWoodlandDepth(point: Point): number {
+  const townDistanceM = Math.min(
+    ...TOWN_LIST.map(({center, radiusM}) => getDistance(center, point) - radiusM),
+  );
+  const thinningM =
+    0.25 * Math.max(0, 1200 - townDistanceM) + 0.4 * Math.max(0, 1500 - getExtentDepth(point));
+  return (getNoise(point, 2300, 5) - 0.545) * 2600 - thinningM;
 }
 
 export function getLakeDepth(lake: (typeof LAKES)[number], point: Point): number {

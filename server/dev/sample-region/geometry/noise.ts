@@ -1,3 +1,4 @@
+import {getItem, getLastItem} from '@domain/arrays';
 import {createSeededRandom, type Random} from '@domain/random';
 import type {Point} from './point';
 
@@ -7,6 +8,15 @@ const OCTAVE_WEIGHT = 0.62;
 
 export function pickNumber(random: Random, [min, max]: Range): number {
   return min + random() * (max - min);
+}
+
+/** Runs in constant time, because the last item fills the gap. */
+export function removeRandomItem<Item>(random: Random, items: Item[]): Item {
+  const index = Math.floor(random() * items.length);
+  const item = getItem(items, index);
+  items[index] = getLastItem(items);
+  items.pop();
+  return item;
 }
 
 export function shuffleItems<Item>(random: Random, items: readonly Item[]): Item[] {

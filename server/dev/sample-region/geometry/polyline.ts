@@ -1,4 +1,5 @@
 import {getItem} from '@domain/arrays';
+import {findSegmentIndex} from '@domain/measuredLine';
 import {getDistance, getHeading, getMinimumBy, movePoint, type Point} from './point';
 import {getNearestPoint, getSegmentDistance, type Segment} from './segment';
 
@@ -21,10 +22,11 @@ export function createAxis(segments: readonly Segment[]): Axis {
     lengthM += getDistance(start, end);
     return {start, end, startOffsetM};
   });
+  const offsetsM = Float64Array.from([...spans.map(span => span.startOffsetM), lengthM]);
   return {
     lengthM,
     getPoint(offsetM, rightM = 0) {
-      const span = spans.findLast(({startOffsetM}) => startOffsetM <= offsetM) ?? getItem(spans, 0);
+      const span = getItem(spans, findSegmentIndex({offsetsM}, offsetM));
       return movePoint(span.start, getHeading(span.start, span.end), offsetM - span.startOffsetM, rightM);
     },
     getOffset(point) {

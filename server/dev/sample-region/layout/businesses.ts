@@ -79,7 +79,7 @@ export const SERVICE_AREAS: Record<string, ServiceArea> = {
   borderEastbound: {
     name: 'Parkplatz Salmachblick',
     hasTruckParking: true,
-    ...createLocation('eastbound', 12.7, 6.1),
+    ...createLocation('eastbound', 8.5, 8.3),
   },
   borderWestbound: {
     name: 'Rastplatz Florachtal',

@@ -6,14 +6,18 @@ function combineWords(stems: string, suffixes: string): string[] {
   return splitWords(suffixes).flatMap(suffix => splitWords(stems).map(stem => stem + suffix));
 }
 
-export const VILLAGE_NAMES = combineWords(
-  `Adel Amers Anzen Bern Birn Dachs Diet Eber Egl Engel Ettl Frauen Gais Geren Gump Hasel Heim Hilt Irl Jetten
-   Kager Kolm Lauter Leut Mangs Nuss Oster Otz Pfaffen Rams Reb Rott Sig Stauden Taub Utz Vogl Walch Wolfs Zeil`,
+// The lengths of these two lists are coprime, so stepping through both yields each combination once.
+export const VILLAGE_STEMS = splitWords(`
+  Adlers Amers Anzel Bernolds Birnen Dachs Dietl Ebrach Eglers Engl Ettl Frauners Gaisen Gerl Gumpers Hasl Heimers
+  Hiltl Irlen Jettl Kagers Kolmen Lautl Leuters Mangs Nussen Ostl Otzen Pfaffl Ramsl Rebers Rottl Sigl Staudl Taubers
+  Utzl Vogls Walchs Wolfl Zeilers Aichl Brandl Dobl Edlers Fuchsl Grubers Hirtl Kienl Lochners Moarl Riedl Saulers
+  Weidl`);
+export const VILLAGE_SUFFIXES = splitWords(
   'bach berg brunn dorf ham hausen hofen kirchen kofen lohe moos reut stetten wang',
 );
 
 export const DISTRICT_NAMES = splitWords(
-  'Lindenau Sonnfeld Mühlviertel Gartenstadt Hochfeld Auwiesen Weinleite',
+  'Lindenau Sonnfeld Mühlfeld Gartenstadt Hochfeld Auwiesen Weinleite',
 );
 
 export const MAIN_STREET_NAMES = combineWords(
@@ -23,8 +27,9 @@ export const MAIN_STREET_NAMES = combineWords(
 
 export const INDUSTRIAL_STREET_NAMES = combineWords(
   `Industrie Gewerbe Werk Lager Fabrik Kontor Speicher Fracht Gießerei Ziegelei Kepler Ohm Hertz Volta Edison
-   Gutenberg Röntgen Liebig Bunsen Watt`,
-  'straße ring',
+   Gutenberg Röntgen Liebig Bunsen Watt Ampere Faraday Gauß Newton Planck Curie Meitner Kopernikus Celsius
+   Kelvin Pascal Nobel Zeppelin Lilienthal Handwerker Kran Waagen Stahl Kupfer Zinn`,
+  'straße',
 );
 
 const STREET_STEMS = `
