@@ -2,7 +2,7 @@ import {tracePolygons, type DepthField} from '../geometry/contours';
 import {getNoise} from '../geometry/noise';
 import {getDistance, type Circle} from '../geometry/point';
 import {getBox, SpatialIndex} from '../geometry/spatialIndex';
-import {EXTENT, getExtentDepth} from '../layout/extent';
+import {EXTENT} from '../layout/extent';
 import {ESTATES} from '../layout/settlements';
 import type {MapModel} from './mapModel';
 import {getWoodlandDepth, isNearLake} from './zones';
