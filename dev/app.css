@@ -1,4 +1,5 @@
 @import './fonts.css';
+@import './services/camera/camera.css';
 
 html,
 body,

@@ -79,7 +79,10 @@ iframe {
   border-radius: 16px;
   background: light-dark(#fff, #151e2c);
 }
-#panel button {
+#panel select {
+  width: 100%;
+}
+#panel :is(button, input, select) {
   padding: 8px 12px;
   border: 0;
   border-radius: 12px;

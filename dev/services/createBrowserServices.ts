@@ -1,5 +1,8 @@
 import type {Services} from '@/shared/services/services';
 import {simulateDrive} from '../simulator/drive/simulateDrive';
+import {BarcodeCamera} from './camera/BarcodeCamera';
+import {imagePicker} from './camera/imagePicker';
+import {PhotoCamera} from './camera/PhotoCamera';
 import {DateTimePicker} from './DateTimePicker';
 import {files} from './files';
 import {MapView} from './MapView';
@@ -7,6 +10,7 @@ import {connectivity, httpAdapter} from './network';
 import {permissions} from './permissions';
 import {power} from './power';
 import {SafeAreaProvider} from './SafeAreaProvider';
+import {sharing} from './sharing';
 import {speechSynthesis} from './speechSynthesis';
 import {storage} from './storage';
 import {system} from './system';
@@ -21,13 +25,17 @@ export async function createBrowserServices(): Promise<Services> {
     httpAdapter,
     connectivity,
     files,
+    imagePicker,
     permissions,
     power,
     secureStorage: storage,
+    sharing,
     speechSynthesis,
     system,
+    BarcodeCamera,
     DateTimePicker,
     MapView,
+    PhotoCamera,
     SafeAreaProvider,
   };
 }

@@ -43,4 +43,10 @@ function createFileStore(databaseName: string): FileStore {
 export const files: Files = {
   documents: createFileStore('gabarit-documents'),
   cache: createFileStore('gabarit-cache'),
+
+  async createImageForm(uri) {
+    const form = new FormData();
+    form.append('image', await (await fetch(uri)).blob());
+    return form;
+  },
 };

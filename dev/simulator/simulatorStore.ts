@@ -13,6 +13,9 @@ export interface SimulatorState {
   isOffRoute: boolean;
   /** The app's clock minus the real clock. */
   clockOffsetMs: number;
+  isScannerOpen: boolean;
+  /** Each new array is one frame of the barcode camera. */
+  barcodesInView: string[];
 }
 
 export const simulatorStore = createStore<SimulatorState>(() => ({
@@ -24,4 +27,6 @@ export const simulatorStore = createStore<SimulatorState>(() => ({
   isPaused: false,
   isOffRoute: false,
   clockOffsetMs: 0,
+  isScannerOpen: false,
+  barcodesInView: [],
 }));

@@ -1,6 +1,7 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import {build} from 'esbuild';
+import {APP_ASSET_SOURCES, BUILT_ASSET_DIRECTORY} from '../src/appAssets';
 import {SERVER_DIRECTORY} from '../src/paths';
 
 fs.rmSync(path.join(SERVER_DIRECTORY, 'dist'), {recursive: true, force: true});
@@ -18,3 +19,6 @@ await build({
   target: 'node20',
   sourcemap: true,
 });
+
+for (const [kind, sourceDirectory] of Object.entries(APP_ASSET_SOURCES))
+  fs.cpSync(sourceDirectory, path.join(BUILT_ASSET_DIRECTORY, kind), {recursive: true});

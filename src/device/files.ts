@@ -61,6 +61,13 @@ function createFileStore(rootDirectory: string): FileStore {
   };
 }
 
+/** React Native streams a part that has a `uri` from the disk. Android refuses one without a `type`. */
+function createImageForm(uri: string): Promise<FormData> {
+  const form = new FormData();
+  form.append('image', {uri, name: 'image.jpg', type: 'image/jpeg'});
+  return Promise.resolve(form);
+}
+
 export function createFiles(): Files {
   const documentsDirectory = `${fs.dirs.DocumentDir}/files`;
   // Apple does not allow data that can be downloaded again, such as map tiles, in iCloud backups.
@@ -68,5 +75,9 @@ export function createFiles(): Files {
     void ensureDirectory(documentsDirectory).then(() =>
       BlobUtil.ios.excludeFromBackupKey(documentsDirectory),
     );
-  return {documents: createFileStore(documentsDirectory), cache: createFileStore(fs.dirs.CacheDir)};
+  return {
+    documents: createFileStore(documentsDirectory),
+    cache: createFileStore(fs.dirs.CacheDir),
+    createImageForm,
+  };
 }

@@ -20,3 +20,16 @@ export function createFakeFileStore() {
         })),
   };
 }
+
+/** The field `image` of an upload holds the file's URI as text. */
+export function createFakeFiles() {
+  return {
+    documents: createFakeFileStore(),
+    cache: createFakeFileStore(),
+    async createImageForm(uri) {
+      const form = new FormData();
+      form.append('image', uri);
+      return form;
+    },
+  };
+}

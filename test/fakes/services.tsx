@@ -1,7 +1,8 @@
 import {View} from 'react-native';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {TEST_NOW} from '../factories/time';
-import {createFakeFileStore} from './files';
+import {createFakeCameraServices} from './camera';
+import {createFakeFiles} from './files';
 import {createFakeMotionSensors, createFakePower, createFakeSpeechSynthesis} from './guidanceServices';
 import {createFakeMap} from './map';
 import {createFakeNetwork} from './network';
@@ -41,18 +42,20 @@ export function createFakeServices() {
   const network = createFakeNetwork();
   const map = createFakeMap();
   return {
+    ...createFakeCameraServices(),
     network,
     map,
     apiUrl: 'http://localhost',
     httpAdapter: network.httpAdapter,
     clock: {getNow: () => new Date(TEST_NOW)},
     connectivity: network.connectivity,
-    files: {documents: createFakeFileStore(), cache: createFakeFileStore()},
+    files: createFakeFiles(),
     location: createFakeLocation(),
     motionSensors: createFakeMotionSensors(),
     permissions: createFakePermissions(),
     power: createFakePower(),
     secureStorage: createFakeStorage(),
+    sharing: {shareText: jest.fn(async () => undefined), shareFile: jest.fn(async () => undefined)},
     speechSynthesis: createFakeSpeechSynthesis(),
     storage: createFakeStorage(),
     system: {

@@ -24,4 +24,6 @@ export interface Files {
   documents: FileStore;
   /** The operating system can delete these files when storage is low. */
   cache: FileStore;
+  /** Returns a multipart body whose field `image` holds the file at `uri`. */
+  createImageForm(uri: string): Promise<FormData>;
 }

@@ -2,6 +2,7 @@ import type {AxiosAdapter} from 'axios';
 import type {ComponentType, PropsWithChildren} from 'react';
 import type {Clock} from '@domain/time';
 import {createRequiredContext} from '@/shared/lib/createRequiredContext';
+import type {BarcodeCameraProps, ImagePicker, PhotoCameraProps} from './camera';
 import type {Connectivity} from './connectivity';
 import type {DateTimePickerProps} from './dateTimePicker';
 import type {Files} from './files';
@@ -10,6 +11,7 @@ import type {MapViewProps} from './mapView';
 import type {MotionSensors} from './motionSensors';
 import type {Permissions} from './permissions';
 import type {PowerService} from './power';
+import type {Sharing} from './sharing';
 import type {SpeechSynthesis} from './speechSynthesis';
 import type {KeyValueStorage, SecureStorage} from './storage';
 import type {SystemService} from './system';
@@ -21,17 +23,21 @@ export interface Services {
   clock: Clock;
   connectivity: Connectivity;
   files: Files;
+  imagePicker: ImagePicker;
   location: LocationService;
   motionSensors: MotionSensors;
   permissions: Permissions;
   power: PowerService;
   secureStorage: SecureStorage;
+  sharing: Sharing;
   speechSynthesis: SpeechSynthesis;
   storage: KeyValueStorage;
   system: SystemService;
+  BarcodeCamera: ComponentType<BarcodeCameraProps>;
   /** Opens when it is mounted. */
   DateTimePicker: ComponentType<DateTimePickerProps>;
   MapView: ComponentType<MapViewProps>;
+  PhotoCamera: ComponentType<PhotoCameraProps>;
   SafeAreaProvider: ComponentType<PropsWithChildren>;
 }
 
