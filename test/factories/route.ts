@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {getItem, sumBy} from '@domain/arrays';
 import {calculateCost} from '@domain/cost';
-import type {Directions, Maneuver} from '@domain/directions';
+import type {Directions} from '@domain/directions';
 import {getDistanceM, type LatLon} from '@domain/geometry';
 import {NO_HAZMAT} from '@domain/hazmat';
 import {createOrderStop, type Order} from '@domain/order';
@@ -13,6 +13,7 @@ import {calculateSchedule} from '@domain/schedule';
 import {createRouteStop, type RouteStop} from '@domain/stop';
 import {indexById} from '@domain/sync/protocol';
 import type {Vehicle} from '@domain/vehicle';
+import {buildManeuver} from './drive';
 import {buildStop} from './order';
 import {TEST_NOW} from './time';
 import {buildVehicle} from './vehicle';
@@ -20,11 +21,6 @@ import {buildVehicle} from './vehicle';
 export function buildRouteStop(overrides: Partial<RouteStop> = {}): RouteStop {
   const stop = createRouteStop({...buildStop(), kind: 'waypoint', orderId: null, name: 'Westhafen'});
   return {...stop, ...overrides};
-}
-
-function buildManeuver(type: Maneuver['type'], offsetM: number): Maneuver {
-  const signs = {roadName: null, roadRefs: [], exitNumber: null, signDestinations: []};
-  return {type, offsetM, ...signs, roundaboutExit: null, turnAngleDeg: 0, lanes: []};
 }
 
 /** Connects `points` with straight lines, driven at 60 km/h. */

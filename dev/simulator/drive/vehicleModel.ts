@@ -3,7 +3,7 @@ import {findIndexAfter, findSpeedLimitKmh, type Course} from '@domain/guidance/c
 import {snapToCourse} from '@domain/guidance/snapping';
 import {INITIAL_GUIDANCE_STATE} from '@domain/guidance/state';
 import type {LocationFix} from '@domain/locationFix';
-import {getPointAtOffset, measureLine, sliceLine, type MeasuredLine} from '@domain/measuredLine';
+import {measureLine, sliceLine, type MeasuredLine} from '@domain/measuredLine';
 
 /** The vehicle follows `line` and stops at its end. */
 export interface Drive {

@@ -11,7 +11,9 @@ export type GuidanceStatus = 'searching' | 'lost' | 'routing' | 'joining' | 'gui
 
 const KMH_PER_MPS = 3.6;
 const SPEEDING_TOLERANCE_KMH = 3;
-const MAX_LANE_DISTANCE_M = 1200;
+/** Lanes and the following maneuver appear from this distance. */
+const MAX_DETAIL_DISTANCE_M = 1200;
+const MAX_AT_STOP_DISTANCE_M = 15;
 const MAX_FOLLOWING_GAP_M = 1000;
 
 function roundDistanceM(distanceM: number): number {
@@ -34,18 +36,20 @@ export function selectStatus({leg, state}: GuidanceSnapshot): GuidanceStatus {
 
 export function selectStep({leg, state}: GuidanceSnapshot) {
   if (!leg) return null;
-  const isInYard = state.isArrivalOffered && state.adherence !== 'on_route';
-  const maneuverIndex = findNextManeuverIndex(leg.course, isInYard ? leg.course.endOffsetM : state.offsetM);
+  const isAtCourseEnd = leg.course.endOffsetM - state.offsetM <= MAX_AT_STOP_DISTANCE_M;
+  const isAtStop = state.isArrivalOffered && (isAtCourseEnd || state.adherence !== 'on_route');
+  const maneuverIndex = findNextManeuverIndex(leg.course, isAtStop ? leg.course.endOffsetM : state.offsetM);
   const maneuver = leg.course.maneuvers[maneuverIndex];
   if (!maneuver) return null;
 
-  const following = findFollowingManeuver(leg.course, maneuverIndex);
+  const isNear = maneuver.offsetM - state.offsetM <= MAX_DETAIL_DISTANCE_M;
+  const following = isNear ? findFollowingManeuver(leg.course, maneuverIndex) : null;
   return {
     maneuver,
     followingManeuver:
       following && following.offsetM - maneuver.offsetM <= MAX_FOLLOWING_GAP_M ? following : null,
-    hasLanes: maneuver.lanes.length > 0 && maneuver.offsetM - state.offsetM <= MAX_LANE_DISTANCE_M,
-    isInYard,
+    hasLanes: isNear && maneuver.lanes.length > 0,
+    isAtStop,
   };
 }
 

@@ -38,7 +38,7 @@ export function useDrivingLayout() {
       ...(isLandscape ? panelFrame : {left: OVERLAY_MARGIN, right: OVERLAY_MARGIN}),
     },
     sheetFrame: isLandscape ? panelFrame : {left: 0, right: 0},
-    sheetTopInset: isLandscape ? bannerTop : mapPadding.top + OVERLAY_MARGIN,
+    expandedSheetHeight: height - (isLandscape ? bannerTop : mapPadding.top + OVERLAY_MARGIN),
     isCompact: height - mapPadding.top - mapPadding.bottom < MIN_STACKED_HEIGHT,
     sheetHeight,
     setBannerHeight,

@@ -76,7 +76,7 @@ export function DrivingView({assignment}: {assignment: Assignment}) {
         <TripSheet
           assignment={assignment}
           nextStop={nextStop}
-          topInset={layout.sheetTopInset}
+          expandedHeight={layout.expandedSheetHeight}
           collapsedHeight={layout.sheetHeight}
           onCollapsedHeightChange={layout.setSheetHeight}
         />

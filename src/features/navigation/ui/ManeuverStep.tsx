@@ -61,7 +61,7 @@ export function ManeuverStep({stopName}: {stopName: string}) {
   const step = useGuidanceSelector(selectStep);
   if (!step) return null;
 
-  const {maneuver, followingManeuver, hasLanes, isInYard} = step;
+  const {maneuver, followingManeuver, hasLanes, isAtStop} = step;
   const exitNumber = maneuver.type === 'roundabout' ? maneuver.roundaboutExit : maneuver.exitNumber;
   return (
     <>
@@ -69,7 +69,13 @@ export function ManeuverStep({stopName}: {stopName: string}) {
         <ManeuverArrow maneuver={maneuver} size={68} />
         <Column grow>
           <Row wrap gap={0} justify="space-between">
-            {!isInYard && <ManeuverDistance offsetM={maneuver.offsetM} />}
+            {isAtStop ? (
+              <DrivingText variant="figure" color="onBrand">
+                {t('navigation.atStop')}
+              </DrivingText>
+            ) : (
+              <ManeuverDistance offsetM={maneuver.offsetM} />
+            )}
             {exitNumber !== null && (
               <View style={styles.exit}>
                 <DrivingText weight="bold" color="navy">

@@ -1,9 +1,11 @@
 import MapPinCheck from 'lucide-react-native/icons/map-pin-check';
+import {Fragment} from 'react';
 import {useTranslation} from 'react-i18next';
 import {applyEtas} from '@domain/stop';
 import {DirectionsNotices} from '@/entities/route/ui/DirectionsNotices';
 import {StopRow} from '@/entities/stop/ui/StopRow';
 import {Button} from '@/shared/ui/Button';
+import {Divider} from '@/shared/ui/Divider';
 import {Column} from '@/shared/ui/Layout';
 import type {Assignment} from '../model/assignment';
 import {useGuidanceSelector} from '../model/useGuidanceSelector';
@@ -35,11 +37,12 @@ export function TripDetails({assignment, onManualArrival}: TripDetailsProps) {
           stopNames={itinerary.stops.map(({id}) => assignment.openStops.find(stop => stop.id === id)?.name)}
         />
       )}
-      <Column>
-        {applyEtas(assignment.route.stops, etas).map((stop, index) => (
-          <StopRow key={stop.id} stop={stop} stopNumber={index + 1} />
-        ))}
-      </Column>
+      {applyEtas(assignment.route.stops, etas).map((stop, index) => (
+        <Fragment key={stop.id}>
+          {index > 0 && <Divider />}
+          <StopRow stop={stop} stopNumber={index + 1} />
+        </Fragment>
+      ))}
     </Column>
   );
 }

@@ -18,8 +18,7 @@ import {TripSummary} from './TripSummary';
 interface TripSheetProps {
   assignment: Assignment;
   nextStop: RouteStop;
-  /** The expanded sheet ends this far below the top of the screen. */
-  topInset: number;
+  expandedHeight: number;
   collapsedHeight: number;
   onCollapsedHeightChange: (height: number) => void;
 }
@@ -27,7 +26,7 @@ interface TripSheetProps {
 export function TripSheet({
   assignment,
   nextStop,
-  topInset,
+  expandedHeight,
   collapsedHeight,
   onCollapsedHeightChange,
 }: TripSheetProps) {
@@ -56,8 +55,7 @@ export function TripSheet({
       accessibilityLabel={t('navigation.title')}
       animateOnMount={false}
       enableDynamicSizing={false}
-      snapPoints={[collapsedHeight, '100%']}
-      topInset={topInset}
+      snapPoints={[collapsedHeight, Math.max(collapsedHeight + 1, expandedHeight)]}
       backgroundComponent={SheetBackground}
       handleComponent={null}
       onChange={index => setIsExpanded(index === 1)}>
