@@ -5,6 +5,7 @@ import type {Database} from './db/database';
 import {createFeedClient, type FeedClient} from './feeds/feedClient';
 import {createLogger, type Logger} from './logger';
 import {createGeocoder, type Geocoder} from './modules/geocode/geocoder';
+import {createSolverPool, type SolverPool} from './modules/planning/solverPool';
 import {createEmbeddedEngine} from './modules/routing/engine/embeddedEngine';
 import {createHttpEngine} from './modules/routing/engine/httpEngine';
 import type {RoutingEngine} from './modules/routing/engine/routingEngine';
@@ -21,6 +22,7 @@ export interface Dependencies {
   geocoder: Geocoder;
   routingEngine: RoutingEngine;
   pathCache: PathCache;
+  solverPool: SolverPool;
   tariffs: Tariffs;
   tileStore: TileStore;
 }
@@ -38,6 +40,7 @@ export async function openDependencies(
   const clock = overrides.clock ?? systemClock;
   const db = await openDatabase(config.DATABASE_URL, logger);
   const tileStore = overrides.tileStore ?? createTileStore(config.TILES_PATH);
+  const solverPool = overrides.solverPool ?? createSolverPool(logger);
   const routingEngine =
     overrides.routingEngine ??
     (config.VALHALLA_URL
@@ -53,11 +56,13 @@ export async function openDependencies(
     geocoder: overrides.geocoder ?? createGeocoder(db),
     routingEngine,
     pathCache: overrides.pathCache ?? createPathCache(),
+    solverPool,
     tariffs: overrides.tariffs ?? loadTariffs(),
     tileStore,
     async close() {
       tileStore.close();
       await routingEngine.close();
+      await solverPool.close();
       await db.close();
     },
   };

@@ -2,6 +2,7 @@ import type {Operation} from './http/operation';
 import {authOperations} from './modules/auth/router';
 import {geocodeOperations} from './modules/geocode/router';
 import {healthOperations} from './modules/health/router';
+import {planningOperations} from './modules/planning/router';
 import {routingOperations} from './modules/routing/router';
 import {syncOperations} from './modules/sync/router';
 import {teamOperations} from './modules/teams/router';
@@ -16,5 +17,6 @@ export const operations: Operation[] = [
   ...syncOperations,
   ...geocodeOperations,
   ...routingOperations,
+  ...planningOperations,
   ...tileOperations,
 ];

@@ -42,7 +42,7 @@ function createRequestStops(planStops: RouteStop[], now: Instant): RequestStop[]
 }
 
 /** Under way, the vehicle left when its last stop was finished, but it reaches the next one no earlier than `now`. */
-function getDepartureTime(
+export function getDepartureTime(
   {startAt, startedAt}: PlanInput['fields'],
   stops: RoutedStop[],
   now: Instant,
