@@ -1,5 +1,6 @@
 import {describe, expect, it} from 'vitest';
-import {TUNNEL_CATEGORIES, TUNNEL_CODES} from '@domain/hazmat';
+import {NO_HAZMAT, TUNNEL_CATEGORIES, TUNNEL_CODES} from '@domain/hazmat';
+import {calculateMatrix} from '../../src/modules/routing/calculateMatrix';
 import {createRoadNetwork} from '../support/roadNetwork';
 import {buildHazmat, CAR, TRUCK, VAN} from '../support/routeRequest';
 import {setUpTestServer} from '../support/testServer';
@@ -244,6 +245,22 @@ describe('stops', () => {
     const {body} = await postRoute([row.getPoint(100), row.getPoint(800), row.getPoint(4900)]).expect(422);
 
     expect(body).toMatchObject({code: 'no_legal_route', details: {stopIndex: 2}});
+  });
+});
+
+describe('calculateMatrix', () => {
+  const CUT_OFF_POINT = oneWayTrap.getPoint(2200, -100);
+
+  it.each([0, 1])('serves point %d from a nearby road when its own is cut off', async index => {
+    const points = oneWayTrap.stops.toSpliced(index, 0, CUT_OFF_POINT);
+
+    const {durationsMin} = await calculateMatrix(server.dependencies, {
+      points,
+      vehicle: TRUCK,
+      hazmat: NO_HAZMAT,
+    });
+
+    expect(durationsMin.flat()).not.toContain(null);
   });
 });
 

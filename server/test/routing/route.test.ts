@@ -150,7 +150,7 @@ describe('POST /route', () => {
 
 describe('calculateMatrix', () => {
   const getMatrix = (points, hazmat = NO_HAZMAT) =>
-    calculateMatrix(server.dependencies, {points, vehicle: TRUCK, hazmat, departAt: '2027-01-12T07:00:00Z'});
+    calculateMatrix(server.dependencies, {points, vehicle: TRUCK, hazmat});
 
   it.each([
     ['without', NO_HAZMAT],

@@ -1,14 +1,8 @@
 import {getItem} from '@domain/arrays';
 import type {LatLon} from '@domain/geometry';
-import type {Instant} from '@domain/time';
 import type {Dependencies} from '../../dependencies';
 import {EngineRefusalError} from './engine/routingEngine';
-import {
-  ADDRESS_SEARCH_FILTER,
-  createCosting,
-  createDateTime,
-  MAX_SNAP_DISTANCE_M,
-} from './engine/valhallaRequest';
+import {ADDRESS_SEARCH_FILTER, createCosting, MAX_SNAP_DISTANCE_M} from './engine/valhallaRequest';
 import {
   assertStopCount,
   assertStopsInRegion,
@@ -20,7 +14,6 @@ import {getActiveRegion, type RoutingProfile} from './routingContext';
 export interface MatrixRequest extends RoutingProfile {
   /** The start, then the stops. */
   points: readonly LatLon[];
-  departAt: Instant;
 }
 
 /** Indexed by origin, then destination. A cell is null when the engine found no path. */
@@ -34,24 +27,47 @@ interface Cell {
   distance: number | null;
 }
 
-const RETRY_RADIUS_M = 500;
+type CellRequester = (sources: object[], targets: object[]) => Promise<Cell[][]>;
+
+const WIDE_RADIUS_M = 500;
 const UNCONNECTED_REGIONS_CODE = 170;
 
-/** Returns the indexes of the points that cannot reach, or be reached from, at least half of the others. */
-function findIsolatedIndexes(rows: Cell[][]): number[] {
-  const isMostlyNull = (cells: Cell[]) => cells.filter(cell => cell.time === null).length * 2 >= cells.length;
-  return rows.flatMap((row, index) =>
-    isMostlyNull(row) || isMostlyNull(rows.map(otherRow => getItem(otherRow, index))) ? index : [],
+/** Returns for each location whether a round trip from the first one exists. */
+async function checkRoundTrips(locations: object[], requestCells: CellRequester): Promise<boolean[]> {
+  const start = locations.slice(0, 1);
+  const [outboundRows, inboundRows] = await Promise.all([
+    requestCells(start, locations),
+    requestCells(locations, start),
+  ]);
+  const inboundCells = inboundRows.flat();
+  return outboundRows
+    .flat()
+    .map((cell, index) => cell.time !== null && getItem(inboundCells, index).time !== null);
+}
+
+/** As in a route, a stop whose nearest road is cut off for the vehicle is served from another road nearby. */
+async function widenIsolatedLocations(locations: object[], requestCells: CellRequester): Promise<object[]> {
+  const widenLocation = (location: object) => ({...location, radius: WIDE_RADIUS_M});
+  let checkedLocations = locations;
+  let hasRoundTrip = await checkRoundTrips(locations, requestCells);
+
+  const isStartIsolated = hasRoundTrip.filter(Boolean).length <= locations.length / 2;
+  if (isStartIsolated) {
+    checkedLocations = locations.with(0, widenLocation(getItem(locations, 0)));
+    hasRoundTrip = await checkRoundTrips(checkedLocations, requestCells);
+  }
+  return checkedLocations.map((location, index) =>
+    hasRoundTrip[index] ? location : widenLocation(location),
   );
 }
 
 /**
- * Returns estimates for choosing a stop order. They are unverified and ignore traffic, so the chosen order
- * must go through `calculateRoute`. Refuses like `calculateRoute`.
+ * Returns estimates for choosing a stop order. They are unverified and ignore time bans and traffic, so the
+ * chosen order must go through `calculateRoute`. Refuses like `calculateRoute`.
  */
 export async function calculateMatrix(
   {db, routingEngine}: Dependencies,
-  {points, vehicle, hazmat, departAt}: MatrixRequest,
+  {points, vehicle, hazmat}: MatrixRequest,
 ): Promise<TravelMatrix> {
   assertStopCount(points);
   const region = await getActiveRegion(db);
@@ -59,7 +75,6 @@ export async function calculateMatrix(
   const locations = points.map(({lat, lon}, index) => ({
     lat,
     lon,
-    radius: 0,
     search_cutoff: MAX_SNAP_DISTANCE_M,
     search_filter: {exclude_restricted: true, ...(index > 0 && ADDRESS_SEARCH_FILTER)},
   }));
@@ -70,15 +85,16 @@ export async function calculateMatrix(
     throw createNoLegalRouteError(points, unmatchedIndex);
   }
 
-  // With a time, Valhalla uses an algorithm that is faster and needs far less memory for large matrices.
-  const options = {...costing, date_time: createDateTime(getItem(points, 0), Date.parse(departAt))};
-
   async function requestCells(sources: object[], targets: object[]): Promise<Cell[][]> {
     try {
-      const request = {sources, targets, ...options};
-      return (
-        await routingEngine.runAction<{sources_to_targets: Cell[][]}>(region, 'sources_to_targets', request)
-      ).sources_to_targets;
+      // With date_time, Valhalla searches the whole road network once per source, which is far slower.
+      const request = {sources, targets, ...costing};
+      const response = await routingEngine.runAction<{sources_to_targets: Cell[][]}>(
+        region,
+        'sources_to_targets',
+        request,
+      );
+      return response.sources_to_targets;
     } catch (error) {
       if (!(error instanceof EngineRefusalError && error.valhallaCode === UNCONNECTED_REGIONS_CODE))
         throw error;
@@ -86,24 +102,8 @@ export async function calculateMatrix(
     }
   }
 
-  const rows = await requestCells(locations, locations);
-  const isolatedIndexes = findIsolatedIndexes(rows);
-  if (isolatedIndexes.length > 0) {
-    // As in a route, a stop whose nearest road is cut off is served from another road nearby.
-    const isolatedLocations = isolatedIndexes.map(index => getItem(locations, index));
-    for (const location of isolatedLocations) location.radius = RETRY_RADIUS_M;
-    const [outboundRows, inboundRows] = await Promise.all([
-      requestCells(isolatedLocations, locations),
-      requestCells(locations, isolatedLocations),
-    ]);
-    isolatedIndexes.forEach((pointIndex, retryIndex) => {
-      rows[pointIndex] = getItem(outboundRows, retryIndex);
-      rows.forEach(
-        (row, rowIndex) => (row[pointIndex] = getItem(getItem(inboundRows, rowIndex), retryIndex)),
-      );
-    });
-  }
-
+  const reachableLocations = await widenIsolatedLocations(locations, requestCells);
+  const rows = await requestCells(reachableLocations, reachableLocations);
   return {
     durationsMin: rows.map(row => row.map(({time}) => (time === null ? null : time / 60))),
     distancesKm: rows.map(row => row.map(({distance}) => distance)),

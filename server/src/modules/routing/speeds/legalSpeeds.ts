@@ -1,5 +1,4 @@
 import {MAX_LIGHT_VEHICLE_WEIGHT_T, type VehicleProfile} from '@domain/vehicle';
-import type {Tags} from '../../../region/osm/types';
 import {parseConditionalRules} from '../restrictions/conditionalRules';
 import {MAX_RIGID_LENGTH_M} from '../restrictions/parseLimits';
 import {appliesToVehicle, type Direction} from '../restrictions/restriction';
