@@ -3,8 +3,9 @@ import {encodePolyline} from '@domain/polyline';
 import {TEST_NOW} from '../../../test/factories/time';
 import {createDevFeedClient} from '../../dev/devFeedClient';
 import {createDevTrafficFeed} from '../../dev/traffic/devTrafficFeed';
+import {calculateRouteWithLegTolls} from '../../src/modules/routing/calculateRoute';
 import {createRoadNetwork} from '../support/roadNetwork';
-import {CAR, TRUCK} from '../support/routeRequest';
+import {buildRouteRequest, CAR, TRUCK} from '../support/routeRequest';
 import {setUpTestServer} from '../support/testServer';
 import {setUpRouteClient} from './routeClient';
 
@@ -111,6 +112,17 @@ describe('route choice', () => {
     expect(getMiddleWayName(await getRoute(STOPS, {preference: 'cheapest', fuelCostPerKm: 0.05}))).toBe(
       'free',
     );
+  });
+});
+
+describe('calculateRouteWithLegTolls', () => {
+  it('assigns a toll to the leg that incurs it', async () => {
+    const {legTollCosts} = await calculateRouteWithLegTolls(
+      server.dependencies,
+      buildRouteRequest(TOUR_STOPS),
+    );
+
+    expect(legTollCosts).toEqual([6.96, 0]);
   });
 });
 

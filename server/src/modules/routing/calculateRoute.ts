@@ -1,19 +1,25 @@
 import {getItem} from '@domain/arrays';
-import {ROUTE_PREFERENCES} from '@domain/directions';
+import {ROUTE_PREFERENCES, type Directions} from '@domain/directions';
+import {sumKnownTolls} from '@domain/toll';
 import {getVehicleProfile} from '@domain/vehicle';
 import type {Dependencies} from '../../dependencies';
 import {listRoadPoints} from '../../region/repository';
+import {calculateTolls} from '../tolls/calculateTolls';
 import {getTrafficSnapshot} from '../traffic/trafficSnapshot';
 import {estimateFuelCostPerKm, selectCandidate, type Candidate} from './choice/candidate';
 import {findAlternatives} from './choice/findAlternatives';
 import {isClearlyBetter, planWithCurrentLeg} from './choice/keepCurrentLeg';
 import {createDirections} from './directions/createDirections';
 import {findOpenLeg} from './leg/findOpenLeg';
+import {getRoadSegments} from './leg/routeLeg';
 import {createLegClock, type Itinerary} from './leg/timeline';
 import {createEndpoint, createLegQuery, planLegs} from './planLegs';
 import {assertStopCount, assertStopsInRegion, createNoLegalRouteError} from './refusals';
 import {getActiveRegion, type RoutingContext} from './routingContext';
 import type {RequestStop, RouteRequest, RouteResponse} from './schemas';
+
+const MAX_SEQUENTIAL_STOP_COUNT = 25;
+const PARALLEL_SECTION_COUNT = 4;
 
 /** Returns the index of the end of a failed leg that is cut off from the main roads of the region. */
 async function findIsolatedStopIndex(
@@ -30,8 +36,22 @@ async function findIsolatedStopIndex(
   return (await findLeg(mainRoadPoint, getItem(itinerary.stops, stopIndex))) ? stopIndex - 1 : stopIndex;
 }
 
+/** Legs depend on each other, so planning is sequential. Planning sections in parallel first fills the cache. */
+async function prefetchLegs(context: RoutingContext, itinerary: Itinerary): Promise<void> {
+  const legCount = Math.ceil(itinerary.stops.length / PARALLEL_SECTION_COUNT);
+  const sections = Array.from({length: PARALLEL_SECTION_COUNT}, (_value, index) =>
+    itinerary.stops.slice(index * legCount, (index + 1) * legCount + 1),
+  );
+  await Promise.all(sections.map(stops => planLegs(context, {...itinerary, stops})));
+}
+
 async function planFastestCandidate(context: RoutingContext, itinerary: Itinerary): Promise<Candidate> {
   const {stops} = itinerary;
+  if (stops.length > MAX_SEQUENTIAL_STOP_COUNT) {
+    await assertStopsInRegion(context.dependencies.routingEngine, context.region, stops);
+    await prefetchLegs(context, itinerary);
+  }
+
   const result = await planLegs(context, itinerary);
   if ('legs' in result)
     return {legs: result.legs, preferences: [], directions: createDirections(context, stops, result.legs)};
@@ -51,12 +71,8 @@ function listChoices(candidates: readonly Candidate[], fuelCostPerKm: number): R
   }));
 }
 
-/** Returns a verified route, or throws a 422 `ApiError` whose `details.stopIndex` names the stop. */
-export async function calculateRoute(
-  dependencies: Dependencies,
-  request: RouteRequest,
-): Promise<RouteResponse> {
-  const {stops, hasHazmat, tunnelCode, avoidWaterZones, currentLegPolyline, preference = 'fastest'} = request;
+async function planCandidates(dependencies: Dependencies, request: RouteRequest) {
+  const {stops, hasHazmat, tunnelCode, avoidWaterZones, preference = 'fastest'} = request;
   assertStopCount(stops);
   const [region, traffic] = await Promise.all([
     getActiveRegion(dependencies.db),
@@ -75,14 +91,39 @@ export async function calculateRoute(
     ...(needsAlternatives ? await findAlternatives(context, itinerary, fastest) : []),
   ];
   const best = selectCandidate(candidates, preference, fuelCostPerKm);
+  return {context, itinerary, preference, fuelCostPerKm, candidates, best};
+}
+
+/** Returns a verified route, or throws a 422 `ApiError` whose `details.stopIndex` names the stop. */
+export async function calculateRoute(
+  dependencies: Dependencies,
+  request: RouteRequest,
+): Promise<RouteResponse> {
+  const {context, itinerary, preference, fuelCostPerKm, candidates, best} = await planCandidates(
+    dependencies,
+    request,
+  );
   const alternatives = request.includeAlternatives ? listChoices(candidates, fuelCostPerKm) : [];
 
-  const current = currentLegPolyline
-    ? await planWithCurrentLeg(context, itinerary, currentLegPolyline, best)
+  const current = request.currentLegPolyline
+    ? await planWithCurrentLeg(context, itinerary, request.currentLegPolyline, best)
     : null;
   if (current && !isClearlyBetter(best.directions, current, preference, fuelCostPerKm))
     return {...current, alternatives, timeSavedMin: null};
 
   const timeSavedMin = current ? Math.round(current.durationMin - best.directions.durationMin) : 0;
   return {...best.directions, alternatives, timeSavedMin: timeSavedMin > 0 ? timeSavedMin : null};
+}
+
+/** Also returns each leg's toll in EUR, without the vignettes and day rates that the legs share. */
+export async function calculateRouteWithLegTolls(
+  dependencies: Dependencies,
+  request: Omit<RouteRequest, 'includeAlternatives' | 'currentLegPolyline'>,
+): Promise<{directions: Directions; legTollCosts: number[]}> {
+  const {best} = await planCandidates(dependencies, request);
+  const legTollCosts = best.legs.map(leg => {
+    const {tolls} = calculateTolls(dependencies.tariffs, getRoadSegments(leg, 0), request.vehicle);
+    return sumKnownTolls(tolls.filter(({kind}) => kind === 'distance' || kind === 'section'));
+  });
+  return {directions: best.directions, legTollCosts};
 }
