@@ -7,7 +7,7 @@ import type {Place} from './place';
 import type {DriverHours, ScheduledBreak} from './schedule';
 import {isStopOpen, type RouteStop} from './stop';
 import type {Instant} from './time';
-import type {Vehicle} from './vehicle';
+import {MAX_LIGHT_VEHICLE_WEIGHT_T, type Vehicle} from './vehicle';
 
 export const ROUTE_STATUSES = ['draft', 'assigned', 'active', 'completed', 'cancelled'] as const;
 export type RouteStatus = (typeof ROUTE_STATUSES)[number];
@@ -102,6 +102,11 @@ export function getRouteHazmatProfile(
     tunnelCode: TUNNEL_CODES.find(code => profiles.some(profile => profile.tunnelCode === code)) ?? null,
     avoidWaterZones: profiles.some(profile => profile.avoidWaterZones),
   };
+}
+
+/** Returns null for a vehicle to which the driving-time rules do not apply. */
+export function getInitialDrivenMin({grossWeightT}: Vehicle): number | null {
+  return grossWeightT > MAX_LIGHT_VEHICLE_WEIGHT_T ? 0 : null;
 }
 
 /** Converts `RouteFields.drivenMin` to the hours with which a schedule starts. */

@@ -9,10 +9,14 @@ import {useMemo} from 'react';
 import {useAccountRefresh} from '@/entities/user/model/useAccountRefresh';
 import {useSession} from '@/entities/user/model/useSession';
 import {SignInScreen} from '@/features/auth/ui/SignInScreen';
+import {CostSummaryScreen} from '@/features/cost-summary/ui/CostSummaryScreen';
 import {MoreScreen} from '@/features/more/ui/MoreScreen';
 import {useResumeNavigation} from '@/features/navigation/model/useResumeNavigation';
 import {NavigationScreen} from '@/features/navigation/ui/NavigationScreen';
+import {RoutePlannerScreen} from '@/features/planner/ui/RoutePlannerScreen';
 import {RoutePreviewScreen} from '@/features/route-preview/ui/RoutePreviewScreen';
+import {RouteDetailScreen} from '@/features/routes/ui/RouteDetailScreen';
+import {RoutesScreen} from '@/features/routes/ui/RoutesScreen';
 import {SyncStatusScreen} from '@/features/sync-status/ui/SyncStatusScreen';
 import {TodayScreen} from '@/features/today/ui/TodayScreen';
 import {VehicleEditorScreen} from '@/features/vehicles/ui/VehicleEditorScreen';
@@ -54,6 +58,7 @@ export function AppNavigator({initialState}: {initialState?: InitialState}) {
                 <RootScreenLayout screenName={route.name}>{children}</RootScreenLayout>
               )}>
               <Stack.Screen name="Today" component={TodayScreen} />
+              <Stack.Screen name="Routes" component={RoutesScreen} />
               <Stack.Screen name="More" component={MoreScreen} />
             </Stack.Group>
             <Stack.Screen name="RoutePreview" component={RoutePreviewScreen} />
@@ -62,6 +67,9 @@ export function AppNavigator({initialState}: {initialState?: InitialState}) {
               component={NavigationScreen}
               options={{orientation: 'default', gestureEnabled: false}}
             />
+            <Stack.Screen name="RoutePlanner" component={RoutePlannerScreen} />
+            <Stack.Screen name="RouteDetail" component={RouteDetailScreen} />
+            <Stack.Screen name="CostSummary" component={CostSummaryScreen} />
             <Stack.Screen name="Vehicles" component={VehiclesScreen} />
             <Stack.Screen name="VehicleEditor" component={VehicleEditorScreen} />
             <Stack.Screen name="SyncStatus" component={SyncStatusScreen} />

@@ -1,5 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import type {NativeStackNavigationProp, NativeStackScreenProps} from '@react-navigation/native-stack';
+import type {RoutePlan} from '@domain/route';
+import type {RouteStop} from '@domain/stop';
 
 /** Every screen and its parameters. Features open each other's screens by these names. */
 export type ScreenParams = {
@@ -24,6 +26,8 @@ export type ScreenParams = {
 
   RoutePlanner: {routeId?: string; orderIds?: string[]};
   RouteDetail: {routeId: string};
+  /** A route that is not saved yet passes its plan. */
+  CostSummary: {routeId: string} | {plan: RoutePlan; stops: RouteStop[]};
 
   Vehicles: undefined;
   VehicleEditor: {vehicleId?: string};

@@ -1,9 +1,10 @@
-import BottomSheet, {BottomSheetScrollView} from '@gorhom/bottom-sheet';
+import BottomSheet, {BottomSheetScrollView, useBottomSheet} from '@gorhom/bottom-sheet';
 import {useIsFocused} from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import {useMemo, type PropsWithChildren, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StatusBar, View} from 'react-native';
+import Animated, {interpolate, useAnimatedStyle} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useAppNavigation} from '@/shared/navigation/screenParams';
 import {createThemedStyles, useTheme} from '@/shared/theme/theme';
@@ -13,7 +14,7 @@ import {ScreenFooter} from './Screen';
 import {SheetBackground, SheetHandle} from './SheetParts';
 
 const BACK_BUTTON_SIZE = 48;
-const EXPANDED_SHEET_HEIGHT = '85%';
+const EXPANDED_SHEET_PERCENT = 85;
 
 interface MapScreenProps {
   title: string;
@@ -22,19 +23,46 @@ interface MapScreenProps {
   /** Height of the collapsed sheet, relative to the area above the footer. */
   sheetHeightPercent: number;
   footer?: ReactNode;
-  /** A `MapSheetContent`, or a list from @gorhom/bottom-sheet. */
+  /** For a list that scrolls and drags by itself. Only the handle then moves the sheet. */
+  hasContentGestures?: boolean;
+  /** Without `hasContentGestures`: a `MapSheetContent`, or a list from @gorhom/bottom-sheet. */
   children: ReactNode;
 }
 
+/** Limits `children` to the visible part of the sheet, whose content always has the expanded height. */
+function SheetViewport({collapsedPercent, children}: PropsWithChildren<{collapsedPercent: number}>) {
+  const {animatedIndex} = useBottomSheet();
+  const style = useAnimatedStyle(() => {
+    const sheetPercent = interpolate(
+      animatedIndex.get(),
+      [0, 1],
+      [collapsedPercent, EXPANDED_SHEET_PERCENT],
+      'clamp',
+    );
+    return {height: `${(100 * sheetPercent) / EXPANDED_SHEET_PERCENT}%`};
+  });
+  return <Animated.View style={style}>{children}</Animated.View>;
+}
+
 /** A map above a sheet that can be dragged over it. */
-export function MapScreen({title, renderMap, sheetHeightPercent, footer, children}: MapScreenProps) {
+export function MapScreen({
+  title,
+  renderMap,
+  sheetHeightPercent,
+  footer,
+  hasContentGestures,
+  children,
+}: MapScreenProps) {
   const {t} = useTranslation();
   const styles = useStyles();
   const {isDark} = useTheme();
   const insets = useSafeAreaInsets();
   const navigation = useAppNavigation();
   const isFocused = useIsFocused();
-  const snapPoints = useMemo(() => [`${sheetHeightPercent}%`, EXPANDED_SHEET_HEIGHT], [sheetHeightPercent]);
+  const snapPoints = useMemo(
+    () => [`${sheetHeightPercent}%`, `${EXPANDED_SHEET_PERCENT}%`],
+    [sheetHeightPercent],
+  );
 
   return (
     <View style={styles.screen}>
@@ -59,10 +87,15 @@ export function MapScreen({title, renderMap, sheetHeightPercent, footer, childre
           accessibilityLabel={title}
           animateOnMount={false}
           enableDynamicSizing={false}
+          enableContentPanningGesture={!hasContentGestures}
           snapPoints={snapPoints}
           backgroundComponent={SheetBackground}
           handleComponent={SheetHandle}>
-          {children}
+          {hasContentGestures ? (
+            <SheetViewport collapsedPercent={sheetHeightPercent}>{children}</SheetViewport>
+          ) : (
+            children
+          )}
         </BottomSheet>
       </View>
       {footer ? <ScreenFooter>{footer}</ScreenFooter> : null}

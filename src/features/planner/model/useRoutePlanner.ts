@@ -1,0 +1,77 @@
+import {useTranslation} from 'react-i18next';
+import {getItem} from '@domain/arrays';
+import type {Order} from '@domain/order';
+import {isRouteLive, type Route} from '@domain/route';
+import {canManageRoute} from '@domain/sync/permissions';
+import {useOrdersById} from '@/entities/order/model/useOrders';
+import {useMember} from '@/entities/user/model/member';
+import {useDisclosure} from '@/shared/lib/useDisclosure';
+import {useAppNavigation} from '@/shared/navigation/screenParams';
+import {useToast} from '@/shared/ui/ToastProvider';
+import {createPlanRequest} from './planRequest';
+import {appendOrders, moveStop, removeStop} from './stopSequence';
+import {useOptimization} from './useOptimization';
+import {usePlanPreview} from './usePlanPreview';
+import {useRouteDraft} from './useRouteDraft';
+import {useSaveRoute} from './useSaveRoute';
+
+/** `route` is undefined for a new route. */
+export function useRoutePlanner(route: Route | undefined, initialOrderIds: readonly string[]) {
+  const {t} = useTranslation();
+  const navigation = useAppNavigation();
+  const {user, canDispatch, isReadOnly} = useMember();
+  const {showToast} = useToast();
+  const draft = useRouteDraft(route, initialOrderIds);
+  const request = createPlanRequest(draft, useOrdersById());
+  const optimization = useOptimization(draft, request);
+  const preview = usePlanPreview(draft, request, optimization.result);
+  const saving = useSaveRoute(draft);
+  const orderPicker = useDisclosure();
+  const startSearch = useDisclosure();
+  const isClosed = route !== undefined && !isRouteLive(route);
+
+  /** Returns whether the sequence has changed. */
+  function tryMoveStop(fromIndex: number, toIndex: number): boolean {
+    const result = moveStop(draft, fromIndex, toIndex);
+    if (result.outcome === 'moved') draft.setStops(result.stops);
+    if (result.outcome === 'delivery_before_pickup')
+      showToast({message: t('errors.delivery_before_pickup', {name: getItem(draft.stops, fromIndex).name})});
+    return result.outcome === 'moved';
+  }
+
+  function addOrders(orders: Order[]) {
+    draft.setStops(appendOrders(draft, orders));
+    orderPicker.close();
+  }
+
+  function createOrder() {
+    orderPicker.close();
+    navigation.navigate('OrderEditor', {});
+  }
+
+  function openCostSummary() {
+    if (preview.plan) navigation.navigate('CostSummary', {plan: preview.plan, stops: preview.stops});
+  }
+
+  return {
+    ...saving,
+    draft,
+    preview,
+    optimization,
+    orderPicker,
+    startSearch,
+    isReadOnly,
+    isClosed,
+    canAssign: canDispatch,
+    canChangeOrders: !route || canManageRoute(user, route),
+    canSave: draft.completeFields !== null && !isReadOnly && !isClosed,
+    tryMoveStop,
+    addOrders,
+    createOrder,
+    openCostSummary,
+    removeStop: (stopId: string) => draft.setStops(removeStop(draft.stops, stopId)),
+    openOrder: (orderId: string) => navigation.navigate('OrderDetail', {orderId}),
+  };
+}
+
+export type RoutePlanner = ReturnType<typeof useRoutePlanner>;

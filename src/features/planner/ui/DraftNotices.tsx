@@ -1,0 +1,54 @@
+import Clock from 'lucide-react-native/icons/clock';
+import {useTranslation} from 'react-i18next';
+import type {ValidationIssue} from '@domain/validation';
+import {useFleet} from '@/entities/vehicle/model/useFleet';
+import {useCodeText} from '@/shared/i18n/useCodeText';
+import {Banner} from '@/shared/ui/Banner';
+import {ErrorBanner} from '@/shared/ui/ErrorState';
+import type {RoutePlanner} from '../model/useRoutePlanner';
+
+function IssueBanner({issue: {code, params, path}}: {issue: ValidationIssue}) {
+  const {t} = useTranslation();
+  const getErrorText = useCodeText('errors');
+  const [, stopIndex] = path;
+  return (
+    <Banner
+      tone="danger"
+      title={
+        code === 'payload_exceeded' ? t('planner.afterStop', {number: Number(stopIndex) + 1}) : undefined
+      }
+      message={getErrorText(code, params)}
+    />
+  );
+}
+
+function MissingInputBanner({planner: {draft, canAssign}}: {planner: RoutePlanner}) {
+  const {t} = useTranslation();
+  const {vehicles, error, reload} = useFleet();
+  if (!vehicles) return error && <ErrorBanner error={error} onRetry={reload} />;
+  if (vehicles.length === 0 && !canAssign)
+    return <Banner tone="brand" message={t('vehicles.empty.driverMessage')} />;
+  if (!draft.vehicle) return <Banner tone="brand" message={t('routePreview.vehicleRequired')} />;
+  return draft.hasStops && !draft.start && <Banner tone="brand" message={t('planner.startRequired')} />;
+}
+
+/** Reports what the phone can check without the server. */
+export function DraftNotices({planner}: {planner: RoutePlanner}) {
+  const {t} = useTranslation();
+  const {issues, fields, openedAt, isUnderWay} = planner.draft;
+  if (planner.isReadOnly) return <Banner tone="warning" message={t('errors.trial_expired')} />;
+  if (planner.isClosed) return <Banner tone="warning" message={t('errors.route_closed')} />;
+
+  const firstIssuePerCode = issues.filter(issue => issue === issues.find(({code}) => code === issue.code));
+  return (
+    <>
+      <MissingInputBanner planner={planner} />
+      {firstIssuePerCode.map(issue => (
+        <IssueBanner key={issue.code} issue={issue} />
+      ))}
+      {!isUnderWay && fields.startAt < openedAt && (
+        <Banner tone="warning" icon={Clock} message={t('planner.startTimePassed')} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,57 @@
+import GripVertical from 'lucide-react-native/icons/grip-vertical';
+import {Pressable, View} from 'react-native';
+import type {RouteStop} from '@domain/stop';
+import {BreakRows} from '@/entities/route/ui/BreakRows';
+import {StopRow} from '@/entities/stop/ui/StopRow';
+import {createThemedStyles} from '@/shared/theme/theme';
+import {FLOATING_SHADOW, SIZES} from '@/shared/theme/tokens';
+import {Icon} from '@/shared/ui/Icon';
+import {Column, Row} from '@/shared/ui/Layout';
+import {isStopMovable} from '../model/stopSequence';
+import type {RoutePlanner} from '../model/useRoutePlanner';
+
+interface DraggableStopRowProps {
+  planner: RoutePlanner;
+  stop: RouteStop;
+  isDragged: boolean;
+  onDragStart: () => void;
+  onPress: () => void;
+}
+
+/** The handle is hidden from screen readers, whose users move a stop in the sheet that `onPress` opens. */
+export function DraggableStopRow({planner, stop, isDragged, onDragStart, onPress}: DraggableStopRowProps) {
+  const styles = useStyles();
+  const {stops, plan, isStale} = planner.preview;
+
+  return (
+    <Row gap={0} align="flex-end" style={[styles.row, isDragged && styles.dragged]}>
+      <Column grow gap={10}>
+        {plan && !isStale && <BreakRows plan={plan} stop={stop} />}
+        <StopRow stop={stop} stopNumber={stops.indexOf(stop) + 1} onPress={onPress} />
+      </Column>
+      {isStopMovable({start: planner.draft.start, stops}, stop) ? (
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          testID="drag-handle"
+          onPressIn={onDragStart}
+          style={styles.handle}>
+          <Icon icon={GripVertical} size={20} />
+        </Pressable>
+      ) : (
+        <View style={styles.handle} />
+      )}
+    </Row>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  row: {paddingLeft: 16, paddingVertical: 5, backgroundColor: colors.cardBackground},
+  dragged: {boxShadow: FLOATING_SHADOW},
+  handle: {
+    width: SIZES.touchTarget,
+    height: SIZES.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+}));

@@ -1,0 +1,52 @@
+import {useTranslation} from 'react-i18next';
+import {useDriverName} from '@/entities/route/model/useDriverName';
+import {useRouteVehicle} from '@/entities/route/model/useRoutes';
+import {DriverSheet} from '@/entities/route/ui/DriverSheet';
+import {useVehicleSummary} from '@/entities/vehicle/model/useVehicleSummary';
+import {VEHICLE_ICONS} from '@/entities/vehicle/ui/vehicleIcons';
+import {useDisclosure} from '@/shared/lib/useDisclosure';
+import {Button} from '@/shared/ui/Button';
+import {Card} from '@/shared/ui/Card';
+import {IconTile} from '@/shared/ui/IconTile';
+import {ListRow} from '@/shared/ui/ListRow';
+import type {RouteDetail} from '../model/useRouteDetail';
+import {DriverAvatar} from './DriverAvatar';
+
+/** The route's driver and vehicle. */
+export function AssignmentCard({detail: {route, canAssign, assignDriver}}: {detail: RouteDetail}) {
+  const {t} = useTranslation();
+  const getDriverName = useDriverName();
+  const getVehicleSummary = useVehicleSummary();
+  const vehicle = useRouteVehicle(route);
+  const driverSheet = useDisclosure();
+  const {driverId} = route;
+
+  return (
+    <Card>
+      <ListRow
+        leading={<DriverAvatar driverId={driverId} />}
+        title={getDriverName(driverId)}
+        trailing={
+          canAssign && (
+            <Button
+              isCompact
+              variant="secondary"
+              label={driverId ? t('routes.detail.reassign') : t('route.assign')}
+              onPress={driverSheet.open}
+            />
+          )
+        }
+      />
+      {vehicle && (
+        <ListRow
+          leading={<IconTile icon={VEHICLE_ICONS[vehicle.type]} />}
+          title={vehicle.name}
+          subtitle={getVehicleSummary(vehicle)}
+        />
+      )}
+      {driverSheet.isOpen && (
+        <DriverSheet driverId={driverId} onSelect={assignDriver} onClose={driverSheet.close} />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,72 @@
+import Ban from 'lucide-react-native/icons/ban';
+import Navigation from 'lucide-react-native/icons/navigation';
+import Pencil from 'lucide-react-native/icons/pencil';
+import {useTranslation} from 'react-i18next';
+import type {Route} from '@domain/route';
+import {useRoute} from '@/entities/route/model/useRoutes';
+import {MissingRouteScreen} from '@/entities/route/ui/MissingRouteScreen';
+import {RouteNotices} from '@/entities/route/ui/RouteNotices';
+import type {ScreenProps} from '@/shared/navigation/screenParams';
+import {SyncBadge} from '@/shared/sync/SyncBadge';
+import {SIZES} from '@/shared/theme/tokens';
+import {Banner} from '@/shared/ui/Banner';
+import {Button} from '@/shared/ui/Button';
+import {IconButton} from '@/shared/ui/IconButton';
+import {Column, Row} from '@/shared/ui/Layout';
+import {Screen} from '@/shared/ui/Screen';
+import {useRouteDetail, type RouteDetail} from '../model/useRouteDetail';
+import {AssignmentCard} from './AssignmentCard';
+import {RouteOverviewCard} from './RouteOverviewCard';
+import {RouteStopsCard} from './RouteStopsCard';
+
+function RouteActions({detail}: {detail: RouteDetail}) {
+  const {t} = useTranslation();
+  const editProps = {icon: Pencil, label: t('routes.detail.edit'), onPress: detail.editRoute};
+  if (!detail.canNavigate) return <Button {...editProps} />;
+  return (
+    <Row gap={12}>
+      {detail.canEdit && <IconButton {...editProps} variant="filled" size={SIZES.button} />}
+      <Column grow>
+        <Button
+          icon={Navigation}
+          label={
+            detail.route.status === 'active' ? t('today.continueNavigation') : t('today.startNavigation')
+          }
+          onPress={detail.startNavigation}
+        />
+      </Column>
+    </Row>
+  );
+}
+
+function RouteDetailView({route}: {route: Route}) {
+  const {t} = useTranslation();
+  const detail = useRouteDetail(route);
+
+  return (
+    <Screen
+      title={t('routes.detail.title')}
+      actions={<SyncBadge />}
+      footer={(detail.canEdit || detail.canNavigate) && <RouteActions detail={detail} />}>
+      {detail.isLive && detail.isReadOnly && <Banner tone="warning" message={t('errors.trial_expired')} />}
+      {detail.isLive && <RouteNotices route={route} />}
+      <RouteOverviewCard detail={detail} />
+      <AssignmentCard detail={detail} />
+      <RouteStopsCard detail={detail} />
+      {detail.canCancel && (
+        <Button
+          variant="danger"
+          icon={Ban}
+          label={t('routes.detail.cancel.action')}
+          onPress={detail.cancelRoute}
+        />
+      )}
+    </Screen>
+  );
+}
+
+export function RouteDetailScreen({route: {params}}: ScreenProps<'RouteDetail'>) {
+  const {t} = useTranslation();
+  const route = useRoute(params.routeId);
+  return route ? <RouteDetailView route={route} /> : <MissingRouteScreen title={t('routes.detail.title')} />;
+}

@@ -1,0 +1,44 @@
+import MapPin from 'lucide-react-native/icons/map-pin';
+import {Fragment} from 'react';
+import {useTranslation} from 'react-i18next';
+import {BreakRows} from '@/entities/route/ui/BreakRows';
+import {IconMarker} from '@/entities/route/ui/IconMarker';
+import {useStopText} from '@/entities/stop/model/useStopText';
+import {StopRow} from '@/entities/stop/ui/StopRow';
+import {ListRow} from '@/shared/ui/ListRow';
+import {SectionCard} from '@/shared/ui/SectionCard';
+import {Text} from '@/shared/ui/Text';
+import type {RouteDetail} from '../model/useRouteDetail';
+
+export function RouteStopsCard({
+  detail: {route, stops, isLive, isPlanStale, openStop},
+}: {
+  detail: RouteDetail;
+}) {
+  const {t} = useTranslation();
+  const {formatStopTime} = useStopText();
+  const {start, plan} = route;
+
+  return (
+    <SectionCard title={t('routeFigures.stopCount', {count: stops.length})}>
+      <ListRow
+        leading={<IconMarker icon={MapPin} tone="neutral" />}
+        title={t('route.start')}
+        subtitle={start.address}
+        trailing={
+          <Text weight="bold">{formatStopTime(route.startedAt ?? route.startAt, start.timeZone)}</Text>
+        }
+      />
+      {stops.map((stop, index) => (
+        <Fragment key={stop.id}>
+          {plan && isLive && !isPlanStale && <BreakRows plan={plan} stop={stop} />}
+          <StopRow
+            stop={stop}
+            stopNumber={index + 1}
+            onPress={stop.orderId ? () => openStop(stop.id) : undefined}
+          />
+        </Fragment>
+      ))}
+    </SectionCard>
+  );
+}
