@@ -1,0 +1,21 @@
+import {expect, it} from 'vitest';
+import {startTimeBudget} from '../../src/modules/planning/timeBudget';
+
+/** Returns whether a round for 20 stops starts at each of `timesMs`. */
+function startRounds(timesMs, hasFeasibleTour) {
+  const readingsMs = [0, ...timesMs];
+  const budget = startTimeBudget({getNow: () => new Date(readingsMs.shift())}, 20);
+  return timesMs.map(() => budget.startRound(hasFeasibleTour));
+}
+
+it('starts the first round however long the matrix took', () => {
+  expect(startRounds([60_000], true)).toEqual([true]);
+});
+
+it('starts no round that would end after the budget', () => {
+  expect(startRounds([400, 1000, 1600], true)).toEqual([true, true, false]);
+});
+
+it('searches longer while no feasible tour is known', () => {
+  expect(startRounds([1000, 5000, 9000], false)).toEqual([true, true, false]);
+});
