@@ -13,6 +13,9 @@ import {CostSummaryScreen} from '@/features/cost-summary/ui/CostSummaryScreen';
 import {MoreScreen} from '@/features/more/ui/MoreScreen';
 import {useResumeNavigation} from '@/features/navigation/model/useResumeNavigation';
 import {NavigationScreen} from '@/features/navigation/ui/NavigationScreen';
+import {OrderDetailScreen} from '@/features/orders/ui/OrderDetailScreen';
+import {OrderEditorScreen} from '@/features/orders/ui/OrderEditorScreen';
+import {OrdersScreen} from '@/features/orders/ui/OrdersScreen';
 import {RoutePlannerScreen} from '@/features/planner/ui/RoutePlannerScreen';
 import {RoutePreviewScreen} from '@/features/route-preview/ui/RoutePreviewScreen';
 import {RouteDetailScreen} from '@/features/routes/ui/RouteDetailScreen';
@@ -58,6 +61,7 @@ export function AppNavigator({initialState}: {initialState?: InitialState}) {
                 <RootScreenLayout screenName={route.name}>{children}</RootScreenLayout>
               )}>
               <Stack.Screen name="Today" component={TodayScreen} />
+              <Stack.Screen name="Orders" component={OrdersScreen} />
               <Stack.Screen name="Routes" component={RoutesScreen} />
               <Stack.Screen name="More" component={MoreScreen} />
             </Stack.Group>
@@ -70,6 +74,8 @@ export function AppNavigator({initialState}: {initialState?: InitialState}) {
             <Stack.Screen name="RoutePlanner" component={RoutePlannerScreen} />
             <Stack.Screen name="RouteDetail" component={RouteDetailScreen} />
             <Stack.Screen name="CostSummary" component={CostSummaryScreen} />
+            <Stack.Screen name="OrderDetail" component={OrderDetailScreen} />
+            <Stack.Screen name="OrderEditor" component={OrderEditorScreen} />
             <Stack.Screen name="Vehicles" component={VehiclesScreen} />
             <Stack.Screen name="VehicleEditor" component={VehicleEditorScreen} />
             <Stack.Screen name="SyncStatus" component={SyncStatusScreen} />

@@ -21,7 +21,7 @@ export type ScreenParams = {
   PodDetail: {podId: string};
 
   OrderDetail: {orderId: string};
-  OrderEditor: {orderId?: string};
+  OrderEditor: {orderId?: string; templateOrderId?: string};
   InvoiceScan: undefined;
 
   RoutePlanner: {routeId?: string; orderIds?: string[]};

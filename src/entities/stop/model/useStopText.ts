@@ -7,14 +7,14 @@ import {useServices} from '@/shared/services/services';
 
 export type ZonedTimeWindow = TimeWindow & {timeZone: string};
 
-/** Words the times of a stop in the stop's own zone. */
-export function useStopText() {
+/** Words the times of a stop in the stop's own zone, without the date on the day of `referenceDate` (today). */
+export function useStopText(referenceDate?: Date) {
   const {t} = useTranslation();
   const {clock} = useServices();
   const {formatDuration, formatTime, formatUpcomingTime} = useFormatters();
 
   function formatStopTime(instant: Instant, timeZone: string): string {
-    return formatUpcomingTime(instant, timeZone, clock.getNow());
+    return formatUpcomingTime(instant, timeZone, referenceDate ?? clock.getNow());
   }
 
   /** Returns null for a stop without a window. */

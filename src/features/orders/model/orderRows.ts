@@ -1,0 +1,103 @@
+import {ORDER_STATUSES, type Order} from '@domain/order';
+import type {RouteRecord} from '@domain/route';
+import {MAX_ROUTE_STOP_COUNT} from '@domain/routeRules';
+import {normalizeSearchText, splitSearchWords} from '@domain/searchText';
+import {getLocalDayIndex} from '@domain/timeZone';
+
+export const ORDER_FILTERS = ['all', ...ORDER_STATUSES] as const;
+export type OrderFilter = (typeof ORDER_FILTERS)[number];
+
+const MAX_ROUTE_ORDER_COUNT = MAX_ROUTE_STOP_COUNT / 2;
+
+/** `dayIndex` is the result of `getLocalDayIndex`. Both dates are null for an order without a window or a route. */
+export interface OrderRow {
+  type: 'order';
+  key: string;
+  order: Order;
+  epochMs: number | null;
+  dayIndex: number | null;
+}
+
+export interface DayRow {
+  type: 'day';
+  key: string;
+  dayIndex: number | null;
+  /** The listed drafts of this day, as many as fit on one route. */
+  draftIds: string[];
+}
+
+export type OrderListRow = OrderRow | DayRow;
+
+function createOrderRow(order: Order, route: RouteRecord | undefined): OrderRow {
+  const stop = [order.pickup, order.delivery].find(({windowStart, windowEnd}) => windowStart ?? windowEnd);
+  const instant = stop?.windowStart ?? stop?.windowEnd ?? route?.startAt;
+  const epochMs = instant ? Date.parse(instant) : null;
+  const dayIndex = epochMs === null ? null : getLocalDayIndex(epochMs, (stop ?? order.pickup).timeZone);
+  return {type: 'order', key: order.id, order, epochMs, dayIndex};
+}
+
+/** Undated first, then today and later days ascending, then past days descending. */
+function compareDays(first: number | null, second: number | null, todayIndex: number): number {
+  if (first === null || second === null) return Number(first !== null) - Number(second !== null);
+  return first >= todayIndex && second >= todayIndex ? first - second : second - first;
+}
+
+export function createOrderRows(
+  orders: readonly Order[],
+  routesById: ReadonlyMap<string, RouteRecord>,
+  todayIndex: number,
+): OrderRow[] {
+  return orders
+    .map(order => createOrderRow(order, order.routeId ? routesById.get(order.routeId) : undefined))
+    .sort(
+      (first, second) =>
+        compareDays(first.dayIndex, second.dayIndex, todayIndex) ||
+        (first.epochMs ?? 0) - (second.epochMs ?? 0) ||
+        Date.parse(second.order.updatedAt) - Date.parse(first.order.updatedAt),
+    );
+}
+
+const searchTextByOrder = new WeakMap<Order, string>();
+
+function getSearchText(order: Order): string {
+  let text = searchTextByOrder.get(order);
+  if (text === undefined) {
+    const {customer, pickup, delivery, unNumber, barcodes, notes} = order;
+    const parts = [
+      customer,
+      pickup.address,
+      delivery.address,
+      unNumber && `UN ${unNumber}`,
+      ...barcodes,
+      notes,
+    ];
+    text = normalizeSearchText(parts.join(' '));
+    searchTextByOrder.set(order, text);
+  }
+  return text;
+}
+
+export function searchOrderRows(rows: readonly OrderRow[], query: string): OrderRow[] {
+  const words = splitSearchWords(query);
+  return rows.filter(({order}) => words.every(word => getSearchText(order).includes(word)));
+}
+
+export function filterOrderRows(rows: readonly OrderRow[], filter: OrderFilter): readonly OrderRow[] {
+  return filter === 'all' ? rows : rows.filter(({order}) => order.status === filter);
+}
+
+export function insertDayRows(sortedRows: readonly OrderRow[]): OrderListRow[] {
+  const rows: OrderListRow[] = [];
+  let dayRow: DayRow | undefined;
+  for (const row of sortedRows) {
+    const {dayIndex, order} = row;
+    if (dayRow?.dayIndex !== dayIndex) {
+      dayRow = {type: 'day', key: `day-${dayIndex}`, dayIndex, draftIds: []};
+      rows.push(dayRow);
+    }
+    if (order.status === 'draft' && dayRow.draftIds.length < MAX_ROUTE_ORDER_COUNT)
+      dayRow.draftIds.push(order.id);
+    rows.push(row);
+  }
+  return rows;
+}

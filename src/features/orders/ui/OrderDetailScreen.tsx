@@ -1,0 +1,119 @@
+import Copy from 'lucide-react-native/icons/copy';
+import PackageX from 'lucide-react-native/icons/package-x';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Route from 'lucide-react-native/icons/route';
+import StickyNote from 'lucide-react-native/icons/sticky-note';
+import Trash from 'lucide-react-native/icons/trash';
+import {useTranslation} from 'react-i18next';
+import type {Order} from '@domain/order';
+import type {RouteStop} from '@domain/stop';
+import {useOrder} from '@/entities/order/model/useOrders';
+import {HazmatPlate} from '@/entities/order/ui/HazmatPlate';
+import {OrderStatusChip} from '@/entities/order/ui/OrderStatusChip';
+import {useNow} from '@/shared/lib/useNow';
+import {useAppNavigation, type ScreenProps} from '@/shared/navigation/screenParams';
+import {Banner} from '@/shared/ui/Banner';
+import {Button} from '@/shared/ui/Button';
+import {EmptyState} from '@/shared/ui/EmptyState';
+import {IconButton} from '@/shared/ui/IconButton';
+import {Row} from '@/shared/ui/Layout';
+import {Screen} from '@/shared/ui/Screen';
+import {SectionCard} from '@/shared/ui/SectionCard';
+import {Text} from '@/shared/ui/Text';
+import {useOrderCommands} from '../model/useOrderCommands';
+import {useOrderProgress} from '../model/useOrderProgress';
+import {LoadCard} from './LoadCard';
+import {OrderRouteCard} from './OrderRouteCard';
+import {StopDetailsCard} from './StopDetailsCard';
+
+function FailureBanner({stops}: {stops: RouteStop[]}) {
+  const {t} = useTranslation();
+  const stop = stops.find(({failReason}) => failReason !== null);
+  if (!stop?.failReason) return <Banner tone="danger" message={t('orders.detail.routeCancelled')} />;
+  const reason = t(`stop.failReasons.${stop.failReason}`);
+  return <Banner tone="danger" title={stop.failNote && reason} message={stop.failNote || reason} />;
+}
+
+function OrderDetail({order}: {order: Order}) {
+  const {t} = useTranslation();
+  const navigation = useAppNavigation();
+  const commands = useOrderCommands(order);
+  const {route, pickup, delivery} = useOrderProgress(order, useNow());
+  const isFailed = order.status === 'failed';
+
+  function closeAndDeleteOrder() {
+    navigation.goBack();
+    void commands.deleteOrder();
+  }
+
+  return (
+    <Screen
+      title={t('orders.detail.title')}
+      actions={
+        commands.canEdit && (
+          <IconButton icon={Pencil} color="onBrand" label={t('common.edit')} onPress={commands.editOrder} />
+        )
+      }
+      headerContent={
+        <>
+          <Text variant="figure" color="onBrand" numberOfLines={3}>
+            {order.customer}
+          </Text>
+          <Row wrap>
+            <OrderStatusChip status={order.status} />
+            <HazmatPlate order={order} />
+          </Row>
+        </>
+      }
+      banner={
+        commands.isReadOnly && <Banner isFullWidth tone="warning" message={t('errors.trial_expired')} />
+      }
+      footer={
+        commands.canPlan && (
+          <Button
+            icon={Route}
+            label={isFailed ? t('orders.detail.planAgain') : t('orders.detail.plan')}
+            onPress={commands.planOrder}
+          />
+        )
+      }>
+      {route && isFailed && <FailureBanner stops={[pickup, delivery]} />}
+      {route && <OrderRouteCard route={route} />}
+      <StopDetailsCard kind="pickup" stop={pickup} />
+      <StopDetailsCard kind="delivery" stop={delivery} />
+      <LoadCard order={order} />
+      {order.notes !== '' && (
+        <SectionCard icon={StickyNote} title={t('order.notes')}>
+          <Text selectable>{order.notes}</Text>
+        </SectionCard>
+      )}
+      {!commands.isReadOnly && (
+        <Button
+          variant="secondary"
+          icon={Copy}
+          label={t('orders.detail.duplicate')}
+          onPress={commands.duplicateOrder}
+        />
+      )}
+      {commands.canDelete && (
+        <Button
+          variant="danger"
+          icon={Trash}
+          label={t('orders.detail.delete')}
+          onPress={closeAndDeleteOrder}
+        />
+      )}
+    </Screen>
+  );
+}
+
+export function OrderDetailScreen({route: {params}}: ScreenProps<'OrderDetail'>) {
+  const {t} = useTranslation();
+  const order = useOrder(params.orderId);
+  if (order) return <OrderDetail key={order.id} order={order} />;
+  return (
+    <Screen title={t('orders.detail.title')}>
+      <EmptyState icon={PackageX} title={t('orders.detail.missing')} message={t('errors.not_found')} />
+    </Screen>
+  );
+}

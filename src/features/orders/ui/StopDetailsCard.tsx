@@ -1,0 +1,81 @@
+import Phone from 'lucide-react-native/icons/phone';
+import {useTranslation} from 'react-i18next';
+import {createPhoneUrl} from '@domain/phoneUrl';
+import {getWindowStatus} from '@domain/schedule';
+import type {OrderStopKind, RouteStop} from '@domain/stop';
+import type {Instant} from '@domain/time';
+import {OrderStopCard} from '@/entities/order/ui/OrderStopCard';
+import {useStopText} from '@/entities/stop/model/useStopText';
+import {WINDOW_STATUS_STYLES} from '@/entities/stop/ui/windowStatusStyles';
+import {useFormatters} from '@/shared/i18n/useFormatters';
+import {useServices} from '@/shared/services/services';
+import {Button} from '@/shared/ui/Button';
+import {Chip} from '@/shared/ui/Chip';
+import {Divider} from '@/shared/ui/Divider';
+import {Column, Row} from '@/shared/ui/Layout';
+import {Text} from '@/shared/ui/Text';
+import {useToast} from '@/shared/ui/ToastProvider';
+
+function ValueRow({label, value}: {label: string; value: string | null}) {
+  if (value === null) return null;
+  return (
+    <Row accessible gap={16} justify="space-between">
+      <Text color="textSecondary">{label}</Text>
+      <Text weight="bold" align="right">
+        {value}
+      </Text>
+    </Row>
+  );
+}
+
+/** Compares the actual arrival, or else the ETA, with the window. */
+function PunctualityChip({stop}: {stop: RouteStop}) {
+  const {formatWindowStatus} = useStopText();
+  const arrival = stop.arrivedAt ?? stop.eta;
+  if (!arrival || stop.status === 'failed' || !(stop.windowStart ?? stop.windowEnd)) return null;
+  return (
+    <Chip
+      {...WINDOW_STATUS_STYLES[getWindowStatus(arrival, stop)]}
+      label={formatWindowStatus(arrival, stop)}
+    />
+  );
+}
+
+export function StopDetailsCard({kind, stop}: {kind: OrderStopKind; stop: RouteStop}) {
+  const {t} = useTranslation();
+  const {system} = useServices();
+  const {showError} = useToast();
+  const {formatDuration} = useFormatters();
+  const {formatStopTime, formatWindow} = useStopText();
+  const {contactPhone} = stop;
+  const formatOptionalTime = (instant: Instant | null) => instant && formatStopTime(instant, stop.timeZone);
+  const doneLabel = kind === 'pickup' ? t('orders.detail.pickedUp') : t('order.statuses.delivered');
+
+  return (
+    <OrderStopCard kind={kind} status={stop.status} trailing={<PunctualityChip stop={stop} />}>
+      <Text selectable weight="medium">
+        {stop.address}
+      </Text>
+      <Divider />
+      <Column gap={8}>
+        <ValueRow label={t('orders.detail.window')} value={formatWindow(stop) ?? t('order.anyTime')} />
+        <ValueRow label={t(`order.serviceTimes.${kind}`)} value={formatDuration(stop.serviceMin)} />
+        <ValueRow label={t('orders.detail.eta')} value={formatOptionalTime(stop.eta)} />
+        <ValueRow label={t('stop.statuses.arrived')} value={formatOptionalTime(stop.arrivedAt)} />
+        <ValueRow
+          label={stop.status === 'done' ? doneLabel : t('stop.statuses.failed')}
+          value={formatOptionalTime(stop.finishedAt)}
+        />
+      </Column>
+      {contactPhone && (
+        <Button
+          isCompact
+          variant="secondary"
+          icon={Phone}
+          label={t('stopDetail.call', {phone: contactPhone})}
+          onPress={() => void system.openUrl(createPhoneUrl(contactPhone)).catch(showError)}
+        />
+      )}
+    </OrderStopCard>
+  );
+}
