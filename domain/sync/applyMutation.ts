@@ -1,4 +1,5 @@
 import type {RouteRecord} from '../route';
+import {recordPod, recordScan, removeScan} from './deliveryMutations';
 import {MutationError, type Mutation, type MutationContext, type MutationEffect} from './mutation';
 import {deleteOrder, saveOrder} from './orderMutations';
 import {recordStopEvent, reportEtas, startRoute} from './progressMutations';
@@ -44,6 +45,12 @@ export function applyMutation(context: MutationContext, mutation: Mutation): Mut
       return cancelRoute(context, mutation);
     case 'recordStopEvent':
       return recordStopEvent(context, mutation);
+    case 'recordScan':
+      return recordScan(context, mutation);
+    case 'removeScan':
+      return removeScan(context, mutation);
+    case 'recordPod':
+      return recordPod(context, mutation);
     case 'reportEtas':
       return reportEtas(context, mutation);
   }

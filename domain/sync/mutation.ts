@@ -1,5 +1,7 @@
 import type {Role} from '../account';
+import type {ScanList} from '../checklist';
 import type {Order, OrderFields, OrdersById} from '../order';
+import type {Pod, PodFields} from '../pod';
 import type {RouteFields, RouteRecord} from '../route';
 import type {RouteStopFields, StopEta} from '../stop';
 import type {StopEvent} from '../stopEvent';
@@ -15,6 +17,9 @@ export type MutationBody =
   | {type: 'startRoute'; routeId: string}
   | {type: 'cancelRoute'; routeId: string}
   | {type: 'recordStopEvent'; routeId: string; stopId: string; event: StopEvent}
+  | {type: 'recordScan'; routeId: string; stopId: string; barcode: string}
+  | {type: 'removeScan'; routeId: string; stopId: string; barcode: string}
+  | {type: 'recordPod'; routeId: string; stopId: string; podId: string; fields: PodFields}
   | {type: 'reportEtas'; routeId: string; etas: StopEta[]};
 
 /** `id` is chosen by the client, so that the server applies a repeated mutation once. */
@@ -36,6 +41,8 @@ export interface MutationContext {
   /** `updatedAt` is the time of the deletion. Only the server keeps deleted orders. */
   deletedOrders: OrdersById;
   routes: ReadonlyMap<string, RouteRecord>;
+  scanLists: ReadonlyMap<string, ScanList>;
+  pods: ReadonlyMap<string, Pod>;
   vehicles: ReadonlyMap<string, Vehicle>;
 }
 
@@ -44,6 +51,8 @@ export interface MutationEffect {
   orders?: Order[];
   deletedOrders?: Order[];
   routes?: RouteRecord[];
+  scanLists?: ScanList[];
+  pods?: Pod[];
 }
 
 /** A refused mutation. The app translates `code` as `errors.<code>` and interpolates `details`. */

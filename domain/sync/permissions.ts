@@ -1,5 +1,6 @@
 import {hasRole} from '../account';
 import type {Order} from '../order';
+import type {Pod} from '../pod';
 import type {RouteRecord} from '../route';
 import {MutationError, type Actor} from './mutation';
 
@@ -20,6 +21,12 @@ export function getOrderViewerIds(
   routes: readonly RouteOwnership[],
 ): string[] {
   return [...new Set([order.createdBy, ...routes.flatMap(getRouteViewerIds)])];
+}
+
+/** The driver who captured a POD keeps it when the route is reassigned. */
+export function getPodViewerIds(pod: Pod, route: RouteOwnership, order: Order | undefined): string[] {
+  const viewerIds = order ? getOrderViewerIds(order, [route]) : getRouteViewerIds(route);
+  return pod.capturedBy === null ? viewerIds : [...new Set([...viewerIds, pod.capturedBy])];
 }
 
 export function canEditOrder(actor: Actor, order: Pick<Order, 'createdBy'>): boolean {

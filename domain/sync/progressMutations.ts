@@ -11,7 +11,7 @@ import {createRouteClosedError, createRouteEffect, removeOrderFromRoute, require
 /** When two routes report on one order, the status that is later in this list counts. */
 const STATUS_PRECEDENCE: OrderStatus[] = ['draft', 'failed', 'planned', 'in_transit', 'delivered'];
 
-function requireReportableRoute(context: MutationContext, routeId: string): RouteRecord {
+export function requireReportableRoute(context: MutationContext, routeId: string): RouteRecord {
   const route = requireRoute(context, routeId);
   requirePermission(canReportProgress(context.actor, route), context.actor, `drive routeId ${routeId}`);
   return route;

@@ -1,5 +1,7 @@
 // The body and the response of `POST /sync`.
+import type {ScanList} from '../checklist';
 import type {Order} from '../order';
+import type {Pod} from '../pod';
 import type {RoutePlan, RouteRecord} from '../route';
 import type {Mutation} from './mutation';
 
@@ -10,10 +12,12 @@ export interface SyncEntities {
   routes: RouteRecord;
   /** `id` is the ID of the route. */
   plans: RoutePlan & {id: string};
+  scanLists: ScanList;
+  pods: Pod;
 }
 
 export type EntityType = keyof SyncEntities;
-export const ENTITY_TYPES: readonly EntityType[] = ['orders', 'routes', 'plans'];
+export const ENTITY_TYPES: readonly EntityType[] = ['orders', 'routes', 'plans', 'scanLists', 'pods'];
 
 export interface EntityChanges<Entity> {
   updated: Entity[];

@@ -3,6 +3,7 @@ import {authOperations} from './modules/auth/router';
 import {geocodeOperations} from './modules/geocode/router';
 import {healthOperations} from './modules/health/router';
 import {planningOperations} from './modules/planning/router';
+import {podOperations} from './modules/pods/router';
 import {routingOperations} from './modules/routing/router';
 import {syncOperations} from './modules/sync/router';
 import {teamOperations} from './modules/teams/router';
@@ -15,6 +16,7 @@ export const operations: Operation[] = [
   ...teamOperations,
   ...vehicleOperations,
   ...syncOperations,
+  ...podOperations,
   ...geocodeOperations,
   ...routingOperations,
   ...planningOperations,

@@ -7,7 +7,8 @@ import {useMember} from '@/entities/user/model/member';
 import {FLEET_QUERY_KEY, useFleet} from '@/entities/vehicle/model/useFleet';
 import {useApi} from '@/shared/api/useApi';
 import {useServices} from '@/shared/services/services';
-import {useMemberStorage} from '@/shared/storage/memberStorage';
+import {getMemberDirectory, useMemberStorage} from '@/shared/storage/memberStorage';
+import {createPhotoStore} from '@/shared/sync/photoStore';
 import {createSyncEngine, type SyncEngine} from '@/shared/sync/syncEngine';
 import {startSyncScheduler} from '@/shared/sync/syncScheduler';
 import {createSyncTransport} from '@/shared/sync/syncTransport';
@@ -15,7 +16,7 @@ import {SyncEngineProvider} from '@/shared/sync/useSync';
 
 /** The engine outlives a change of the token, the role or the fleet, so it reads them from a store. */
 function useMemberSyncEngine(): SyncEngine {
-  const {clock, system} = useServices();
+  const {clock, files, system} = useServices();
   const storage = useMemberStorage();
   const api = useApi();
   const member = useMember();
@@ -29,6 +30,11 @@ function useMemberSyncEngine(): SyncEngine {
       clock,
       transport: request =>
         createSyncTransport(inputStore.getState().api, () => system.getDeviceId())(request),
+      photoStore: createPhotoStore({
+        files,
+        directory: getMemberDirectory(member.user.id, member.team.id),
+        getApi: () => inputStore.getState().api,
+      }),
       getRuleContext() {
         const {
           member: {user, team, isReadOnly},

@@ -1,8 +1,9 @@
 import {posix} from 'node:path';
+import type {Files, FileStore} from '@/shared/services/files';
 
 /** An in-memory `FileStore`. `entries` maps each path to its base64 content; an imported file contains its source URI. */
-export function createFakeFileStore() {
-  const entries = new Map();
+export function createFakeFileStore(): FileStore & {entries: Map<string, string>} {
+  const entries = new Map<string, string>();
   return {
     entries,
     readBase64: async path => entries.get(path) ?? null,
@@ -22,7 +23,7 @@ export function createFakeFileStore() {
 }
 
 /** The field `image` of an upload holds the file's URI as text. */
-export function createFakeFiles() {
+export function createFakeFiles(): Files {
   return {
     documents: createFakeFileStore(),
     cache: createFakeFileStore(),

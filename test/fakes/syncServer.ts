@@ -6,6 +6,8 @@ import {createEntityDraft, mergeChanges, NO_ENTITIES} from '@/shared/sync/entity
 import {buildPlan} from '../factories/route';
 import {buildVehicle} from '../factories/vehicle';
 
+export const PHOTO_UPLOAD = 'PUT /pods/{podId}/photos/{photoId}';
+
 function getChanges(previousEntities, entities) {
   const getEntityChanges = type => ({
     updated: [...entities[type].values()].filter(entity => entity !== previousEntities[type].get(entity.id)),
@@ -24,7 +26,7 @@ export function createFakeSyncServer({actor, vehicles = []}) {
   let entities = NO_ENTITIES;
 
   /** Adds or replaces entities as another device would. A draft order on one of `routes` takes its status from it. */
-  function publish({routes = [], orders = []}) {
+  function publish({routes = [], orders = [], scanLists = [], pods = []}) {
     const deriveOrder = order => {
       const route = routes.find(candidate => getRouteOrderIds(candidate).includes(order.id));
       return route && order.status === 'draft' ? deriveOrderFromRoute(order, route) : order;
@@ -32,6 +34,8 @@ export function createFakeSyncServer({actor, vehicles = []}) {
     entities = mergeChanges(entities, {
       orders: {updated: orders.map(deriveOrder), removedIds: []},
       routes: {updated: routes.map(({plan, ...record}) => record), removedIds: []},
+      scanLists: {updated: scanLists, removedIds: []},
+      pods: {updated: pods, removedIds: []},
       plans: {
         updated: routes.filter(route => route.plan).map(({id, plan}) => ({...plan, id})),
         removedIds: routes.filter(route => !route.plan).map(route => route.id),
@@ -70,6 +74,14 @@ export function createFakeSyncServer({actor, vehicles = []}) {
     publish,
     getRoute,
     getOrder: orderId => entities.orders.get(orderId),
+    getPods: () => [...entities.pods.values()],
+
+    /** Handles `PUT /pods/{podId}/photos/{photoId}`. */
+    handlePhotoUpload({url}) {
+      const [, , podId, , photoId] = url.split('/');
+      const pod = entities.pods.get(podId);
+      publish({pods: [{...pod, pendingPhotoIds: pod.pendingPhotoIds.filter(id => id !== photoId)}]});
+    },
 
     handleRequest(request) {
       for (const mutation of request.mutations) {

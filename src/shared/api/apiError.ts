@@ -27,6 +27,10 @@ export function hasErrorCode(error: unknown, code: string): error is ApiError {
   return error instanceof ApiError && error.code === code;
 }
 
+export function throwStorageError(error: unknown): never {
+  throw new ApiError({code: 'storage_failed', message: `Storage access failed: ${String(error)}`}, null);
+}
+
 /** Converts a failure of axios to an `ApiError`. A cancellation and other errors are returned unchanged. */
 export function convertHttpError(error: unknown): unknown {
   if (isCancel(error) || !isAxiosError(error)) return error;

@@ -8,13 +8,18 @@ function mapKeys<Value>(
   return Object.fromEntries(Object.entries(record).map(([key, value]) => [mapKey(key), value]));
 }
 
+/** The prefix of a member's storage keys, and the directory of their files in `files.documents`. */
+export function getMemberDirectory(userId: string, teamId: string): string {
+  return `user/${userId}/team/${teamId}`;
+}
+
 /** Returns the part of `storage` that belongs to one user in one team. */
 export function createMemberStorage(
   storage: KeyValueStorage,
   userId: string,
   teamId: string,
 ): KeyValueStorage {
-  const prefix = `user/${userId}/team/${teamId}/`;
+  const prefix = `${getMemberDirectory(userId, teamId)}/`;
   const addPrefix = (key: string) => prefix + key;
   const removePrefix = (key: string) => key.slice(prefix.length);
 

@@ -13,7 +13,13 @@ export type EntityMaps = {[Type in EntityType]: ReadonlyMap<string, SyncEntities
 /** What the rules need to know apart from the synchronised entities. */
 export type RuleContext = Pick<MutationContext, 'actor' | 'trialExpiredAt' | 'vehicles'>;
 
-export const NO_ENTITIES: EntityMaps = {orders: new Map(), routes: new Map(), plans: new Map()};
+export const NO_ENTITIES: EntityMaps = {
+  orders: new Map(),
+  routes: new Map(),
+  plans: new Map(),
+  scanLists: new Map(),
+  pods: new Map(),
+};
 
 /** Returns `entities` itself when nothing changes, so that its subscribers do not render. */
 function mergeEntities<Entity extends {id: string}>(
@@ -32,20 +38,34 @@ export function mergeChanges(entities: EntityMaps, changes: SyncChanges): Entity
     orders: mergeEntities(entities.orders, changes.orders),
     routes: mergeEntities(entities.routes, changes.routes),
     plans: mergeEntities(entities.plans, changes.plans),
+    scanLists: mergeEntities(entities.scanLists, changes.scanLists),
+    pods: mergeEntities(entities.pods, changes.pods),
   };
   return ENTITY_TYPES.every(type => mergedEntities[type] === entities[type]) ? entities : mergedEntities;
 }
 
+/** Copies `base` at the first write. */
+function createMapDraft<Entity extends {id: string}>(base: ReadonlyMap<string, Entity>) {
+  let copy: Map<string, Entity> | undefined;
+  return {
+    getMap: () => copy ?? base,
+    setEntity: (entity: Entity) => void (copy ??= new Map(base)).set(entity.id, entity),
+    deleteEntity: (entity: Entity) => void (copy ??= new Map(base)).delete(entity.id),
+  };
+}
+
 /** Applies any number of mutations with one copy of each map that they change. `base` is not modified. */
 export function createEntityDraft(base: EntityMaps, context: RuleContext) {
-  let orders: Map<string, SyncEntities['orders']> | undefined;
-  let routes: Map<string, SyncEntities['routes']> | undefined;
-  const getWritableOrders = () => (orders ??= new Map(base.orders));
-  const getWritableRoutes = () => (routes ??= new Map(base.routes));
+  const orders = createMapDraft(base.orders);
+  const routes = createMapDraft(base.routes);
+  const scanLists = createMapDraft(base.scanLists);
+  const pods = createMapDraft(base.pods);
   const getEntities = (): EntityMaps => ({
     ...base,
-    orders: orders ?? base.orders,
-    routes: routes ?? base.routes,
+    orders: orders.getMap(),
+    routes: routes.getMap(),
+    scanLists: scanLists.getMap(),
+    pods: pods.getMap(),
   });
 
   return {
@@ -56,9 +76,11 @@ export function createEntityDraft(base: EntityMaps, context: RuleContext) {
         {...context, ...getEntities(), deletedOrders: NO_ENTITIES.orders},
         mutation,
       );
-      effect.orders?.forEach(order => getWritableOrders().set(order.id, order));
-      effect.deletedOrders?.forEach(order => getWritableOrders().delete(order.id));
-      effect.routes?.forEach(route => getWritableRoutes().set(route.id, route));
+      effect.orders?.forEach(orders.setEntity);
+      effect.deletedOrders?.forEach(orders.deleteEntity);
+      effect.routes?.forEach(routes.setEntity);
+      effect.scanLists?.forEach(scanLists.setEntity);
+      effect.pods?.forEach(pods.setEntity);
     },
   };
 }

@@ -3,13 +3,22 @@ import {MAX_MUTATION_COUNT, type Rejection} from '@domain/sync/protocol';
 import {getLaterInstant, type Instant} from '@domain/time';
 import type {EntityMaps} from './entityMaps';
 
+/** Is queued like a mutation, but sent in a request of its own, after its POD. */
+export interface PhotoUpload {
+  type: 'uploadPhoto';
+  id: string;
+  createdAt: Instant;
+  podId: string;
+  photoId: string;
+}
+
 export interface QueueEntry {
   /** The ID of the mutation. */
   id: string;
   /** Orders the queue independently of the clock, which can be set back. */
   sequenceNumber: number;
   /** Null when the stored entry is corrupt. */
-  mutation: Mutation | null;
+  mutation: Mutation | PhotoUpload | null;
   /** The customer or stop that the change concerns, kept because the entity may be gone when it is shown. */
   subject: string;
   /** Null while the entry waits to be sent. */
@@ -21,6 +30,7 @@ const MAX_BATCH_CHARACTER_COUNT = 200_000;
 
 function getMutationSubject({orders, routes}: EntityMaps, body: MutationBody): string {
   if (body.type === 'saveOrder') return body.fields.customer;
+  if (body.type === 'recordPod') return body.fields.consignment.customer;
   if (body.type === 'deleteOrder') return orders.get(body.orderId)?.customer ?? '';
   const stops = body.type === 'createRoute' ? body.stops : (routes.get(body.routeId)?.stops ?? []);
   const stop = 'stopId' in body ? stops.find(({id}) => id === body.stopId) : stops[0];
@@ -46,7 +56,13 @@ function getNextSequenceNumber(queue: readonly QueueEntry[]): number {
   return (queue.at(-1)?.sequenceNumber ?? 0) + 1;
 }
 
-/** An ETA report replaces the unsent report of the same route. */
+function getPhotoUploads(mutation: Mutation): PhotoUpload[] {
+  if (mutation.type !== 'recordPod') return [];
+  const {podId, createdAt, fields} = mutation;
+  return fields.photoIds.map(photoId => ({type: 'uploadPhoto', id: photoId, createdAt, podId, photoId}));
+}
+
+/** A POD is followed by the uploads of its photos. An ETA report replaces the unsent report of the same route. */
 export function appendMutation(
   queue: readonly QueueEntry[],
   entities: EntityMaps,
@@ -54,18 +70,20 @@ export function appendMutation(
 ): QueueEntry[] {
   const isReplaced = ({mutation: queued}: QueueEntry) =>
     mutation.type === 'reportEtas' && queued?.type === 'reportEtas' && queued.routeId === mutation.routeId;
-  const entry = {
-    id: mutation.id,
-    sequenceNumber: getNextSequenceNumber(queue),
-    mutation,
+  const entries = [mutation, ...getPhotoUploads(mutation)].map((change, index) => ({
+    id: change.id,
+    sequenceNumber: getNextSequenceNumber(queue) + index,
+    mutation: change,
     subject: getMutationSubject(entities, mutation),
     rejection: null,
-  };
-  return [...queue.filter(queuedEntry => !isReplaced(queuedEntry)), entry];
+  }));
+  return [...queue.filter(queuedEntry => !isReplaced(queuedEntry)), ...entries];
 }
 
 export function getWaitingMutations(queue: readonly QueueEntry[]): Mutation[] {
-  return queue.flatMap(({mutation, rejection}) => (mutation && !rejection ? [mutation] : []));
+  return queue.flatMap(({mutation, rejection}) =>
+    mutation && mutation.type !== 'uploadPhoto' && !rejection ? [mutation] : [],
+  );
 }
 
 /** Returns the oldest waiting mutations that fit one request; at least one, whatever its size. */

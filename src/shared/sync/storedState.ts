@@ -45,6 +45,8 @@ const ENTITY_FORMATS: {[Type in EntityType]: StoredFormat<SyncEntities[Type]>} =
   orders: {schema: z.custom<SyncEntities['orders']>(hasId), migrations: []},
   routes: {schema: z.custom<SyncEntities['routes']>(hasId), migrations: []},
   plans: {schema: z.custom<SyncEntities['plans']>(hasId), migrations: []},
+  scanLists: {schema: z.custom<SyncEntities['scanLists']>(hasId), migrations: []},
+  pods: {schema: z.custom<SyncEntities['pods']>(hasId), migrations: []},
 };
 
 const mutationEnvelopeSchema = z.object({id: z.string(), type: z.string(), createdAt: z.iso.datetime()});
@@ -92,6 +94,8 @@ export function parseStoredState(records: Records): {state: StoredState; repairs
     orders: parseEntities('orders'),
     routes: parseEntities('routes'),
     plans: parseEntities('plans'),
+    scanLists: parseEntities('scanLists'),
+    pods: parseEntities('pods'),
   };
 
   const checkpointText = repairs.has(CHECKPOINT_KEY) ? null : (records.get(CHECKPOINT_KEY) ?? null);

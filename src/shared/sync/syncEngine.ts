@@ -4,7 +4,7 @@ import {getItem} from '@domain/arrays';
 import {MutationError, type Mutation, type MutationBody} from '@domain/sync/mutation';
 import type {Rejection} from '@domain/sync/protocol';
 import type {Clock, Instant} from '@domain/time';
-import {ApiError} from '@/shared/api/apiError';
+import {ApiError, throwStorageError} from '@/shared/api/apiError';
 import type {KeyValueStorage} from '@/shared/services/storage';
 import {
   createEntityDraft,
@@ -14,6 +14,8 @@ import {
   type EntityMaps,
   type RuleContext,
 } from './entityMaps';
+import type {PhotoStore} from './photoStore';
+import {getDiscardedEntries, getReadyUploads, sendPhoto} from './photoUploads';
 import {
   appendMutation,
   createMutation,
@@ -41,6 +43,7 @@ export interface SyncState {
 
 export interface SyncEngine {
   store: Pick<StoreApi<SyncState>, 'getState' | 'getInitialState' | 'subscribe'>;
+  photoStore: PhotoStore;
   /** Never rejects: a failure is stored in `error`. */
   load: () => Promise<void>;
   /**
@@ -58,6 +61,7 @@ export interface SyncEngine {
 export interface SyncEngineOptions {
   storage: KeyValueStorage;
   transport: SyncTransport;
+  photoStore: PhotoStore;
   clock: Clock;
   getRuleContext: () => RuleContext;
 }
@@ -69,15 +73,22 @@ interface Download {
   rejections: Map<string, Rejection | null>;
 }
 
-function throwStorageError(error: unknown): never {
-  throw new ApiError({code: 'storage_failed', message: `Storage access failed: ${String(error)}`}, null);
+/** The server still stores a POD whose order was deleted, or whose route was reassigned, during the capture. */
+function isPodOfRemovedStop(mutation: Mutation, error: unknown): boolean {
+  return mutation.type === 'recordPod' && error instanceof MutationError && error.code === 'not_found';
 }
 
 function throwAsApiError(error: unknown): never {
   throw error instanceof MutationError ? new ApiError(error, null) : error;
 }
 
-export function createSyncEngine({storage, transport, clock, getRuleContext}: SyncEngineOptions): SyncEngine {
+export function createSyncEngine({
+  storage,
+  transport,
+  photoStore,
+  clock,
+  getRuleContext,
+}: SyncEngineOptions): SyncEngine {
   const recordStorage = createRecordStorage(storage, 'sync/');
   const store = createStore<SyncState>(() => ({
     isLoaded: false,
@@ -94,6 +105,7 @@ export function createSyncEngine({storage, transport, clock, getRuleContext}: Sy
   let runningSync: Promise<void> | null = null;
   let isSyncRequested = false;
   let interruptedDownload: Download | null = null;
+  let uploadIndex = 0;
 
   function publishState(state: StoredState, knownEntities?: EntityMaps): StoredState {
     const {serverEntities, queue, checkpoint} = state;
@@ -133,7 +145,11 @@ export function createSyncEngine({storage, transport, clock, getRuleContext}: Sy
       for (const body of bodies) {
         const mutation = createMutation(draft.getEntities(), body, generateId(), createdAt);
         queue = appendMutation(queue, draft.getEntities(), mutation);
-        draft.applyMutation(mutation);
+        try {
+          draft.applyMutation(mutation);
+        } catch (error) {
+          if (!isPodOfRemovedStop(mutation, error)) throw error;
+        }
       }
       return commitState(state, {...state, queue}, draft.getEntities());
     }).catch(throwAsApiError);
@@ -152,6 +168,7 @@ export function createSyncEngine({storage, transport, clock, getRuleContext}: Sy
   }
 
   async function exchangeBatch(): Promise<void> {
+    isSyncRequested = false;
     const {serverEntities, checkpoint, queue} = await runExclusively(state => state);
     const download = interruptedDownload ?? {
       serverEntities,
@@ -172,13 +189,31 @@ export function createSyncEngine({storage, transport, clock, getRuleContext}: Sy
     );
   }
 
+  async function sendNextPhoto(): Promise<void> {
+    const state = await runExclusively(current => current);
+    const uploads = getReadyUploads(state.queue);
+    const upload = getItem(uploads, uploadIndex % uploads.length);
+    const rejection = await sendPhoto(photoStore, state, upload).catch((error: unknown) => {
+      // The retry starts with another photo, so that one failing upload blocks no other.
+      uploadIndex++;
+      throw error;
+    });
+    await updateQueue(queue => settleEntries(queue, new Map([[upload.id, rejection]])));
+    // After its last photo, the POD is downloaded again as complete.
+    if (uploads.filter(({podId}) => podId === upload.podId).length === 1) isSyncRequested = true;
+  }
+
+  /** Mutations are small and go first, so that photos on a slow connection delay no status. */
+  function getNextStep(): (() => Promise<void>) | null {
+    const {queue} = store.getState();
+    if (isSyncRequested || getWaitingMutations(queue).length > 0) return exchangeBatch;
+    return getReadyUploads(queue).length > 0 ? sendNextPhoto : null;
+  }
+
   async function runSync(): Promise<void> {
     let error: unknown = null;
     try {
-      while (isSyncRequested || getWaitingMutations(store.getState().queue).length > 0) {
-        isSyncRequested = false;
-        await exchangeBatch();
-      }
+      for (let runStep = getNextStep(); runStep; runStep = getNextStep()) await runStep();
     } catch (syncError) {
       error = syncError;
     }
@@ -194,18 +229,26 @@ export function createSyncEngine({storage, transport, clock, getRuleContext}: Sy
     return sync;
   }
 
-  function updateQueue(getQueue: (queue: readonly QueueEntry[]) => QueueEntry[]): Promise<void> {
+  function updateQueue(getQueue: (queue: readonly QueueEntry[]) => readonly QueueEntry[]): Promise<void> {
     return runExclusively(state => commitState(state, {...state, queue: getQueue(state.queue)}));
+  }
+
+  async function discardEntry(entryId: string): Promise<void> {
+    const entries = getDiscardedEntries(store.getState().queue, entryId);
+    await updateQueue(queue => queue.filter(entry => !entries.includes(entry)));
+    for (const {mutation} of entries) {
+      if (mutation?.type === 'uploadPhoto') await photoStore.removePhoto(mutation.photoId);
+    }
   }
 
   return {
     store,
+    photoStore,
     enqueue,
     synchronize,
     load: () =>
       runExclusively(() => undefined).catch((error: unknown) => store.setState({isLoaded: true, error})),
     retryEntry: entryId => updateQueue(queue => requeueEntry(queue, entryId, generateId(), getNow())),
-    discardEntry: entryId =>
-      updateQueue(queue => queue.filter(entry => entry.id !== entryId || !entry.rejection)),
+    discardEntry,
   };
 }

@@ -72,6 +72,19 @@ export async function recordChanges(
   );
 }
 
+export async function getViewerIds(
+  db: Database,
+  teamId: string,
+  entityType: EntityType,
+  entityId: string,
+): Promise<string[]> {
+  const change = await db.queryOptionalRow<Pick<Change, 'viewerIds'>>(
+    'SELECT viewer_ids AS "viewerIds" FROM sync_changes WHERE team_id = $1 AND entity_type = $2 AND entity_id = $3',
+    [teamId, entityType, entityId],
+  );
+  return change?.viewerIds ?? [];
+}
+
 export async function getLogPosition(db: Database, teamId: string): Promise<LogPosition> {
   const position = await db.queryOptionalRow<LogPosition>(
     'SELECT sync_epoch AS epoch, sync_version AS version FROM teams WHERE id = $1',

@@ -3,6 +3,8 @@ import type {Mutation, MutationContext} from '@domain/sync/mutation';
 import {indexById} from '@domain/sync/protocol';
 import type {Vehicle} from '@domain/vehicle';
 import {listOrderRows} from '../orders/repository';
+import {listPods} from '../pods/repository';
+import {listRouteScanLists} from '../pods/scanListRepository';
 import {listRoutes} from '../routes/repository';
 import {findVehicle} from '../vehicles/repository';
 import type {TeamTransaction} from './changeLog';
@@ -49,6 +51,8 @@ export async function loadMutationEntities(
 
   return {
     routes: indexById(routes),
+    scanLists: indexById('barcode' in mutation ? await listRouteScanLists(db, teamId, mutation) : []),
+    pods: indexById(await listPods(db, teamId, 'podId' in mutation ? [mutation.podId] : [])),
     orders: indexById(orderRows.filter(row => !row.isDeleted).map(row => row.order)),
     deletedOrders: indexById(orderRows.filter(row => row.isDeleted).map(row => row.order)),
     vehicles: indexById(await loadVehicles(transaction, vehicleIds)),

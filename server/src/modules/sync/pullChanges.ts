@@ -4,6 +4,8 @@ import {canDispatch} from '@domain/sync/permissions';
 import type {EntityChanges, EntityType, SyncChanges, SyncResponse} from '@domain/sync/protocol';
 import type {Database} from '../../db/database';
 import {listOrders} from '../orders/repository';
+import {listPods} from '../pods/repository';
+import {listScanLists} from '../pods/scanListRepository';
 import {listPlans} from '../routes/planRepository';
 import {listRoutes} from '../routes/repository';
 import {getLogPosition, listChanges, type LoggedChange, type LogPosition} from './changeLog';
@@ -11,7 +13,7 @@ import {getLogPosition, listChanges, type LoggedChange, type LogPosition} from '
 type Page = Omit<SyncResponse, 'results'>;
 
 /** Estimated compressed sizes, to which a plan adds its own. They keep a page small enough for a poor connection. */
-const ENTITY_SIZES_KB: Record<EntityType, number> = {orders: 1, routes: 2, plans: 1};
+const ENTITY_SIZES_KB: Record<EntityType, number> = {orders: 1, routes: 2, plans: 1, scanLists: 1, pods: 3};
 export const MAX_PAGE_SIZE_KB = 500;
 
 /** A cursor is valid for one epoch and one visibility, so a change of role causes a full download. */
@@ -59,6 +61,8 @@ async function loadChanges(
     orders: await loadEntities('orders', listOrders),
     routes: await loadEntities('routes', listRoutes),
     plans: await loadEntities('plans', listPlans),
+    scanLists: await loadEntities('scanLists', listScanLists),
+    pods: await loadEntities('pods', listPods),
   };
 }
 

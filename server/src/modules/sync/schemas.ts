@@ -4,6 +4,7 @@ import type {Mutation} from '@domain/sync/mutation';
 import {MAX_MUTATION_COUNT, type SyncResponse} from '@domain/sync/protocol';
 import {createTextSchema, errorSchema, idSchema, instantSchema} from '../../http/schemas';
 import {orderFieldsSchema, orderSchema} from '../orders/schemas';
+import {barcodeSchema, podFieldsSchema, podSchema, scanListSchema} from '../pods/schemas';
 import {
   routeFieldsSchema,
   routePlanSchema,
@@ -29,6 +30,7 @@ const stopEditSchema = z.discriminatedUnion('type', [
 const envelopeSchema = z.object({id: idSchema, createdAt: instantSchema});
 const orderMutationSchema = envelopeSchema.extend({orderId: idSchema});
 const routeMutationSchema = envelopeSchema.extend({routeId: idSchema});
+const stopMutationSchema = routeMutationSchema.extend({stopId: idSchema});
 
 export const mutationSchema = z
   .discriminatedUnion('type', [
@@ -46,11 +48,10 @@ export const mutationSchema = z
     }),
     routeMutationSchema.extend({type: z.literal('startRoute')}),
     routeMutationSchema.extend({type: z.literal('cancelRoute')}),
-    routeMutationSchema.extend({
-      type: z.literal('recordStopEvent'),
-      stopId: idSchema,
-      event: stopEventSchema,
-    }),
+    stopMutationSchema.extend({type: z.literal('recordStopEvent'), event: stopEventSchema}),
+    stopMutationSchema.extend({type: z.literal('recordScan'), barcode: barcodeSchema}),
+    stopMutationSchema.extend({type: z.literal('removeScan'), barcode: barcodeSchema}),
+    stopMutationSchema.extend({type: z.literal('recordPod'), podId: idSchema, fields: podFieldsSchema}),
     routeMutationSchema.extend({
       type: z.literal('reportEtas'),
       etas: z.array(z.object({stopId: idSchema, eta: instantSchema})).max(MAX_LIST_LENGTH),
@@ -82,6 +83,8 @@ export const syncResponseSchema = z
       orders: createChangesSchema(orderSchema),
       routes: createChangesSchema(routeRecordSchema),
       plans: createChangesSchema(routePlanSchema.extend({id: idSchema})),
+      scanLists: createChangesSchema(scanListSchema),
+      pods: createChangesSchema(podSchema),
     }),
     cursor: z.string(),
     hasMore: z.boolean(),

@@ -8,6 +8,7 @@ import {requestPlan} from '../routes/planRequests';
 import {listOrderRoutes, upsertRoute} from '../routes/repository';
 import {createRouteChange, recordChanges, type Change, type TeamTransaction} from './changeLog';
 import type {LoadedEntities} from './loadEntities';
+import {createProofChanges, loadRouteProof, storeProof} from './storeProof';
 
 function isReassigned(route: RouteRecord, previousRoute: RouteRecord | undefined): boolean {
   return previousRoute !== undefined && previousRoute.driverId !== route.driverId;
@@ -42,8 +43,9 @@ async function createOrderChanges({db, teamId}: TeamTransaction, orders: Order[]
 export async function storeEffect(
   transaction: TeamTransaction,
   previous: LoadedEntities,
-  {orders = [], deletedOrders = [], routes = []}: MutationEffect,
+  effect: MutationEffect,
 ): Promise<string[]> {
+  const {orders = [], deletedOrders = [], routes = []} = effect;
   const {db, teamId} = transaction;
   await upsertOrders(db, teamId, [
     ...orders.map(order => ({order, isDeleted: false})),
@@ -63,6 +65,14 @@ export async function storeEffect(
     routeChanges.push(createRouteChange('routes', route));
     if (isReassigned(route, previousRoute)) routeChanges.push(createRouteChange('plans', route));
     for (const orderId of getOrderIdsWithNewViewers(route, previousRoute)) changedOrderIds.add(orderId);
+  }
+
+  const newProof = await storeProof(transaction, effect);
+  for (const route of indexById([...previous.routes.values(), ...routes]).values()) {
+    const proof = isReassigned(route, previous.routes.get(route.id))
+      ? await loadRouteProof(transaction, route.id)
+      : newProof;
+    routeChanges.push(...createProofChanges(proof, route, ordersById));
   }
 
   const changedOrders = [...changedOrderIds].flatMap(id => ordersById.get(id) ?? []);

@@ -1,3 +1,4 @@
+import Camera from 'lucide-react-native/icons/camera';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import FileX from 'lucide-react-native/icons/file-x';
@@ -7,9 +8,10 @@ import Package from 'lucide-react-native/icons/package';
 import PackageX from 'lucide-react-native/icons/package-x';
 import Route from 'lucide-react-native/icons/route';
 import RouteOff from 'lucide-react-native/icons/route-off';
+import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
+import Signature from 'lucide-react-native/icons/signature';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import type {Mutation} from '@domain/sync/mutation';
 import {useCodeText} from '@/shared/i18n/useCodeText';
 import type {QueueEntry} from '@/shared/sync/queue';
 import {Banner} from '@/shared/ui/Banner';
@@ -30,6 +32,10 @@ const CHANGE_ICONS = {
   arrived: MapPin,
   done: CircleCheck,
   failed: CircleX,
+  recordScan: ScanBarcode,
+  removeScan: ScanBarcode,
+  recordPod: Signature,
+  uploadPhoto: Camera,
   unreadable: FileX,
 };
 
@@ -40,7 +46,7 @@ interface QueueEntryCardProps {
   onDiscard: () => void;
 }
 
-function getChangeName(mutation: Mutation | null): keyof typeof CHANGE_ICONS {
+function getChangeName(mutation: QueueEntry['mutation']): keyof typeof CHANGE_ICONS {
   if (!mutation || mutation.type === 'reportEtas') return 'unreadable';
   const name = mutation.type === 'recordStopEvent' ? mutation.event.type : mutation.type;
   return name in CHANGE_ICONS ? name : 'unreadable';
