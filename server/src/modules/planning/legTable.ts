@@ -1,12 +1,13 @@
 import {getItem, sumBy} from '@domain/arrays';
 import type {Leg} from '@domain/directions';
 import type {LatLon} from '@domain/geometry';
-import {getRouteHazmatProfile, type RoutePlan} from '@domain/route';
+import {getRouteHazmatProfile} from '@domain/route';
 import {isStopOpen} from '@domain/stop';
 import {getVehicleProfile} from '@domain/vehicle';
 import type {Dependencies} from '../../dependencies';
 import type {PlanInput} from '../routes/calculatePlan';
 import {calculateMatrix, type TravelMatrix} from '../routing/calculateMatrix';
+import type {PricedTour} from './priceTour';
 import {nameRefusedStop} from './refusals';
 import {findOrigin} from './remainingTour';
 
@@ -62,17 +63,11 @@ export async function loadLegTable(dependencies: Dependencies, input: PlanInput)
   const tourKeys = tourPoints.map(getLocationKey);
   const points = tourPoints.filter((point, index) => tourKeys.indexOf(getLocationKey(point)) === index);
 
-  const matrix = await calculateMatrix(dependencies, {
-    points,
-    vehicle: getVehicleProfile(vehicle),
-    hazmat: getRouteHazmatProfile({...fields, stops}, orders),
-    departAt: fields.startedAt ? dependencies.clock.getNow().toISOString() : fields.startAt,
-  }).catch((error: unknown) => {
-    throw nameRefusedStop(
-      error,
-      points.map(point => point.id),
-    );
-  });
+  const hazmat = getRouteHazmatProfile({...fields, stops}, orders);
+  const matrix = await nameRefusedStop(
+    calculateMatrix(dependencies, {points, vehicle: getVehicleProfile(vehicle), hazmat}),
+    points.map(point => point.id),
+  );
   const indexesByLocation = new Map(points.map((point, index) => [getLocationKey(point), index]));
   return {indexesByLocation, entries: createEntries(matrix)};
 }
@@ -83,14 +78,10 @@ function findEntry({indexesByLocation, entries}: LegTable, from: LatLon, to: Lat
   ];
 }
 
-export function recordExactLegs(table: LegTable, {points, directions}: RoutePlan): void {
-  directions.legs.forEach((leg, index) => {
-    const entry = findEntry(table, getItem(points, index), getItem(points, index + 1));
-    if (entry)
-      entry.exact = {
-        ...leg,
-        tollCost: leg.distanceKm && (directions.tollCost * leg.distanceKm) / directions.distanceKm,
-      };
+export function recordExactLegs(table: LegTable, {plan, legTollCosts}: PricedTour): void {
+  plan.directions.legs.forEach(({distanceKm, durationMin}, index) => {
+    const entry = findEntry(table, getItem(plan.points, index), getItem(plan.points, index + 1));
+    if (entry) entry.exact = {distanceKm, durationMin, tollCost: getItem(legTollCosts, index)};
   });
 }
 

@@ -3,7 +3,14 @@ import {getLegLoads} from '@domain/routeRules';
 import {getLatenessMin} from '@domain/schedule';
 import {applyEtas, isStopOpen, type RouteStop} from '@domain/stop';
 import type {Dependencies} from '../../dependencies';
-import {calculatePlan, type PlanInput, type PlanResult} from '../routes/calculatePlan';
+import {
+  calculatePlan,
+  createPlan,
+  createRouteRequest,
+  type PlanInput,
+  type PlanResult,
+} from '../routes/calculatePlan';
+import {calculateRouteWithLegTolls} from '../routing/calculateRoute';
 import {getScore} from '../routing/choice/candidate';
 import {nameRefusedStop} from './refusals';
 import type {OptimizedPlan} from './schemas';
@@ -11,13 +18,16 @@ import type {OptimizedPlan} from './schemas';
 /** One order of the stops with its verified roads, tolls, traffic and breaks. */
 export interface PricedTour extends PlanResult, Pick<OptimizedPlan, 'violatedWindows'> {
   stops: RouteStop[];
+  legTollCosts: number[];
   isFeasible: boolean;
 }
 
+function listPointIds({stops}: PlanInput): (string | null)[] {
+  return [null, ...getPlanStops(stops).map(stop => stop.id)];
+}
+
 export function previewPlan(dependencies: Dependencies, input: PlanInput): Promise<PlanResult> {
-  return calculatePlan(dependencies, input).catch((error: unknown) => {
-    throw nameRefusedStop(error, [null, ...getPlanStops(input.stops).map(stop => stop.id)]);
-  });
+  return nameRefusedStop(calculatePlan(dependencies, input), listPointIds(input));
 }
 
 function findViolatedWindows(stops: readonly RouteStop[]): PricedTour['violatedWindows'] {
@@ -39,15 +49,15 @@ function isOverloaded({stops, orders, vehicle}: PlanInput): boolean {
 
 export async function priceTour(dependencies: Dependencies, input: PlanInput): Promise<PricedTour> {
   const {stops} = input;
-  const {plan, etas} = await previewPlan(dependencies, input);
+  const now = dependencies.clock.getNow().toISOString();
+  const {directions, legTollCosts} = await nameRefusedStop(
+    calculateRouteWithLegTolls(dependencies, createRouteRequest(input, now)),
+    listPointIds(input),
+  );
+  const {plan, etas} = await createPlan(dependencies, input, directions, now);
   const violatedWindows = findViolatedWindows(applyEtas(stops, etas));
-  return {
-    stops,
-    plan,
-    etas,
-    violatedWindows,
-    isFeasible: violatedWindows.length === 0 && !isOverloaded(input),
-  };
+  const isFeasible = violatedWindows.length === 0 && !isOverloaded(input);
+  return {stops, plan, etas, legTollCosts, violatedWindows, isFeasible};
 }
 
 /** Counts a toll of unknown price as expensive, so that exchanging a known toll for it is no saving. */

@@ -5,8 +5,15 @@ export function isRoutingRefusal(error: unknown): error is ApiError {
 }
 
 /** Replaces the `stopIndex` of a routing refusal with the `stopId` at that index, which is null for the start. */
-export function nameRefusedStop(error: unknown, stopIds: readonly (string | null)[]): unknown {
-  if (!isRoutingRefusal(error)) return error;
-  const stopId = stopIds[Number(error.details?.stopIndex)] ?? null;
-  return new ApiError(error.status, error.code, error.message, {stopId});
+export async function nameRefusedStop<Result>(
+  calculation: Promise<Result>,
+  stopIds: readonly (string | null)[],
+): Promise<Result> {
+  try {
+    return await calculation;
+  } catch (error) {
+    if (!isRoutingRefusal(error)) throw error;
+    const stopId = stopIds[Number(error.details?.stopIndex)] ?? null;
+    throw new ApiError(error.status, error.code, error.message, {stopId});
+  }
 }

@@ -6,7 +6,7 @@ import {getPlanStops} from '@domain/routePlan';
 import type {DriverHours} from '@domain/schedule';
 import {isStopOpen, type RouteStop} from '@domain/stop';
 import {MINUTE_MS, type Instant} from '@domain/time';
-import {getDepartureTime, type PlanInput} from '../routes/calculatePlan';
+import {getDepartureTime, getRoutedStops, type PlanInput} from '../routes/calculatePlan';
 
 /** A stop, or with `id` null the start of the route. */
 export type TourPoint = LatLon & {id: string | null};
@@ -30,11 +30,7 @@ export function findOrigin({fields, stops}: PlanInput): TourPoint {
 /** `plan` belongs to `input`, which must have an open stop. */
 export function createRemainingTour(input: PlanInput, plan: RoutePlan, now: Date): RemainingTour {
   const {fields, stops, vehicle} = input;
-  const routedStops = getPlanStops(stops).map((stop, index) => ({
-    ...stop,
-    legDurationMin: getItem(plan.directions.legs, index).durationMin,
-  }));
-  const departAt = getDepartureTime(fields, routedStops, now.toISOString());
+  const departAt = getDepartureTime(fields, getRoutedStops(stops, plan.directions), now.toISOString());
   return {
     ...partitionStops({start: fields.start, stops}),
     origin: findOrigin(input),

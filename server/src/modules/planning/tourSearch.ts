@@ -93,7 +93,7 @@ async function priceCandidate(search: TourSearch, stopOrder: StopOrder): Promise
       ...input,
       stops: applyStopOrder(input.stops, stopOrder),
     });
-    recordExactLegs(search.legTable, pricedTour.plan);
+    recordExactLegs(search.legTable, pricedTour);
     if (pricedTour.violatedWindows.length > 0) search.lateTourCount++;
     if (isBetterTour(pricedTour, search.best)) search.best = pricedTour;
   } catch (error) {
@@ -124,7 +124,7 @@ async function runRounds(
 /** Returns `submitted` unless it finds a feasible tour that is cheaper, or one at all where `submitted` is not. */
 export async function findBestTour(context: SearchContext, submitted: PricedTour): Promise<PricedTour> {
   const search: TourSearch = {...context, best: submitted, pricedOrders: [], lateTourCount: 0};
-  recordExactLegs(search.legTable, submitted.plan);
+  recordExactLegs(search.legTable, submitted);
   await runRounds(search, getExpectedCalibration);
 
   // A long route has too many legs to price all that look good without their tolls.

@@ -1,5 +1,6 @@
 import {getItem, sumBy} from '@domain/arrays';
 import {calculateCost} from '@domain/cost';
+import type {Directions} from '@domain/directions';
 import type {OrderLoadsById} from '@domain/order';
 import {getDriverHours, type RouteFields, type RoutePlan} from '@domain/route';
 import {getPlanStops, getRoutingInput} from '@domain/routePlan';
@@ -10,7 +11,7 @@ import {formatInstant, getLaterInstant, MINUTE_MS, type Instant} from '@domain/t
 import {getVehicleProfile, type Vehicle} from '@domain/vehicle';
 import type {Dependencies} from '../../dependencies';
 import {calculateRoute} from '../routing/calculateRoute';
-import type {RequestStop} from '../routing/schemas';
+import type {RequestStop, RouteRequest} from '../routing/schemas';
 import type {Team} from '../teams/schemas';
 import {getFuelPrice} from './fuelPrice';
 
@@ -63,37 +64,43 @@ function calculateEtas(fields: PlanInput['fields'], stops: RoutedStop[], now: In
   return openStops.map((stop, index) => ({stopId: stop.id, eta: getItem(schedule.stops, index).eta}));
 }
 
-/**
- * Routes and costs the whole tour, finished stops included, and stores nothing. Throws the errors of
- * `calculateRoute`. Do not call it while holding the team's lock.
- */
-export async function calculatePlan(
-  dependencies: Dependencies,
+export function createRouteRequest(
   {team, fields, stops, orders, vehicle}: PlanInput,
-): Promise<PlanResult> {
-  const now = dependencies.clock.getNow().toISOString();
-  const routingInput = getRoutingInput({...fields, stops}, orders, vehicle);
+  now: Instant,
+): RouteRequest {
+  const {points, hazmat} = getRoutingInput({...fields, stops}, orders, vehicle);
   const planStops = getPlanStops(stops);
-  const driverHours = getDriverHours(fields.drivenMin);
-  const startAt = fields.startedAt ?? fields.startAt;
   const isOnFirstLeg = Boolean(fields.startedAt) && planStops.every(isStopOpen);
-
-  const {alternatives, timeSavedMin, ...directions} = await calculateRoute(dependencies, {
-    stops: [getItem(routingInput.points, 0), ...createRequestStops(planStops, now)],
+  return {
+    stops: [getItem(points, 0), ...createRequestStops(planStops, now)],
     vehicle: getVehicleProfile(vehicle),
-    ...routingInput.hazmat,
-    departAt: isOnFirstLeg ? now : startAt,
+    ...hazmat,
+    departAt: isOnFirstLeg ? now : (fields.startedAt ?? fields.startAt),
     preference: fields.preference,
     fuelCostPerKm: (vehicle.fuelLPer100 / 100) * team.fuelPrices[vehicle.fuelType],
-    driverHours,
-  });
+    driverHours: getDriverHours(fields.drivenMin),
+  };
+}
 
-  const routedStops = planStops.map((stop, index) => ({
+/** Returns the stops of a plan, each with the duration of the leg that leads to it. */
+export function getRoutedStops(stops: readonly RouteStop[], {legs}: Directions): RoutedStop[] {
+  return getPlanStops(stops).map((stop, index) => ({
     ...stop,
-    legDurationMin: getItem(directions.legs, index).durationMin,
+    legDurationMin: getItem(legs, index).durationMin,
   }));
-  const {breaks, durationMin} = calculateSchedule(startAt, routedStops, driverHours);
-  const legLoads = getLegLoads(planStops, orders);
+}
+
+/** Adds the schedule and the costs to the `directions` of `createRouteRequest`. */
+export async function createPlan(
+  dependencies: Dependencies,
+  {team, fields, stops, orders, vehicle}: PlanInput,
+  directions: Directions,
+  now: Instant,
+): Promise<PlanResult> {
+  const routedStops = getRoutedStops(stops, directions);
+  const startAt = fields.startedAt ?? fields.startAt;
+  const {breaks, durationMin} = calculateSchedule(startAt, routedStops, getDriverHours(fields.drivenMin));
+  const legLoads = getLegLoads(routedStops, orders);
   const sumDistanceKm = (isLoaded: boolean) =>
     sumBy(
       directions.legs.filter((_leg, index) => getItem(legLoads, index).isLoaded === isLoaded),
@@ -102,7 +109,7 @@ export async function calculatePlan(
   const fuelPrice = await getFuelPrice(dependencies, {team, fuelType: vehicle.fuelType, directions});
 
   const plan: RoutePlan = {
-    ...routingInput,
+    ...getRoutingInput({...fields, stops}, orders, vehicle),
     ...calculateCost({...directions, fuelLPer100: vehicle.fuelLPer100, fuelPrice: fuelPrice.price}),
     directions,
     breaks,
@@ -112,4 +119,17 @@ export async function calculatePlan(
     fuelPrice,
   };
   return {plan, etas: calculateEtas(fields, routedStops, now)};
+}
+
+/**
+ * Routes and costs the whole tour, finished stops included, and stores nothing. Throws the errors of
+ * `calculateRoute`. Do not call it while holding the team's lock.
+ */
+export async function calculatePlan(dependencies: Dependencies, input: PlanInput): Promise<PlanResult> {
+  const now = dependencies.clock.getNow().toISOString();
+  const {alternatives, timeSavedMin, ...directions} = await calculateRoute(
+    dependencies,
+    createRouteRequest(input, now),
+  );
+  return createPlan(dependencies, input, directions, now);
 }
