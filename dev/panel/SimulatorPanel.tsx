@@ -4,6 +4,7 @@ import {simulatorStore} from '../simulator/simulatorStore';
 import {BarcodeSection} from './BarcodeSection';
 import {DeviceSection} from './DeviceSection';
 import {DriveSection} from './DriveSection';
+import {InboxSection} from './InboxSection';
 import {SignInSection} from './SignInSection';
 import {TrafficSection} from './TrafficSection';
 
@@ -14,6 +15,7 @@ export function SimulatorPanel({services}: {services: Services}) {
       <h1>Simulator</h1>
       {isScannerOpen && <BarcodeSection storage={services.storage} />}
       <SignInSection services={services} />
+      <InboxSection apiUrl={services.apiUrl} />
       <DriveSection />
       <TrafficSection apiUrl={services.apiUrl} />
       <DeviceSection />

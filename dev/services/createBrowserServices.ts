@@ -5,6 +5,7 @@ import {imagePicker} from './camera/imagePicker';
 import {PhotoCamera} from './camera/PhotoCamera';
 import {DateTimePicker} from './DateTimePicker';
 import {files} from './files';
+import {links} from './links';
 import {MapView} from './MapView';
 import {connectivity, httpAdapter} from './network';
 import {permissions} from './permissions';
@@ -26,6 +27,7 @@ export async function createBrowserServices(): Promise<Services> {
     connectivity,
     files,
     imagePicker,
+    links,
     permissions,
     power,
     secureStorage: storage,

@@ -3,6 +3,7 @@ import {z} from 'zod';
 import type {Dependencies} from '../src/dependencies';
 import {instantSchema} from '../src/http/schemas';
 import type {DevClock} from './devClock';
+import type {DevMailer} from './devMailer';
 import {seedDatabase} from './seed/seedDatabase';
 import {getSeedSites} from './seed/sites';
 import type {DevTrafficFeed} from './traffic/devTrafficFeed';
@@ -14,6 +15,7 @@ const resetSchema = z.object({now: instantSchema});
 export function createDevRouter(
   dependencies: Dependencies,
   clock: DevClock,
+  mailer: DevMailer,
   trafficFeed: DevTrafficFeed,
 ): Router {
   const router = Router().use(express.json());
@@ -23,9 +25,12 @@ export function createDevRouter(
     response.json({now: clock.getNow(), depot});
   });
 
+  router.get('/mails', (_request, response) => void response.json(mailer.inbox));
+
   router.post('/reset', async (request, response) => {
     clock.setNow(new Date(resetSchema.parse(request.body).now));
     await dependencies.db.execute('DELETE FROM teams; DELETE FROM users; DELETE FROM rate_limits');
+    mailer.inbox.length = 0;
     await seedDatabase(dependencies);
     await trafficFeed.resetEvents(dependencies);
     response.status(204).end();

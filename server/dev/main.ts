@@ -7,6 +7,7 @@ import {serveUntilSignal} from '../src/server';
 import {createDatabaseIfMissing} from './databaseAdmin';
 import {createDevClock} from './devClock';
 import {createDevFeedClient} from './devFeedClient';
+import {createDevMailer} from './devMailer';
 import {importDevRegion} from './devRegion';
 import {createDevRouter} from './devRouter';
 import {readDevEnvironment} from './environment';
@@ -20,12 +21,13 @@ runMain(async () => {
   const trafficFeed = createDevTrafficFeed(clock);
   config.TRAFFIC_FEED_URLS = [trafficFeed.url, ...config.TRAFFIC_FEED_URLS];
   const feedClient = createDevFeedClient([trafficFeed]);
-  const dependencies = await openDependencies(config, {clock, feedClient});
+  const mailer = createDevMailer();
+  const dependencies = await openDependencies(config, {clock, mailer, feedClient});
   await importDevRegion(dependencies);
   await seedDatabase(dependencies);
 
   const app = express()
-    .use('/dev', createDevRouter(dependencies, clock, trafficFeed))
+    .use('/dev', createDevRouter(dependencies, clock, mailer, trafficFeed))
     .use(createApp(dependencies));
   const url = await serveUntilSignal(app, dependencies);
   console.log(`API:     ${url}`);

@@ -4,6 +4,7 @@ import {openDatabase} from './db/connect';
 import type {Database} from './db/database';
 import {createFeedClient, type FeedClient} from './feeds/feedClient';
 import {createLogger, type Logger} from './logger';
+import {createSmtpMailer, type Mailer} from './mail/mailer';
 import {createGeocoder, type Geocoder} from './modules/geocode/geocoder';
 import {createSolverPool, type SolverPool} from './modules/planning/solverPool';
 import {createEmbeddedEngine} from './modules/routing/engine/embeddedEngine';
@@ -20,6 +21,7 @@ export interface Dependencies {
   db: Database;
   feedClient: FeedClient;
   geocoder: Geocoder;
+  mailer: Mailer;
   routingEngine: RoutingEngine;
   pathCache: PathCache;
   solverPool: SolverPool;
@@ -38,6 +40,7 @@ export async function openDependencies(
 ): Promise<OpenDependencies> {
   const logger = overrides.logger ?? createLogger(config.LOG_LEVEL);
   const clock = overrides.clock ?? systemClock;
+  const mailer = overrides.mailer ?? createSmtpMailer(config);
   const db = await openDatabase(config.DATABASE_URL, logger);
   const tileStore = overrides.tileStore ?? createTileStore(config.TILES_PATH);
   const solverPool = overrides.solverPool ?? createSolverPool(logger);
@@ -54,6 +57,7 @@ export async function openDependencies(
     db,
     feedClient: overrides.feedClient ?? createFeedClient(),
     geocoder: overrides.geocoder ?? createGeocoder(db),
+    mailer,
     routingEngine,
     pathCache: overrides.pathCache ?? createPathCache(),
     solverPool,

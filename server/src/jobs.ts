@@ -1,6 +1,7 @@
 import {HOUR_MS, MINUTE_MS} from '@domain/time';
 import {deleteExpiredRateLimits} from './http/rateLimit';
 import type {Job} from './jobScheduler';
+import {deleteExpiredEmailCodes} from './modules/auth/emailCodes';
 import {deleteExpiredSessions} from './modules/auth/sessions';
 import {compactOldPlans} from './modules/routes/compactPlans';
 import {PLAN_RETRY_DELAY_MS, processDuePlanRequests} from './modules/routes/planRequests';
@@ -8,6 +9,7 @@ import {trafficPollingJob} from './modules/traffic/pollTrafficFeeds';
 
 export const jobs: Job[] = [
   {name: 'deleteExpiredRateLimits', intervalMs: HOUR_MS, run: deleteExpiredRateLimits},
+  {name: 'deleteExpiredEmailCodes', intervalMs: HOUR_MS, run: deleteExpiredEmailCodes},
   {name: 'deleteExpiredSessions', intervalMs: HOUR_MS, run: deleteExpiredSessions},
   {name: 'processDuePlanRequests', intervalMs: PLAN_RETRY_DELAY_MS, run: processDuePlanRequests},
   {name: 'compactOldPlans', intervalMs: MINUTE_MS, run: compactOldPlans},

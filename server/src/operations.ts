@@ -1,4 +1,5 @@
 import type {Operation} from './http/operation';
+import {accountOperations} from './modules/accounts/router';
 import {authOperations} from './modules/auth/router';
 import {geocodeOperations} from './modules/geocode/router';
 import {healthOperations} from './modules/health/router';
@@ -13,6 +14,7 @@ import {vehicleOperations} from './modules/vehicles/router';
 export const operations: Operation[] = [
   ...healthOperations,
   ...authOperations,
+  ...accountOperations,
   ...teamOperations,
   ...vehicleOperations,
   ...syncOperations,

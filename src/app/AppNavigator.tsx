@@ -4,11 +4,11 @@ import {
   useNavigationContainerRef,
   type InitialState,
 } from '@react-navigation/native';
-import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useMemo} from 'react';
 import {useAccountRefresh} from '@/entities/user/model/useAccountRefresh';
+import {useLocaleUpload} from '@/entities/user/model/useLocaleUpload';
 import {useSession} from '@/entities/user/model/useSession';
-import {SignInScreen} from '@/features/auth/ui/SignInScreen';
+import {useEmailCodeLinks} from '@/features/auth/model/useEmailCodeLinks';
 import {CostSummaryScreen} from '@/features/cost-summary/ui/CostSummaryScreen';
 import {MoreScreen} from '@/features/more/ui/MoreScreen';
 import {useResumeNavigation} from '@/features/navigation/model/useResumeNavigation';
@@ -26,9 +26,9 @@ import {VehicleEditorScreen} from '@/features/vehicles/ui/VehicleEditorScreen';
 import {VehiclesScreen} from '@/features/vehicles/ui/VehiclesScreen';
 import type {ScreenParams} from '@/shared/navigation/screenParams';
 import {useTheme} from '@/shared/theme/theme';
+import {ACCOUNT_SCREENS, SIGN_IN_SCREENS, TEAM_SETUP_SCREENS} from './accountScreens';
 import {RootScreenLayout} from './RootScreenLayout';
-
-const Stack = createNativeStackNavigator<ScreenParams>();
+import {Stack} from './Stack';
 
 export function AppNavigator({initialState}: {initialState?: InitialState}) {
   const {session} = useSession();
@@ -36,6 +36,8 @@ export function AppNavigator({initialState}: {initialState?: InitialState}) {
   const navigationRef = useNavigationContainerRef<ScreenParams>();
   const resumeNavigation = useResumeNavigation(navigationRef);
   useAccountRefresh();
+  useLocaleUpload();
+  useEmailCodeLinks(navigationRef);
 
   const theme = useMemo(
     () => ({
@@ -53,7 +55,9 @@ export function AppNavigator({initialState}: {initialState?: InitialState}) {
       initialState={initialState}
       onReady={resumeNavigation}>
       <Stack.Navigator screenOptions={{headerShown: false, orientation: 'portrait_up'}}>
-        {session?.team ? (
+        {!session && SIGN_IN_SCREENS}
+        {session && !session.team && TEAM_SETUP_SCREENS}
+        {session?.team && (
           <>
             <Stack.Group
               screenOptions={{animation: 'none', gestureEnabled: false}}
@@ -79,9 +83,8 @@ export function AppNavigator({initialState}: {initialState?: InitialState}) {
             <Stack.Screen name="Vehicles" component={VehiclesScreen} />
             <Stack.Screen name="VehicleEditor" component={VehicleEditorScreen} />
             <Stack.Screen name="SyncStatus" component={SyncStatusScreen} />
+            {ACCOUNT_SCREENS}
           </>
-        ) : (
-          <Stack.Screen name="SignIn" component={SignInScreen} />
         )}
       </Stack.Navigator>
     </NavigationContainer>

@@ -1,7 +1,7 @@
-import {useIsFocused} from '@react-navigation/native';
-import {useEffect, useMemo, type PropsWithChildren} from 'react';
+import {useMemo, type PropsWithChildren} from 'react';
 import {SafeAreaInsetsContext, useSafeAreaInsets} from 'react-native-safe-area-context';
-import {useSession} from '@/entities/user/model/useSession';
+import {useEndRejectedSession} from '@/entities/user/model/useEndRejectedSession';
+import {TrialBanner} from '@/entities/user/ui/TrialBanner';
 import type {ScreenName} from '@/shared/navigation/screenParams';
 import {Column} from '@/shared/ui/Layout';
 import {BottomBar} from './BottomBar';
@@ -9,17 +9,12 @@ import {BottomBar} from './BottomBar';
 export function RootScreenLayout({screenName, children}: PropsWithChildren<{screenName: ScreenName}>) {
   const insets = useSafeAreaInsets();
   const insetsAboveBar = useMemo(() => ({...insets, bottom: 0}), [insets]);
-  const isFocused = useIsFocused();
-  const {isTokenRejected, endSession} = useSession();
-
-  // A rejected token ends the session only here, so it never interrupts guidance or discards a form.
-  useEffect(() => {
-    if (isFocused && isTokenRejected) void endSession();
-  }, [endSession, isFocused, isTokenRejected]);
+  useEndRejectedSession();
 
   return (
     <Column grow>
       <SafeAreaInsetsContext value={insetsAboveBar}>{children}</SafeAreaInsetsContext>
+      <TrialBanner />
       <BottomBar activeScreenName={screenName} />
     </Column>
   );

@@ -16,11 +16,18 @@ export function SessionScope({children}: PropsWithChildren) {
   const {apiUrl, httpAdapter} = useServices();
   const {session, markTokenRejected} = useSession();
   const token = session?.token;
+  const teamId = session?.team?.id;
 
   const api = useMemo(
     () =>
-      createApiClient({apiUrl, httpAdapter, token, onUnauthorized: () => token && markTokenRejected(token)}),
-    [apiUrl, httpAdapter, markTokenRejected, token],
+      createApiClient({
+        apiUrl,
+        httpAdapter,
+        token,
+        teamId,
+        onUnauthorized: () => token && markTokenRejected(token),
+      }),
+    [apiUrl, httpAdapter, markTokenRejected, teamId, token],
   );
 
   return (

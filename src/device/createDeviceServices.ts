@@ -12,6 +12,7 @@ import {PhotoCamera} from './camera/PhotoCamera';
 import {createConnectivity} from './connectivity';
 import {DateTimePicker} from './DateTimePicker';
 import {createFiles} from './files';
+import {createLinkService} from './links';
 import {createLocationService} from './location';
 import {MapView} from './MapView';
 import {motionSensors} from './motionSensors';
@@ -31,6 +32,7 @@ export function createDeviceServices(): Services {
     connectivity: createConnectivity(),
     files,
     imagePicker,
+    links: createLinkService(),
     location: createLocationService(),
     motionSensors,
     permissions,

@@ -4,6 +4,7 @@ import {TEST_NOW} from '../factories/time';
 import {createFakeCameraServices} from './camera';
 import {createFakeFiles} from './files';
 import {createFakeMotionSensors, createFakePower, createFakeSpeechSynthesis} from './guidanceServices';
+import {createFakeLinks} from './links';
 import {createFakeMap} from './map';
 import {createFakeNetwork} from './network';
 import {createFakeStorage} from './storage';
@@ -50,12 +51,17 @@ export function createFakeServices() {
     clock: {getNow: () => new Date(TEST_NOW)},
     connectivity: network.connectivity,
     files: createFakeFiles(),
+    links: createFakeLinks(),
     location: createFakeLocation(),
     motionSensors: createFakeMotionSensors(),
     permissions: createFakePermissions(),
     power: createFakePower(),
     secureStorage: createFakeStorage(),
-    sharing: {shareText: jest.fn(async () => undefined), shareFile: jest.fn(async () => undefined)},
+    sharing: {
+      shareText: jest.fn(async () => undefined),
+      shareFile: jest.fn(async () => undefined),
+      downloadFile: jest.fn(),
+    },
     speechSynthesis: createFakeSpeechSynthesis(),
     storage: createFakeStorage(),
     system: {

@@ -43,6 +43,8 @@ export interface Operation<
   access: OperationAccess;
   /** After the trial has expired, an operation other than GET is refused unless this is true. */
   isAllowedAfterTrial?: boolean;
+  /** Also admits a former member, with `caller.removedAt` set. The handler must return none of the team's data. */
+  isAllowedAfterRemoval?: boolean;
   params?: Params;
   query?: Query;
   body?: Body;

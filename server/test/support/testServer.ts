@@ -3,6 +3,7 @@ import supertest from 'supertest';
 import {afterAll, beforeAll, beforeEach} from 'vitest';
 import {TEST_NOW} from '../../../test/factories/time';
 import {createDatabaseIfMissing, dropDatabase, generateTemporaryDatabaseUrl} from '../../dev/databaseAdmin';
+import {createDevMailer} from '../../dev/devMailer';
 import {DEV_DEFAULTS, readDevEnvironment} from '../../dev/environment';
 import {SAMPLE_PBF_PATH} from '../../dev/sample-region/paths';
 import {createApp} from '../../src/app';
@@ -42,6 +43,7 @@ export function setUpTestServer({settings = {}, overrides = {}, region} = {}) {
     url: '',
     dependencies: undefined,
     clock: createTestClock(),
+    mailer: createDevMailer(),
     logLines: [],
 
     /** Returns a supertest agent that sends `token`, if given. */
@@ -75,7 +77,12 @@ export function setUpTestServer({settings = {}, overrides = {}, region} = {}) {
     await createDatabaseIfMissing(databaseUrl);
     const config = parseConfig({...DEV_DEFAULTS, DATABASE_URL: databaseUrl, ...settings});
     const logger = createLogger('info', {write: line => server.logLines.push(line)});
-    server.dependencies = await openDependencies(config, {clock: server.clock, logger, ...overrides});
+    server.dependencies = await openDependencies(config, {
+      clock: server.clock,
+      mailer: server.mailer,
+      logger,
+      ...overrides,
+    });
     if (region) {
       await importRegion(server.dependencies.db, {
         pbfPath: region === 'sample' ? SAMPLE_PBF_PATH : region,

@@ -1,4 +1,5 @@
 import axios, {type AxiosAdapter, type AxiosRequestConfig} from 'axios';
+import {TEAM_HEADER} from '@domain/accountRules';
 import {convertHttpError, hasErrorCode} from './apiError';
 import type {HttpMethod, PathFor, RequestInput, ResponseBody} from './types';
 
@@ -27,20 +28,34 @@ export type ApiClient = {
   ) => Promise<ResponseBody<Method, Path>>;
 };
 
-interface ApiClientOptions {
+/** Fixed for the life of a client, so that pending work is never sent as another user or to another team. */
+interface Identity {
+  token?: string;
+  teamId?: string;
+}
+
+interface ApiClientOptions extends Identity {
   apiUrl: string;
   httpAdapter: AxiosAdapter;
-  /** Fixed for the life of the client, so that one user's pending work is never sent with another's token. */
-  token?: string;
   onUnauthorized?: () => void;
 }
 
-export function createApiClient({apiUrl, httpAdapter, token, onUnauthorized}: ApiClientOptions): ApiClient {
+export function createRequestHeaders({token, teamId}: Identity): Record<string, string> {
+  return {...(token && {Authorization: `Bearer ${token}`}), ...(teamId && {[TEAM_HEADER]: teamId})};
+}
+
+export function createApiClient({
+  apiUrl,
+  httpAdapter,
+  token,
+  teamId,
+  onUnauthorized,
+}: ApiClientOptions): ApiClient {
   const http = axios.create({
     baseURL: apiUrl,
     adapter: httpAdapter,
     timeout: REQUEST_TIMEOUT_MS,
-    headers: token ? {Authorization: `Bearer ${token}`} : {},
+    headers: createRequestHeaders({token, teamId}),
   });
 
   function createMethod(method: HttpMethod) {

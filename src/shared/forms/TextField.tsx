@@ -9,6 +9,7 @@ export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'
   ref?: Ref<TextInput>;
   unit?: string;
   trailing?: ReactNode;
+  inputStyle?: TextInputProps['style'];
 }
 
 export function TextField({
@@ -20,6 +21,7 @@ export function TextField({
   style,
   unit,
   trailing,
+  inputStyle,
   onFocus,
   onBlur,
   ...inputProps
@@ -43,7 +45,7 @@ export function TextField({
           setIsFocused(false);
           onBlur?.(event);
         }}
-        style={[styles.input, inputProps.multiline && styles.multiline]}
+        style={[styles.input, inputProps.multiline && styles.multiline, inputStyle]}
       />
       {unit ? (
         <Text color="textSecondary" style={styles.unit}>

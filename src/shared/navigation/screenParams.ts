@@ -1,11 +1,17 @@
 import {useNavigation} from '@react-navigation/native';
 import type {NativeStackNavigationProp, NativeStackScreenProps} from '@react-navigation/native-stack';
+import type {EmailCodeLink, EmailCodePurpose} from '@domain/emailCode';
 import type {RoutePlan} from '@domain/route';
 import type {RouteStop} from '@domain/stop';
 
 /** Every screen and its parameters. Features open each other's screens by these names. */
 export type ScreenParams = {
   SignIn: undefined;
+  EmailEntry: {purpose: EmailCodePurpose; email: string};
+  CodeEntry: {purpose: EmailCodePurpose; email: string; code?: string};
+  NewAccount: EmailCodeLink;
+  NewPassword: EmailCodeLink;
+  TeamSetup: undefined;
 
   Today: undefined;
   Orders: undefined;
@@ -32,7 +38,14 @@ export type ScreenParams = {
   Vehicles: undefined;
   VehicleEditor: {vehicleId?: string};
   Team: undefined;
+  TeamName: undefined;
+  DeleteTeam: undefined;
   Settings: undefined;
+  FuelPrices: undefined;
+  UserName: undefined;
+  ChangePassword: undefined;
+  About: undefined;
+  DeleteAccount: undefined;
   SyncStatus: undefined;
 };
 

@@ -10,6 +10,8 @@ export const THEME_PREFERENCES = ['system', 'light', 'dark'] as const;
 const preferencesSchema = z.object({
   /** Null follows the device. */
   locale: z.enum(LOCALES).nullable(),
+  /** `locale` has been chosen on this phone, and is not yet stored on the user. */
+  isLocaleUnsent: z.boolean().default(false),
   theme: z.enum(THEME_PREFERENCES),
   isVoiceEnabled: z.boolean(),
 });
@@ -27,7 +29,12 @@ export type PreferencesStore = StoreApi<PreferencesState>;
 
 const STORAGE_KEY = 'preferences';
 const FORMAT: StoredFormat<Preferences> = {schema: preferencesSchema, migrations: []};
-const DEFAULT_PREFERENCES: Preferences = {locale: null, theme: 'system', isVoiceEnabled: true};
+const DEFAULT_PREFERENCES: Preferences = {
+  locale: null,
+  isLocaleUnsent: false,
+  theme: 'system',
+  isVoiceEnabled: true,
+};
 
 export async function loadPreferencesStore(storage: KeyValueStorage): Promise<PreferencesStore> {
   const storedPreferences = deserializeValue(FORMAT, await storage.getItem(STORAGE_KEY));

@@ -20,6 +20,10 @@ export interface FileStore {
   removeFile(path: string): Promise<void>;
 }
 
+export async function emptyDirectory(store: FileStore, directory: string): Promise<void> {
+  for (const {name} of await store.listFiles(directory)) await store.removeFile(`${directory}/${name}`);
+}
+
 export interface Files {
   documents: FileStore;
   /** The operating system can delete these files when storage is low. */

@@ -6,6 +6,7 @@ import type {BarcodeCameraProps, ImagePicker, PhotoCameraProps} from './camera';
 import type {Connectivity} from './connectivity';
 import type {DateTimePickerProps} from './dateTimePicker';
 import type {Files} from './files';
+import type {LinkService} from './links';
 import type {LocationService} from './location';
 import type {MapViewProps} from './mapView';
 import type {MotionSensors} from './motionSensors';
@@ -24,6 +25,7 @@ export interface Services {
   connectivity: Connectivity;
   files: Files;
   imagePicker: ImagePicker;
+  links: LinkService;
   location: LocationService;
   motionSensors: MotionSensors;
   permissions: Permissions;

@@ -1,3 +1,6 @@
+/** The directory of `files.cache` that holds the file that was shared last. */
+export const SHARED_DIRECTORY = 'shared';
+
 export interface SharedFile {
   /** With its extension, and without path separators. */
   fileName: string;
@@ -5,8 +8,23 @@ export interface SharedFile {
   base64: string;
 }
 
-/** Both methods open the system's share sheet, and also resolve when the user cancels. */
+export interface RemoteFile extends Omit<SharedFile, 'base64'> {
+  url: string;
+  headers: Record<string, string>;
+}
+
+export interface Download {
+  status: number;
+  shareDownload: () => Promise<void>;
+}
+
+/** Sharing opens the system's share sheet, and also resolves when the user cancels. */
 export interface Sharing {
   shareText(text: string): Promise<void>;
   shareFile(file: SharedFile): Promise<void>;
+  /** Streams a response of any size to storage. Rejects if the transfer fails. */
+  downloadFile(
+    file: RemoteFile,
+    options: {signal: AbortSignal; onDownloadProgress: () => void},
+  ): Promise<Download>;
 }

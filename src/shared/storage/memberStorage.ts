@@ -13,6 +13,13 @@ export function getMemberDirectory(userId: string, teamId: string): string {
   return `user/${userId}/team/${teamId}`;
 }
 
+/** Returns the teams, current and former, for which `storage` holds data of the user. */
+export async function listStoredTeamIds(storage: KeyValueStorage, userId: string): Promise<string[]> {
+  const prefix = getMemberDirectory(userId, '');
+  const keys = (await storage.getAllKeys()).filter(key => key.startsWith(prefix));
+  return [...new Set(keys.map(key => key.slice(prefix.length, key.indexOf('/', prefix.length))))];
+}
+
 /** Returns the part of `storage` that belongs to one user in one team. */
 export function createMemberStorage(
   storage: KeyValueStorage,

@@ -11,7 +11,7 @@ export interface RecordStorage {
   write(changes: ReadonlyMap<string, string | null>): Promise<void>;
 }
 
-function splitKeys(keys: string[]): string[][] {
+export function splitKeys(keys: string[]): string[][] {
   return Array.from({length: Math.ceil(keys.length / MAX_KEYS_PER_CALL)}, (_value, index) =>
     keys.slice(index * MAX_KEYS_PER_CALL, (index + 1) * MAX_KEYS_PER_CALL),
   );

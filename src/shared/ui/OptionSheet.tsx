@@ -5,10 +5,12 @@ import {IconTile} from './IconTile';
 import {ListRow} from './ListRow';
 import type {Option} from './option';
 import {Sheet} from './Sheet';
+import {Text} from './Text';
 import {Touchable} from './Touchable';
 
 interface OptionSheetProps<Value> {
   title: string;
+  subtitle?: string;
   options: readonly Option<Value>[];
   value: Value | null;
   onChange: (value: Value) => void;
@@ -18,6 +20,7 @@ interface OptionSheetProps<Value> {
 
 export function OptionSheet<Value extends string | number>({
   title,
+  subtitle,
   options,
   value,
   onChange,
@@ -31,6 +34,7 @@ export function OptionSheet<Value extends string | number>({
 
   return (
     <Sheet title={title} onClose={onClose}>
+      {subtitle ? <Text color="textSecondary">{subtitle}</Text> : null}
       {options.map(option => (
         <Touchable
           key={option.value}

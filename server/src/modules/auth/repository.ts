@@ -39,3 +39,49 @@ export async function deleteSession(db: Database, tokenHash: Buffer): Promise<vo
 export async function deleteSessionsExpiredBefore(db: Database, now: Date): Promise<void> {
   await db.execute('DELETE FROM sessions WHERE expires_at <= $1', [now]);
 }
+
+export async function deleteOtherSessions(
+  db: Database,
+  userId: string,
+  keptTokenHash: Buffer,
+): Promise<void> {
+  await db.execute('DELETE FROM sessions WHERE user_id = $1 AND token_hash <> $2', [userId, keptTokenHash]);
+}
+
+interface EmailCodeHashes {
+  emailHash: Buffer;
+  codeHash: Buffer;
+}
+
+export async function insertEmailCode(
+  db: Database,
+  {emailHash, codeHash}: EmailCodeHashes,
+  expiresAt: Date,
+): Promise<void> {
+  await db.execute('INSERT INTO email_codes (email_hash, code_hash, expires_at) VALUES ($1, $2, $3)', [
+    emailHash,
+    codeHash,
+    expiresAt,
+  ]);
+}
+
+export async function hasEmailCode(
+  db: Database,
+  {emailHash, codeHash}: EmailCodeHashes,
+  now: Date,
+): Promise<boolean> {
+  const rowCount = await db.execute(
+    'SELECT FROM email_codes WHERE email_hash = $1 AND code_hash = $2 AND expires_at > $3',
+    [emailHash, codeHash, now],
+  );
+  return rowCount > 0;
+}
+
+/** Returns the number of deleted codes. */
+export function deleteEmailCodes(db: Database, emailHash: Buffer): Promise<number> {
+  return db.execute('DELETE FROM email_codes WHERE email_hash = $1', [emailHash]);
+}
+
+export async function deleteEmailCodesExpiredBefore(db: Database, now: Date): Promise<void> {
+  await db.execute('DELETE FROM email_codes WHERE expires_at <= $1', [now]);
+}

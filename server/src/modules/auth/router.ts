@@ -1,6 +1,16 @@
+import {z} from 'zod';
 import {defineOperation} from '../../http/operation';
-import {credentialsSchema, newSessionSchema, sessionSchema} from './schemas';
-import {signIn} from './service';
+import {sendEmailCode} from './emailCodes';
+import {
+  credentialsSchema,
+  emailCodeRequestSchema,
+  emailCodeSchema,
+  newSessionSchema,
+  passwordResetSchema,
+  sessionSchema,
+  signUpSchema,
+} from './schemas';
+import {getRegistrationStatus, resetPassword, signIn, signUp} from './service';
 import {revokeSession} from './sessions';
 
 export const authOperations = [
@@ -13,6 +23,50 @@ export const authOperations = [
     body: credentialsSchema,
     response: newSessionSchema,
     handleRequest: (dependencies, {body, request}) => signIn(dependencies, body, request.ip ?? ''),
+  }),
+
+  defineOperation({
+    operationId: 'sendEmailCode',
+    summary: 'Mails a one-time code and a link, whether or not the address is registered',
+    method: 'post',
+    path: '/auth/email-code',
+    access: 'public',
+    body: emailCodeRequestSchema,
+    handleRequest: (dependencies, {body, request}) => sendEmailCode(dependencies, body, request.ip ?? ''),
+  }),
+
+  defineOperation({
+    operationId: 'verifyEmailCode',
+    summary: 'Checks a one-time code without using it up',
+    method: 'post',
+    path: '/auth/email-code/verify',
+    access: 'public',
+    body: emailCodeSchema,
+    response: z.object({isRegistered: z.boolean()}),
+    handleRequest: (dependencies, {body, request}) =>
+      getRegistrationStatus(dependencies, body, request.ip ?? ''),
+  }),
+
+  defineOperation({
+    operationId: 'signUp',
+    summary: 'Exchanges a one-time code for a new account without a team',
+    method: 'post',
+    path: '/auth/sign-up',
+    access: 'public',
+    body: signUpSchema,
+    response: newSessionSchema,
+    handleRequest: (dependencies, {body, request}) => signUp(dependencies, body, request.ip ?? ''),
+  }),
+
+  defineOperation({
+    operationId: 'resetPassword',
+    summary: 'Exchanges a one-time code for a new password, and revokes all earlier tokens',
+    method: 'post',
+    path: '/auth/password-reset',
+    access: 'public',
+    body: passwordResetSchema,
+    response: newSessionSchema,
+    handleRequest: (dependencies, {body, request}) => resetPassword(dependencies, body, request.ip ?? ''),
   }),
 
   defineOperation({

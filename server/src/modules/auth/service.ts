@@ -1,34 +1,86 @@
+import type {EmailCode} from '@domain/emailCode';
 import {MINUTE_MS} from '@domain/time';
 import type {Dependencies} from '../../dependencies';
 import {ApiError} from '../../http/apiError';
-import {consumeRateLimit, refundRateLimit, type RateLimit} from '../../http/rateLimit';
-import {findUserWithPasswordHash} from '../users/repository';
-import {verifyPassword} from './passwords';
-import type {Credentials, NewSession} from './schemas';
-import {createSession} from './sessions';
+import {findUserWithPasswordHash, insertUser, updatePasswordHash} from '../users/repository';
+import type {User} from '../users/schemas';
+import {limitFailures, type AttemptLimits} from './attemptLimits';
+import {redeemEmailCode, verifyEmailCode} from './emailCodes';
+import {hashPassword, verifyPassword} from './passwords';
+import type {Credentials, NewSession, PasswordReset, SignUp} from './schemas';
+import {createSession, revokeOtherSessions} from './sessions';
 
-const FAILURES_PER_EMAIL: RateLimit = {name: 'signInPerEmail', maxAttemptCount: 10, windowMs: 15 * MINUTE_MS};
-const FAILURES_PER_IP_ADDRESS: RateLimit = {
-  name: 'signInPerIpAddress',
-  maxAttemptCount: 100,
+const PASSWORD_LIMITS: AttemptLimits = {
+  name: 'signIn',
+  perSubject: 10,
+  perIpAddress: 100,
   windowMs: 15 * MINUTE_MS,
 };
 
-export async function signIn(
+/** Returns the user, or throws `refusal`. */
+export function verifyCredentials(
   dependencies: Dependencies,
   {email, password}: Credentials,
   ipAddress: string,
+  refusal: ApiError,
+): Promise<User> {
+  return limitFailures(dependencies, PASSWORD_LIMITS, {subject: email, ipAddress}, async () => {
+    const row = await findUserWithPasswordHash(dependencies.db, email);
+    const isPasswordValid = await verifyPassword(password, row?.passwordHash ?? null);
+    if (!row || !isPasswordValid) throw refusal;
+    const {passwordHash, ...user} = row;
+    return user;
+  });
+}
+
+export async function signIn(
+  dependencies: Dependencies,
+  credentials: Credentials,
+  ipAddress: string,
 ): Promise<NewSession> {
-  await consumeRateLimit(dependencies, FAILURES_PER_IP_ADDRESS, ipAddress);
-  await consumeRateLimit(dependencies, FAILURES_PER_EMAIL, email);
+  const refusal = new ApiError(401, 'invalid_credentials', 'email or password is incorrect');
+  return createSession(dependencies, await verifyCredentials(dependencies, credentials, ipAddress, refusal));
+}
 
-  const row = await findUserWithPasswordHash(dependencies.db, email);
-  const isPasswordValid = await verifyPassword(password, row?.passwordHash ?? null);
-  if (!row || !isPasswordValid)
-    throw new ApiError(401, 'invalid_credentials', 'email or password is incorrect');
+/** Only the holder of a valid code learns whether the address is registered. */
+export async function getRegistrationStatus(
+  dependencies: Dependencies,
+  emailCode: EmailCode,
+  ipAddress: string,
+): Promise<{isRegistered: boolean}> {
+  await verifyEmailCode(dependencies, emailCode, ipAddress);
+  return {isRegistered: (await findUserWithPasswordHash(dependencies.db, emailCode.email)) !== null};
+}
 
-  await refundRateLimit(dependencies, FAILURES_PER_IP_ADDRESS, ipAddress);
-  await refundRateLimit(dependencies, FAILURES_PER_EMAIL, email);
-  const {passwordHash, ...user} = row;
-  return createSession(dependencies, user);
+export function signUp(
+  dependencies: Dependencies,
+  {email, code, name, password, locale}: SignUp,
+  ipAddress: string,
+): Promise<NewSession> {
+  const {clock} = dependencies;
+  return redeemEmailCode(dependencies, {email, code}, ipAddress, async db => {
+    if (await findUserWithPasswordHash(db, email))
+      throw new ApiError(409, 'already_registered', 'email belongs to an existing account');
+    const createdAt = clock.getNow().toISOString();
+    const user = await insertUser(
+      db,
+      {email, displayName: name, locale, teamId: null, role: 'driver', createdAt},
+      await hashPassword(password),
+    );
+    return createSession({db, clock}, user);
+  });
+}
+
+export function resetPassword(
+  dependencies: Dependencies,
+  {email, code, password}: PasswordReset,
+  ipAddress: string,
+): Promise<NewSession> {
+  return redeemEmailCode(dependencies, {email, code}, ipAddress, async db => {
+    const user = await updatePasswordHash(db, email, await hashPassword(password));
+    if (!user) throw new ApiError(404, 'not_found', 'email belongs to no account');
+    const session = await createSession({db, clock: dependencies.clock}, user);
+    await revokeOtherSessions(db, session);
+    return session;
+  });
 }

@@ -1,10 +1,12 @@
 import {randomBytes} from 'node:crypto';
 import {DAY_MS} from '@domain/time';
+import type {Database} from '../../db/database';
 import type {Dependencies} from '../../dependencies';
 import {hashText} from '../../hash';
 import {findTeam} from '../teams/service';
 import type {User} from '../users/schemas';
 import {
+  deleteOtherSessions,
   deleteSession,
   deleteSessionsExpiredBefore,
   findSessionUser,
@@ -48,6 +50,10 @@ export async function findSession({db, clock}: SessionDependencies, token: strin
 
 export function revokeSession({db}: SessionDependencies, token: string): Promise<void> {
   return deleteSession(db, hashText(token));
+}
+
+export function revokeOtherSessions(db: Database, {user, token}: NewSession): Promise<void> {
+  return deleteOtherSessions(db, user.id, hashText(token));
 }
 
 export function deleteExpiredSessions({db, clock}: SessionDependencies): Promise<void> {

@@ -1,3 +1,5 @@
+import type {Role} from '@domain/account';
+import type {Instant} from '@domain/time';
 import type {Database} from '../../db/database';
 import type {TeamMember} from './schemas';
 
@@ -11,4 +13,52 @@ export function listTeamMembers(db: Database, teamId: string): Promise<TeamMembe
 
 export async function isTeamMember(db: Database, teamId: string, userId: string): Promise<boolean> {
   return (await db.execute('SELECT FROM users WHERE team_id = $1 AND id = $2', [teamId, userId])) > 0;
+}
+
+/** Returns false if the user already has a team. */
+export async function insertMembership(
+  db: Database,
+  teamId: string,
+  userId: string,
+  role: Role,
+): Promise<boolean> {
+  const sql = 'UPDATE users SET team_id = $1, role = $3 WHERE id = $2 AND team_id IS NULL';
+  return (await db.execute(sql, [teamId, userId, role])) > 0;
+}
+
+export async function updateMemberRole(
+  db: Database,
+  teamId: string,
+  userId: string,
+  role: Role,
+): Promise<void> {
+  await db.execute('UPDATE users SET role = $3 WHERE team_id = $1 AND id = $2', [teamId, userId, role]);
+}
+
+/** Turns a member into a former member. */
+export async function deleteMembership(
+  db: Database,
+  teamId: string,
+  userId: string,
+  now: Date,
+): Promise<void> {
+  await db.execute(
+    `WITH former_member AS (
+       INSERT INTO former_members (team_id, user_id, role, removed_at)
+       SELECT team_id, id, role, $3 FROM users WHERE team_id = $1 AND id = $2
+       ON CONFLICT (team_id, user_id) DO UPDATE SET role = excluded.role, removed_at = excluded.removed_at)
+     UPDATE users SET team_id = NULL, role = 'driver' WHERE team_id = $1 AND id = $2`,
+    [teamId, userId, now],
+  );
+}
+
+export function findFormerMembership(
+  db: Database,
+  teamId: string,
+  userId: string,
+): Promise<{role: Role; removedAt: Instant} | null> {
+  return db.queryOptionalRow(
+    'SELECT role, removed_at AS "removedAt" FROM former_members WHERE team_id = $1 AND user_id = $2',
+    [teamId, userId],
+  );
 }

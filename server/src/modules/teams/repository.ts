@@ -20,3 +20,25 @@ export function insertTeam(db: Database, team: Omit<TeamRow, 'id' | 'isSubscribe
 export function findTeamRow(db: Database, teamId: string): Promise<TeamRow | null> {
   return db.queryOptionalRow<TeamRow>(`SELECT ${TEAM_COLUMNS} FROM teams WHERE id = $1`, [teamId]);
 }
+
+export function findTeamRowByInviteCode(db: Database, inviteCode: string): Promise<TeamRow | null> {
+  return db.queryOptionalRow<TeamRow>(`SELECT ${TEAM_COLUMNS} FROM teams WHERE invite_code = $1`, [
+    inviteCode,
+  ]);
+}
+
+export type TeamChanges = Partial<Pick<TeamRow, 'name' | 'inviteCode' | 'isSubscribed' | 'fuelPrices'>>;
+
+export function updateTeamRow(db: Database, teamId: string, changes: TeamChanges): Promise<TeamRow | null> {
+  return db.queryOptionalRow<TeamRow>(
+    `UPDATE teams SET name = COALESCE($2, name), invite_code = COALESCE($3, invite_code),
+       is_subscribed = COALESCE($4, is_subscribed), fuel_prices = COALESCE($5, fuel_prices)
+     WHERE id = $1 RETURNING ${TEAM_COLUMNS}`,
+    [teamId, changes.name, changes.inviteCode, changes.isSubscribed, changes.fuelPrices],
+  );
+}
+
+/** The foreign keys delete the team's data, and leave its users without a team. */
+export async function deleteTeamRow(db: Database, teamId: string): Promise<void> {
+  await db.execute('DELETE FROM teams WHERE id = $1', [teamId]);
+}

@@ -1,6 +1,8 @@
 import {z} from 'zod';
 import {SUBSCRIPTION_STATES} from '@domain/account';
+import {validateFuelPrices} from '@domain/accountRules';
 import type {FuelPrices} from '@domain/cost';
+import {createRefinement} from '@domain/validation';
 import {idSchema, instantSchema} from '../../http/schemas';
 import {userSchema} from '../users/schemas';
 
@@ -10,6 +12,10 @@ const fuelPricesSchema = z.object({
   electric: z.number(),
   lng: z.number(),
 }) satisfies z.ZodType<FuelPrices>;
+
+export const fuelPricesBodySchema = fuelPricesSchema.superRefine(createRefinement(validateFuelPrices));
+
+export const inviteSchema = z.object({inviteCode: z.string()}).meta({id: 'Invite'});
 
 export const teamSchema = z
   .object({

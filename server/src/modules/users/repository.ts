@@ -1,3 +1,4 @@
+import type {Locale} from '@domain/locale';
 import type {Database} from '../../db/database';
 import type {User} from './schemas';
 
@@ -20,4 +21,25 @@ export function findUserWithPasswordHash(
     `SELECT ${USER_COLUMNS}, password_hash AS "passwordHash" FROM users WHERE email = $1`,
     [email],
   );
+}
+
+/** Returns null if no user has `email`. */
+export function updatePasswordHash(db: Database, email: string, passwordHash: string): Promise<User | null> {
+  return db.queryOptionalRow<User>(
+    `UPDATE users SET password_hash = $2 WHERE email = $1 RETURNING ${USER_COLUMNS}`,
+    [email, passwordHash],
+  );
+}
+
+export async function updateDisplayName(db: Database, userId: string, displayName: string): Promise<void> {
+  await db.execute('UPDATE users SET display_name = $2 WHERE id = $1', [userId, displayName]);
+}
+
+export async function updateLocale(db: Database, userId: string, locale: Locale): Promise<void> {
+  await db.execute('UPDATE users SET locale = $2 WHERE id = $1', [userId, locale]);
+}
+
+/** Returns false if the user has a team. */
+export async function deleteUserWithoutTeam(db: Database, userId: string): Promise<boolean> {
+  return (await db.execute('DELETE FROM users WHERE id = $1 AND team_id IS NULL', [userId])) > 0;
 }

@@ -10,6 +10,8 @@ export function useTeamMembers() {
   const {data, error, refetch} = useQuery({
     ...PERSISTED_QUERY_OPTIONS,
     queryKey: TEAM_MEMBERS_QUERY_KEY,
+    // A driver who has just joined must appear when the list is opened.
+    staleTime: 0,
     queryFn: ({signal}) => api.get('/team/members', {signal}),
   });
   return {members: data?.members, error, reload: () => void refetch()};

@@ -1,35 +1,29 @@
-import {useMutation} from '@tanstack/react-query';
+import {useWatch} from 'react-hook-form';
 import {z} from 'zod';
+import type {EmailCodePurpose} from '@domain/emailCode';
+import {existingPasswordSchema} from '@/entities/user/model/formSchemas';
 import {useSession} from '@/entities/user/model/useSession';
 import {useApi} from '@/shared/api/useApi';
-import {useValidatedForm} from '@/shared/forms/useValidatedForm';
+import {useRequestForm} from '@/shared/forms/useRequestForm';
+import {useAppNavigation} from '@/shared/navigation/screenParams';
+import {emailSchema} from './emailSchema';
+import {useOpenSession} from './useOpenSession';
 
-const credentialsSchema = z.object({
-  email: z
-    .string()
-    .trim()
-    .min(1, 'required')
-    .pipe(z.email({pattern: z.regexes.html5Email, error: 'email'})),
-  password: z.string().min(1, 'required'),
-});
+const credentialsSchema = z.object({email: emailSchema, password: existingPasswordSchema});
 
 export function useSignIn() {
   const api = useApi();
-  const {isTokenRejected, startSession} = useSession();
-  const form = useValidatedForm(credentialsSchema, {email: '', password: ''});
-
-  const mutation = useMutation({
-    mutationFn: async (body: z.output<typeof credentialsSchema>) =>
-      startSession(await api.post('/auth/sign-in', {body})),
-  });
-  const submitForm = form.handleSubmit(credentials => mutation.mutate(credentials));
+  const navigation = useAppNavigation();
+  const {isTokenRejected} = useSession();
+  const openSession = useOpenSession();
+  const form = useRequestForm(credentialsSchema, {email: '', password: ''}, async body =>
+    openSession(await api.post('/auth/sign-in', {body})),
+  );
+  const email = useWatch({control: form.control, name: 'email'});
 
   return {
-    control: form.control,
-    isSubmitting: mutation.isPending,
-    error: mutation.error,
-    hasSessionExpired: isTokenRejected && mutation.isIdle,
-    focusPassword: () => form.setFocus('password'),
-    signIn: () => void submitForm(),
+    form,
+    hasSessionExpired: isTokenRejected && !form.error,
+    requestEmailCode: (purpose: EmailCodePurpose) => navigation.navigate('EmailEntry', {purpose, email}),
   };
 }

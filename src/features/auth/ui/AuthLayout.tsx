@@ -1,6 +1,6 @@
 import type {PropsWithChildren} from 'react';
 import {useTranslation} from 'react-i18next';
-import {KeyboardAvoidingView, ScrollView, StatusBar, View} from 'react-native';
+import {KeyboardAvoidingView, ScrollView, StatusBar, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Svg, {Path} from 'react-native-svg';
 import {createThemedStyles, useTheme} from '@/shared/theme/theme';
@@ -9,6 +9,8 @@ import {Logo} from '@/shared/ui/Logo';
 import {Text} from '@/shared/ui/Text';
 
 const ROAD_PATH = 'M130 70H68C36 70 24 88 24 120v16c0 32 16 44 40 46s40 12 40 46V1000';
+// Below this window height, the full brand would push the last buttons off the screen.
+const MIN_FULL_BRAND_HEIGHT = 760;
 
 /** The brand above a sheet that holds a form. */
 export function AuthLayout({children}: PropsWithChildren) {
@@ -16,6 +18,7 @@ export function AuthLayout({children}: PropsWithChildren) {
   const styles = useStyles();
   const {colors} = useTheme();
   const insets = useSafeAreaInsets();
+  const isCompact = useWindowDimensions().height < MIN_FULL_BRAND_HEIGHT;
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
@@ -34,15 +37,19 @@ export function AuthLayout({children}: PropsWithChildren) {
               />
             </Svg>
           </View>
-          <Logo />
-          <Text role="heading" variant="display" color="onBrand" style={styles.name}>
-            {t('common.appName')}
-          </Text>
-          <Text variant="heading" weight="regular" color="onHeaderSecondary">
-            {t('auth.tagline')}
-          </Text>
+          <View style={[styles.identity, isCompact && styles.compactIdentity]}>
+            <Logo size={isCompact ? 52 : 72} />
+            <Text role="heading" variant="display" color="onBrand" allowFontScaling={false}>
+              {t('common.appName')}
+            </Text>
+          </View>
+          {!isCompact && (
+            <Text variant="heading" weight="regular" color="onHeaderSecondary">
+              {t('auth.tagline')}
+            </Text>
+          )}
         </View>
-        <View style={[styles.sheet, {paddingBottom: insets.bottom + 24}]}>{children}</View>
+        <View style={[styles.sheet, {paddingBottom: insets.bottom + 4}]}>{children}</View>
       </ScrollView>
     </KeyboardAvoidingView>
   );
@@ -61,7 +68,8 @@ const useStyles = createThemedStyles(colors => ({
     paddingBottom: 24 + RADII.sheet,
   },
   road: {position: 'absolute', top: 0, right: 0},
-  name: {marginTop: 16},
+  identity: {gap: 16},
+  compactIdentity: {flexDirection: 'row', alignItems: 'center'},
   sheet: {
     gap: 12,
     padding: 24,

@@ -1,42 +1,52 @@
-import Mail from 'lucide-react-native/icons/mail';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {FormPasswordField} from '@/shared/forms/FormPasswordField';
-import {FormTextField} from '@/shared/forms/FormTextField';
 import {Banner} from '@/shared/ui/Banner';
 import {Button} from '@/shared/ui/Button';
 import {ErrorBanner} from '@/shared/ui/ErrorState';
 import {useSignIn} from '../model/useSignIn';
 import {AuthLayout} from './AuthLayout';
+import {EmailField} from './EmailField';
+import {LanguageButton} from './LanguageButton';
 
 export function SignInScreen() {
   const {t} = useTranslation();
-  const {control, isSubmitting, error, hasSessionExpired, focusPassword, signIn} = useSignIn();
+  const {form, hasSessionExpired, requestEmailCode} = useSignIn();
 
   return (
     <AuthLayout>
       {hasSessionExpired && <Banner tone="warning" message={t('errors.unauthorized')} />}
-      <FormTextField
-        control={control}
+      <EmailField
+        control={form.control}
         name="email"
-        label={t('auth.email')}
-        icon={Mail}
-        inputMode="email"
-        autoComplete="email"
-        autoCapitalize="none"
-        autoCorrect={false}
         enterKeyHint="next"
-        onSubmitEditing={focusPassword}
+        onSubmitEditing={() => form.setFocus('password')}
       />
       <FormPasswordField
-        control={control}
+        control={form.control}
         name="password"
         label={t('auth.password')}
         autoComplete="current-password"
         enterKeyHint="done"
-        onSubmitEditing={signIn}
+        onSubmitEditing={form.submitForm}
       />
-      {error && <ErrorBanner error={error} />}
-      <Button label={t('auth.signIn')} isLoading={isSubmitting} onPress={signIn} />
+      <Button
+        isCompact
+        variant="link"
+        label={t('auth.forgotPassword')}
+        onPress={() => requestEmailCode('passwordReset')}
+        style={styles.forgotPassword}
+      />
+      {form.error && <ErrorBanner error={form.error} />}
+      <Button label={t('auth.signIn')} isLoading={form.isSubmitting} onPress={form.submitForm} />
+      <Button
+        variant="secondary"
+        label={t('auth.titles.signUp')}
+        onPress={() => requestEmailCode('signUp')}
+      />
+      <LanguageButton />
     </AuthLayout>
   );
 }
+
+const styles = StyleSheet.create({forgotPassword: {alignSelf: 'flex-end', marginVertical: -10}});

@@ -1,5 +1,7 @@
 import LogOut from 'lucide-react-native/icons/log-out';
+import Settings from 'lucide-react-native/icons/settings';
 import Truck from 'lucide-react-native/icons/truck';
+import Users from 'lucide-react-native/icons/users';
 import {useTranslation} from 'react-i18next';
 import {useMember} from '@/entities/user/model/member';
 import {useSignOut} from '@/entities/user/model/useSignOut';
@@ -42,6 +44,20 @@ export function MoreScreen({navigation}: ScreenProps<'More'>) {
           subtitle={defaultVehicle?.name}
           leading={<IconTile icon={Truck} />}
           onPress={() => navigation.navigate('Vehicles')}
+        />
+        <Divider />
+        <ListRow
+          title={t('team.title')}
+          subtitle={team.name}
+          leading={<IconTile icon={Users} />}
+          onPress={() => navigation.navigate('Team')}
+        />
+        <Divider />
+        <ListRow
+          title={t('settings.title')}
+          subtitle={joinParts(t('settings.language'), t('account.title'))}
+          leading={<IconTile icon={Settings} />}
+          onPress={() => navigation.navigate('Settings')}
         />
         <Divider />
         <ListRow
