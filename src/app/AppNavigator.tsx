@@ -10,6 +10,11 @@ import {useLocaleUpload} from '@/entities/user/model/useLocaleUpload';
 import {useSession} from '@/entities/user/model/useSession';
 import {useEmailCodeLinks} from '@/features/auth/model/useEmailCodeLinks';
 import {CostSummaryScreen} from '@/features/cost-summary/ui/CostSummaryScreen';
+import {DaySummaryScreen} from '@/features/delivery/ui/DaySummaryScreen';
+import {PodCaptureScreen} from '@/features/delivery/ui/PodCaptureScreen';
+import {PodDetailScreen} from '@/features/delivery/ui/PodDetailScreen';
+import {StopDetailScreen} from '@/features/delivery/ui/StopDetailScreen';
+import {StopFailureScreen} from '@/features/delivery/ui/StopFailureScreen';
 import {MoreScreen} from '@/features/more/ui/MoreScreen';
 import {useResumeNavigation} from '@/features/navigation/model/useResumeNavigation';
 import {NavigationScreen} from '@/features/navigation/ui/NavigationScreen';
@@ -80,6 +85,12 @@ export function AppNavigator({initialState}: {initialState?: InitialState}) {
             <Stack.Screen name="CostSummary" component={CostSummaryScreen} />
             <Stack.Screen name="OrderDetail" component={OrderDetailScreen} />
             <Stack.Screen name="OrderEditor" component={OrderEditorScreen} />
+            <Stack.Screen name="StopDetail" component={StopDetailScreen} />
+            <Stack.Screen name="StopFailure" component={StopFailureScreen} />
+            {/* On iOS, the back swipe would take over a signature's stroke. */}
+            <Stack.Screen name="PodCapture" component={PodCaptureScreen} options={{gestureEnabled: false}} />
+            <Stack.Screen name="PodDetail" component={PodDetailScreen} />
+            <Stack.Screen name="DaySummary" component={DaySummaryScreen} />
             <Stack.Screen name="Vehicles" component={VehiclesScreen} />
             <Stack.Screen name="VehicleEditor" component={VehicleEditorScreen} />
             <Stack.Screen name="SyncStatus" component={SyncStatusScreen} />

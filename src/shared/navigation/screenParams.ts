@@ -24,7 +24,10 @@ export type ScreenParams = {
   FuelStations: {routeId: string};
 
   StopDetail: {routeId: string; stopId: string};
+  StopFailure: {routeId: string; stopId: string};
+  PodCapture: {routeId: string; stopId: string};
   PodDetail: {podId: string};
+  DaySummary: {routeId: string};
 
   OrderDetail: {orderId: string};
   OrderEditor: {orderId?: string; templateOrderId?: string};

@@ -1,0 +1,62 @@
+import {useMutation} from '@tanstack/react-query';
+import {useTranslation} from 'react-i18next';
+import {countScannedItems} from '@domain/checklist';
+import {useRouteActions} from '@/entities/route/model/useRouteActions';
+import {useMember} from '@/entities/user/model/member';
+import {useAppNavigation} from '@/shared/navigation/screenParams';
+import {useServices} from '@/shared/services/services';
+import {useConfirm} from '@/shared/ui/ConfirmProvider';
+import {useToast} from '@/shared/ui/ToastProvider';
+import {getStopActions} from './stopActions';
+import {useLeaveStop} from './useLeaveStop';
+import type {StopContext} from './useRouteStop';
+
+/** In +49 (0)30 the bracketed trunk prefix must not be dialled. */
+function getPhoneUrl(phoneNumber: string): string {
+  return `tel:${phoneNumber.replace(/(\d\s*)\(0\)/, '$1').replace(/[^+\d]/g, '')}`;
+}
+
+export function useStopDetail(context: StopContext) {
+  const {t} = useTranslation();
+  const {system} = useServices();
+  const {recordStopEvent} = useRouteActions();
+  const {showError} = useToast();
+  const navigation = useAppNavigation();
+  const requestConfirmation = useConfirm();
+  const leaveStop = useLeaveStop();
+  const member = useMember();
+  const {route, stop, checklist} = context;
+  const params = {routeId: route.id, stopId: stop.id};
+
+  async function confirmUnscannedItems(): Promise<boolean> {
+    const count = checklist.length - countScannedItems(checklist);
+    if (count === 0) return true;
+    return requestConfirmation({
+      title: t('stopDetail.unscanned.title', {count}),
+      message: t('stopDetail.unscanned.message'),
+      confirmLabel: t('stopDetail.unscanned.confirm'),
+    });
+  }
+
+  const completion = useMutation({
+    async mutationFn() {
+      if (!(await confirmUnscannedItems())) return;
+      if (stop.kind === 'delivery') return navigation.navigate('PodCapture', params);
+      await recordStopEvent(route.id, stop.id, {type: 'done'});
+      leaveStop(context, 'done');
+    },
+    onError: showError,
+  });
+
+  return {
+    ...getStopActions(context, member),
+    isCompleting: completion.isPending,
+    completeStop: () => completion.mutate(),
+    reportFailure: () => navigation.navigate('StopFailure', params),
+    startNavigation: () => navigation.popTo('Navigation', {routeId: route.id}),
+    openStop: (stopId: string) => navigation.replace('StopDetail', {...params, stopId}),
+    callContact: (phoneNumber: string) => void system.openUrl(getPhoneUrl(phoneNumber)).catch(showError),
+  };
+}
+
+export type StopDetail = ReturnType<typeof useStopDetail>;
