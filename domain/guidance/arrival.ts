@@ -4,7 +4,7 @@ import type {Course} from './course';
 import type {GuidanceState} from './state';
 import {isAwayFromCourse} from './tracking';
 
-const ARRIVAL_RADIUS_M = 100;
+export const ARRIVAL_RADIUS_M = 100;
 /** With more of the course left, the route only passes near the stop. */
 const MAX_REMAINING_DISTANCE_M = 250;
 /** The offer stays while the vehicle moves about a yard. */

@@ -23,15 +23,27 @@ let cachedPhotos: Promise<Buffer[]> | undefined;
 function drawSignature(name: string): Stroke[] {
   const letters = [...name.replace(' ', '')].slice(0, 11);
   const loops = letters.flatMap((letter, letterIndex) => {
-    const height = /[\p{Lu}bdfhklłt]/u.test(letter) ? 150 - 6 * letterIndex : 30 + (letter.charCodeAt(0) % 5) * 7;
+    const height = /[\p{Lu}bdfhklłt]/u.test(letter)
+      ? 150 - 6 * letterIndex
+      : 30 + (letter.charCodeAt(0) % 5) * 7;
     return Array.from({length: POINTS_PER_LETTER}, (_value, pointIndex) => {
       const phase = pointIndex / POINTS_PER_LETTER;
       const rise = height * Math.sin(Math.PI * phase) ** 2;
       const advance = 36 * (letterIndex + phase);
-      return {x: Math.round(70 + advance + 0.12 * height * Math.sin(2 * Math.PI * phase) + 0.35 * rise), y: Math.round(225 - rise - 0.08 * advance)};
+      return {
+        x: Math.round(70 + advance + 0.12 * height * Math.sin(2 * Math.PI * phase) + 0.35 * rise),
+        y: Math.round(225 - rise - 0.08 * advance),
+      };
     });
   });
-  return [[...loops, {x: 490, y: 195}, {x: 545, y: 150}], [{x: 130, y: 262}, {x: 300, y: 226}, {x: 480, y: 222}]];
+  return [
+    [...loops, {x: 490, y: 195}, {x: 545, y: 150}],
+    [
+      {x: 130, y: 262},
+      {x: 300, y: 226},
+      {x: 480, y: 222},
+    ],
+  ];
 }
 
 export function createSamplePod(order: OrderFields, stopIndex: number, scannedAt: Instant): PodFields {
@@ -42,12 +54,22 @@ export function createSamplePod(order: OrderFields, stopIndex: number, scannedAt
     signaturePath: createSignaturePath(drawSignature(handover.signerName)),
     photoIds: [randomUUID(), randomUUID()],
     location: {lat: delivery.lat, lon: delivery.lon, accuracyM: 6},
-    consignment: createConsignment(order, delivery, barcodes.map(barcode => ({barcode, scannedAt, isExpected: true}))),
+    consignment: createConsignment(
+      order,
+      delivery,
+      barcodes.map(barcode => ({barcode, scannedAt, isExpected: true})),
+    ),
   };
 }
 
-export async function storeSamplePhotos(transaction: TeamTransaction, {podId, fields}: MutationOfType<'recordPod'>): Promise<void> {
-  cachedPhotos ??= Promise.all([GOODS_PICTURES.cartons, GOODS_PICTURES.label].map(svg => sharp(Buffer.from(svg)).jpeg().toBuffer()));
+export async function storeSamplePhotos(
+  transaction: TeamTransaction,
+  {podId, fields}: MutationOfType<'recordPod'>,
+): Promise<void> {
+  cachedPhotos ??= Promise.all(
+    [GOODS_PICTURES.cartons, GOODS_PICTURES.label].map(svg => sharp(Buffer.from(svg)).jpeg().toBuffer()),
+  );
   const photos = await cachedPhotos;
-  for (const [index, photoId] of fields.photoIds.entries()) await storePhoto(transaction, {podId, photoId}, getItem(photos, index));
+  for (const [index, photoId] of fields.photoIds.entries())
+    await storePhoto(transaction, {podId, photoId}, getItem(photos, index));
 }

@@ -2,10 +2,11 @@ import {randomUUID} from 'node:crypto';
 import {getItem} from '@domain/arrays';
 import {NO_HAZMAT} from '@domain/hazmat';
 import {createOrderStop, type OrderFields} from '@domain/order';
-import {createPlaceStop, type RouteStop, type Stop} from '@domain/stop';
+import {createPlaceStop, type Stop} from '@domain/stop';
 import type {Mutation, MutationBody} from '@domain/sync/mutation';
 import {formatInstant, HOUR_MS, MINUTE_MS, type Instant} from '@domain/time';
 import {SEED_USERS} from './accounts';
+import {createSamplePod} from './sampleProof';
 import type {SampleOrder, SampleRoute, Scenario, WindowHours} from './scenarios';
 import type {SiteName, Sites} from './sites';
 import {SEED_VEHICLES} from './vehicles';
@@ -64,7 +65,15 @@ function createOrderFields(
   };
 }
 
-function createRouteMutations(context: SeedContext, route: SampleRoute, orderStops: RouteStop[]): Mutation[] {
+function createRouteMutations(
+  context: SeedContext,
+  route: SampleRoute,
+  orders: (OrderFields & {id: string})[],
+): Mutation[] {
+  const orderStops = [
+    ...orders.map(order => createOrderStop(order, 'pickup')),
+    ...orders.map(order => createOrderStop(order, 'delivery')),
+  ];
   const routeId = randomUUID();
   const {depot} = context.sites;
   const {name, ...start} = depot;
@@ -85,14 +94,23 @@ function createRouteMutations(context: SeedContext, route: SampleRoute, orderSto
       drivenMin: route.vehicle === 'truck' ? 0 : null,
     },
   });
-  const events = (route.outcomes ?? []).map((event, index) =>
-    createMutation(context, route.startHours + (index + 1) * HOURS_PER_STOP, {
-      type: 'recordStopEvent',
+  const events = (route.outcomes ?? []).flatMap((event, stopIndex) => {
+    const hourCount = route.startHours + (stopIndex + 1) * HOURS_PER_STOP;
+    const {id: stopId, kind, orderId} = getItem(stops, stopIndex);
+    const order = event.type === 'done' ? orders.find(({id}) => id === orderId) : undefined;
+    const scans = (order?.barcodes ?? []).map<MutationBody>(barcode => ({
+      type: 'recordScan',
       routeId,
-      stopId: getItem(stops, index).id,
-      event,
-    }),
-  );
+      stopId,
+      barcode,
+    }));
+    const fields =
+      order && kind === 'delivery' && createSamplePod(order, stopIndex, addHours(context, hourCount));
+    const outcome: MutationBody = fields
+      ? {type: 'recordPod', routeId, stopId, podId: randomUUID(), fields}
+      : {type: 'recordStopEvent', routeId, stopId, event};
+    return [...scans, outcome].map(body => createMutation(context, hourCount, body));
+  });
   return [creation, ...events];
 }
 
@@ -106,9 +124,5 @@ export function createScenarioMutations(
   const orderMutations = orders.map(({id, ...fields}) =>
     createMutation(context, entryHours, {type: 'saveOrder', orderId: id, fields}),
   );
-  if (!route) return orderMutations;
-
-  const pickups = orders.map(order => createOrderStop(order, 'pickup'));
-  const deliveries = orders.map(order => createOrderStop(order, 'delivery'));
-  return [...orderMutations, ...createRouteMutations(context, route, [...pickups, ...deliveries])];
+  return route ? [...orderMutations, ...createRouteMutations(context, route, orders)] : orderMutations;
 }

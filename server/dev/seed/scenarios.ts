@@ -121,6 +121,7 @@ export const SCENARIOS = {
         pickupHours: [-24, -22],
         deliveryHours: [-23, -20],
         weightKg: 6300,
+        barcodes: ['00340123450000000116', '00340123450000000123', '00340123450000000130'],
         notes: 'Milk powder in sacks.',
       },
       {

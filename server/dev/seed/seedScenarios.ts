@@ -5,9 +5,11 @@ import {listOrderRows} from '../../src/modules/orders/repository';
 import {processPlanRequests} from '../../src/modules/routes/planRequests';
 import {listRoutes} from '../../src/modules/routes/repository';
 import {recordChanges, runTeamTransaction, type TeamTransaction} from '../../src/modules/sync/changeLog';
-import {executeMutation, type Author} from '../../src/modules/sync/executeMutation';
+import {executeMutation} from '../../src/modules/sync/executeMutation';
+import {loadRouteProof} from '../../src/modules/sync/storeProof';
 import {SEED_TEAM_ID, SEED_USERS} from './accounts';
 import {createScenarioMutations} from './scenarioMutations';
+import {storeSamplePhotos} from './sampleProof';
 import {SCENARIOS, type Scenario} from './scenarios';
 import {getSeedSites, type Sites} from './sites';
 
@@ -20,8 +22,6 @@ interface SeededScenario extends ScenarioIds {
   /** The state directly after seeding. A difference shows that a developer has worked with the scenario. */
   snapshot: string;
 }
-
-const AUTHOR: Author = {actor: {id: SEED_USERS.dispatcher.id, role: 'dispatcher'}, trialExpiredAt: null};
 
 async function readScenarioState({db, teamId}: TeamTransaction, {orderIds, routeIds}: ScenarioIds) {
   const orderRows = await listOrderRows(db, teamId, orderIds);
@@ -40,6 +40,8 @@ async function deleteScenario(
   {orderIds, routeIds}: ScenarioIds,
 ): Promise<void> {
   const {db, teamId} = transaction;
+  const proofs = [];
+  for (const routeId of routeIds) proofs.push(await loadRouteProof(transaction, routeId));
   await db.execute('DELETE FROM routes WHERE team_id = $1 AND id = ANY($2)', [teamId, routeIds]);
   await db.execute('DELETE FROM orders WHERE team_id = $1 AND id = ANY($2)', [teamId, orderIds]);
   const createRemovals = (entityType: EntityType, ids: string[]) =>
@@ -48,6 +50,14 @@ async function deleteScenario(
     ...createRemovals('orders', orderIds),
     ...createRemovals('routes', routeIds),
     ...createRemovals('plans', routeIds),
+    ...createRemovals(
+      'pods',
+      proofs.flatMap(({pods}) => pods.map(({id}) => id)),
+    ),
+    ...createRemovals(
+      'scanLists',
+      proofs.flatMap(({scanLists}) => scanLists.map(({id}) => id)),
+    ),
   ]);
 }
 
@@ -57,7 +67,15 @@ async function insertScenario(
   sites: Sites,
 ): Promise<SeededScenario> {
   const mutations = createScenarioMutations({sites, now: transaction.now}, scenario);
-  for (const mutation of mutations) await executeMutation(transaction, AUTHOR, mutation);
+  for (const mutation of mutations) {
+    const role = scenario.route && 'stopId' in mutation ? scenario.route.driver : 'dispatcher';
+    await executeMutation(
+      transaction,
+      {actor: {id: SEED_USERS[role].id, role}, trialExpiredAt: null},
+      mutation,
+    );
+    if (mutation.type === 'recordPod') await storeSamplePhotos(transaction, mutation);
+  }
   const ids = {
     orderIds: mutations.flatMap(mutation => (mutation.type === 'saveOrder' ? [mutation.orderId] : [])),
     routeIds: mutations.flatMap(mutation => (mutation.type === 'createRoute' ? [mutation.routeId] : [])),

@@ -17,8 +17,9 @@ export const podOperations = [
     method: 'put',
     path: '/pods/{podId}/photos/{photoId}',
     access: 'driver',
-    // The POD that lists the photo has already been checked against the trial.
+    // The POD that lists the photo has already been checked against the trial and the membership.
     isAllowedAfterTrial: true,
+    isAllowedAfterRemoval: true,
     params: photoParamsSchema,
     upload: {fieldName: 'image', maxByteCount: MAX_PHOTO_BYTE_COUNT},
     handleRequest: (dependencies, {caller, params, file}) => receivePhoto(dependencies, caller, params, file),

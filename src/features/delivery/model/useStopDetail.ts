@@ -1,6 +1,7 @@
 import {useMutation} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
 import {countScannedItems} from '@domain/checklist';
+import {createPhoneUrl} from '@domain/phoneUrl';
 import {useRouteActions} from '@/entities/route/model/useRouteActions';
 import {useMember} from '@/entities/user/model/member';
 import {useAppNavigation} from '@/shared/navigation/screenParams';
@@ -10,11 +11,6 @@ import {useToast} from '@/shared/ui/ToastProvider';
 import {getStopActions} from './stopActions';
 import {useLeaveStop} from './useLeaveStop';
 import type {StopContext} from './useRouteStop';
-
-/** In +49 (0)30 the bracketed trunk prefix must not be dialled. */
-function getPhoneUrl(phoneNumber: string): string {
-  return `tel:${phoneNumber.replace(/(\d\s*)\(0\)/, '$1').replace(/[^+\d]/g, '')}`;
-}
 
 export function useStopDetail(context: StopContext) {
   const {t} = useTranslation();
@@ -55,7 +51,7 @@ export function useStopDetail(context: StopContext) {
     reportFailure: () => navigation.navigate('StopFailure', params),
     startNavigation: () => navigation.popTo('Navigation', {routeId: route.id}),
     openStop: (stopId: string) => navigation.replace('StopDetail', {...params, stopId}),
-    callContact: (phoneNumber: string) => void system.openUrl(getPhoneUrl(phoneNumber)).catch(showError),
+    callContact: (phoneNumber: string) => void system.openUrl(createPhoneUrl(phoneNumber)).catch(showError),
   };
 }
 
