@@ -5,11 +5,11 @@ import type {Place} from '@domain/place';
 import {useFormatters} from '@/shared/i18n/useFormatters';
 import {Banner} from '@/shared/ui/Banner';
 import {Button} from '@/shared/ui/Button';
+import {FullScreenModal} from '@/shared/ui/FullScreenModal';
 import {IconTile} from '@/shared/ui/IconTile';
 import {ListRow} from '@/shared/ui/ListRow';
 import {Screen} from '@/shared/ui/Screen';
 import {useMapPin} from '../model/useMapPin';
-import {FullScreenModal} from './FullScreenModal';
 import {PinMap} from './PinMap';
 
 interface GatePickerProps {

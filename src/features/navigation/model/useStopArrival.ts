@@ -18,6 +18,7 @@ export function useStopArrival({route, openStops}: Assignment): (stop: RouteStop
     if (isOrderStopKind(kind)) return navigation.navigate('StopDetail', {routeId: route.id, stopId});
     await recordStopEvent(route.id, stopId, {type: 'done'});
     if (openStops.length > 1) showToast({message: joinParts(name, t('stop.statuses.done'))});
+    else if (route.stops.some(stop => stop.orderId)) navigation.replace('DaySummary', {routeId: route.id});
   }
 
   return stop => void recordArrival(stop).catch(showError);
