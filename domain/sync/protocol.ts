@@ -57,6 +57,17 @@ export interface SyncResponse {
   isReset: boolean;
 }
 
+/** A page that leaves the client's cache and cursor as they are. */
+export function createEmptyPage(cursor: string | null): Omit<SyncResponse, 'results'> {
+  const none = {updated: [], removedIds: []};
+  return {
+    changes: {orders: none, routes: none, plans: none, scanLists: none, pods: none},
+    cursor: cursor ?? '',
+    hasMore: false,
+    isReset: false,
+  };
+}
+
 export function indexById<Entity extends {id: string}>(entities: readonly Entity[]): Map<string, Entity> {
   return new Map(entities.map(entity => [entity.id, entity]));
 }

@@ -34,6 +34,7 @@ import {useTheme} from '@/shared/theme/theme';
 import {ACCOUNT_SCREENS, SIGN_IN_SCREENS, TEAM_SETUP_SCREENS} from './accountScreens';
 import {RootScreenLayout} from './RootScreenLayout';
 import {Stack} from './Stack';
+import {useFormerTeamCleanup} from './useFormerTeamCleanup';
 
 export function AppNavigator({initialState}: {initialState?: InitialState}) {
   const {session} = useSession();
@@ -42,6 +43,7 @@ export function AppNavigator({initialState}: {initialState?: InitialState}) {
   const resumeNavigation = useResumeNavigation(navigationRef);
   useAccountRefresh();
   useLocaleUpload();
+  useFormerTeamCleanup();
   useEmailCodeLinks(navigationRef);
 
   const theme = useMemo(

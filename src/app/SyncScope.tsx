@@ -4,7 +4,9 @@ import {AppState} from 'react-native';
 import {createStore, useStore} from 'zustand';
 import {indexById} from '@domain/sync/protocol';
 import {useMember} from '@/entities/user/model/member';
+import {ACCOUNT_QUERY_KEY} from '@/entities/user/model/useAccountRefresh';
 import {FLEET_QUERY_KEY, useFleet} from '@/entities/vehicle/model/useFleet';
+import {hasErrorCode} from '@/shared/api/apiError';
 import {useApi} from '@/shared/api/useApi';
 import {useServices} from '@/shared/services/services';
 import {getMemberDirectory, useMemberStorage} from '@/shared/storage/memberStorage';
@@ -58,6 +60,11 @@ export function SyncScope({children}: PropsWithChildren) {
   const queryClient = useQueryClient();
   const engine = useMemberSyncEngine();
   const isLoaded = useStore(engine.store, state => state.isLoaded);
+  const isRemoved = useStore(engine.store, state => hasErrorCode(state.error, 'team_required'));
+
+  useEffect(() => {
+    if (isRemoved) void queryClient.invalidateQueries({queryKey: ACCOUNT_QUERY_KEY});
+  }, [isRemoved, queryClient]);
 
   // `api` changes with the token, which resumes a scheduler that a 401 has paused.
   useEffect(() => startSyncScheduler(engine), [api, engine]);

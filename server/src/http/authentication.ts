@@ -47,7 +47,12 @@ async function findMember(
   if (teamId === team?.id) return {token, user, team};
   if (!isAllowedAfterRemoval) return null;
 
-  const membership = await findFormerMembership(dependencies.db, teamId, user.id);
+  const membership = await findFormerMembership(
+    dependencies.db,
+    teamId,
+    user.id,
+    dependencies.clock.getNow(),
+  );
   const formerTeam = membership && (await findTeam(dependencies, teamId));
   if (!formerTeam) return null;
   return {

@@ -1,14 +1,24 @@
 import type {RouteRecord} from '@domain/route';
 import {applyMutation} from '@domain/sync/applyMutation';
 import {MutationError, type Mutation, type MutationContext} from '@domain/sync/mutation';
-import {getEarlierInstant} from '@domain/time';
+import {getEarlierInstant, type Instant} from '@domain/time';
 import {insertStopEvent} from '../routes/repository';
 import {isTeamMember} from '../teams/members';
 import type {TeamTransaction} from './changeLog';
 import {loadMutationEntities, type LoadedEntities} from './loadEntities';
 import {storeEffect} from './storeEffect';
 
-export type Author = Pick<MutationContext, 'actor' | 'trialExpiredAt'>;
+export interface Author extends Pick<MutationContext, 'actor' | 'trialExpiredAt'> {
+  /** Set for a former member. */
+  removedAt?: Instant;
+}
+
+const PROOF_TYPES: Mutation['type'][] = ['recordStopEvent', 'recordScan', 'removeScan', 'recordPod'];
+
+function requireEarlierProof({type, createdAt}: Mutation, removedAt: Instant): void {
+  if (!PROOF_TYPES.includes(type) || createdAt > removedAt)
+    throw new MutationError('team_required', `Only proof from before removedAt ${removedAt} is accepted`);
+}
 
 /** The app's copies of the fleet and the team may be out of date, so only the server checks these references. */
 async function requireReferences(
@@ -38,6 +48,7 @@ export async function executeMutation(
     ...clientMutation,
     createdAt: getEarlierInstant(clientMutation.createdAt, now.toISOString()),
   };
+  if (author.removedAt) requireEarlierProof(mutation, author.removedAt);
   const entities = await loadMutationEntities(transaction, mutation);
   const effect = applyMutation({...entities, ...author}, mutation);
   if (mutation.type === 'createRoute' || mutation.type === 'updateRoute') {

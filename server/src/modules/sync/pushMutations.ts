@@ -75,12 +75,13 @@ async function executeInIsolation(
 /** Applies `mutations` in order under the team's lock, then calculates the plans that they have made necessary. */
 export async function pushMutations(
   dependencies: Dependencies,
-  {team, user}: Member,
+  {team, user, removedAt}: Member,
   {deviceId, mutations}: {deviceId: string; mutations: readonly unknown[]},
 ): Promise<MutationResult[]> {
   if (mutations.length === 0) return [];
   const author = {
     actor: user,
+    removedAt,
     trialExpiredAt: team.subscriptionState === 'expired' ? team.trialEndsAt : null,
   };
   const logger = dependencies.logger.child({deviceId});

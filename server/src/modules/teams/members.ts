@@ -1,7 +1,10 @@
 import type {Role} from '@domain/account';
-import type {Instant} from '@domain/time';
+import {DAY_MS, type Instant} from '@domain/time';
 import type {Database} from '../../db/database';
 import type {TeamMember} from './schemas';
+
+// A phone dates its own proof, so a former member's right to upload it must end.
+const PROOF_UPLOAD_PERIOD_MS = 30 * DAY_MS;
 
 export function listTeamMembers(db: Database, teamId: string): Promise<TeamMember[]> {
   return db.queryRows<TeamMember>(
@@ -52,13 +55,16 @@ export async function deleteMembership(
   );
 }
 
+/** Returns null after `PROOF_UPLOAD_PERIOD_MS`. */
 export function findFormerMembership(
   db: Database,
   teamId: string,
   userId: string,
+  now: Date,
 ): Promise<{role: Role; removedAt: Instant} | null> {
   return db.queryOptionalRow(
-    'SELECT role, removed_at AS "removedAt" FROM former_members WHERE team_id = $1 AND user_id = $2',
-    [teamId, userId],
+    `SELECT role, removed_at AS "removedAt" FROM former_members
+     WHERE team_id = $1 AND user_id = $2 AND removed_at > $3`,
+    [teamId, userId, new Date(now.getTime() - PROOF_UPLOAD_PERIOD_MS)],
   );
 }

@@ -13,7 +13,7 @@ interface ZipEntry {
 }
 
 /** The binary column of each table that holds JPEG images. Each image becomes a file. */
-export const IMAGE_COLUMNS: Partial<Record<string, string>> = {};
+export const IMAGE_COLUMNS: Partial<Record<string, string>> = {pod_photos: 'jpeg'};
 
 // A route's plan can exceed 1 MB, and an image several.
 const JSON_PAGE_ROW_COUNT = 50;
