@@ -75,11 +75,12 @@ test('a swipe deletes a draft, and Undo restores it', async ({app, page}) => {
   await app.selectOption(/^Draft/);
   const cards = page.getByTestId('order-card');
   const draftCount = Number((await app.getText(/^Draft \d+$/).innerText()).replace('Draft', ''));
+  await cards.first().hover();
   const {x, y, width} = await cards.first().boundingBox();
 
-  await page.mouse.move(x + width - 8, y + 8);
+  await page.mouse.move(x + width - 8, y + 24);
   await page.mouse.down();
-  await page.mouse.move(x + 8, y + 8, {steps: 10});
+  await page.mouse.move(x + 8, y + 24, {steps: 10});
   await page.mouse.up();
 
   await expect(cards).toHaveCount(draftCount - 1);

@@ -1,4 +1,5 @@
 import Barcode from 'lucide-react-native/icons/barcode';
+import Signature from 'lucide-react-native/icons/signature';
 import Weight from 'lucide-react-native/icons/weight';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -7,6 +8,7 @@ import type {Order} from '@domain/order';
 import {getWindowStatus} from '@domain/schedule';
 import {HazmatPlate} from '@/entities/order/ui/HazmatPlate';
 import {OrderStatusChip} from '@/entities/order/ui/OrderStatusChip';
+import {useOrderPods} from '@/entities/pod/model/usePods';
 import {WindowStatusChip} from '@/entities/stop/ui/WindowStatusChip';
 import {useFormatters} from '@/shared/i18n/useFormatters';
 import {Card} from '@/shared/ui/Card';
@@ -32,9 +34,10 @@ export const OrderCard = memo(function OrderCard({order, epochMs, now}: OrderCar
   const {pickup, delivery} = useOrderProgress(order, now);
   const lateStop = [pickup, delivery].find(stop => stop.eta && getWindowStatus(stop.eta, stop) === 'late');
   const failReason = pickup.failReason ?? delivery.failReason;
+  const hasPod = useOrderPods(order.id).length > 0;
   const barcodeCount = order.barcodes.length;
 
-  const card = (
+  const renderCard = (isSwiping: boolean) => (
     <Card
       variant="list"
       testID="order-card"
@@ -42,7 +45,9 @@ export const OrderCard = memo(function OrderCard({order, epochMs, now}: OrderCar
       onAccessibilityAction={({nativeEvent}) => {
         if (nativeEvent.actionName === 'delete') void deleteOrder();
       }}
-      onPress={openOrder}
+      onPress={() => {
+        if (!isSwiping) openOrder();
+      }}
       style={styles.card}>
       <Row align="flex-start" justify="space-between">
         <Text variant="heading" numberOfLines={2}>
@@ -59,12 +64,13 @@ export const OrderCard = memo(function OrderCard({order, epochMs, now}: OrderCar
           </Column>
         )}
         <HazmatPlate order={order} />
+        {hasPod && <Chip icon={Signature} label={t('orders.proof')} />}
         {lateStop && <WindowStatusChip stop={lateStop} eta={lateStop.eta} />}
         {failReason && <Chip tone="danger" label={t(`stop.failReasons.${failReason}`)} />}
       </Row>
     </Card>
   );
-  return canDelete ? <SwipeToDelete onDelete={deleteOrder}>{card}</SwipeToDelete> : card;
+  return canDelete ? <SwipeToDelete onDelete={deleteOrder}>{renderCard}</SwipeToDelete> : renderCard(false);
 });
 
 const styles = StyleSheet.create({card: {gap: 10, paddingVertical: 14}});

@@ -10,6 +10,8 @@ import type {RouteStop} from '@domain/stop';
 import {useOrder} from '@/entities/order/model/useOrders';
 import {HazmatPlate} from '@/entities/order/ui/HazmatPlate';
 import {OrderStatusChip} from '@/entities/order/ui/OrderStatusChip';
+import {OrderPodCards} from '@/entities/pod/ui/OrderPodCards';
+import {TrialBanner} from '@/entities/user/ui/TrialBanner';
 import {useNow} from '@/shared/lib/useNow';
 import {useAppNavigation, type ScreenProps} from '@/shared/navigation/screenParams';
 import {Banner} from '@/shared/ui/Banner';
@@ -65,9 +67,7 @@ function OrderDetail({order}: {order: Order}) {
           </Row>
         </>
       }
-      banner={
-        commands.isReadOnly && <Banner isFullWidth tone="warning" message={t('errors.trial_expired')} />
-      }
+      banner={commands.isReadOnly && <TrialBanner />}
       footer={
         commands.canPlan && (
           <Button
@@ -78,6 +78,7 @@ function OrderDetail({order}: {order: Order}) {
         )
       }>
       {route && isFailed && <FailureBanner stops={[pickup, delivery]} />}
+      <OrderPodCards orderId={order.id} />
       {route && <OrderRouteCard route={route} />}
       <StopDetailsCard kind="pickup" stop={pickup} />
       <StopDetailsCard kind="delivery" stop={delivery} />

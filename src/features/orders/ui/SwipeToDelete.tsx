@@ -11,7 +11,7 @@ import {Text} from '@/shared/ui/Text';
 interface SwipeToDeleteProps {
   /** The row slides back when this resolves to false. */
   onDelete: () => Promise<boolean>;
-  children: ReactNode;
+  children: (isSwiping: boolean) => ReactNode;
 }
 
 /** Calls `onDelete` when the row is released beyond half of its width. */
@@ -44,17 +44,15 @@ export function SwipeToDelete({onDelete, children}: SwipeToDeleteProps) {
     <Swipeable
       ref={swipeableRef}
       overshootRight={false}
-      childrenContainerStyle={isSwiping && styles.swipedRow}
       renderRightActions={renderBackground}
       onSwipeableOpenStartDrag={() => setIsSwiping(true)}
       onSwipeableClose={() => setIsSwiping(false)}
       onSwipeableWillOpen={() => void deleteRow()}>
-      {children}
+      {children(isSwiping)}
     </Swipeable>
   );
 }
 
 const useStyles = createThemedStyles(colors => ({
   background: {paddingHorizontal: 24, borderRadius: RADII.listCard, backgroundColor: colors.dangerBackground},
-  swipedRow: {pointerEvents: 'none'},
 }));

@@ -1,5 +1,7 @@
 import Globe from 'lucide-react-native/icons/globe';
 import Lock from 'lucide-react-native/icons/lock';
+import Phone from 'lucide-react-native/icons/phone';
+import Timer from 'lucide-react-native/icons/timer';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import type {OrderStopKind, Stop} from '@domain/stop';
@@ -94,21 +96,21 @@ function StopFields({kind}: {kind: OrderStopKind}) {
         )}
       </OrderField>
       <WindowFields kind={kind} />
-      <FieldRow>
-        <OrderTextField
-          name={`${kind}.serviceMin`}
-          label={t(`order.serviceTimes.${kind}`)}
-          unit={t('unitSymbols.minute')}
-          inputMode="numeric"
-          selectTextOnFocus
-        />
-        <OrderTextField
-          name={`${kind}.contactPhone`}
-          label={t('orderForm.contactPhone')}
-          placeholder={t('orderForm.optional')}
-          inputMode="tel"
-        />
-      </FieldRow>
+      <OrderTextField
+        name={`${kind}.serviceMin`}
+        label={t(`order.serviceTimes.${kind}`)}
+        icon={Timer}
+        unit={t('unitSymbols.minute')}
+        inputMode="numeric"
+        selectTextOnFocus
+      />
+      <OrderTextField
+        name={`${kind}.contactPhone`}
+        label={t('orderForm.contactPhone')}
+        icon={Phone}
+        placeholder={t('orderForm.optional')}
+        inputMode="tel"
+      />
     </>
   );
 }
