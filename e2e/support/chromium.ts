@@ -4,9 +4,9 @@ import path from 'node:path';
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 function findChromium() {
-  const candidatePaths = process.env.PATH.split(path.delimiter).flatMap(directory =>
-    EXECUTABLE_NAMES.map(name => path.join(directory, name)),
-  );
+  const candidatePaths = (process.env.PATH ?? '')
+    .split(path.delimiter)
+    .flatMap(directory => EXECUTABLE_NAMES.map(name => path.join(directory, name)));
   const executablePath = process.env.CHROMIUM_PATH ?? candidatePaths.find(fs.existsSync);
   if (!executablePath)
     throw new Error(`None of ${EXECUTABLE_NAMES.join(', ')} is on PATH. Set CHROMIUM_PATH.`);

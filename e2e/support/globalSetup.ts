@@ -12,7 +12,7 @@ export default async function startServers() {
   const previewConfig = createPreviewConfig(api.url, 'production');
   await build(previewConfig);
   const previewServer = await preview({...previewConfig, preview: {port: 0}});
-  process.env.PLAYWRIGHT_TEST_BASE_URL = previewServer.resolvedUrls.local[0];
+  process.env.PLAYWRIGHT_TEST_BASE_URL = previewServer.resolvedUrls?.local[0];
 
   return async () => {
     await previewServer.close();
