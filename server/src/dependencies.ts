@@ -11,6 +11,7 @@ import {createEmbeddedEngine} from './modules/routing/engine/embeddedEngine';
 import {createHttpEngine} from './modules/routing/engine/httpEngine';
 import type {RoutingEngine} from './modules/routing/engine/routingEngine';
 import {createPathCache, type PathCache} from './modules/routing/path/pathCache';
+import {createOcrEngine, type OcrEngine} from './modules/scans/ocr/ocrEngine';
 import {createTileStore, type TileStore} from './modules/tiles/tileStore';
 import {loadTariffs, type Tariffs} from './modules/tolls/tariffs';
 
@@ -27,6 +28,7 @@ export interface Dependencies {
   solverPool: SolverPool;
   tariffs: Tariffs;
   tileStore: TileStore;
+  ocrEngine: OcrEngine;
 }
 
 export interface OpenDependencies extends Dependencies {
@@ -42,6 +44,7 @@ export async function openDependencies(
   const clock = overrides.clock ?? systemClock;
   const mailer = overrides.mailer ?? createSmtpMailer(config);
   const db = await openDatabase(config.DATABASE_URL, logger);
+  const ocrEngine = overrides.ocrEngine ?? createOcrEngine(logger);
   const tileStore = overrides.tileStore ?? createTileStore(config.TILES_PATH);
   const solverPool = overrides.solverPool ?? createSolverPool(logger);
   const routingEngine =
@@ -63,8 +66,10 @@ export async function openDependencies(
     solverPool,
     tariffs: overrides.tariffs ?? loadTariffs(),
     tileStore,
+    ocrEngine,
     async close() {
       tileStore.close();
+      await ocrEngine.close();
       await routingEngine.close();
       await solverPool.close();
       await db.close();

@@ -5,12 +5,14 @@ import {deleteExpiredEmailCodes} from './modules/auth/emailCodes';
 import {deleteExpiredSessions} from './modules/auth/sessions';
 import {compactOldPlans} from './modules/routes/compactPlans';
 import {PLAN_RETRY_DELAY_MS, processDuePlanRequests} from './modules/routes/planRequests';
+import {deleteExpiredScans} from './modules/scans/service';
 import {trafficPollingJob} from './modules/traffic/pollTrafficFeeds';
 
 export const jobs: Job[] = [
   {name: 'deleteExpiredRateLimits', intervalMs: HOUR_MS, run: deleteExpiredRateLimits},
   {name: 'deleteExpiredEmailCodes', intervalMs: HOUR_MS, run: deleteExpiredEmailCodes},
   {name: 'deleteExpiredSessions', intervalMs: HOUR_MS, run: deleteExpiredSessions},
+  {name: 'deleteExpiredScans', intervalMs: HOUR_MS, run: deleteExpiredScans},
   {name: 'processDuePlanRequests', intervalMs: PLAN_RETRY_DELAY_MS, run: processDuePlanRequests},
   {name: 'compactOldPlans', intervalMs: MINUTE_MS, run: compactOldPlans},
   trafficPollingJob,

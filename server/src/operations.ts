@@ -6,6 +6,7 @@ import {healthOperations} from './modules/health/router';
 import {planningOperations} from './modules/planning/router';
 import {podOperations} from './modules/pods/router';
 import {routingOperations} from './modules/routing/router';
+import {scanOperations} from './modules/scans/router';
 import {syncOperations} from './modules/sync/router';
 import {teamOperations} from './modules/teams/router';
 import {tileOperations} from './modules/tiles/router';
@@ -19,6 +20,7 @@ export const operations: Operation[] = [
   ...vehicleOperations,
   ...syncOperations,
   ...podOperations,
+  ...scanOperations,
   ...geocodeOperations,
   ...routingOperations,
   ...planningOperations,

@@ -15,6 +15,7 @@ import {PodCaptureScreen} from '@/features/delivery/ui/PodCaptureScreen';
 import {PodDetailScreen} from '@/features/delivery/ui/PodDetailScreen';
 import {StopDetailScreen} from '@/features/delivery/ui/StopDetailScreen';
 import {StopFailureScreen} from '@/features/delivery/ui/StopFailureScreen';
+import {InvoiceScanScreen} from '@/features/invoice-scan/ui/InvoiceScanScreen';
 import {MoreScreen} from '@/features/more/ui/MoreScreen';
 import {useResumeNavigation} from '@/features/navigation/model/useResumeNavigation';
 import {NavigationScreen} from '@/features/navigation/ui/NavigationScreen';
@@ -87,6 +88,7 @@ export function AppNavigator({initialState}: {initialState?: InitialState}) {
             <Stack.Screen name="CostSummary" component={CostSummaryScreen} />
             <Stack.Screen name="OrderDetail" component={OrderDetailScreen} />
             <Stack.Screen name="OrderEditor" component={OrderEditorScreen} />
+            <Stack.Screen name="InvoiceScan" component={InvoiceScanScreen} />
             <Stack.Screen name="StopDetail" component={StopDetailScreen} />
             <Stack.Screen name="StopFailure" component={StopFailureScreen} />
             {/* On iOS, the back swipe would take over a signature's stroke. */}

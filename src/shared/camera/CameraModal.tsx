@@ -11,7 +11,7 @@ import {Button} from '@/shared/ui/Button';
 import {FullScreenModal} from '@/shared/ui/FullScreenModal';
 import {Icon} from '@/shared/ui/Icon';
 import {IconButton} from '@/shared/ui/IconButton';
-import {Row} from '@/shared/ui/Layout';
+import {Column, Row} from '@/shared/ui/Layout';
 import {Text} from '@/shared/ui/Text';
 import type {CameraState} from './useCameraState';
 
@@ -20,13 +20,23 @@ interface CameraModalProps {
   camera: CameraState;
   /** Says what the user can do without the camera. */
   fallbackMessage: string;
+  /** Buttons for those alternatives. */
+  fallbackActions?: ReactNode;
   controls: ReactNode;
   onClose: () => void;
   /** The camera view and its overlay. They are mounted only while the camera is available. */
   children: ReactNode;
 }
 
-function CameraProblem({camera, message}: {camera: CameraState; message: string}) {
+function CameraProblem({
+  camera,
+  message,
+  actions,
+}: {
+  camera: CameraState;
+  message: string;
+  actions: ReactNode;
+}) {
   const {t} = useTranslation();
   const {permissions} = useServices();
   const styles = useStyles();
@@ -39,16 +49,31 @@ function CameraProblem({camera, message}: {camera: CameraState; message: string}
       <Text color="onHeaderSecondary" align="center">
         {message}
       </Text>
-      {camera.isDenied ? (
-        <Button isCompact label={t('common.openSettings')} onPress={() => void permissions.openSettings()} />
-      ) : (
-        <Button isCompact label={t('common.retry')} onPress={camera.retry} />
-      )}
+      <Column gap={12}>
+        {actions}
+        {camera.isDenied ? (
+          <Button
+            isCompact
+            label={t('common.openSettings')}
+            onPress={() => void permissions.openSettings()}
+          />
+        ) : (
+          <Button isCompact label={t('common.retry')} onPress={camera.retry} />
+        )}
+      </Column>
     </ScrollView>
   );
 }
 
-export function CameraModal({title, camera, fallbackMessage, controls, onClose, children}: CameraModalProps) {
+export function CameraModal({
+  title,
+  camera,
+  fallbackMessage,
+  fallbackActions,
+  controls,
+  onClose,
+  children,
+}: CameraModalProps) {
   const {t} = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -75,7 +100,7 @@ export function CameraModal({title, camera, fallbackMessage, controls, onClose, 
         <View style={styles.preview}>
           {camera.isAvailable && children}
           {(camera.isDenied || camera.hasFailed) && (
-            <CameraProblem camera={camera} message={fallbackMessage} />
+            <CameraProblem camera={camera} message={fallbackMessage} actions={fallbackActions} />
           )}
         </View>
         {controls}

@@ -1,5 +1,5 @@
 import {useMutation} from '@tanstack/react-query';
-import {useRef} from 'react';
+import {useRef, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -18,6 +18,7 @@ interface PhotoCameraModalProps {
   subject: PhotoSubject;
   /** Says what the user can do without the camera. */
   fallbackMessage: string;
+  fallbackActions?: ReactNode;
   /** Receives the URI of a temporary JPEG file. A rejection is shown above the shutter. */
   onPhoto: (uri: string) => void | Promise<void>;
   onClose: () => void;

@@ -1,0 +1,18 @@
+-- Up Migration
+CREATE TABLE invoice_scans (
+  team_id uuid NOT NULL REFERENCES teams ON DELETE CASCADE,
+  id uuid NOT NULL DEFAULT gen_random_uuid(),
+  jpeg bytea NOT NULL,
+  fields jsonb NOT NULL,
+  confidence double precision NOT NULL CHECK (confidence BETWEEN 0 AND 1),
+  created_at timestamptz NOT NULL,
+  PRIMARY KEY (team_id, id)
+);
+
+-- A scan is confirmed when an order refers to it.
+CREATE INDEX orders_source_scan_index ON orders (team_id, (record ->> 'sourceScanId'))
+  WHERE record ->> 'sourceScanId' IS NOT NULL;
+
+-- Down Migration
+DROP INDEX orders_source_scan_index;
+DROP TABLE invoice_scans;

@@ -1,0 +1,100 @@
+import {getLastItem, sumBy} from '@domain/arrays';
+import {parseDecimal, parseGroupedNumber} from '@domain/numberText';
+import type {ScanField} from '@domain/scan';
+import {CERTAINTY, createField} from './confidence';
+import {findLabel, getTextAfterLabel, type LabelledValue} from './labels';
+import {isSameRow, listColumnSegments, listSegmentsRightOf, takeWhile, type Segment} from './segments';
+
+const NUMBER = String.raw`(\d+(?:[ .,'’]\d{3})*(?:[.,]\d+)?)`;
+const UNIT = String.raw`(?:kgs?|кг|(t|to|tons?|tonnes?|tonnen|т))`;
+const WHOLE_QUANTITY = new RegExp(String.raw`^(?:in )?\W*(?:(?:kg|кг)\W+)?${NUMBER} ?${UNIT}?\.?$`, 'iu');
+const QUANTITY_WITH_UNIT = new RegExp(String.raw`${NUMBER} ?${UNIT}(?!\p{L})`, 'iu');
+const MAX_HEADER_LINE_COUNT = 3;
+
+function parseWeight(source: Segment | null | undefined, pattern: RegExp): LabelledValue<number> | null {
+  const [, numberText, tonneUnit] = pattern.exec(source?.text ?? '') ?? [];
+  if (!source || !numberText) return null;
+  const value = tonneUnit ? parseDecimal(numberText) : parseGroupedNumber(numberText);
+  return value ? {value: tonneUnit ? Math.round(value * 1000) : value, source} : null;
+}
+
+function createWeightField({value, source}: LabelledValue<number>, labelText: string): ScanField<number> {
+  // Some systems print kilograms with three decimals, so "6.400" is not certain to be 6400.
+  const hasAmbiguousSeparator = /(?<![\d.,])\d+[.,]\d{3}(?![\d.,])/.test(source.text);
+  const hasUnit = QUANTITY_WITH_UNIT.test(source.text) || /kg|кг/i.test(labelText);
+  return createField(
+    value,
+    [source],
+    hasUnit && !hasAmbiguousSeparator ? CERTAINTY.labelled : CERTAINTY.ambiguous,
+  );
+}
+
+function isInTotalRow(segments: readonly Segment[], cell: Segment): boolean {
+  return segments.some(segment => isSameRow(segment, cell) && findLabel(segment, ['total', 'grossWeight']));
+}
+
+/** Returns the printed total of a table column, or else the sum of its cells. */
+function readColumnWeight(segments: readonly Segment[], header: Segment): ScanField<number> | null {
+  const column = listColumnSegments(segments, header, 'below', Infinity).map(cell =>
+    parseWeight(cell, WHOLE_QUANTITY),
+  );
+  const firstIndex = column.findIndex(cell => cell !== null);
+  if (firstIndex === -1 || firstIndex > MAX_HEADER_LINE_COUNT) return null;
+
+  const cells = takeWhile(column.slice(firstIndex), cell => cell !== null).filter(cell => cell !== null);
+  const lastCell = getLastItem(cells);
+  const precedingSum = sumBy(cells.slice(0, -1), cell => cell.value);
+  if (
+    cells.length === 1 ||
+    Math.abs(precedingSum - lastCell.value) < 1 ||
+    isInTotalRow(segments, lastCell.source)
+  )
+    return createWeightField(lastCell, header.text);
+  return createField(
+    precedingSum + lastCell.value,
+    cells.map(cell => cell.source),
+    CERTAINTY.inferred,
+  );
+}
+
+function listLabelledWeights(
+  segments: readonly Segment[],
+  term: 'grossWeight' | 'weight',
+): ScanField<number>[] {
+  return segments.flatMap(segment => {
+    const label = findLabel(segment, [term]);
+    if (!label) return [];
+    const inlineText = getTextAfterLabel(segment, label);
+    const weight =
+      parseWeight(inlineText, WHOLE_QUANTITY) ??
+      parseWeight(inlineText, QUANTITY_WITH_UNIT) ??
+      parseWeight(listSegmentsRightOf(segments, segment)[0], WHOLE_QUANTITY);
+    return weight ? createWeightField(weight, segment.text) : (readColumnWeight(segments, segment) ?? []);
+  });
+}
+
+function listTotalRowWeights(segments: readonly Segment[]): ScanField<number>[] {
+  return segments
+    .flatMap(segment => parseWeight(segment, QUANTITY_WITH_UNIT) ?? [])
+    .filter(({source}) => isInTotalRow(segments, source))
+    .map(weight => createWeightField(weight, ''));
+}
+
+/** Of several weights, the largest is the likeliest to be that of the whole shipment. */
+function selectWeight(weights: readonly ScanField<number>[], certainty: number): ScanField<number> | null {
+  const [largest] = weights.toSorted((left, right) => right.value - left.value);
+  if (!largest) return null;
+  const isUnanimous = weights.every(({value}) => value === largest.value);
+  return {
+    ...largest,
+    confidence: Math.min(largest.confidence, isUnanimous ? certainty : CERTAINTY.conflicting),
+  };
+}
+
+export function extractWeight(segments: readonly Segment[]): ScanField<number> | null {
+  return (
+    selectWeight(listLabelledWeights(segments, 'grossWeight'), CERTAINTY.labelled) ??
+    selectWeight(listLabelledWeights(segments, 'weight'), CERTAINTY.ambiguous) ??
+    selectWeight(listTotalRowWeights(segments), CERTAINTY.inferred)
+  );
+}

@@ -1,0 +1,118 @@
+import {getItem, getLastItem} from '@domain/arrays';
+import type {Box, Word} from '../ocr/recognizedPage';
+
+/** Adjacent words on one baseline: a line of one column, or a table cell. */
+export interface Segment extends Box {
+  words: Word[];
+  /** The words, joined by single spaces. */
+  text: string;
+  /** The unit of all layout distances, so that rules do not depend on the font size or the resolution. */
+  textHeight: number;
+}
+
+const MAX_WORD_GAP = 1.6;
+const COLUMN_TOLERANCE = 2.5;
+const MIN_WORD_HEIGHT_PX = 8;
+
+export function createSegment(words: Word[]): Segment {
+  const heights = words.map(word => word.bottom - word.top).sort((left, right) => left - right);
+  return {
+    words,
+    text: words.map(word => word.text).join(' '),
+    textHeight: getItem(heights, Math.floor(heights.length * 0.6)),
+    left: getItem(words, 0).left,
+    right: getLastItem(words).right,
+    top: Math.min(...words.map(word => word.top)),
+    bottom: Math.max(...words.map(word => word.bottom)),
+  };
+}
+
+export function getCenterY({top, bottom}: Box): number {
+  return (top + bottom) / 2;
+}
+
+export function isSameRow(first: Segment, second: Segment): boolean {
+  return (
+    Math.abs(getCenterY(first) - getCenterY(second)) < 0.6 * Math.max(first.textHeight, second.textHeight)
+  );
+}
+
+function isNextWord(segment: Segment, word: Segment): boolean {
+  const gap = (word.left - segment.right) / Math.max(segment.textHeight, word.textHeight);
+  return gap < MAX_WORD_GAP && isSameRow(segment, word);
+}
+
+export function hasAlphanumeric(text: string): boolean {
+  return /[\p{L}\d]/u.test(text);
+}
+
+/** Specks and the remains of table borders. */
+function isNoise({text, confidence, top, bottom}: Word): boolean {
+  if (hasAlphanumeric(text))
+    return bottom - top < MIN_WORD_HEIGHT_PX || (text.length <= 2 && confidence < 0.3);
+  return confidence < 0.3;
+}
+
+/** Returns the segments from top to bottom. */
+export function groupWords(words: readonly Word[]): Segment[] {
+  const segments: Segment[] = [];
+  for (const word of words.filter(word => !isNoise(word)).sort((left, right) => left.left - right.left)) {
+    const wordSegment = createSegment([word]);
+    const index = segments.findIndex(segment => isNextWord(segment, wordSegment));
+    if (index === -1) segments.push(wordSegment);
+    else segments[index] = createSegment([...getItem(segments, index).words, word]);
+  }
+  return segments.sort((left, right) => getCenterY(left) - getCenterY(right));
+}
+
+/** Returns the nearest first. */
+export function listSegmentsRightOf(segments: readonly Segment[], origin: Segment): Segment[] {
+  return segments
+    .filter(segment => segment.left > origin.left && isSameRow(segment, origin))
+    .sort((left, right) => left.left - right.left);
+}
+
+/** True for left-aligned, right-aligned and centred text. */
+export function isSameColumn(first: Segment, second: Segment): boolean {
+  const tolerance = COLUMN_TOLERANCE * Math.max(first.textHeight, second.textHeight);
+  const overlap = Math.min(first.right, second.right) - Math.max(first.left, second.left);
+  const minWidth = Math.min(first.right - first.left, second.right - second.left);
+  return Math.abs(first.left - second.left) < tolerance || overlap > minWidth / 2;
+}
+
+/** Returns the blank space between two lines in text heights. */
+export function getLineGap(first: Segment, second: Segment): number {
+  return Math.abs(getCenterY(second) - getCenterY(first)) / Math.max(first.textHeight, second.textHeight) - 1;
+}
+
+/** Returns the lines of the column of `origin`, nearest first, up to the first gap above `maxLineGap`. */
+export function listColumnSegments(
+  segments: readonly Segment[],
+  origin: Segment,
+  direction: 'above' | 'below',
+  maxLineGap: number,
+): Segment[] {
+  const candidates =
+    direction === 'below'
+      ? segments.filter(segment => getCenterY(segment) > getCenterY(origin))
+      : segments.filter(segment => getCenterY(segment) < getCenterY(origin)).reverse();
+  const column = candidates.filter(segment => isSameColumn(origin, segment) && !isSameRow(origin, segment));
+  return takeWhile(
+    column,
+    (segment, index) => getLineGap(column[index - 1] ?? origin, segment) <= maxLineGap,
+  );
+}
+
+export function takeWhile<Item>(
+  items: readonly Item[],
+  predicate: (item: Item, index: number) => boolean,
+): Item[] {
+  const endIndex = items.findIndex((item, index) => !predicate(item, index));
+  return items.slice(0, endIndex === -1 ? undefined : endIndex);
+}
+
+/** Returns null if no word remains. */
+export function sliceSegment({words}: Segment, startIndex: number, endIndex?: number): Segment | null {
+  const remainingWords = words.slice(startIndex, endIndex);
+  return remainingWords.length > 0 ? createSegment(remainingWords) : null;
+}

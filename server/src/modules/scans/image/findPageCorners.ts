@@ -1,0 +1,74 @@
+import {getPixel, resizeImage, type GrayImage} from './grayImage';
+import {removeDarkDetail} from './morphology';
+
+export interface Point {
+  x: number;
+  y: number;
+}
+
+/** Clockwise from the top left. */
+export type PageCorners = [Point, Point, Point, Point];
+
+const THUMBNAIL_SIZE_PX = 480;
+const PRINT_RADIUS_PX = 7;
+const MIN_EDGE_CONTRAST = 0.08;
+const MIN_PAGE_AREA_FRACTION = 0.3;
+const MAX_BORDER_PIXEL_COUNT = 20;
+
+function getPoint({width}: GrayImage, index: number): Point {
+  return {x: index % width, y: Math.floor(index / width)};
+}
+
+function getBorderDistance(image: GrayImage, index: number): number {
+  const {x, y} = getPoint(image, index);
+  return Math.min(x, y, image.width - 1 - x, image.height - 1 - y);
+}
+
+function isEdge(image: GrayImage, index: number): boolean {
+  if (getBorderDistance(image, index) === 0) return true;
+  const gradient = Math.hypot(
+    getPixel(image, index + 1) - getPixel(image, index - 1),
+    getPixel(image, index + image.width) - getPixel(image, index - image.width),
+  );
+  return gradient > MIN_EDGE_CONTRAST * (getPixel(image, index) + 10);
+}
+
+/** Returns the pixel indexes of each area that edges enclose. */
+function listRegions(image: GrayImage): number[][] {
+  const isExcluded = Array.from(image.data, (_value, index) => isEdge(image, index));
+  const regions: number[][] = [];
+  for (let seedIndex = 0; seedIndex < isExcluded.length; seedIndex++) {
+    if (isExcluded[seedIndex]) continue;
+    isExcluded[seedIndex] = true;
+    const region = [seedIndex];
+    for (const index of region) {
+      for (const neighborIndex of [index - 1, index + 1, index - image.width, index + image.width]) {
+        if (isExcluded[neighborIndex]) continue;
+        isExcluded[neighborIndex] = true;
+        region.push(neighborIndex);
+      }
+    }
+    regions.push(region);
+  }
+  return regions;
+}
+
+/** Returns null unless the whole outline of the page is inside the photo. */
+export async function findPageCorners(photo: GrayImage): Promise<PageCorners | null> {
+  const thumbnail = removeDarkDetail(await resizeImage(photo, THUMBNAIL_SIZE_PX), PRINT_RADIUS_PX);
+  const pageRegion = listRegions(thumbnail).find(
+    region =>
+      region.length >= MIN_PAGE_AREA_FRACTION * thumbnail.data.length &&
+      region.filter(index => getBorderDistance(thumbnail, index) === 1).length < MAX_BORDER_PIXEL_COUNT,
+  );
+  if (!pageRegion) return null;
+
+  const points = pageRegion.map(index => getPoint(thumbnail, index));
+  const scale = photo.width / thumbnail.width;
+  function findCorner(signX: number, signY: number): Point {
+    const getExtent = ({x, y}: Point) => signX * x + signY * y;
+    const corner = points.reduce((best, point) => (getExtent(point) > getExtent(best) ? point : best));
+    return {x: (corner.x + 0.5) * scale, y: (corner.y + 0.5) * scale};
+  }
+  return [findCorner(-1, -1), findCorner(1, -1), findCorner(1, 1), findCorner(-1, 1)];
+}

@@ -1,0 +1,77 @@
+import fs from 'node:fs/promises';
+import os from 'node:os';
+import {Tinypool} from 'tinypool';
+import {MINUTE_MS} from '@domain/time';
+import {ApiError} from '../../../http/apiError';
+import type {Logger} from '../../../logger';
+import {getWorkerPath} from '../../../paths';
+import type {OcrTask, OcrTaskResult} from '../../../workers/ocr';
+import {createLanguageDirectory} from './languageData';
+import type {RecognizedPage} from './recognizedPage';
+import {createInvalidImageError, validateImage} from './validateImage';
+
+export interface OcrResult {
+  page: RecognizedPage;
+  /** The photo, upright, reduced and without metadata. */
+  jpeg: Buffer;
+}
+
+export interface OcrEngine {
+  /** Aborting `signal` removes the image from the queue, or ends the process that is reading it. */
+  recognizeImage(image: Buffer, signal: AbortSignal): Promise<OcrResult>;
+  listProcessIds(): number[];
+  close(): Promise<void>;
+}
+
+/** A process takes up to 550 MB. A longer queue would outlast the app's timeout. */
+const MAX_PROCESS_COUNT = Math.min(4, Math.ceil(os.availableParallelism() / 2));
+const DEFAULT_POOL_LIMITS = {maxProcessCount: MAX_PROCESS_COUNT, maxQueueLength: 2 * MAX_PROCESS_COUNT};
+
+/** Runs Tesseract in child processes, which start on demand and end when idle. */
+export function createOcrEngine(
+  logger: Logger,
+  {maxProcessCount, maxQueueLength} = DEFAULT_POOL_LIMITS,
+): OcrEngine {
+  let languageDirectory: string | undefined;
+  let pendingTaskCount = 0;
+  const pool = new Tinypool({
+    filename: getWorkerPath('ocr'),
+    runtime: 'child_process',
+    minThreads: 0,
+    maxThreads: maxProcessCount,
+    idleTimeout: 5 * MINUTE_MS,
+  });
+  pool.on('error', (error: unknown) => logger.warn({err: error}, 'Idle OCR process exited'));
+
+  async function runTask(task: OcrTask, signal: AbortSignal): Promise<OcrTaskResult> {
+    if (pendingTaskCount >= maxProcessCount + maxQueueLength)
+      throw new ApiError(503, 'scan_busy', `OCR queue is full at maxQueueLength ${maxQueueLength}`);
+    pendingTaskCount++;
+    try {
+      return (await pool.run(task, {signal})) as OcrTaskResult;
+    } catch (error) {
+      if (signal.aborted) throw new ApiError(422, 'scan_unreadable', 'OCR was cancelled or timed out');
+      logger.error({err: error}, 'OCR process failed');
+      throw new ApiError(503, 'service_unavailable', 'OCR process failed');
+    } finally {
+      pendingTaskCount--;
+    }
+  }
+
+  return {
+    async recognizeImage(image, signal) {
+      await validateImage(image);
+      languageDirectory ??= createLanguageDirectory();
+      const result = await runTask({imageBase64: image.toString('base64'), languageDirectory}, signal);
+      if (!result) throw createInvalidImageError();
+      return {page: result.page, jpeg: Buffer.from(result.jpegBase64, 'base64')};
+    },
+
+    listProcessIds: () => pool.threads.map(worker => worker.threadId),
+
+    async close() {
+      await pool.destroy();
+      if (languageDirectory) await fs.rm(languageDirectory, {recursive: true, force: true});
+    },
+  };
+}
