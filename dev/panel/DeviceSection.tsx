@@ -1,5 +1,6 @@
 import {useStore} from 'zustand';
 import type {PermissionName} from '@/shared/services/permissions';
+import {spokenTextStore} from '../services/speechRecognition';
 import {simulatorStore} from '../simulator/simulatorStore';
 
 const PERMISSION_NAMES: PermissionName[] = ['location', 'camera', 'microphone'];
@@ -31,6 +32,12 @@ export function DeviceSection() {
           Deny {name}
         </button>
       ))}
+      <input
+        aria-label="What the microphone hears"
+        title="What the microphone hears"
+        defaultValue={spokenTextStore.getState()}
+        onChange={event => spokenTextStore.setState(event.target.value)}
+      />
     </section>
   );
 }

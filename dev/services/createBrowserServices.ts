@@ -12,6 +12,7 @@ import {permissions} from './permissions';
 import {power} from './power';
 import {SafeAreaProvider} from './SafeAreaProvider';
 import {sharing} from './sharing';
+import {speechRecognition} from './speechRecognition';
 import {speechSynthesis} from './speechSynthesis';
 import {storage} from './storage';
 import {system} from './system';
@@ -32,6 +33,7 @@ export async function createBrowserServices(): Promise<Services> {
     power,
     secureStorage: storage,
     sharing,
+    speechRecognition,
     speechSynthesis,
     system,
     BarcodeCamera,

@@ -14,6 +14,17 @@ const httpUrlListSchema = z
   .transform(text => text.trim().split(/[,\s]+(?=https?:)/))
   .pipe(z.array(httpUrlSchema))
   .default([]);
+const jsonObjectSchema = z
+  .string()
+  .transform((text, context): unknown => {
+    try {
+      return JSON.parse(text);
+    } catch {
+      context.addIssue('expected a JSON object');
+      return z.NEVER;
+    }
+  })
+  .pipe(z.record(z.string(), z.unknown()));
 
 const configSchema = z.object({
   DATABASE_URL: z.url({protocol: /^postgres(ql)?$/}),
@@ -31,6 +42,7 @@ const configSchema = z.object({
   LLM_BASE_URL: httpUrlSchema.optional(),
   LLM_MODEL: z.string().optional(),
   LLM_API_KEY: z.string().optional(),
+  LLM_EXTRA_BODY: jsonObjectSchema.optional(),
 });
 
 export type Config = z.output<typeof configSchema>;

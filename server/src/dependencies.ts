@@ -5,6 +5,7 @@ import type {Database} from './db/database';
 import {createFeedClient, type FeedClient} from './feeds/feedClient';
 import {createLogger, type Logger} from './logger';
 import {createSmtpMailer, type Mailer} from './mail/mailer';
+import {createLanguageModel, type LanguageModel} from './modules/assistant/model/languageModel';
 import {createGeocoder, type Geocoder} from './modules/geocode/geocoder';
 import {createSolverPool, type SolverPool} from './modules/planning/solverPool';
 import {createEmbeddedEngine} from './modules/routing/engine/embeddedEngine';
@@ -23,6 +24,8 @@ export interface Dependencies {
   feedClient: FeedClient;
   geocoder: Geocoder;
   mailer: Mailer;
+  /** Null when the assistant answers from its knowledge base alone. */
+  languageModel: LanguageModel | null;
   routingEngine: RoutingEngine;
   pathCache: PathCache;
   solverPool: SolverPool;
@@ -61,6 +64,9 @@ export async function openDependencies(
     feedClient: overrides.feedClient ?? createFeedClient(),
     geocoder: overrides.geocoder ?? createGeocoder(db),
     mailer,
+    languageModel:
+      overrides.languageModel ??
+      (config.LLM_BASE_URL ? createLanguageModel(config.LLM_BASE_URL, config) : null),
     routingEngine,
     pathCache: overrides.pathCache ?? createPathCache(),
     solverPool,

@@ -1,5 +1,6 @@
 import type {Operation} from './http/operation';
 import {accountOperations} from './modules/accounts/router';
+import {assistantOperations} from './modules/assistant/router';
 import {authOperations} from './modules/auth/router';
 import {geocodeOperations} from './modules/geocode/router';
 import {healthOperations} from './modules/health/router';
@@ -24,5 +25,6 @@ export const operations: Operation[] = [
   ...geocodeOperations,
   ...routingOperations,
   ...planningOperations,
+  ...assistantOperations,
   ...tileOperations,
 ];

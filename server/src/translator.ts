@@ -31,10 +31,14 @@ function getTexts(locale: Locale): Map<string, string> {
   return texts;
 }
 
+export function fillPlaceholders(text: string, values: Record<string, string | number>): string {
+  return text.replace(/\{\{(\w+)\}\}/g, (_match, name: string) => String(values[name]));
+}
+
 export function createTranslator(locale: Locale): Translate {
   return (key, values = {}) => {
     const text = getTexts(locale).get(key) ?? getTexts(DEFAULT_LOCALE).get(key);
     if (text === undefined) throw new RangeError(`key ${key} is missing from locale ${DEFAULT_LOCALE}`);
-    return text.replace(/\{\{(\w+)\}\}/g, (_match, name: string) => String(values[name]));
+    return fillPlaceholders(text, values);
   };
 }

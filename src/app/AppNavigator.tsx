@@ -8,6 +8,7 @@ import {useMemo} from 'react';
 import {useAccountRefresh} from '@/entities/user/model/useAccountRefresh';
 import {useLocaleUpload} from '@/entities/user/model/useLocaleUpload';
 import {useSession} from '@/entities/user/model/useSession';
+import {AssistantScreen} from '@/features/assistant/ui/AssistantScreen';
 import {useEmailCodeLinks} from '@/features/auth/model/useEmailCodeLinks';
 import {CostSummaryScreen} from '@/features/cost-summary/ui/CostSummaryScreen';
 import {DaySummaryScreen} from '@/features/delivery/ui/DaySummaryScreen';
@@ -75,6 +76,7 @@ export function AppNavigator({initialState}: {initialState?: InitialState}) {
               <Stack.Screen name="Today" component={TodayScreen} />
               <Stack.Screen name="Orders" component={OrdersScreen} />
               <Stack.Screen name="Routes" component={RoutesScreen} />
+              <Stack.Screen name="Assistant" component={AssistantScreen} />
               <Stack.Screen name="More" component={MoreScreen} />
             </Stack.Group>
             <Stack.Screen name="RoutePreview" component={RoutePreviewScreen} />

@@ -20,6 +20,7 @@ import {permissions} from './permissions';
 import {createPowerService} from './power';
 import {secureStorage} from './secureStorage';
 import {createSharing} from './sharing';
+import {speechRecognition} from './speechRecognition';
 import {speechSynthesis} from './speechSynthesis';
 import {system} from './system';
 
@@ -39,6 +40,7 @@ export function createDeviceServices(): Services {
     power: createPowerService(),
     secureStorage,
     sharing: createSharing(files.cache),
+    speechRecognition,
     speechSynthesis,
     storage: createAsyncStorage('gabarit'),
     system,

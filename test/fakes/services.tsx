@@ -7,6 +7,7 @@ import {createFakeMotionSensors, createFakePower, createFakeSpeechSynthesis} fro
 import {createFakeLinks} from './links';
 import {createFakeMap} from './map';
 import {createFakeNetwork} from './network';
+import {createFakeSpeechRecognition} from './speechRecognition';
 import {createFakeStorage} from './storage';
 
 const SAFE_AREA_METRICS = {
@@ -62,6 +63,7 @@ export function createFakeServices() {
       shareFile: jest.fn(async () => undefined),
       downloadFile: jest.fn(),
     },
+    speechRecognition: createFakeSpeechRecognition(),
     speechSynthesis: createFakeSpeechSynthesis(),
     storage: createFakeStorage(),
     system: {

@@ -14,10 +14,12 @@ interface InactivityOptions {
  */
 export async function sendWithInactivityTimeout<Result>(
   sendRequest: (options: InactivityOptions) => Promise<Result>,
+  cancelSignal?: AbortSignal,
 ): Promise<Result> {
   const controller = new AbortController();
   const startTimer = () => setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
   let timer = startTimer();
+  cancelSignal?.addEventListener('abort', () => controller.abort());
 
   function restartTimer(): void {
     clearTimeout(timer);
@@ -33,7 +35,7 @@ export async function sendWithInactivityTimeout<Result>(
       onDownloadProgress: restartTimer,
     });
   } catch (error) {
-    if (!controller.signal.aborted) throw error;
+    if (!controller.signal.aborted || cancelSignal?.aborted) throw error;
     throw new ApiError({code: 'needs_connection', message: `No progress for ${REQUEST_TIMEOUT_MS} ms`}, null);
   } finally {
     clearTimeout(timer);

@@ -13,6 +13,7 @@ import type {MotionSensors} from './motionSensors';
 import type {Permissions} from './permissions';
 import type {PowerService} from './power';
 import type {Sharing} from './sharing';
+import type {SpeechRecognition} from './speechRecognition';
 import type {SpeechSynthesis} from './speechSynthesis';
 import type {KeyValueStorage, SecureStorage} from './storage';
 import type {SystemService} from './system';
@@ -32,6 +33,7 @@ export interface Services {
   power: PowerService;
   secureStorage: SecureStorage;
   sharing: Sharing;
+  speechRecognition: SpeechRecognition;
   speechSynthesis: SpeechSynthesis;
   storage: KeyValueStorage;
   system: SystemService;

@@ -1,0 +1,89 @@
+import {getItem} from '@domain/arrays';
+import {DEFAULT_LOCALE, type Locale} from '@domain/locale';
+import {createDrivenTimeParser} from './drivenTime';
+import {listKnowledgeLocales, readLanguageFile} from './languageFile';
+import {createLanguageScorer, splitLetterRuns} from './languageProfile';
+import {createTopicRanker, type RankedTopic} from './topicIndex';
+import type {TopicId} from './topics';
+
+export interface Interpretation {
+  /** The language of the question, and of the answer. */
+  locale: Locale;
+  /** Set when the question asks for a break calculation, which then outranks `topicId`. */
+  drivenMin: number | null;
+  /** Null when no topic matches well and clearly best. */
+  topicId: TopicId | null;
+  /** The plausible topics, best first. */
+  candidateIds: TopicId[];
+}
+
+const MIN_ANSWER_SCORE = 0.45;
+const MIN_SCORE_RATIO = 1.08;
+const MIN_CANDIDATE_SCORE = 0.28;
+const MAX_CANDIDATE_COUNT = 3;
+/** In words. Another language must lead the user's by more than this. */
+const USER_LOCALE_BONUS = 0.6;
+const CALCULATION_TOPIC_IDS: TopicId[] = [
+  'breaks',
+  'splitBreak',
+  'dailyDriving',
+  'weeklyDriving',
+  'dailyRest',
+];
+
+const KNOWLEDGE_LOCALES = listKnowledgeLocales();
+
+/** A language is read and indexed on first use, so the number of languages does not delay the start. */
+function memoizeByLocale<Value>(createValue: (locale: Locale) => Value): (locale: Locale) => Value {
+  const values = new Map<Locale, Value>();
+  return locale => {
+    const value = values.get(locale) ?? createValue(locale);
+    values.set(locale, value);
+    return value;
+  };
+}
+
+export const getLanguageFile = memoizeByLocale(readLanguageFile);
+const getLanguageScorer = memoizeByLocale(locale => createLanguageScorer(getLanguageFile(locale)));
+const getTopicRanker = memoizeByLocale(locale => createTopicRanker(getLanguageFile(locale)));
+const getDrivenTimeParser = memoizeByLocale(locale =>
+  createDrivenTimeParser(getLanguageFile(locale).calculation),
+);
+
+export function selectKnowledgeLocale(userLocale: Locale): Locale {
+  return KNOWLEDGE_LOCALES.includes(userLocale) ? userLocale : DEFAULT_LOCALE;
+}
+
+function detectLocale(question: string, preferredLocale: Locale): Locale {
+  const words = splitLetterRuns(question);
+  let best = {locale: preferredLocale, score: getLanguageScorer(preferredLocale)(words) + USER_LOCALE_BONUS};
+  for (const locale of KNOWLEDGE_LOCALES) {
+    // No score exceeds the word count, so the remaining languages need not be loaded.
+    if (best.score >= words.length) break;
+    const score = getLanguageScorer(locale)(words);
+    if (score > best.score) best = {locale, score};
+  }
+  return best.locale;
+}
+
+function selectTopic(ranking: RankedTopic[]): TopicId | null {
+  const best = getItem(ranking, 0);
+  const isClearlyBest = best.score >= getItem(ranking, 1).score * MIN_SCORE_RATIO;
+  return best.score >= MIN_ANSWER_SCORE && isClearlyBest ? best.topicId : null;
+}
+
+export function interpretQuestion(question: string, userLocale: Locale): Interpretation {
+  const locale = detectLocale(question, selectKnowledgeLocale(userLocale));
+  const ranking = getTopicRanker(locale)(question);
+  const topicId = selectTopic(ranking);
+  const isCalculable = topicId === null || CALCULATION_TOPIC_IDS.includes(topicId);
+  return {
+    locale,
+    drivenMin: isCalculable ? getDrivenTimeParser(locale)(question) : null,
+    topicId,
+    candidateIds: ranking
+      .slice(0, MAX_CANDIDATE_COUNT)
+      .filter(({score}) => score >= MIN_CANDIDATE_SCORE)
+      .map(candidate => candidate.topicId),
+  };
+}
