@@ -13,9 +13,13 @@ it('starts the first round however long the matrix took', () => {
 });
 
 it('starts no round that would end after the budget', () => {
-  expect(startRounds([400, 1000, 1600], true)).toEqual([true, true, false]);
+  expect(startRounds([200, 600, 1000, 1400, 1800], true)).toEqual([true, true, true, true, false]);
+});
+
+it('exceeds the budget for the first three rounds', () => {
+  expect(startRounds([2000, 4000, 6000, 8000], true)).toEqual([true, true, true, false]);
 });
 
 it('searches longer while no feasible tour is known', () => {
-  expect(startRounds([1000, 5000, 9000], false)).toEqual([true, true, false]);
+  expect(startRounds([2000, 4000, 6000, 8000, 11_000], false)).toEqual([true, true, true, true, false]);
 });

@@ -7,8 +7,10 @@ export interface TimeBudget {
 
 const MIN_BUDGET_MS = 1.5 * SECOND_MS;
 const BUDGET_PER_STOP_MS = 100;
-/** While no feasible tour is known. It leaves time for the response within the app's timeout of 15 s. */
+/** For the first rounds, and while no feasible tour is known. The app's timeout is 15 s. */
 const MAX_BUDGET_MS = 12 * SECOND_MS;
+/** Long legs make a round slow, and their tolls make another round worthwhile. */
+const MIN_ROUND_COUNT = 3;
 
 const MIN_SOLVER_CPU_TIME_MS = 50;
 const SOLVER_CPU_TIME_PER_ARC_MS = 0.08;
@@ -17,13 +19,16 @@ const REFINEMENT_CPU_TIME_FRACTION = 0.3;
 export function startTimeBudget(clock: Clock, stopCount: number): TimeBudget {
   const startTimeMs = clock.getNow().getTime();
   const budgetMs = Math.max(MIN_BUDGET_MS, stopCount * BUDGET_PER_STOP_MS);
-  let roundStartMs: number | null = null;
+  let roundCount = 0;
+  let roundStartMs = 0;
 
   return {
     startRound(hasFeasibleTour) {
       const elapsedMs = clock.getNow().getTime() - startTimeMs;
-      const roundEndMs = roundStartMs === null ? 0 : elapsedMs + (elapsedMs - roundStartMs);
-      if (roundEndMs > (hasFeasibleTour ? budgetMs : MAX_BUDGET_MS)) return false;
+      const previousRoundMs = elapsedMs - roundStartMs;
+      const limitMs = hasFeasibleTour && roundCount >= MIN_ROUND_COUNT ? budgetMs : MAX_BUDGET_MS;
+      if (roundCount > 0 && elapsedMs + previousRoundMs > limitMs) return false;
+      roundCount++;
       roundStartMs = elapsedMs;
       return true;
     },

@@ -2,8 +2,8 @@ import {createIntegerRange, getItem} from '@domain/arrays';
 import {UNBOUNDED, type TourProblem} from './problem';
 
 /**
- * A stop or one end of the tour. The heuristic search changes a tour about 50,000 times a second, so it keeps its
- * state in these fields and allocates none.
+ * A stop or one end of the tour. The heuristic search changes a tour many thousand times a second, so it keeps
+ * its state in these fields instead of allocating it.
  */
 export class TourNode {
   // The problem.
@@ -14,6 +14,9 @@ export class TourNode {
   readonly outboundCosts: Float64Array;
   /** Each includes the service time at this node. */
   readonly outboundDurations: Float64Array;
+  /** Copies of the other nodes' outbound values, so that the scan for a position reads only this node's arrays. */
+  readonly inboundCosts: Float64Array;
+  readonly inboundDurations: Float64Array;
   pickup: TourNode | null = null;
   delivery: TourNode | null = null;
   /** Every stop, by rising cost from this node. */
@@ -39,10 +42,8 @@ export class TourNode {
   suffixWarp = 0;
 
   // The costs of inserting one pair after this node: see pairBounds.ts.
-  pickupDetour = 0;
-  deliveryDetour = 0;
-  minDeliveryDetour = 0;
-  pairLowerBound = 0;
+  minDeliveryDetour = Infinity;
+  pairLowerBound = Infinity;
 
   isRemoved = false;
   isQueued = false;
@@ -57,6 +58,10 @@ export class TourNode {
     this.demand = demand;
     this.outboundCosts = new Float64Array(getItem(costs, index));
     this.outboundDurations = new Float64Array(getItem(durations, index).map(time => serviceTime + time));
+    this.inboundCosts = new Float64Array(costs.map(row => getItem(row, index)));
+    this.inboundDurations = new Float64Array(
+      durations.map((row, from) => getItem(stops, from).serviceTime + getItem(row, index)),
+    );
   }
 }
 
@@ -86,4 +91,14 @@ export function getCost(from: TourNode, to: TourNode): number {
 /** From the start of service at `from` to the arrival at `to`. */
 export function getDuration(from: TourNode, to: TourNode): number {
   return from.outboundDurations[to.index] ?? Infinity;
+}
+
+/** Equals `getCost`, and is faster in a loop over `from`. */
+export function getInboundCost(from: TourNode, to: TourNode): number {
+  return to.inboundCosts[from.index] ?? Infinity;
+}
+
+/** Equals `getDuration`, and is faster in a loop over `from`. */
+export function getInboundDuration(from: TourNode, to: TourNode): number {
+  return to.inboundDurations[from.index] ?? Infinity;
 }

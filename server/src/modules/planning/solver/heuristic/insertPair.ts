@@ -1,8 +1,8 @@
-import {getDuration, type TourNode} from '../tourNode';
-import {getAdjacentDetour, updatePairBounds} from './pairBounds';
+import {getCost, getDuration, type TourNode} from '../tourNode';
+import {updatePairBounds} from './pairBounds';
 import {shouldSkipPosition} from './skipPosition';
 import {clampToWindow, getExcess, getRemainingWarp} from './timeWarp';
-import {insertAfter, propagateChange, type Tour} from './tour';
+import {getDetour, insertAfter, propagateChange, type Tour} from './tour';
 
 /** The cheapest positions found so far. With both after the same node, the delivery directly follows the pickup. */
 interface PairInsertion {
@@ -16,8 +16,10 @@ interface PairInsertion {
 /** Tries the pickup after `beforePickup` with each position of the delivery that can still improve `best`. */
 function scanDeliveryPositions({end, warpPenalty}: Tour, beforePickup: TourNode, best: PairInsertion): void {
   const {pickup, delivery} = best;
+  const {next} = beforePickup;
+  const pickupDetour = getDetour(beforePickup, pickup);
   let beforeDelivery = beforePickup;
-  let detour = getAdjacentDetour(beforePickup, pickup, delivery);
+  let detour = pickupDetour + getCost(pickup, delivery) + getCost(delivery, next) - getCost(pickup, next);
   // The last node that the vehicle serves before the delivery: first the pickup, then each `beforeDelivery`.
   let served = pickup;
   let arrivalTime = beforePickup.earliestTime + getDuration(beforePickup, pickup);
@@ -41,9 +43,9 @@ function scanDeliveryPositions({end, warpPenalty}: Tour, beforePickup: TourNode,
     }
 
     beforeDelivery = beforeDelivery.next;
-    const minDetour = beforePickup.pickupDetour + beforeDelivery.minDeliveryDetour;
+    const minDetour = pickupDetour + beforeDelivery.minDeliveryDetour;
     if (minDetour + warpPenalty * getExcess(addedWarp, 0) >= best.cost) return;
-    detour = beforePickup.pickupDetour + beforeDelivery.deliveryDetour;
+    detour = pickupDetour + getDetour(beforeDelivery, delivery);
     arrivalTime = time + getDuration(served, beforeDelivery);
     served = beforeDelivery;
   }

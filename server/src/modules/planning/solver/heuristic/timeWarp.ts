@@ -4,7 +4,7 @@
 //
 // `earliestTime` and `prefixWarp` describe the tour up to a node, and `latestTime` and `suffixWarp` the tour from it.
 // Together they give the warp of a changed tour without visiting its unchanged parts.
-import {getDuration, type TourNode} from '../tourNode';
+import {getDuration, getInboundDuration, type TourNode} from '../tourNode';
 
 export function clampToWindow({windowStart, windowEnd}: TourNode, time: number): number {
   if (time > windowEnd) return windowEnd;
@@ -51,6 +51,6 @@ export function getRemainingWarp(node: TourNode, arrivalTime: number, next: Tour
 
 /** Returns the warp of the whole tour with `node` inserted after `previous`. */
 export function getWarpAfterInsertion(previous: TourNode, node: TourNode): number {
-  const arrivalTime = previous.earliestTime + getDuration(previous, node);
+  const arrivalTime = previous.earliestTime + getInboundDuration(previous, node);
   return previous.prefixWarp + getRemainingWarp(node, arrivalTime, previous.next);
 }

@@ -1,6 +1,6 @@
 import type {Random} from '@domain/random';
 import {UNBOUNDED, type TourProblem} from '../problem';
-import {createGraph, getCost, getDuration, type Graph, type TourNode} from '../tourNode';
+import {createGraph, getCost, getDuration, getInboundCost, type Graph, type TourNode} from '../tourNode';
 import {updateEarliestTimes, updateLatestTimes} from './timeWarp';
 
 /** The tour that the search changes in place. It always respects precedence and capacity, but not always windows. */
@@ -51,7 +51,7 @@ export function linkNodes(from: TourNode, to: TourNode): void {
 
 /** The cost of visiting `node` between `previous` and its successor. */
 export function getDetour(previous: TourNode, node: TourNode): number {
-  return getCost(previous, node) + getCost(node, previous.next) - previous.arcCost;
+  return getInboundCost(previous, node) + getCost(node, previous.next) - previous.arcCost;
 }
 
 export function insertAfter(previous: TourNode, node: TourNode): void {
