@@ -23,6 +23,7 @@ export function ZoomableScan({uri}: {uri: string}) {
         <View onLayout={measureViewport} style={styles.viewport}>
           <Animated.View style={[styles.fill, contentStyle]}>
             <Image
+              role="img"
               alt={t('invoiceScan.document')}
               source={{uri}}
               resizeMode="contain"

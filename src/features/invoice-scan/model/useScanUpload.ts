@@ -17,18 +17,18 @@ export function useScanUpload() {
     controllerRef.current = controller;
     setUploadedFraction(0);
     const body = await files.createImageForm(photoUri);
-    return sendWithInactivityTimeout(options => {
-      options.signal.addEventListener('abort', () => controller.abort());
-      return api.post('/scans', {
-        ...options,
-        body,
-        signal: controller.signal,
-        onUploadProgress({progress = 0}) {
-          options.onUploadProgress();
-          setUploadedFraction(progress);
-        },
-      });
-    });
+    return sendWithInactivityTimeout(
+      options =>
+        api.post('/scans', {
+          ...options,
+          body,
+          onUploadProgress({progress = 0}) {
+            options.onUploadProgress();
+            setUploadedFraction(progress);
+          },
+        }),
+      controller.signal,
+    );
   }
   const upload = useMutation({mutationFn: uploadPhoto});
 

@@ -5,17 +5,24 @@ import {CERTAINTY, createField} from './confidence';
 import {findLabel, getTextAfterLabel, type LabelledValue} from './labels';
 import {isSameRow, listColumnSegments, listSegmentsRightOf, takeWhile, type Segment} from './segments';
 
-const NUMBER = String.raw`(\d+(?:[ .,'’]\d{3})*(?:[.,]\d+)?)`;
-const UNIT = String.raw`(?:kgs?|кг|(t|to|tons?|tonnes?|tonnen|т))`;
-const WHOLE_QUANTITY = new RegExp(String.raw`^(?:in )?\W*(?:(?:kg|кг)\W+)?${NUMBER} ?${UNIT}?\.?$`, 'iu');
+const NUMBER = String.raw`(\d{1,6}(?:[ .,'’]\d{3})?(?:[.,]\d+)?)`;
+const UNIT = String.raw`(kgs?|кг|t|to|tons?|tonnes?|tonnen|т)`;
+const WHOLE_QUANTITY = new RegExp(String.raw`^(?:in )?\W*(?:(?:kg|t)\W+)?${NUMBER} ?${UNIT}?\.?$`, 'iu');
 const QUANTITY_WITH_UNIT = new RegExp(String.raw`${NUMBER} ?${UNIT}(?!\p{L})`, 'iu');
+const TONNES_IN_LABEL = /[ ([][tт](?:[)\]:]|$)/;
 const MAX_HEADER_LINE_COUNT = 3;
 
-function parseWeight(source: Segment | null | undefined, pattern: RegExp): LabelledValue<number> | null {
-  const [, numberText, tonneUnit] = pattern.exec(source?.text ?? '') ?? [];
+/** `labelText` supplies the unit of a bare number. */
+function parseWeight(
+  source: Segment | null | undefined,
+  pattern: RegExp,
+  labelText = '',
+): LabelledValue<number> | null {
+  const [, numberText, unit] = pattern.exec(source?.text ?? '') ?? [];
   if (!source || !numberText) return null;
-  const value = tonneUnit ? parseDecimal(numberText) : parseGroupedNumber(numberText);
-  return value ? {value: tonneUnit ? Math.round(value * 1000) : value, source} : null;
+  const isTonnes = unit ? /^[tт]/i.test(unit) : TONNES_IN_LABEL.test(labelText);
+  const value = isTonnes ? parseDecimal(numberText) : parseGroupedNumber(numberText);
+  return value ? {value: isTonnes ? Math.round(value * 1000) : value, source} : null;
 }
 
 function createWeightField({value, source}: LabelledValue<number>, labelText: string): ScanField<number> {
@@ -36,7 +43,7 @@ function isInTotalRow(segments: readonly Segment[], cell: Segment): boolean {
 /** Returns the printed total of a table column, or else the sum of its cells. */
 function readColumnWeight(segments: readonly Segment[], header: Segment): ScanField<number> | null {
   const column = listColumnSegments(segments, header, 'below', Infinity).map(cell =>
-    parseWeight(cell, WHOLE_QUANTITY),
+    parseWeight(cell, WHOLE_QUANTITY, header.text),
   );
   const firstIndex = column.findIndex(cell => cell !== null);
   if (firstIndex === -1 || firstIndex > MAX_HEADER_LINE_COUNT) return null;
@@ -66,9 +73,9 @@ function listLabelledWeights(
     if (!label) return [];
     const inlineText = getTextAfterLabel(segment, label);
     const weight =
-      parseWeight(inlineText, WHOLE_QUANTITY) ??
+      parseWeight(inlineText, WHOLE_QUANTITY, segment.text) ??
       parseWeight(inlineText, QUANTITY_WITH_UNIT) ??
-      parseWeight(listSegmentsRightOf(segments, segment)[0], WHOLE_QUANTITY);
+      parseWeight(listSegmentsRightOf(segments, segment)[0], WHOLE_QUANTITY, segment.text);
     return weight ? createWeightField(weight, segment.text) : (readColumnWeight(segments, segment) ?? []);
   });
 }

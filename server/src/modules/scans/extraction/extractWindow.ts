@@ -1,6 +1,8 @@
+import {getItem} from '@domain/arrays';
 import type {ScanField} from '@domain/scan';
 import {splitSearchWords} from '@domain/searchText';
 import type {OrderStopKind} from '@domain/stop';
+import {DAY_MS, formatInstant} from '@domain/time';
 import {detectLanguage, listPhrases, type Term} from '../vocabulary/vocabulary';
 import {CERTAINTY, createField} from './confidence';
 import {detectDateOrder, parseSchedule, type DateOrder, type Schedule} from './dates';
@@ -80,15 +82,20 @@ function listSources(
   ];
 }
 
+function getNextDate(date: string): string {
+  return formatInstant(Date.parse(date) + DAY_MS).slice(0, 10);
+}
+
 /** A date without times is the whole day. A single time is a deadline or the start of an open window. */
 function getBounds({dates, times}: Schedule, isDeadline: boolean): [string | null, string | null] {
-  const [firstDate, lastDate = firstDate] = dates;
+  const firstDate = getItem(dates, 0);
   const [firstTime = '00:00', lastTime = '23:59'] = times;
-  if (dates.length === 1 && times.length < 2 && isDeadline)
-    return [null, `${firstDate}T${times[0] ?? lastTime}`];
   const start = `${firstDate}T${firstTime}`;
-  const end = `${lastDate}T${lastTime}`;
-  return [start, (dates.length === 1 && times.length === 1) || end <= start ? null : end];
+  if (dates.length === 1 && times.length === 1) return isDeadline ? [null, start] : [start, null];
+
+  const lastDate = dates[1] ?? (lastTime <= firstTime ? getNextDate(firstDate) : firstDate);
+  const hasStart = !isDeadline || dates.length + times.length > 1;
+  return [hasStart ? start : null, `${lastDate}T${lastTime}`];
 }
 
 export function extractWindow(

@@ -12,6 +12,7 @@ export interface Segment extends Box {
 
 const MAX_WORD_GAP = 1.6;
 const COLUMN_TOLERANCE = 2.5;
+const TABLE_BORDER = /^[|_[\]!]+$/;
 const MIN_WORD_HEIGHT_PX = 8;
 
 export function createSegment(words: Word[]): Segment {
@@ -59,8 +60,8 @@ export function groupWords(words: readonly Word[]): Segment[] {
   for (const word of words.filter(word => !isNoise(word)).sort((left, right) => left.left - right.left)) {
     const wordSegment = createSegment([word]);
     const index = segments.findIndex(segment => isNextWord(segment, wordSegment));
-    if (index === -1) segments.push(wordSegment);
-    else segments[index] = createSegment([...getItem(segments, index).words, word]);
+    if (index !== -1) segments[index] = createSegment([...getItem(segments, index).words, word]);
+    else if (!TABLE_BORDER.test(word.text)) segments.push(wordSegment);
   }
   return segments.sort((left, right) => getCenterY(left) - getCenterY(right));
 }

@@ -3,6 +3,7 @@ import type {Point} from './findPageCorners';
 import {getPixel, resizeImage, type GrayImage} from './grayImage';
 
 const THUMBNAIL_SIZE_PX = 800;
+const MERGED_TEXT_SIZE_PX = 300;
 const MAX_INK_VALUE = 205;
 const MAX_SKEW_DEG = 20;
 const EDGE_WIDTH_PX = 3;
@@ -46,7 +47,13 @@ export async function estimateSkewDeg(page: GrayImage): Promise<number> {
   return findSharpestAngle(points, fineAnglesDeg);
 }
 
+/** At a size where letters merge into bars, the intensity changes more across text lines than along them. */
 export async function isTextVertical(page: GrayImage): Promise<boolean> {
-  const points = await listInkPoints(page);
-  return getProfileSharpness(points, 90) > getProfileSharpness(points, 0);
+  const thumbnail = await resizeImage(page, MERGED_TEXT_SIZE_PX);
+  const sumDifferences = (stride: number) =>
+    thumbnail.data.reduce(
+      (sum, value, index) => sum + Math.abs(value - getPixel(thumbnail, index + stride)),
+      0,
+    );
+  return sumDifferences(1) > sumDifferences(thumbnail.width);
 }

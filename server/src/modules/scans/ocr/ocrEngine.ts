@@ -23,6 +23,8 @@ export interface OcrEngine {
   close(): Promise<void>;
 }
 
+const TASK_TIMEOUT_MS = MINUTE_MS;
+
 /** A process takes up to 550 MB. A longer queue would outlast the app's timeout. */
 const MAX_PROCESS_COUNT = Math.min(4, Math.ceil(os.availableParallelism() / 2));
 const DEFAULT_POOL_LIMITS = {maxProcessCount: MAX_PROCESS_COUNT, maxQueueLength: 2 * MAX_PROCESS_COUNT};
@@ -46,11 +48,14 @@ export function createOcrEngine(
   async function runTask(task: OcrTask, signal: AbortSignal): Promise<OcrTaskResult> {
     if (pendingTaskCount >= maxProcessCount + maxQueueLength)
       throw new ApiError(503, 'scan_busy', `OCR queue is full at maxQueueLength ${maxQueueLength}`);
+    const timeoutSignal = AbortSignal.timeout(TASK_TIMEOUT_MS);
     pendingTaskCount++;
     try {
-      return (await pool.run(task, {signal})) as OcrTaskResult;
+      return (await pool.run(task, {signal: AbortSignal.any([signal, timeoutSignal])})) as OcrTaskResult;
     } catch (error) {
-      if (signal.aborted) throw new ApiError(422, 'scan_unreadable', 'OCR was cancelled or timed out');
+      if (signal.aborted) throw new ApiError(499, 'request_cancelled', 'OCR was cancelled by the client');
+      if (timeoutSignal.aborted)
+        throw new ApiError(422, 'scan_unreadable', `OCR exceeded ${TASK_TIMEOUT_MS} ms`);
       logger.error({err: error}, 'OCR process failed');
       throw new ApiError(503, 'service_unavailable', 'OCR process failed');
     } finally {

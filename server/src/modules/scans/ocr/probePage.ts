@@ -1,5 +1,12 @@
 import {getItem, sumBy} from '@domain/arrays';
-import {createPipeline, readGrayImage, resizeImage, rotateImage, type GrayImage} from '../image/grayImage';
+import {
+  createPipeline,
+  getPixel,
+  readGrayImage,
+  resizeImage,
+  rotateImage,
+  type GrayImage,
+} from '../image/grayImage';
 import {isTextVertical} from '../image/textDirection';
 import {detectLanguage, type Language} from '../vocabulary/vocabulary';
 import type {Word} from './recognizedPage';
@@ -16,7 +23,9 @@ export interface PageProbe {
 /** One model for each script. */
 const PROBE_LANGUAGES: Language[] = ['eng', 'ukr'];
 const PROBE_LONG_SIDE_PX = 2000;
-const PROBE_HEIGHT_PX = 450;
+/** About 200 characters. */
+const PROBE_STROKE_COUNT = 5000;
+const MAX_INK_VALUE = 128;
 const MIN_LEGIBLE_CONFIDENCE = 0.8;
 const SUFFICIENT_LEGIBILITY = 0.4;
 
@@ -29,8 +38,13 @@ function getLegibility(words: readonly Word[]): number {
   return countLetters(legibleWords) / Math.max(1, countLetters(words));
 }
 
+/** Recognition time grows with the amount of text, so the sample ends after a number of ink strokes. */
 function cropTop(image: GrayImage): GrayImage {
-  const height = Math.min(image.height, PROBE_HEIGHT_PX);
+  let strokeCount = 0;
+  let index = 0;
+  for (; index < image.data.length && strokeCount < PROBE_STROKE_COUNT; index++)
+    if (getPixel(image, index) < MAX_INK_VALUE && getPixel(image, index - 1) >= MAX_INK_VALUE) strokeCount++;
+  const height = Math.ceil(index / image.width);
   return {...image, height, data: image.data.subarray(0, image.width * height)};
 }
 

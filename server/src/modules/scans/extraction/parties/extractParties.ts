@@ -92,13 +92,7 @@ function selectAddress(
   // The real site may be under a heading whose address was illegible, or the address whose heading was.
   const mayBeOutranked =
     candidates[0]?.role !== best.role || (hasUnassignedAddress && !SITE_ROLES.includes(best.role));
-  const certainty = mayBeOutranked ? CERTAINTY.inferred : best.certainty;
-  return (
-    [best, ...rivals]
-      .map(copy => ({copy, legibility: createAddressField(copy, 1).confidence}))
-      .sort((left, right) => right.legibility - left.legibility)
-      .map(({copy}) => createAddressField(copy, certainty))[0] ?? null
-  );
+  return createAddressField(best, mayBeOutranked ? CERTAINTY.inferred : best.certainty);
 }
 
 function selectCustomer(candidates: readonly Candidate[]): ScanField<string> | null {
@@ -116,11 +110,14 @@ export function extractParties(
   sections: readonly Section[],
 ): Pick<ScanFields, 'customer' | 'pickupAddress' | 'deliveryAddress'> {
   const labelledCandidates = sections.map(convertSection);
-  const inferredCandidates = inferRoles(listUnlabelledParties(segments, sections), labelledCandidates);
+  const unlabelledParties = listUnlabelledParties(segments, sections);
+  const inferredCandidates = inferRoles(unlabelledParties, labelledCandidates);
   const candidates = [...labelledCandidates, ...inferredCandidates].sort(
     (left, right) => right.certainty - left.certainty,
   );
-  const hasUnassignedAddress = inferredCandidates.some(({role}) => role !== 'seller');
+  const hasUnassignedAddress =
+    unlabelledParties.some(({issuerScore}) => issuerScore === 0) ||
+    inferredCandidates.some(({role}) => role !== 'seller');
   return {
     customer: selectCustomer(sortByRole(candidates, CUSTOMER_ROLES)),
     pickupAddress: selectAddress(sortByRole(candidates, PICKUP_ROLES), hasUnassignedAddress),

@@ -1,4 +1,4 @@
-import {getItem} from '@domain/arrays';
+import {getItem, getLastItem} from '@domain/arrays';
 import type {Word} from '../../ocr/recognizedPage';
 import type {Term} from '../../vocabulary/vocabulary';
 import {findLabel, getTextAfterLabel, startsWithLabel} from '../labels';
@@ -18,6 +18,8 @@ export interface Party {
 }
 
 const DETAIL_TERMS: Term[] = ['detail', 'schedule', 'pickupDate', 'deliveryDate', 'supplyDate', 'reference'];
+/** Up to two words and a colon, as in "Customer number:". */
+const LEADING_KEY = /^[^\s,]*( [^\s,]+)? ?:/;
 const MAX_PARTS_BEFORE_POSTAL_CODE = 7;
 
 export function formatParts(parts: readonly Segment[]): string {
@@ -29,27 +31,34 @@ function isSeparator({text, confidence}: Word): boolean {
   return hasAlphanumeric(text) ? /^[eo]$/.test(text) && confidence < 0.9 : text !== '&';
 }
 
-/** Splits a line at commas, bullets and dashes. A bare house number stays with its street. */
+/** A comma beside a house number, as in "12, rue du Port" and "Via Roma, 23", does not end a part. */
+function isPartComplete(part: readonly Word[], nextWord: Word): boolean {
+  const text = part.map(word => word.text).join(' ');
+  const isAtHouseNumber =
+    /^\d{1,3},$/.test(text) ||
+    (/^\d{1,3}\p{L}?,?$/u.test(nextWord.text) && hasStreetWord(text) && !/\d/.test(text));
+  return /[,;]$/.test(text) && !isAtHouseNumber;
+}
+
+function isDetailKey(word: Word): boolean {
+  return word.text.endsWith(':') && startsWithLabel(createSegment([word]), DETAIL_TERMS);
+}
+
+/** Splits a line at commas, bullets and dashes, and before a key such as "Tel:". */
 function splitLine(line: Segment): Segment[] {
   const parts: Word[][] = [[]];
-  for (const [index, word] of line.words.entries()) {
-    const currentPart = getItem(parts, parts.length - 1);
-    if (!isSeparator(word)) currentPart.push({...word, text: word.text.replace(/[,;]$/, '')});
-    const isAtHouseNumber =
-      (currentPart.length === 1 && /^\d{1,3},$/.test(word.text)) ||
-      /^\d{1,3}\p{L}?(,|$)/u.test(
-        line.words
-          .slice(index + 1)
-          .map(({text}) => text)
-          .join(' '),
-      );
-    if (isSeparator(word) || (/[,;]$/.test(word.text) && !isAtHouseNumber)) parts.push([]);
+  for (const word of line.words) {
+    if (isSeparator(word) || isDetailKey(word) || isPartComplete(getLastItem(parts), word)) parts.push([]);
+    if (!isSeparator(word)) getLastItem(parts).push(word);
   }
-  return parts.filter(words => words.length > 0).map(createSegment);
+  return parts
+    .filter(words => words.length > 0)
+    .map(createSegment)
+    .map(part => ({...part, text: part.text.replace(/[,;|_]+$/, '')}));
 }
 
 /** A phone number, a tax number, a date or any other "key: value" that is no part of an address. */
-export function isDetail(segment: Segment): boolean {
+function isDetail(segment: Segment): boolean {
   const {text} = segment;
   if (startsWithLabel(segment, ['addressPart'])) return false;
   return (
@@ -71,7 +80,7 @@ function removePartLabel(line: Segment): Segment | null {
 export function listParts(lines: readonly Segment[]): Segment[] {
   return lines
     .flatMap(line => removePartLabel(line) ?? [])
-    .filter(line => !/^[^,]* :|^:/.test(line.text))
+    .filter(line => !LEADING_KEY.test(line.text))
     .flatMap(line => takeWhile(splitLine(line), part => !isDetail(part)))
     .filter(part => part.text.length > 1);
 }

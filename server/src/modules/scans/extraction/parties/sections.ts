@@ -26,6 +26,8 @@ interface Layout {
 const MAX_LINE_GAP = 5;
 const MAX_LINE_COUNT = 10;
 const MAX_CAPTION_LINE_GAP = 0.9;
+/** As in "Customer: K1042". The lines below such a heading are unrelated to it. */
+const IDENTIFIER = /^[A-Z-]*\d+$/;
 
 function isHeading({headings}: Layout, segment: Segment): boolean {
   return headings.some(heading => heading.segment === segment);
@@ -53,40 +55,50 @@ function listLinesBelowCaption(layout: Layout, {segment: caption, role}: Heading
   );
 }
 
-/** In a table of keys and values, joins each key to its value and adds the value's continuation lines. */
-function joinTableValues(layout: Layout, heading: Heading, lines: readonly Segment[]): Segment[] {
+/** Returns the next segment of the row, unless it lies under another heading. */
+function findNeighbor(layout: Layout, heading: Heading, line: Segment): Segment | undefined {
   const nextHeading = listSegmentsRightOf(layout.segments, heading.segment).find(segment =>
     isHeading(layout, segment),
   );
-  return lines.flatMap(line => {
-    const label = findLabel(line, ['addressPart', 'schedule', 'detail']);
-    const [value] = listSegmentsRightOf(layout.segments, line);
-    if (lines.some(key => key.left < line.left && isSameRow(key, line) && startsWithLabel(key))) return [];
-    if (label?.startIndex !== 0 || getTextAfterLabel(line, label)) return [line];
-    if (!value || value.right > (nextHeading?.left ?? Infinity)) return [];
-    if (!label.terms.includes('addressPart')) return [createSegment([...line.words, ...value.words])];
+  return listSegmentsRightOf(layout.segments, line).find(
+    ({right}) => right < (nextHeading?.left ?? Infinity),
+  );
+}
 
-    const hasKey = (segment: Segment) => lines.some(key => key !== segment && isSameRow(key, segment));
-    return [value, ...takeWhile(listLinesBelow(layout, value), segment => !hasKey(segment))];
-  });
+function isKeyCell(segment: Segment): boolean {
+  const label = findLabel(segment, ['addressPart', 'schedule', 'detail']);
+  return label?.startIndex === 0 && !getTextAfterLabel(segment, label);
+}
+
+/** In a table of keys and values, joins each key to its value and adds the value's continuation lines. */
+function joinTableValues(layout: Layout, heading: Heading, lines: readonly Segment[]): Segment[] {
+  const hasKey = (segment: Segment) =>
+    lines.some(line => line.left < segment.left && isSameRow(line, segment) && startsWithLabel(line));
+  const joinedLines = lines
+    .filter(line => !hasKey(line))
+    .flatMap(line => {
+      const neighbor = findNeighbor(layout, heading, line);
+      if (!isKeyCell(line))
+        return layout.isCmr && neighbor && startsWithLabel(neighbor, ['schedule'])
+          ? [line, neighbor]
+          : [line];
+      if (!neighbor) return [];
+      if (!startsWithLabel(line, ['addressPart'])) return [createSegment([...line.words, ...neighbor.words])];
+      return [neighbor, ...takeWhile(listLinesBelow(layout, neighbor), segment => !hasKey(segment))];
+    });
+  return [...new Set(joinedLines)];
 }
 
 function readSection(layout: Layout, heading: Heading): Section {
   const {segment, inlineValue} = heading;
   const createSection = (lines: Segment[]) => ({heading, lines, ...parseParty(lines)});
-  const linesBelow = [...new Set(joinTableValues(layout, heading, listLinesBelowCaption(layout, heading)))];
-  // "Customer: 1042" states a number, and the lines below it are unrelated.
+  const linesBelow = joinTableValues(layout, heading, listLinesBelowCaption(layout, heading));
   if (inlineValue)
-    return createSection(
-      /^\S*\d\S*$/.test(inlineValue.text) && !/\d[./-]\d+[./-]\d/.test(inlineValue.text)
-        ? []
-        : [inlineValue, ...linesBelow],
-    );
+    return createSection(IDENTIFIER.test(inlineValue.text) ? [] : [inlineValue, ...linesBelow]);
 
   const sectionBelow = createSection(linesBelow);
-  const [neighbor] = listSegmentsRightOf(layout.segments, segment);
-  if (sectionBelow.addressParts.length > 0 || layout.isCmr || !neighbor || isHeading(layout, neighbor))
-    return sectionBelow;
+  const neighbor = findNeighbor(layout, heading, segment);
+  if (sectionBelow.addressParts.length > 0 || layout.isCmr || !neighbor) return sectionBelow;
   const sectionBeside = createSection([neighbor, ...listLinesBelow(layout, neighbor)]);
   return sectionBeside.addressParts.length > 0 ? sectionBeside : sectionBelow;
 }
