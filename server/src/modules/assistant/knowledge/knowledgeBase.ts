@@ -3,7 +3,8 @@ import {DEFAULT_LOCALE, type Locale} from '@domain/locale';
 import {createDrivenTimeParser} from './drivenTime';
 import {listKnowledgeLocales, readLanguageFile} from './languageFile';
 import {createLanguageScorer, splitLetterRuns} from './languageProfile';
-import {createTopicRanker, type RankedTopic} from './topicIndex';
+import {rankTopics, type RankedTopic} from './rankTopics';
+import {createTopicIndex} from './topicIndex';
 import type {TopicId} from './topics';
 
 export interface Interpretation {
@@ -29,6 +30,8 @@ const CALCULATION_TOPIC_IDS: TopicId[] = [
   'dailyDriving',
   'weeklyDriving',
   'dailyRest',
+  'exceedingLimits',
+  'workingTime',
 ];
 
 const KNOWLEDGE_LOCALES = listKnowledgeLocales();
@@ -45,7 +48,7 @@ function memoizeByLocale<Value>(createValue: (locale: Locale) => Value): (locale
 
 export const getLanguageFile = memoizeByLocale(readLanguageFile);
 const getLanguageScorer = memoizeByLocale(locale => createLanguageScorer(getLanguageFile(locale)));
-const getTopicRanker = memoizeByLocale(locale => createTopicRanker(getLanguageFile(locale)));
+const getTopicIndex = memoizeByLocale(locale => createTopicIndex(getLanguageFile(locale)));
 const getDrivenTimeParser = memoizeByLocale(locale =>
   createDrivenTimeParser(getLanguageFile(locale).calculation),
 );
@@ -74,7 +77,7 @@ function selectTopic(ranking: RankedTopic[]): TopicId | null {
 
 export function interpretQuestion(question: string, userLocale: Locale): Interpretation {
   const locale = detectLocale(question, selectKnowledgeLocale(userLocale));
-  const ranking = getTopicRanker(locale)(question);
+  const ranking = rankTopics(getTopicIndex(locale), question);
   const topicId = selectTopic(ranking);
   const isCalculable = topicId === null || CALCULATION_TOPIC_IDS.includes(topicId);
   return {

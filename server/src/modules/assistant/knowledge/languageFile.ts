@@ -14,6 +14,9 @@ export interface TopicText {
   summary?: string;
   points?: string[];
   questions: string[];
+  /** A question that contains all words of one entry is almost certainly about the topic. */
+  terms: string;
+  /** Words that support a match, but also occur in other contexts. */
   keywords: string;
 }
 

@@ -6,7 +6,9 @@ const MAX_SUFFIX_LENGTH = 3;
 const MIN_COMPOUND_PART_LENGTH = 5;
 const MIN_TYPO_SIMILARITY = 0.6;
 const INFLECTION_SIMILARITY = 0.9;
-const COMPOUND_SIMILARITY = 0.6;
+// A compound implies its parts, whereas a part only hints at the compound.
+const COMPOUND_SIMILARITY = 0.75;
+const COMPOUND_PART_SIMILARITY = 0.5;
 
 export function listNgrams(word: string, length: number): string[] {
   const paddedWord = ` ${word} `;
@@ -18,18 +20,21 @@ export function listNgrams(word: string, length: number): string[] {
 
 function haveSameStem(shorter: string, longer: string): boolean {
   if (longer === `${shorter}s`) return true;
-  const stemLength = Math.max(MIN_STEM_LENGTH, longer.length - MAX_SUFFIX_LENGTH, shorter.length - 2);
-  return shorter.length >= stemLength && longer.startsWith(shorter.slice(0, stemLength));
+  let stemLength = 0;
+  while (stemLength < shorter.length && shorter[stemLength] === longer[stemLength]) stemLength++;
+  const totalSuffixLength = shorter.length + longer.length - 2 * stemLength;
+  return stemLength >= Math.max(MIN_STEM_LENGTH, longer.length - MAX_SUFFIX_LENGTH, totalSuffixLength + 1);
 }
 
-function getSimilarity(first: string, second: string, sharedTrigramCount: number): number {
-  if (first === second) return 1;
-  if (/\d/.test(first)) return 0;
-  const [shorter, longer] = first.length <= second.length ? [first, second] : [second, first];
+function getSimilarity(word: string, candidate: string, sharedTrigramCount: number): number {
+  if (word === candidate) return 1;
+  if (/\d/.test(word)) return 0;
+  const [shorter, longer] = word.length <= candidate.length ? [word, candidate] : [candidate, word];
   if (haveSameStem(shorter, longer)) return INFLECTION_SIMILARITY;
   if (shorter.length < MIN_COMPOUND_PART_LENGTH) return 0;
-  if (longer.includes(shorter)) return COMPOUND_SIMILARITY;
-  const diceCoefficient = (2 * sharedTrigramCount) / (first.length + second.length);
+  if (word.includes(candidate)) return COMPOUND_SIMILARITY;
+  if (candidate.includes(word)) return COMPOUND_PART_SIMILARITY;
+  const diceCoefficient = (2 * sharedTrigramCount) / (word.length + candidate.length);
   return diceCoefficient >= MIN_TYPO_SIMILARITY ? diceCoefficient : 0;
 }
 
