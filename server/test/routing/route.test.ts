@@ -163,6 +163,14 @@ describe('calculateMatrix', () => {
     expect(distancesKm[0]).toEqual([0, expect.closeTo(distanceKm, 0)]);
   });
 
+  it('keeps the order of rows in a matrix that two processes share', async () => {
+    const points = [...Array(30).fill(DEPOT), COMPANIES.dairy];
+
+    const {distancesKm} = await getMatrix(points);
+
+    expect(distancesKm.findIndex(([distanceToDepotKm]) => distanceToDepotKm > 0)).toBe(30);
+  });
+
   it('names a point outside the region', async () => {
     await expect(getMatrix([DEPOT, OUTSIDE_POINT])).rejects.toMatchObject({
       code: 'stop_outside_region',

@@ -31,6 +31,14 @@ type CellRequester = (sources: object[], targets: object[]) => Promise<Cell[][]>
 
 const WIDE_RADIUS_M = 500;
 const UNCONNECTED_REGIONS_CODE = 170;
+const MAX_UNSPLIT_SOURCE_COUNT = 30;
+
+/** Two engine processes share a large matrix. */
+function splitSources(sources: object[]): object[][] {
+  if (sources.length <= MAX_UNSPLIT_SOURCE_COUNT) return [sources];
+  const middleIndex = Math.ceil(sources.length / 2);
+  return [sources.slice(0, middleIndex), sources.slice(middleIndex)];
+}
 
 /** Returns for each location whether a round trip from the first one exists. */
 async function checkRoundTrips(locations: object[], requestCells: CellRequester): Promise<boolean[]> {
@@ -103,7 +111,10 @@ export async function calculateMatrix(
   }
 
   const reachableLocations = await widenIsolatedLocations(locations, requestCells);
-  const rows = await requestCells(reachableLocations, reachableLocations);
+  const rowGroups = await Promise.all(
+    splitSources(reachableLocations).map(sources => requestCells(sources, reachableLocations)),
+  );
+  const rows = rowGroups.flat();
   return {
     durationsMin: rows.map(row => row.map(({time}) => (time === null ? null : time / 60))),
     distancesKm: rows.map(row => row.map(({distance}) => distance)),
