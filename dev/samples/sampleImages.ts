@@ -8,7 +8,7 @@ export interface SampleImage {
   url: string;
 }
 
-function createSvgUrl(svg: string): string {
+export function createSvgUrl(svg: string): string {
   return `data:image/svg+xml,${encodeURIComponent(svg)}`;
 }
 
