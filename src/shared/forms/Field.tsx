@@ -1,7 +1,8 @@
 import type {LucideIcon} from 'lucide-react-native';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type {ReactNode} from 'react';
-import type {StyleProp, ViewStyle} from 'react-native';
+import {useTranslation} from 'react-i18next';
+import {View, type StyleProp, type ViewStyle} from 'react-native';
 import {createThemedStyles} from '@/shared/theme/theme';
 import {RADII, SIZES} from '@/shared/theme/tokens';
 import {Icon} from '@/shared/ui/Icon';
@@ -29,6 +30,7 @@ export function Field({
   isFocused,
   children,
 }: FieldProps & {isFocused?: boolean; children: ReactNode}) {
+  const {t} = useTranslation();
   const styles = useStyles();
   return (
     <Column gap={4} style={style}>
@@ -43,7 +45,11 @@ export function Field({
         ]}>
         {icon && <Icon icon={icon} size={20} />}
         {children}
-        {isHighlighted && <Icon icon={TriangleAlert} color="warning" size={18} />}
+        {isHighlighted && (
+          <View accessible role="img" aria-label={t('common.needsReview')}>
+            <Icon icon={TriangleAlert} color="warning" size={18} />
+          </View>
+        )}
       </Row>
       {error ? (
         <Text role="alert" variant="caption" color="danger">

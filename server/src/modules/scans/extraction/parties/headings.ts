@@ -35,6 +35,7 @@ const ROLES_BY_CMR_BOX: Record<string, Role> = {
   16: 'otherHeading',
 };
 
+const MAX_BOX_NUMBER_LENGTH = 3;
 const MIN_SPECIFIC_KEY_LENGTH = 10;
 /** A phrase of this length does not begin a company's name or a sentence. */
 const MIN_UNMISTAKABLE_KEY_LENGTH = 15;
@@ -47,11 +48,12 @@ export function isCmrNote(segments: readonly Segment[]): boolean {
 function parseHeading(segment: Segment): Heading | null {
   const label = findLabel(segment, ROLES);
   const role = ROLES.find(candidate => label?.terms.includes(candidate));
-  if (!label || !role || label !== listLabels(segment)[0]) return null;
+  if (!label || !role) return null;
 
   // Only a box number or a translation may precede the phrase.
   const prefix = sliceSegment(segment, 0, label.startIndex)?.text ?? '';
-  if (!/^.{0,3}$|\/$/.test(prefix)) return null;
+  const isFirstPhrase = prefix.length <= MAX_BOX_NUMBER_LENGTH && label === listLabels(segment)[0];
+  if (!isFirstPhrase && !prefix.endsWith('/')) return null;
 
   const rest = sliceSegment(segment, label.endIndex);
   const colonIndex = segment.words.findIndex(word => word.text.endsWith(':'));
