@@ -1,9 +1,9 @@
 import {skipToken, useQuery} from '@tanstack/react-query';
 import {calculateCost, type Cost} from '@domain/cost';
 import type {Directions, RoutePreference} from '@domain/directions';
-import {getDriverHours} from '@domain/route';
+import {getDriverHours, getInitialDrivenMin} from '@domain/route';
 import {calculateSchedule, type Schedule} from '@domain/schedule';
-import {getVehicleProfile, MAX_LIGHT_VEHICLE_WEIGHT_T, type Vehicle} from '@domain/vehicle';
+import {getVehicleProfile, type Vehicle} from '@domain/vehicle';
 import {useMember} from '@/entities/user/model/member';
 import {useApi} from '@/shared/api/useApi';
 import {useNow} from '@/shared/lib/useNow';
@@ -15,10 +15,6 @@ export interface RouteChoice {
   directions: Directions;
   cost: Cost;
   schedule: Schedule;
-}
-
-export function getInitialDrivenMin(vehicle: Vehicle): number | null {
-  return vehicle.grossWeightT > MAX_LIGHT_VEHICLE_WEIGHT_T ? 0 : null;
 }
 
 export function useRouteChoices({start, destination, vehicle, hazmat, isVehicleUnsuitable}: RouteInput) {

@@ -2,6 +2,7 @@ import {useMutation} from '@tanstack/react-query';
 import {useState} from 'react';
 import {v4 as generateUuid} from 'uuid';
 import type {RoutePreference} from '@domain/directions';
+import {getInitialDrivenMin} from '@domain/route';
 import {createPlaceStop} from '@domain/stop';
 import type {NamedPlace} from '@/entities/place/model/namedPlace';
 import {useRouteActions} from '@/entities/route/model/useRouteActions';
@@ -9,7 +10,7 @@ import {useMember} from '@/entities/user/model/member';
 import {useAppNavigation} from '@/shared/navigation/screenParams';
 import {useServices} from '@/shared/services/services';
 import {useToast} from '@/shared/ui/ToastProvider';
-import {getInitialDrivenMin, useRouteChoices} from './useRouteChoices';
+import {useRouteChoices} from './useRouteChoices';
 import {useRouteInput, type RouteEnd} from './useRouteInput';
 
 export function useRoutePreview() {

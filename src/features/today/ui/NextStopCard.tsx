@@ -6,10 +6,9 @@ import type {Route} from '@domain/route';
 import type {RouteStop} from '@domain/stop';
 import {useOrdersById} from '@/entities/order/model/useOrders';
 import {HazmatPlate} from '@/entities/order/ui/HazmatPlate';
+import {RouteMap} from '@/entities/route/ui/RouteMap';
 import {useStopText} from '@/entities/stop/model/useStopText';
 import {WindowStatusChip} from '@/entities/stop/ui/WindowStatusChip';
-import {MapCanvas} from '@/shared/map/MapCanvas';
-import {createRouteLine, createStartMarker, createStopMarkers} from '@/shared/map/mapContent';
 import {Button} from '@/shared/ui/Button';
 import {Card} from '@/shared/ui/Card';
 import {Column, Row} from '@/shared/ui/Layout';
@@ -34,12 +33,7 @@ export function NextStopCard({route, stop, overview}: NextStopCardProps) {
   return (
     <Card style={styles.card}>
       <Touchable aria-label={t('today.routeDetails')} onPress={overview.openRoute}>
-        <MapCanvas
-          isInteractive={false}
-          style={styles.map}
-          lines={route.plan ? [createRouteLine(route.plan.directions)] : []}
-          markers={[createStartMarker(route.start), ...createStopMarkers(route.stops)]}
-        />
+        <RouteMap route={route} isInteractive={false} style={styles.map} />
       </Touchable>
       <Column gap={12} style={styles.details}>
         <Row gap={12} align="flex-start">

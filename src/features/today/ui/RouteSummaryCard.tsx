@@ -1,7 +1,9 @@
+import {Fragment} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Route} from '@domain/route';
 import {OfflineMapStatus} from '@/entities/offline-map/ui/OfflineMapStatus';
 import {useRouteVehicle} from '@/entities/route/model/useRoutes';
+import {BreakRows} from '@/entities/route/ui/BreakRows';
 import {StopRow} from '@/entities/stop/ui/StopRow';
 import {useTollTotalText} from '@/entities/toll/model/useTollTotalText';
 import {VEHICLE_ICONS} from '@/entities/vehicle/ui/vehicleIcons';
@@ -41,12 +43,14 @@ export function RouteSummaryCard({route, overview}: {route: Route; overview: Rou
       </Row>
       <Divider />
       {overview.stops.map((stop, index) => (
-        <StopRow
-          key={stop.id}
-          stop={stop}
-          stopNumber={index + 1}
-          onPress={stop.orderId ? () => overview.openStop(stop) : undefined}
-        />
+        <Fragment key={stop.id}>
+          {plan && <BreakRows plan={plan} stop={stop} />}
+          <StopRow
+            stop={stop}
+            stopNumber={index + 1}
+            onPress={stop.orderId ? () => overview.openStop(stop) : undefined}
+          />
+        </Fragment>
       ))}
     </Card>
   );
