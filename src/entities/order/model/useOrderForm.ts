@@ -94,6 +94,9 @@ export function useOrderForm(options: OrderFormOptions) {
       onSaved(orderId);
     }
     setSaveError(null);
+    // A stop can be served while the form is open. Its hidden input must not fail validation.
+    if (lockedStops.pickup) setValue('pickup', initialValues.pickup);
+    if (lockedStops.delivery) setValue('delivery', initialValues.delivery);
     handleSubmit(storeOrder, scrollToFirstError)().catch(setSaveError);
   }
 

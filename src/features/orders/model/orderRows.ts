@@ -2,7 +2,7 @@ import {ORDER_STATUSES, type Order} from '@domain/order';
 import type {RouteRecord} from '@domain/route';
 import {MAX_ROUTE_STOP_COUNT} from '@domain/routeRules';
 import {normalizeSearchText, splitSearchWords} from '@domain/searchText';
-import {getLocalDayIndex} from '@domain/timeZone';
+import {getCachedDayIndex} from './cachedDayIndex';
 
 export const ORDER_FILTERS = ['all', ...ORDER_STATUSES] as const;
 export type OrderFilter = (typeof ORDER_FILTERS)[number];
@@ -32,7 +32,7 @@ function createOrderRow(order: Order, route: RouteRecord | undefined): OrderRow 
   const stop = [order.pickup, order.delivery].find(({windowStart, windowEnd}) => windowStart ?? windowEnd);
   const instant = stop?.windowStart ?? stop?.windowEnd ?? route?.startAt;
   const epochMs = instant ? Date.parse(instant) : null;
-  const dayIndex = epochMs === null ? null : getLocalDayIndex(epochMs, (stop ?? order.pickup).timeZone);
+  const dayIndex = epochMs === null ? null : getCachedDayIndex(epochMs, (stop ?? order.pickup).timeZone);
   return {type: 'order', key: order.id, order, epochMs, dayIndex};
 }
 

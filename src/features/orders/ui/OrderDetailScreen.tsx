@@ -28,6 +28,8 @@ import {LoadCard} from './LoadCard';
 import {OrderRouteCard} from './OrderRouteCard';
 import {StopDetailsCard} from './StopDetailsCard';
 
+const MAX_LARGE_TITLE_LENGTH = 32;
+
 function FailureBanner({stops}: {stops: RouteStop[]}) {
   const {t} = useTranslation();
   const stop = stops.find(({failReason}) => failReason !== null);
@@ -58,7 +60,9 @@ function OrderDetail({order}: {order: Order}) {
       }
       headerContent={
         <>
-          <Text variant="figure" color="onBrand" numberOfLines={3}>
+          <Text
+            variant={order.customer.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'figure'}
+            color="onBrand">
             {order.customer}
           </Text>
           <Row wrap>

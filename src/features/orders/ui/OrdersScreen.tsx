@@ -131,5 +131,5 @@ const useStyles = createThemedStyles(colors => ({
   contentAboveButtons: {paddingBottom: SIZES.button + 32},
   floatingButtons: {position: 'absolute', right: 16, bottom: 16},
   floating: {boxShadow: FLOATING_SHADOW},
-  outlined: {borderWidth: 1, borderColor: colors.border},
+  outlined: {borderWidth: 1, borderColor: colors.inputBorder},
 }));
