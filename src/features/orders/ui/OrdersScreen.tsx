@@ -22,7 +22,7 @@ import {OrderListPlaceholder} from './OrderListPlaceholder';
 
 const MAX_QUERY_LENGTH = 200;
 const INITIAL_ROW_COUNT = 7;
-const MOUNTED_VIEWPORT_COUNT = 7;
+const MOUNTED_VIEWPORT_COUNT = 5;
 
 function ListControls({list}: {list: OrderList}) {
   const {t} = useTranslation();
