@@ -11,6 +11,7 @@ import {useOrder} from '@/entities/order/model/useOrders';
 import {HazmatPlate} from '@/entities/order/ui/HazmatPlate';
 import {OrderStatusChip} from '@/entities/order/ui/OrderStatusChip';
 import {OrderPodCards} from '@/entities/pod/ui/OrderPodCards';
+import {SourceScanCard} from '@/entities/scan/ui/SourceScanCard';
 import {TrialBanner} from '@/entities/user/ui/TrialBanner';
 import {useNow} from '@/shared/lib/useNow';
 import {useAppNavigation, type ScreenProps} from '@/shared/navigation/screenParams';
@@ -92,6 +93,7 @@ function OrderDetail({order}: {order: Order}) {
           <Text selectable>{order.notes}</Text>
         </SectionCard>
       )}
+      {order.sourceScanId && <SourceScanCard scanId={order.sourceScanId} />}
       {!commands.isReadOnly && (
         <Button
           variant="secondary"
