@@ -1,7 +1,7 @@
-import {screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 import {buildSession} from '@test/factories/session';
 import {createErrorResponse} from '@test/fakes/network';
-import {fillField, pressButton, renderApp} from '@test/renderApp';
+import {fillField, pressButton, renderApp, selectOption} from '@test/renderApp';
 
 async function submitCredentials(response) {
   const app = await renderApp({session: null, responses: response && {'POST /auth/sign-in': response}});
@@ -64,4 +64,60 @@ it('deletes the token on sign-out when the server is unreachable', async () => {
 
   await screen.findByLabelText('E-mail');
   expect(services.secureStorage.entries.size).toBe(0);
+});
+
+describe('the link in a mail', () => {
+  async function openLink(purpose, {isRegistered, ...options}) {
+    const responses = {'POST /auth/email-code/verify': {isRegistered}, 'POST /auth/password-reset': buildSession()};
+    const app = await renderApp({session: null, responses, ...options});
+    await act(async () => app.services.links.openLink(`gabarit://auth/${purpose}?code=12345678&email=anna%40example.com`));
+    return app;
+  }
+
+  it('resets the password without typing the code', async () => {
+    const {network} = await openLink('passwordReset', {isRegistered: true});
+
+    await fillField('New password', 'correct horse');
+    await pressButton('Save and sign in');
+
+    await screen.findByRole('tab', {name: 'Today'});
+    expect(network.getRequests('POST /auth/password-reset')[0].body).toEqual({email: 'anna@example.com', code: '12345678', password: 'correct horse'});
+  });
+
+  it('says during a sign-up that the address is registered', async () => {
+    await openLink('signUp', {isRegistered: true});
+
+    expect(await screen.findByText(/already has an account/)).toBeOnTheScreen();
+  });
+
+  it('does not replace an open session', async () => {
+    await openLink('signUp', {session: buildSession()});
+
+    expect(await screen.findByText('Sign out first to use this link.')).toBeOnTheScreen();
+  });
+});
+
+describe('the language after sign-in', () => {
+  const readLocale = ({storage}) => JSON.parse(storage.entries.get('preferences')).value.locale;
+
+  it("is the user's", async () => {
+    const {services} = await submitCredentials(buildSession({user: {locale: 'pl'}}));
+
+    await screen.findAllByRole('tab');
+    expect(readLocale(services)).toBe('pl');
+  });
+
+  it('is the one that was chosen on the sign-in screen', async () => {
+    const responses = {'POST /auth/sign-in': buildSession({user: {locale: 'pl'}})};
+    const {services} = await renderApp({session: null, responses});
+
+    await pressButton('Language: English');
+    await selectOption('English');
+    await fillField('E-mail', 'anna@example.com');
+    await fillField('Password', 'correct horse');
+    await pressButton('Sign in');
+
+    await screen.findAllByRole('tab');
+    expect(readLocale(services)).toBe('en');
+  });
 });
