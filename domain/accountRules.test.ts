@@ -24,12 +24,13 @@ it('parses every link that it formats', () => {
   );
 });
 
-it.each(['https://example.com', 'gabarit://auth/other?code=1&email=a', 'gabarit://auth/signUp?code=1&email=%E0'])(
-  'returns null for the link %s',
-  url => {
-    expect(parseEmailCodeLink(url)).toBeNull();
-  },
-);
+it.each([
+  'https://example.com',
+  'gabarit://auth/other?code=1&email=a',
+  'gabarit://auth/signUp?code=1&email=%E0',
+])('returns null for the link %s', url => {
+  expect(parseEmailCodeLink(url)).toBeNull();
+});
 
 it.each([
   ['2027-01-12T07:00:00Z', 30],

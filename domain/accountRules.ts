@@ -48,7 +48,11 @@ export function validateFuelPrices(prices: FuelPrices): ValidationIssue[] {
 
 /** Ignores letter case, spacing and quotation marks, which phone keyboards change by themselves. */
 export function matchesTeamName(typedName: string, teamName: string): boolean {
-  const normalizeName = (name: string) => name.normalize('NFKC').replace(/[\s'"‘’‚“”„«»]/g, '').toUpperCase();
+  const normalizeName = (name: string) =>
+    name
+      .normalize('NFKC')
+      .replace(/[\s'"‘’‚“”„«»]/g, '')
+      .toUpperCase();
   return normalizeName(typedName) === normalizeName(teamName);
 }
 

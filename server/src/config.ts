@@ -37,6 +37,7 @@ const configSchema = z.object({
   VALHALLA_URL: httpUrlSchema.optional(),
   SMTP_URL: z.url({protocol: /^smtps?$/}).optional(),
   MAIL_FROM: z.string().optional(),
+  PUBLIC_URL: httpUrlSchema.optional(),
   TRAFFIC_FEED_URLS: httpUrlListSchema,
   FUEL_FEED_URLS: httpUrlListSchema,
   LLM_BASE_URL: httpUrlSchema.optional(),

@@ -16,7 +16,9 @@ const {signal} = new AbortController();
 
 async function createServicesWithQueuedPod() {
   const services = createFakeServices();
-  const {engine, server} = createTestEngine({storage: createMemberStorage(services.storage, user.id, team.id)});
+  const {engine, server} = createTestEngine({
+    storage: createMemberStorage(services.storage, user.id, team.id),
+  });
   const order = buildOrder();
   const route = buildRoute({orders: [order]});
   server.publish({routes: [route], orders: [order]});
@@ -40,7 +42,9 @@ it('sends the POD and its photo to the former team', async () => {
   await closeTeam(services);
 
   const config = {headers: {[TEAM_HEADER]: team.id}};
-  expect(services.network.getRequests('POST /sync')).toMatchObject([{config, body: {mutations: [{type: 'recordPod'}]}}]);
+  expect(services.network.getRequests('POST /sync')).toMatchObject([
+    {config, body: {mutations: [{type: 'recordPod'}]}},
+  ]);
   expect(services.network.getRequests(PHOTO_UPLOAD)).toMatchObject([{config}]);
 });
 

@@ -29,6 +29,8 @@ export async function seedAccounts({db, clock}: Dependencies): Promise<void> {
 
   for (const {role, email, password} of testLogins) {
     const {id, displayName} = SEED_USERS[role as Role];
+    // A test login may have been deleted and signed up again under another ID.
+    await db.execute('DELETE FROM users WHERE email = $1 AND id <> $2', [email, id]);
     await db.execute(
       `INSERT INTO users (id, email, password_hash, display_name, locale, team_id, role, created_at)
        VALUES ($1, $2, $3, $4, 'en', $5, $6, $7)

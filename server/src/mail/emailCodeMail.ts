@@ -8,12 +8,18 @@ function escapeHtml(text: string): string {
   return text.replace(/[&<>"']/g, character => `&#${character.charCodeAt(0)};`);
 }
 
-export function composeEmailCodeMail(emailCode: EmailCodeLink, locale: Locale): Mail {
+/** Some mail apps disable links with an app's scheme, so with `publicUrl` the link leads through `openEmailLink`. */
+export function getMailLink(emailCode: EmailCodeLink, locale: Locale, publicUrl: string | undefined): string {
+  if (!publicUrl) return formatEmailCodeLink(emailCode);
+  const query = new URLSearchParams({...emailCode, locale});
+  return `${publicUrl.replace(/\/$/, '')}/auth/email-link?${query.toString()}`;
+}
+
+export function composeEmailCodeMail(emailCode: EmailCodeLink, locale: Locale, link: string): Mail {
   const t = createTranslator(locale);
   const subject = t(`mail.${emailCode.purpose}.subject`);
   const instruction = t('mail.instruction');
   const code = formatCode(emailCode.code);
-  const link = formatEmailCodeLink(emailCode);
   const footnote = t('mail.footnote', {minutes: EMAIL_CODE_LIFETIME_MIN});
 
   return {
@@ -23,6 +29,7 @@ export function composeEmailCodeMail(emailCode: EmailCodeLink, locale: Locale): 
     // Mail clients ignore style sheets, so the styles are inline.
     html: `<!doctype html>
 <html lang="${locale}">
+<head><meta name="viewport" content="width=device-width"><title>${escapeHtml(subject)}</title></head>
 <body style="margin:0;padding:24px;background:#F3F6FA;color:#14213A;font:16px/22px Roboto,Arial,sans-serif">
 <div style="max-width:440px;margin:auto;overflow:hidden;border-radius:24px;background:#FFFFFF">
   <div style="padding:20px 24px;background:#0F2A5C;color:#FFFFFF;font-size:22px;font-weight:900">${escapeHtml(t('common.appName'))}</div>

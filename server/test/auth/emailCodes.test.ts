@@ -1,5 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import {beforeEach, describe, expect, it, vi} from 'vitest';
+import {beforeEach, describe, expect, it, onTestFinished, vi} from 'vitest';
 import {parseEmailCodeLink} from '@domain/emailCode';
 import {MINUTE_MS} from '@domain/time';
 import {setUpTestServer, TEST_PASSWORD} from '../support/testServer';
@@ -57,6 +57,18 @@ describe('POST /auth/email-code', () => {
 
     expect((await requestCode(generateEmail())).body.code).toBe('mail_unavailable');
   });
+});
+
+it('mails a web link that opens the app when PUBLIC_URL is set', async () => {
+  const {config} = server.dependencies;
+  config.PUBLIC_URL = server.url;
+  onTestFinished(() => void delete config.PUBLIC_URL);
+  await requestCode("o'brien+truck@example.com");
+
+  const response = await fetch(/http:\S+/.exec(server.mailer.inbox[0].text)[0]);
+
+  const emailCode = parseEmailCodeLink(response.headers.get('Refresh').replace('0; url=', ''));
+  expect((await postSignUp(emailCode)).status).toBe(200);
 });
 
 describe('POST /auth/email-code/verify', () => {

@@ -33,7 +33,11 @@ it('sends the code over SMTP with the credentials of SMTP_URL', async () => {
   const mailer = createSmtpMailer({SMTP_URL: `smtp://gabarit:secret@127.0.0.1:${port}`, MAIL_FROM});
 
   await mailer.sendMail(
-    composeEmailCodeMail({purpose: 'signUp', email: 'ola@example.com', code: '12345678'}, 'en'),
+    composeEmailCodeMail(
+      {purpose: 'signUp', email: 'ola@example.com', code: '12345678'},
+      'en',
+      'gabarit://auth',
+    ),
   );
 
   expect(messages).toEqual([

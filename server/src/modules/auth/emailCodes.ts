@@ -5,7 +5,7 @@ import type {Database} from '../../db/database';
 import type {Dependencies} from '../../dependencies';
 import {hashText} from '../../hash';
 import {ApiError} from '../../http/apiError';
-import {composeEmailCodeMail} from '../../mail/emailCodeMail';
+import {composeEmailCodeMail, getMailLink} from '../../mail/emailCodeMail';
 import {consumeAttempt, limitFailures, type AttemptLimits} from './attemptLimits';
 import {deleteEmailCodes, deleteEmailCodesExpiredBefore, hasEmailCode, insertEmailCode} from './repository';
 import type {EmailCodeRequest} from './schemas';
@@ -37,16 +37,19 @@ export async function sendEmailCode(
   {email, purpose, locale}: EmailCodeRequest,
   ipAddress: string,
 ): Promise<void> {
-  const {db, clock, mailer, logger} = dependencies;
+  const {config, db, clock, mailer, logger} = dependencies;
   await consumeAttempt(dependencies, MAIL_LIMITS, {subject: email, ipAddress});
 
   const code = String(randomInt(10 ** EMAIL_CODE_LENGTH)).padStart(EMAIL_CODE_LENGTH, '0');
   const expiresAt = new Date(clock.getNow().getTime() + EMAIL_CODE_LIFETIME_MIN * MINUTE_MS);
   await insertEmailCode(db, hashEmailCode({email, code}), expiresAt);
-  await mailer.sendMail(composeEmailCodeMail({purpose, email, code}, locale)).catch((error: unknown) => {
-    logger.warn({err: error}, 'The mail server did not accept a mail');
-    throw new ApiError(503, 'mail_unavailable', 'The mail server did not accept the mail');
-  });
+  const link = getMailLink({purpose, email, code}, locale, config.PUBLIC_URL);
+  await mailer
+    .sendMail(composeEmailCodeMail({purpose, email, code}, locale, link))
+    .catch((error: unknown) => {
+      logger.warn({err: error}, 'The mail server did not accept a mail');
+      throw new ApiError(503, 'mail_unavailable', 'The mail server did not accept the mail');
+    });
 }
 
 /** Throws unless `emailCode` is valid. The code stays usable. */

@@ -1,10 +1,13 @@
 import {z} from 'zod';
+import {formatEmailCodeLink} from '@domain/emailCode';
 import {defineOperation} from '../../http/operation';
+import {composeEmailCodeMail} from '../../mail/emailCodeMail';
 import {sendEmailCode} from './emailCodes';
 import {
   credentialsSchema,
   emailCodeRequestSchema,
   emailCodeSchema,
+  emailLinkQuerySchema,
   newSessionSchema,
   passwordResetSchema,
   sessionSchema,
@@ -33,6 +36,22 @@ export const authOperations = [
     access: 'public',
     body: emailCodeRequestSchema,
     handleRequest: (dependencies, {body, request}) => sendEmailCode(dependencies, body, request.ip ?? ''),
+  }),
+
+  defineOperation({
+    operationId: 'openEmailLink',
+    summary: 'Returns the mail as a page that opens the app. It neither checks nor uses the code',
+    method: 'get',
+    path: '/auth/email-link',
+    access: 'public',
+    query: emailLinkQuerySchema,
+    response: {contentType: 'text/html'},
+    handleRequest(_dependencies, {query, response}) {
+      const appLink = formatEmailCodeLink(query);
+      response.set({'Cache-Control': 'no-store', Refresh: `0; url=${appLink}`});
+      response.send(composeEmailCodeMail(query, query.locale, appLink).html);
+      return Promise.resolve();
+    },
   }),
 
   defineOperation({

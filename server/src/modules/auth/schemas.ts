@@ -1,7 +1,7 @@
 import {z} from 'zod';
 import {MAX_EMAIL_LENGTH} from '@domain/account';
 import {validateName, validatePassword} from '@domain/accountRules';
-import {EMAIL_CODE_PURPOSES} from '@domain/emailCode';
+import {EMAIL_CODE_LENGTH, EMAIL_CODE_PURPOSES} from '@domain/emailCode';
 import {createRefinement} from '@domain/validation';
 import {createTextSchema} from '../../http/schemas';
 import {teamSchema} from '../teams/schemas';
@@ -16,6 +16,10 @@ export const emailCodeRequestSchema = z.object({
   email: emailSchema.regex(z.regexes.html5Email),
   purpose: z.enum(EMAIL_CODE_PURPOSES),
   locale: localeSchema,
+});
+
+export const emailLinkQuerySchema = emailCodeRequestSchema.extend({
+  code: z.string().length(EMAIL_CODE_LENGTH).regex(/^\d+$/),
 });
 
 export const emailCodeSchema = z.object({email: emailSchema, code: codeSchema});

@@ -39,7 +39,11 @@ export function AuthLayout({children}: PropsWithChildren) {
           </View>
           <View style={[styles.identity, isCompact && styles.compactIdentity]}>
             <Logo size={isCompact ? 52 : 72} />
-            <Text role="heading" variant="display" color="onBrand" allowFontScaling={false}>
+            <Text
+              role="heading"
+              variant={isCompact ? 'figure' : 'display'}
+              color="onBrand"
+              allowFontScaling={false}>
               {t('common.appName')}
             </Text>
           </View>

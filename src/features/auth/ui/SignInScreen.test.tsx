@@ -68,9 +68,14 @@ it('deletes the token on sign-out when the server is unreachable', async () => {
 
 describe('the link in a mail', () => {
   async function openLink(purpose, {isRegistered, ...options}) {
-    const responses = {'POST /auth/email-code/verify': {isRegistered}, 'POST /auth/password-reset': buildSession()};
+    const responses = {
+      'POST /auth/email-code/verify': {isRegistered},
+      'POST /auth/password-reset': buildSession(),
+    };
     const app = await renderApp({session: null, responses, ...options});
-    await act(async () => app.services.links.openLink(`gabarit://auth/${purpose}?code=12345678&email=anna%40example.com`));
+    await act(async () =>
+      app.services.links.openLink(`gabarit://auth/${purpose}?code=12345678&email=anna%40example.com`),
+    );
     return app;
   }
 
@@ -81,7 +86,11 @@ describe('the link in a mail', () => {
     await pressButton('Save and sign in');
 
     await screen.findByRole('tab', {name: 'Today'});
-    expect(network.getRequests('POST /auth/password-reset')[0].body).toEqual({email: 'anna@example.com', code: '12345678', password: 'correct horse'});
+    expect(network.getRequests('POST /auth/password-reset')[0].body).toEqual({
+      email: 'anna@example.com',
+      code: '12345678',
+      password: 'correct horse',
+    });
   });
 
   it('says during a sign-up that the address is registered', async () => {

@@ -14,6 +14,7 @@ import {IconTile} from '@/shared/ui/IconTile';
 import {ListRow} from '@/shared/ui/ListRow';
 import {SectionCard} from '@/shared/ui/SectionCard';
 import {SegmentedControl} from '@/shared/ui/SegmentedControl';
+import {Text} from '@/shared/ui/Text';
 import {useToast} from '@/shared/ui/ToastProvider';
 
 const THEME_ICONS = {system: Smartphone, light: Sun, dark: Moon};
@@ -44,6 +45,8 @@ export function DisplaySection() {
         subtitle={t('settings.metric')}
         leading={<IconTile icon={Ruler} />}
       />
+      <Divider />
+      <Text weight="medium">{t('settings.theme')}</Text>
       <SegmentedControl
         label={t('settings.theme')}
         options={themeOptions}

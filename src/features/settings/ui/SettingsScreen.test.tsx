@@ -14,7 +14,9 @@ it('stores a language that was chosen offline on the user after reconnecting', a
 
   await act(async () => network.setOnline(true));
 
-  await waitFor(() => expect(network.getRequests('PUT /account/locale')).toMatchObject([{body: {locale: 'pl'}}]));
+  await waitFor(() =>
+    expect(network.getRequests('PUT /account/locale')).toMatchObject([{body: {locale: 'pl'}}]),
+  );
 });
 
 describe('fuel prices', () => {
@@ -53,15 +55,15 @@ describe('the trial', () => {
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   });
 
-  it.each([{trialEndsAt: '2027-01-20T07:00:00.000Z'}, {trialEndsAt: '2027-01-11T07:00:00.000Z', subscriptionState: 'active'}])(
-    'shows no notice for the team %j',
-    async team => {
-      await renderApp({session: buildSession({team})});
+  it.each([
+    {trialEndsAt: '2027-01-20T07:00:00.000Z'},
+    {trialEndsAt: '2027-01-11T07:00:00.000Z', subscriptionState: 'active'},
+  ])('shows no notice for the team %j', async team => {
+    await renderApp({session: buildSession({team})});
 
-      await screen.findByRole('tab', {name: 'Today'});
-      expect(screen.queryByText(/trial/)).toBeNull();
-    },
-  );
+    await screen.findByRole('tab', {name: 'Today'});
+    expect(screen.queryByText(/trial/)).toBeNull();
+  });
 });
 
 describe('deleting the account', () => {

@@ -33,7 +33,9 @@ it("sends a member's new role", async () => {
   await pressButton(/Marek Nowak/);
   await selectOption(/^Dispatcher/);
 
-  expect(network.getRequests('PUT /team/members/driver-id/role')).toMatchObject([{body: {role: 'dispatcher'}}]);
+  expect(network.getRequests('PUT /team/members/driver-id/role')).toMatchObject([
+    {body: {role: 'dispatcher'}},
+  ]);
 });
 
 it("shows a dispatcher none of the owner's actions", async () => {

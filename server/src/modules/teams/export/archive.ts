@@ -8,12 +8,11 @@ import {listTeamTables, readTeamRows, type TeamTable} from './tables';
 
 interface ZipEntry {
   name: string;
-  input: AsyncIterable<Buffer>;
-  compress: boolean;
+  input: string | AsyncIterable<Buffer>;
 }
 
 /** The binary column of each table that holds JPEG images. Each image becomes a file. */
-export const IMAGE_COLUMNS: Partial<Record<string, string>> = {pod_photos: 'jpeg'};
+export const IMAGE_COLUMNS: Partial<Record<string, string>> = {invoice_scans: 'jpeg', pod_photos: 'jpeg'};
 
 // A route's plan can exceed 1 MB, and an image several.
 const JSON_PAGE_ROW_COUNT = 50;
@@ -38,28 +37,23 @@ async function* listImageEntries(db: Database, teamId: string, table: TeamTable)
   const query = {valueSql: pg.escapeIdentifier(imageColumn), pageRowCount: IMAGE_PAGE_ROW_COUNT};
   for await (const {key, value} of readTeamRows<Buffer | null>(db, teamId, table, query)) {
     const fileName = key.filter(part => part !== teamId).join('_');
-    if (value) yield {name: `${table.name}/${fileName}.jpg`, input: Readable.from([value]), compress: false};
+    if (value) yield {name: `${table.name}/${fileName}.jpg`, input: Readable.from([value])};
   }
 }
 
-function createJsonEntry(name: string, input: ZipEntry['input']): ZipEntry {
-  return {name: `${name}.json`, input, compress: true};
-}
-
-function encodeJson(value: object): Readable {
-  return Readable.from([Buffer.from(JSON.stringify(value, null, 2))]);
-}
-
 async function* listEntries(db: Database, team: Team): AsyncGenerator<ZipEntry> {
-  yield createJsonEntry('team', encodeJson(team));
-  yield createJsonEntry('members', encodeJson(await listTeamMembers(db, team.id)));
+  yield {name: 'team.json', input: JSON.stringify(team, null, 2)};
+  yield {name: 'members.json', input: JSON.stringify(await listTeamMembers(db, team.id), null, 2)};
   for (const table of await listTeamTables(db)) {
-    yield createJsonEntry(table.name, encodeJsonRows(db, team.id, table));
+    yield {name: `${table.name}.json`, input: encodeJsonRows(db, team.id, table)};
     yield* listImageEntries(db, team.id, table);
   }
 }
 
-/** Reads the database only as fast as the stream is consumed. Zip64 lifts the limit of 4 GB. */
+/**
+ * Reads the database only as fast as the stream is consumed. Entries are not compressed, because the
+ * CompressionStream of Node 20 ignores backpressure and would buffer a whole table.
+ */
 export function createTeamArchive(db: Database, team: Team): Readable {
   return Readable.fromWeb(makeZip(listEntries(db, team)));
 }
