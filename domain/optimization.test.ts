@@ -1,4 +1,4 @@
-import {buildRoute, buildRouteStop} from '../test/factories/route';
+import {buildRoute, buildRouteStop} from '@test/factories/route';
 import {findReturnStop, partitionStops} from './optimization';
 
 const {start} = buildRoute();

@@ -79,6 +79,18 @@ describe('cost', () => {
 });
 
 describe('windows', () => {
+  it('finds the only feasible order of 30 stops', async () => {
+    const stops = buildScatteredStops(30, 5).map((stop, index) => ({
+      ...stop,
+      windowStart: getTimeAfter(20 * index + 10),
+      windowEnd: getTimeAfter(20 * index + 15),
+    }));
+
+    const {stopIds} = await optimizeRoute({stops: stops.toReversed()});
+
+    expect(stopIds).toEqual(getIds(stops));
+  });
+
   it('pays more to meet a window that the submitted order violates', async () => {
     const stops = [
       {...near, serviceMin: 30},

@@ -70,19 +70,26 @@ async function findCandidates(
 ): Promise<StopOrder[]> {
   const {dependencies, input, pricedOrders} = search;
   const {movableStops} = search.tour;
+  const problem = createProblem(input, model, expectedBreaks);
   const bestOrder = findBestOrder(search);
-  const initialOrder = pricedOrders.length > 0 ? (bestOrder ?? pricedOrders.at(-1)) : undefined;
-  const solutions = await dependencies.solverPool.solveTour({
-    problem: createProblem(input, model, expectedBreaks),
-    cpuTimeMs: getSolverCpuTimeMs(movableStops.length, initialOrder !== undefined),
-    initialStopIndices: initialOrder?.map(stop => movableStops.indexOf(stop) + 1),
-  });
-
   const maxCost = bestOrder ? estimateTour(model, bestOrder).cost - MIN_SAVING_EUR : Infinity;
-  return solutions
-    .filter(({cost}) => cost <= maxCost)
-    .map(({stopIndices}) => stopIndices.map(index => getItem(movableStops, index - 1)))
-    .filter(stopOrder => !isPriced(search, stopOrder));
+
+  async function runSolver(initialOrder?: StopOrder): Promise<StopOrder[]> {
+    const solutions = await dependencies.solverPool.solveTour({
+      problem,
+      cpuTimeMs: getSolverCpuTimeMs(movableStops.length, initialOrder !== undefined),
+      initialStopIndices: initialOrder?.map(stop => movableStops.indexOf(stop) + 1),
+    });
+    return solutions
+      .filter(({cost}) => cost <= maxCost)
+      .map(({stopIndices}) => stopIndices.map(index => getItem(movableStops, index - 1)))
+      .filter(stopOrder => !isPriced(search, stopOrder));
+  }
+
+  if (pricedOrders.length > 0) return runSolver(bestOrder ?? pricedOrders.at(-1));
+  // The submitted order is worth refining only when a search from scratch cannot beat it.
+  const candidates = await runSolver();
+  return candidates.length === 0 && bestOrder ? runSolver(bestOrder) : candidates;
 }
 
 async function priceCandidate(search: TourSearch, stopOrder: StopOrder): Promise<void> {
@@ -115,9 +122,12 @@ async function runRounds(
     if (candidates.length === 0) return;
 
     const candidate = candidates.find(stopOrder => estimateTour(model, stopOrder).meetsWindows);
-    if (candidate) await priceCandidate(search, candidate);
-    // The breaks make every candidate late. They fall at about the same times in other tours.
-    else expectedBreaks = estimateTour(model, getItem(candidates, 0)).breaks;
+    if (candidate) {
+      await priceCandidate(search, candidate);
+    } else {
+      // The breaks make every candidate late. They fall at about the same times in other tours.
+      expectedBreaks = estimateTour(model, getItem(candidates, 0)).breaks;
+    }
   }
 }
 

@@ -53,7 +53,7 @@ function tryReverseSegment(search: LocalSearch, before: TourNode, last: TourNode
   return true;
 }
 
-/** The or-opt move: swaps the stops after `before` up to `middle` with those after `middle` up to `last`. */
+/** A 3-opt move: swaps the stops after `before` up to `middle` with those after `middle` up to `last`. */
 function trySwapSegments(
   search: LocalSearch,
   before: TourNode,
