@@ -19,12 +19,13 @@ export function usePlanPreview(
     placeholderData: request ? keepPreviousData : undefined,
   });
 
+  const savedPlan = draft.hasChanges ? null : draft.route?.plan;
   // The stored ETAs belong to the saved sequence.
   const stopsWithoutEtas = draft.stops.map(stop => ({...stop, eta: null}));
   return {
-    plan: data?.plan ?? null,
-    /** `plan` belongs to the draft before the last edit. */
-    isStale: isPlaceholderData,
+    plan: data?.plan ?? savedPlan ?? null,
+    /** `plan` has not been calculated for the current draft. */
+    isStale: !data || isPlaceholderData,
     stops: applyEtas(stopsWithoutEtas, data && !isPlaceholderData ? data.etas : []),
     isLoading: isFetching,
     error,

@@ -24,7 +24,7 @@ export function DraggableStopRow({planner, stop, isDragged, onDragStart, onPress
   const {stops, plan, isStale} = planner.preview;
 
   return (
-    <Row gap={0} align="flex-end" style={[styles.row, isDragged && styles.dragged]}>
+    <Row gap={0} align="flex-end" testID={isDragged ? 'dragged-stop' : undefined} style={[styles.row, isDragged && styles.dragged]}>
       <Column grow gap={10}>
         {plan && !isStale && <BreakRows plan={plan} stop={stop} />}
         <StopRow stop={stop} stopNumber={stops.indexOf(stop) + 1} onPress={onPress} />

@@ -5,6 +5,7 @@ import {getLatenessMin} from '@domain/schedule';
 import {isStopOpen, type RouteStop} from '@domain/stop';
 import {DirectionsNotices} from '@/entities/route/ui/DirectionsNotices';
 import {ApiError, hasErrorCode} from '@/shared/api/apiError';
+import {joinParts} from '@/shared/i18n/joinParts';
 import {useErrorMessage} from '@/shared/i18n/useErrorMessage';
 import {useFormatters} from '@/shared/i18n/useFormatters';
 import {useDisclosure} from '@/shared/lib/useDisclosure';
@@ -47,8 +48,10 @@ function PreviewError({planner: {draft, preview}}: {planner: RoutePlanner}) {
   // A null stopId refers to the start.
   const stopId = error instanceof ApiError ? error.details.stopId : undefined;
   if (stopId !== undefined) {
-    const name = draft.stops.find(stop => stop.id === stopId)?.name ?? t('route.start');
-    return <Banner tone="danger" title={name} message={getErrorMessage(error)} />;
+    const index = draft.stops.findIndex(stop => stop.id === stopId);
+    const position = t('planner.stop.position', {number: index + 1, total: draft.stops.length});
+    const title = index === -1 ? t('route.start') : joinParts(position, draft.stops[index]?.name);
+    return <Banner tone="danger" title={title} message={getErrorMessage(error)} />;
   }
   if (!hasErrorCode(error, 'needs_connection')) return <ErrorBanner error={error} onRetry={retry} />;
   return (

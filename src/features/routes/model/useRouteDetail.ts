@@ -27,6 +27,8 @@ export function useRouteDetail(route: Route) {
   const isActive = route.status === 'active';
   const isEditable = isLive && !isReadOnly;
   const isDriver = route.driverId === user.id;
+  // Under way, the ETAs come from the driver's phone and do not depend on the plan.
+  const hasValidEtas = isActive || (isLive && !isPlanStale);
   const canManage = canManageRoute(user, route);
 
   async function confirmAndCancel() {
@@ -48,8 +50,7 @@ export function useRouteDetail(route: Route) {
   return {
     route,
     now,
-    // The open stops of a cancelled route are never reached.
-    stops: isLive ? projectStopEtas(route, now) : route.stops.map(stop => ({...stop, eta: null})),
+    stops: hasValidEtas ? projectStopEtas(route, now) : route.stops.map(stop => ({...stop, eta: null})),
     isLive,
     isReadOnly,
     // A closed route keeps its plan, whatever happens to its vehicle later.

@@ -1,0 +1,44 @@
+import {randomUUID} from 'node:crypto';
+import testLogins from '../../dev/test-logins.json' with {type: 'json'};
+import {DEPOT} from '../../server/dev/sample-region/landmarks';
+import {buildMutation, buildSaveOrder} from '../../test/factories/mutation';
+import {buildOrder, buildStop} from '../../test/factories/order';
+import {expect} from './fixtures';
+
+/** `pickup` and `delivery` are landmarks, optionally with other fields of a stop. */
+export function buildTrip(customer, pickup, delivery, fields = {}) {
+  return buildOrder({customer, pickup: buildStop(pickup), delivery: buildStop(delivery), ...fields});
+}
+
+/** Creates `orders` through the API, as the dispatcher. */
+export async function createOrders(request, orders) {
+  const login = testLogins.find(({role}) => role === 'dispatcher');
+  const {token} = await (await request.post('/api/auth/sign-in', {data: login})).json();
+  const mutations = orders.map(order => buildMutation(buildSaveOrder(order)));
+  const response = await request.post('/api/sync', {
+    headers: {Authorization: `Bearer ${token}`},
+    data: {deviceId: randomUUID(), cursor: null, mutations},
+    failOnStatusCode: true,
+  });
+  expect((await response.json()).results.filter(result => result.error)).toEqual([]);
+}
+
+export async function addOrdersToRoute({app, page}, orders) {
+  await app.pressButton('Add orders');
+  for (const {customer} of orders) {
+    await page.getByLabel('Customer or address').fill(customer);
+    await page.getByRole('checkbox', {name: customer}).click();
+  }
+  await app.pressButton(/^Add \d+ orders?$/);
+}
+
+/** Opens the planner as the dispatcher, with the depot as the start and `orders` as the stops. */
+export async function planRoute({app, page}, orders) {
+  await app.open('dispatcher');
+  await app.openTab('Routes');
+  await app.pressButton('Plan route');
+  await app.pressButton('Choose a start point');
+  await page.getByLabel('Address, company or postcode', {exact: true}).fill(DEPOT.name);
+  await app.pressButton(new RegExp(`^${DEPOT.name}`));
+  await addOrdersToRoute({app, page}, orders);
+}
