@@ -10,13 +10,18 @@ const MAX_ON_ROAD_DISTANCE_M = 30;
 
 /** Serving these one after the other drives between the two towns three times. */
 function buildParallelTrips() {
-  return [buildTrip('Alpha Paints', paintFactory, furnitureFactory), buildTrip('Beta Paper', paperMill, coldStore)];
+  return [
+    buildTrip('Alpha Paints', paintFactory, furnitureFactory),
+    buildTrip('Beta Paper', paperMill, coldStore),
+  ];
 }
 
 async function listUsedTunnels(previewResponse) {
   const points = decodePolyline((await previewResponse.json()).plan.directions.polyline);
   const isOnRoute = point =>
-    points.slice(1).some((end, index) => projectOntoSegment(point, points[index], end).distanceM < MAX_ON_ROAD_DISTANCE_M);
+    points
+      .slice(1)
+      .some((end, index) => projectOntoSegment(point, points[index], end).distanceM < MAX_ON_ROAD_DISTANCE_M);
   return ['tunnelD', 'tunnelE'].filter(name => isOnRoute(RESTRICTIONS[name].middle));
 }
 
@@ -30,7 +35,11 @@ async function dragStop(page, fromIndex, toIndex) {
   await page.mouse.up();
 }
 
-test('acceptance check 3, hazmat vehicle check: Save is blocked with the name of the vehicle', async ({app, page, request}) => {
+test('acceptance check 3, hazmat vehicle check: Save is blocked with the name of the vehicle', async ({
+  app,
+  page,
+  request,
+}) => {
   const orders = [buildTrip('Alpha Paints', paintFactory, paperMill, {...PAINT_HAZMAT, weightKg: 200})];
   await createOrders(request, orders);
   await planRoute({app, page}, orders);
@@ -45,7 +54,11 @@ test('acceptance check 3, hazmat vehicle check: Save is blocked with the name of
   await expect(page.getByRole('radio', {name: 'Draft 0'})).toBeVisible();
 });
 
-test('acceptance check 4, tunnel exclusion: code D avoids the D and E tunnels that the trip otherwise uses', async ({app, page, request}) => {
+test('acceptance check 4, tunnel exclusion: code D avoids the D and E tunnels that the trip otherwise uses', async ({
+  app,
+  page,
+  request,
+}) => {
   const plainOrder = buildTrip('Beta Paper', brewery, RESTRICTIONS.tunnelD.after);
   const hazmatOrder = buildTrip('Alpha Paints', brewery, RESTRICTIONS.tunnelD.after, PAINT_HAZMAT);
   await createOrders(request, [plainOrder, hazmatOrder]);
@@ -63,10 +76,16 @@ test('acceptance check 4, tunnel exclusion: code D avoids the D and E tunnels th
   expect(await listUsedTunnels(hazmatResponse)).toEqual([]);
 });
 
-test('acceptance check 9, late window: the planner shows an ETA of 10:20 as late for 10:00', async ({app, page, request}) => {
+test('acceptance check 9, late window: the planner shows an ETA of 10:20 as late for 10:00', async ({
+  app,
+  page,
+  request,
+}) => {
   // Loading lasts from 9:50 to 10:20, and the delivery is on the same site.
   const pickup = {...paintFactory, windowStart: '2027-01-12T08:50:00.000Z', serviceMin: 30};
-  const orders = [buildTrip('Alpha Paints', pickup, {...paintFactory, windowEnd: '2027-01-12T09:00:00.000Z'})];
+  const orders = [
+    buildTrip('Alpha Paints', pickup, {...paintFactory, windowEnd: '2027-01-12T09:00:00.000Z'}),
+  ];
   await createOrders(request, orders);
 
   await planRoute({app, page}, orders);
@@ -75,7 +94,11 @@ test('acceptance check 9, late window: the planner shows an ETA of 10:20 as late
   await expect(page.getByRole('button', {name: 'Delivery · by 10:00 10:20 20 min late'})).toBeVisible();
 });
 
-test('an optimised and assigned route reaches the driver in its new sequence', async ({app, page, request}) => {
+test('an optimised and assigned route reaches the driver in its new sequence', async ({
+  app,
+  page,
+  request,
+}) => {
   const orders = buildParallelTrips();
   await createOrders(request, orders);
   await planRoute({app, page}, orders);
@@ -90,7 +113,12 @@ test('an optimised and assigned route reaches the driver in its new sequence', a
   await app.open('driver');
   await app.openTab('Routes');
   await app.pressButton(/Alpha Paints/);
-  await expect(page.getByRole('button', {name: /Pickup|Delivery/})).toHaveText([/Pickup/, /Pickup/, /Delivery/, /Delivery/]);
+  await expect(page.getByRole('button', {name: /Pickup|Delivery/})).toHaveText([
+    /Pickup/,
+    /Pickup/,
+    /Delivery/,
+    /Delivery/,
+  ]);
   await expect(page.getByRole('button', {name: 'Start navigation'})).toBeVisible();
 });
 
@@ -102,5 +130,10 @@ test('a stop is reordered by dragging its handle', async ({app, page, request}) 
 
   await dragStop(page, 2, 1);
 
-  await expect(page.getByRole('button', {name: /Pickup|Delivery/})).toHaveText([/Pickup/, /Pickup/, /Delivery/, /Delivery/]);
+  await expect(page.getByRole('button', {name: /Pickup|Delivery/})).toHaveText([
+    /Pickup/,
+    /Pickup/,
+    /Delivery/,
+    /Delivery/,
+  ]);
 });

@@ -9,5 +9,7 @@ it('starts 30 min before the first pickup window', () => {
 });
 
 it('starts at the next multiple of 5 min when a pickup has no window', () => {
-  expect(suggestStartTime([nextDayPickup, buildRouteStop({kind: 'pickup'})], NOW)).toBe('2027-01-12T07:05:00.000Z');
+  expect(suggestStartTime([nextDayPickup, buildRouteStop({kind: 'pickup'})], NOW)).toBe(
+    '2027-01-12T07:05:00.000Z',
+  );
 });

@@ -1,11 +1,10 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {v4 as generateId} from 'uuid';
 import {NO_HAZMAT} from '@domain/hazmat';
 import type {Place} from '@domain/place';
 import {getInitialDrivenMin, type Route, type RouteFields} from '@domain/route';
 import {validateRoute} from '@domain/routeRules';
-import {createPlaceStop} from '@domain/stop';
+import {createPlaceStop, type RouteStop} from '@domain/stop';
 import {useOrdersById} from '@/entities/order/model/useOrders';
 import {useMember} from '@/entities/user/model/member';
 import {useFleet} from '@/entities/vehicle/model/useFleet';
@@ -28,9 +27,13 @@ function omitUnchangedFields(fields: Partial<RouteFields>, route: Route | undefi
   );
 }
 
-/** Lays the user's unsaved changes over `route`, or over the defaults of a new route. */
+function createReturnStop(start: Place): RouteStop {
+  const [name = start.address] = start.address.split(',');
+  return createPlaceStop(generateId(), 'waypoint', {...start, name});
+}
+
+/** Merges the user's unsaved changes with `route`, or with the defaults of a new route. */
 export function useRouteDraft(route: Route | undefined, initialOrderIds: readonly string[]) {
-  const {t} = useTranslation();
   const {clock} = useServices();
   const {user, canDispatch} = useMember();
   const {vehicles, defaultVehicle} = useFleet();
@@ -73,8 +76,7 @@ export function useRouteDraft(route: Route | undefined, initialOrderIds: readonl
   }
 
   function setReturnPlace(place: Place | null) {
-    const name = t('planner.options.returnToStart');
-    const returnStops = place ? [createPlaceStop(generateId(), 'waypoint', {...place, name})] : [];
+    const returnStops = place ? [createReturnStop(place)] : [];
     setStops([...omitReturnStop(tour), ...returnStops]);
   }
 

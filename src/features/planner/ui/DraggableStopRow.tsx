@@ -1,4 +1,5 @@
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
+import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
 import type {RouteStop} from '@domain/stop';
 import {BreakRows} from '@/entities/route/ui/BreakRows';
@@ -7,7 +8,7 @@ import {createThemedStyles} from '@/shared/theme/theme';
 import {FLOATING_SHADOW, SIZES} from '@/shared/theme/tokens';
 import {Icon} from '@/shared/ui/Icon';
 import {Column, Row} from '@/shared/ui/Layout';
-import {isStopMovable} from '../model/stopSequence';
+import {getReturnStop, isStopMovable} from '../model/stopSequence';
 import type {RoutePlanner} from '../model/useRoutePlanner';
 
 interface DraggableStopRowProps {
@@ -20,16 +21,23 @@ interface DraggableStopRowProps {
 
 /** The handle is hidden from screen readers, whose users move a stop in the sheet that `onPress` opens. */
 export function DraggableStopRow({planner, stop, isDragged, onDragStart, onPress}: DraggableStopRowProps) {
+  const {t} = useTranslation();
   const styles = useStyles();
   const {stops, plan, isStale} = planner.preview;
+  const tour = {start: planner.draft.start, stops};
+  const name = stop === getReturnStop(tour) ? t('planner.options.returnToStart') : stop.name;
 
   return (
-    <Row gap={0} align="flex-end" testID={isDragged ? 'dragged-stop' : undefined} style={[styles.row, isDragged && styles.dragged]}>
+    <Row
+      gap={0}
+      align="flex-end"
+      testID={isDragged ? 'dragged-stop' : undefined}
+      style={[styles.row, isDragged && styles.dragged]}>
       <Column grow gap={10}>
         {plan && !isStale && <BreakRows plan={plan} stop={stop} />}
-        <StopRow stop={stop} stopNumber={stops.indexOf(stop) + 1} onPress={onPress} />
+        <StopRow stop={{...stop, name}} stopNumber={stops.indexOf(stop) + 1} onPress={onPress} />
       </Column>
-      {isStopMovable({start: planner.draft.start, stops}, stop) ? (
+      {isStopMovable(tour, stop) ? (
         <Pressable
           aria-hidden
           tabIndex={-1}

@@ -6,8 +6,23 @@ import {buildVehicle} from '@test/factories/vehicle';
 import {createErrorResponse} from '@test/fakes/network';
 import {fillField, pressButton, pressControl, renderApp, selectOption} from '@test/renderApp';
 
-const DEPOT = {lat: 52.5, lon: 13.4, label: 'Depotstraße 1, Berlin', name: 'Depotstraße 1', detail: 'Berlin', precision: 'address', timeZone: 'Europe/Berlin'};
-const TOLL = {country: 'DE', scheme: 'LKW-Maut', kind: 'distance', distanceKm: 100, ratePerKm: 0.25, amount: 25};
+const DEPOT = {
+  lat: 52.5,
+  lon: 13.4,
+  label: 'Depotstraße 1, Berlin',
+  name: 'Depotstraße 1',
+  detail: 'Berlin',
+  precision: 'address',
+  timeZone: 'Europe/Berlin',
+};
+const TOLL = {
+  country: 'DE',
+  scheme: 'LKW-Maut',
+  kind: 'distance',
+  distanceKm: 100,
+  ratePerKm: 0.25,
+  amount: 25,
+};
 
 const truck = buildVehicle({fuelLPer100: 30});
 const van = buildVehicle({name: 'Sprinter', hazmatCapable: false, payloadKg: 1000}, 'van');
@@ -157,7 +172,10 @@ it('keeps a fuel stop that the driver adds during the edit', async () => {
 
   await saveAndGetMutation(syncServer);
 
-  expect(syncServer.getRoute(route.id).stops.map(stop => stop.id)).toEqual([fuelStop.id, ...INTERLEAVED_STOP_IDS]);
+  expect(syncServer.getRoute(route.id).stops.map(stop => stop.id)).toEqual([
+    fuelStop.id,
+    ...INTERLEAVED_STOP_IDS,
+  ]);
 });
 
 it('moves the return stop with the start', async () => {
@@ -229,7 +247,8 @@ it('restores the sequence when Optimise is undone', async () => {
 
 it('discards the result of Optimise when the draft has changed meanwhile', async () => {
   let sendResponse;
-  const deferResponse = request => new Promise(resolve => (sendResponse = () => resolve(buildOptimizedPlan(request))));
+  const deferResponse = request =>
+    new Promise(resolve => (sendResponse = () => resolve(buildOptimizedPlan(request))));
   await editRoute({responses: {'POST /plans/optimize': deferResponse}});
   await pressButton('Optimise');
   await pressButton(/^Vehicle/);

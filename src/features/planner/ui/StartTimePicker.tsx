@@ -9,11 +9,11 @@ import type {RouteDraft} from '../model/useRouteDraft';
 
 export function StartTimePicker({draft}: {draft: RouteDraft}) {
   const {t} = useTranslation();
-  const {DateTimePicker} = useServices();
+  const {DateTimePicker, system} = useServices();
   const {formatStopTime} = useStopText();
   const picker = useDisclosure();
   const {startAt} = draft.fields;
-  const {timeZone} = draft.start ?? new Intl.DateTimeFormat().resolvedOptions();
+  const timeZone = draft.start?.timeZone ?? system.getTimeZone();
 
   function confirmDate(date: Date) {
     picker.close();

@@ -27,8 +27,8 @@ export function useRouteList() {
 
   const filterOptions = ROUTE_FILTERS.map(value => ({
     value,
-    label: t('routes.filterCount', {
-      label: value === 'all' ? t('routes.all') : t(`route.statuses.${value}`),
+    label: t('common.filterCount', {
+      label: value === 'all' ? t('common.all') : t(`route.statuses.${value}`),
       total: formatNumber(filterRoutes(routes, value).length),
     }),
   }));

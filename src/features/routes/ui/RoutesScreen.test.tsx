@@ -127,7 +127,9 @@ describe('Cost Summary of a saved route', () => {
 
   it('labels the total as a minimum when a toll is unknown', async () => {
     const route = buildDriverRoute();
-    route.plan.directions.tolls = [{country: 'FR', scheme: '', kind: 'distance', distanceKm: 2, ratePerKm: null, amount: null}];
+    route.plan.directions.tolls = [
+      {country: 'FR', scheme: '', kind: 'distance', distanceKm: 2, ratePerKm: null, amount: null},
+    ];
     await openRoute(route);
 
     await pressButton(/^Cost summary/);
@@ -141,6 +143,8 @@ describe('Cost Summary of a saved route', () => {
 
     await pressButton('Share cost summary');
 
-    expect(services.sharing.shareText).toHaveBeenCalledWith(expect.stringContaining('Total: €1.80\nCost per km: €0.54'));
+    expect(services.sharing.shareText).toHaveBeenCalledWith(
+      expect.stringContaining('Total: €1.80\nCost per km: €0.54'),
+    );
   });
 });
