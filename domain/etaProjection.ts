@@ -15,11 +15,9 @@ function scheduleFromNow(route: Route, now: Date): RouteStop[] {
   return stops.map((stop, index) => ({...stop, eta: schedule.stops[index]?.eta ?? null}));
 }
 
-/** Moves the first pending ETA to `now` if it has passed. Waiting for a window absorbs the delay. */
-function postponeOverdueEtas(stops: RouteStop[], now: Date): RouteStop[] {
-  const firstEta = stops.find(stop => stop.status === 'pending')?.eta;
-  let delayMs = firstEta ? now.getTime() - Date.parse(firstEta) : 0;
-
+/** Delays the pending stops. Waiting for a window absorbs the delay. */
+export function postponeEtas(stops: readonly RouteStop[], initialDelayMs: number): RouteStop[] {
+  let delayMs = initialDelayMs;
   return stops.map(stop => {
     if (delayMs < MINUTE_MS || stop.status !== 'pending' || !stop.eta) return stop;
     const etaMs = Date.parse(stop.eta);
@@ -27,6 +25,12 @@ function postponeOverdueEtas(stops: RouteStop[], now: Date): RouteStop[] {
     if (stop.windowStart) delayMs -= Math.max(0, Date.parse(stop.windowStart) - etaMs);
     return {...stop, eta};
   });
+}
+
+/** Moves the first pending ETA to `now` if it has passed. */
+function postponeOverdueEtas(stops: RouteStop[], now: Date): RouteStop[] {
+  const firstEta = stops.find(stop => stop.status === 'pending')?.eta;
+  return postponeEtas(stops, firstEta ? now.getTime() - Date.parse(firstEta) : 0);
 }
 
 /**

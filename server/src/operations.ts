@@ -2,6 +2,7 @@ import type {Operation} from './http/operation';
 import {accountOperations} from './modules/accounts/router';
 import {assistantOperations} from './modules/assistant/router';
 import {authOperations} from './modules/auth/router';
+import {fuelOperations} from './modules/fuel/router';
 import {geocodeOperations} from './modules/geocode/router';
 import {healthOperations} from './modules/health/router';
 import {planningOperations} from './modules/planning/router';
@@ -25,6 +26,7 @@ export const operations: Operation[] = [
   ...geocodeOperations,
   ...routingOperations,
   ...planningOperations,
+  ...fuelOperations,
   ...assistantOperations,
   ...tileOperations,
 ];

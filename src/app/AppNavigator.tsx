@@ -16,6 +16,7 @@ import {PodCaptureScreen} from '@/features/delivery/ui/PodCaptureScreen';
 import {PodDetailScreen} from '@/features/delivery/ui/PodDetailScreen';
 import {StopDetailScreen} from '@/features/delivery/ui/StopDetailScreen';
 import {StopFailureScreen} from '@/features/delivery/ui/StopFailureScreen';
+import {FuelStationsScreen} from '@/features/fuel/ui/FuelStationsScreen';
 import {InvoiceScanScreen} from '@/features/invoice-scan/ui/InvoiceScanScreen';
 import {MoreScreen} from '@/features/more/ui/MoreScreen';
 import {useResumeNavigation} from '@/features/navigation/model/useResumeNavigation';
@@ -85,6 +86,7 @@ export function AppNavigator({initialState}: {initialState?: InitialState}) {
               component={NavigationScreen}
               options={{orientation: 'default', gestureEnabled: false}}
             />
+            <Stack.Screen name="FuelStations" component={FuelStationsScreen} />
             <Stack.Screen name="RoutePlanner" component={RoutePlannerScreen} />
             <Stack.Screen name="RouteDetail" component={RouteDetailScreen} />
             <Stack.Screen name="CostSummary" component={CostSummaryScreen} />

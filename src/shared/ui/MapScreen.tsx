@@ -8,7 +8,7 @@ import Animated, {interpolate, useAnimatedStyle} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useAppNavigation} from '@/shared/navigation/screenParams';
 import {createThemedStyles, useTheme} from '@/shared/theme/theme';
-import {RADII} from '@/shared/theme/tokens';
+import {RADII, SIZES} from '@/shared/theme/tokens';
 import {IconButton} from './IconButton';
 import {ScreenFooter} from './Screen';
 import {SheetBackground, SheetHandle} from './SheetParts';
@@ -23,6 +23,7 @@ interface MapScreenProps {
   /** Height of the collapsed sheet, relative to the area above the footer. */
   sheetHeightPercent: number;
   footer?: ReactNode;
+  isUsedWhileDriving?: boolean;
   /** For a list that scrolls and drags by itself. Only the handle then moves the sheet. */
   hasContentGestures?: boolean;
   /** Without `hasContentGestures`: a `MapSheetContent`, or a list from @gorhom/bottom-sheet. */
@@ -50,6 +51,7 @@ export function MapScreen({
   renderMap,
   sheetHeightPercent,
   footer,
+  isUsedWhileDriving,
   hasContentGestures,
   children,
 }: MapScreenProps) {
@@ -59,6 +61,7 @@ export function MapScreen({
   const insets = useSafeAreaInsets();
   const navigation = useAppNavigation();
   const isFocused = useIsFocused();
+  const backButtonSize = isUsedWhileDriving ? SIZES.drivingTouchTarget : BACK_BUTTON_SIZE;
   const snapPoints = useMemo(
     () => [`${sheetHeightPercent}%`, `${EXPANDED_SHEET_PERCENT}%`],
     [sheetHeightPercent],
@@ -70,13 +73,13 @@ export function MapScreen({
       <View style={styles.screen}>
         <View style={{height: `${100 - sheetHeightPercent}%`}}>
           <View style={styles.map}>
-            {renderMap({top: insets.top, bottom: RADII.sheet, left: BACK_BUTTON_SIZE, right: 0})}
+            {renderMap({top: insets.top, bottom: RADII.sheet, left: backButtonSize, right: 0})}
           </View>
         </View>
         <View style={[styles.backButton, {top: insets.top + 8}]}>
           <IconButton
             variant="floating"
-            size={BACK_BUTTON_SIZE}
+            size={backButtonSize}
             icon={ArrowLeft}
             label={t('common.back')}
             onPress={() => navigation.goBack()}

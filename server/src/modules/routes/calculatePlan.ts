@@ -106,7 +106,7 @@ export async function createPlan(
       directions.legs.filter((_leg, index) => getItem(legLoads, index).isLoaded === isLoaded),
       leg => leg.distanceKm,
     );
-  const fuelPrice = await getFuelPrice(dependencies, {team, fuelType: vehicle.fuelType, directions});
+  const fuelPrice = await getFuelPrice(dependencies, {team, vehicle, directions});
 
   const plan: RoutePlan = {
     ...getRoutingInput({...fields, stops}, orders, vehicle),

@@ -1,19 +1,21 @@
 import type {Directions} from '@domain/directions';
 import type {FuelPriceQuote} from '@domain/route';
-import type {FuelType} from '@domain/vehicle';
+import type {Vehicle} from '@domain/vehicle';
 import type {Dependencies} from '../../dependencies';
+import {findCheapestPrice} from '../fuel/service';
 import type {Team} from '../teams/schemas';
 
 interface FuelPriceQuery {
   team: Pick<Team, 'fuelPrices'>;
-  fuelType: FuelType;
+  vehicle: Vehicle;
   directions: Directions;
 }
 
 /** Returns the price at which the fuel for `directions` is costed. */
-export function getFuelPrice(
-  _dependencies: Dependencies,
-  {team, fuelType}: FuelPriceQuery,
+export async function getFuelPrice(
+  dependencies: Dependencies,
+  {team, vehicle, directions}: FuelPriceQuery,
 ): Promise<FuelPriceQuote> {
-  return Promise.resolve({price: team.fuelPrices[fuelType], station: null});
+  const stationQuote = await findCheapestPrice(dependencies, directions.polyline, vehicle);
+  return stationQuote ?? {price: team.fuelPrices[vehicle.fuelType], station: null};
 }

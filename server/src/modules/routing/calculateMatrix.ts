@@ -1,7 +1,8 @@
 import {getItem} from '@domain/arrays';
 import type {LatLon} from '@domain/geometry';
 import type {Dependencies} from '../../dependencies';
-import {EngineRefusalError} from './engine/routingEngine';
+import type {Region} from '../../region/repository';
+import {EngineRefusalError, type RoutingEngine} from './engine/routingEngine';
 import {ADDRESS_SEARCH_FILTER, createCosting, MAX_SNAP_DISTANCE_M} from './engine/valhallaRequest';
 import {
   assertStopCount,
@@ -22,16 +23,38 @@ export interface TravelMatrix {
   distancesKm: (number | null)[][];
 }
 
-interface Cell {
-  time: number | null;
-  distance: number | null;
-}
+/** In seconds and kilometres. */
+type Cell = {time: number; distance: number} | {time: null; distance: null};
 
-type CellRequester = (sources: object[], targets: object[]) => Promise<Cell[][]>;
+/** Returns one row of cells per source. */
+export type CellRequester = (sources: object[], targets: object[]) => Promise<Cell[][]>;
 
 const WIDE_RADIUS_M = 500;
 const UNCONNECTED_REGIONS_CODE = 170;
 const MAX_UNSPLIT_SOURCE_COUNT = 30;
+
+export function createCellRequester(
+  routingEngine: RoutingEngine,
+  region: Region,
+  costing: object,
+): CellRequester {
+  return async (sources, targets) => {
+    try {
+      // With date_time, Valhalla searches the whole road network once per source, which is far slower.
+      const request = {sources, targets, ...costing};
+      const response = await routingEngine.runAction<{sources_to_targets: Cell[][]}>(
+        region,
+        'sources_to_targets',
+        request,
+      );
+      return response.sources_to_targets;
+    } catch (error) {
+      if (!(error instanceof EngineRefusalError && error.valhallaCode === UNCONNECTED_REGIONS_CODE))
+        throw error;
+      return sources.map(() => targets.map(() => ({time: null, distance: null})));
+    }
+  };
+}
 
 /** Two engine processes share a large matrix. */
 function splitSources(sources: object[]): object[][] {
@@ -93,23 +116,7 @@ export async function calculateMatrix(
     throw createNoLegalRouteError(points, unmatchedIndex);
   }
 
-  async function requestCells(sources: object[], targets: object[]): Promise<Cell[][]> {
-    try {
-      // With date_time, Valhalla searches the whole road network once per source, which is far slower.
-      const request = {sources, targets, ...costing};
-      const response = await routingEngine.runAction<{sources_to_targets: Cell[][]}>(
-        region,
-        'sources_to_targets',
-        request,
-      );
-      return response.sources_to_targets;
-    } catch (error) {
-      if (!(error instanceof EngineRefusalError && error.valhallaCode === UNCONNECTED_REGIONS_CODE))
-        throw error;
-      return sources.map(() => targets.map(() => ({time: null, distance: null})));
-    }
-  }
-
+  const requestCells = createCellRequester(routingEngine, region, costing);
   const reachableLocations = await widenIsolatedLocations(locations, requestCells);
   const rowGroups = await Promise.all(
     splitSources(reachableLocations).map(sources => requestCells(sources, reachableLocations)),

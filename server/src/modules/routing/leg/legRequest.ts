@@ -52,7 +52,7 @@ const EXACT_LOCATION_OPTIONS = {
 // Consecutive refreshes share a time-dependent search. Verification uses the exact time.
 const TIME_BUCKET_MS = 10 * MINUTE_MS;
 
-function createLocation({lat, lon, headingDeg, snapMode, radiusM}: Endpoint) {
+export function createLocation({lat, lon, headingDeg, snapMode, radiusM}: Endpoint) {
   const heading = typeof headingDeg === 'number' ? Math.round(headingDeg) % 360 : undefined;
   const location = {
     lat,
