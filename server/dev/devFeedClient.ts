@@ -9,9 +9,11 @@ export interface DevFeed {
 export function createDevFeedClient(devFeeds: readonly DevFeed[]): FeedClient {
   const httpClient = createFeedClient();
   return {
-    async fetchFeed(url) {
+    async fetchFeed(url, acceptedMediaTypes) {
       const devFeed = devFeeds.find(feed => feed.url === url);
-      return devFeed ? Buffer.from(await devFeed.getDocument()) : httpClient.fetchFeed(url);
+      return devFeed
+        ? Buffer.from(await devFeed.getDocument())
+        : httpClient.fetchFeed(url, acceptedMediaTypes);
     },
   };
 }

@@ -3,6 +3,7 @@ import {z} from 'zod';
 import type {Dependencies} from '../src/dependencies';
 import {instantSchema} from '../src/http/schemas';
 import type {DevClock} from './devClock';
+import {refreshDevFuelPrices} from './devFuelFeed';
 import type {DevMailer} from './devMailer';
 import {seedDatabase} from './seed/seedDatabase';
 import {getSeedSites} from './seed/sites';
@@ -31,6 +32,7 @@ export function createDevRouter(
     clock.setNow(new Date(resetSchema.parse(request.body).now));
     await dependencies.db.execute('DELETE FROM teams; DELETE FROM users; DELETE FROM rate_limits');
     mailer.inbox.length = 0;
+    await refreshDevFuelPrices(dependencies);
     await seedDatabase(dependencies);
     await trafficFeed.resetEvents(dependencies);
     response.status(204).end();

@@ -7,6 +7,7 @@ import {serveUntilSignal} from '../src/server';
 import {createDatabaseIfMissing} from './databaseAdmin';
 import {createDevClock} from './devClock';
 import {createDevFeedClient} from './devFeedClient';
+import {createDevFuelFeed, refreshDevFuelPrices} from './devFuelFeed';
 import {createDevMailer} from './devMailer';
 import {importDevRegion} from './devRegion';
 import {createDevRouter} from './devRouter';
@@ -20,10 +21,13 @@ runMain(async () => {
   const clock = createDevClock();
   const trafficFeed = createDevTrafficFeed(clock);
   config.TRAFFIC_FEED_URLS = [trafficFeed.url, ...config.TRAFFIC_FEED_URLS];
-  const feedClient = createDevFeedClient([trafficFeed]);
+  const fuelFeed = createDevFuelFeed(clock);
+  config.FUEL_FEED_URLS = [fuelFeed.url, ...config.FUEL_FEED_URLS];
+  const feedClient = createDevFeedClient([trafficFeed, fuelFeed]);
   const mailer = createDevMailer();
   const dependencies = await openDependencies(config, {clock, mailer, feedClient});
   await importDevRegion(dependencies);
+  await refreshDevFuelPrices(dependencies);
   await seedDatabase(dependencies);
 
   const app = express()

@@ -3,6 +3,7 @@ import {deleteExpiredRateLimits} from './http/rateLimit';
 import type {Job} from './jobScheduler';
 import {deleteExpiredEmailCodes} from './modules/auth/emailCodes';
 import {deleteExpiredSessions} from './modules/auth/sessions';
+import {fuelPollingJob} from './modules/fuel/prices/pollFuelFeeds';
 import {compactOldPlans} from './modules/routes/compactPlans';
 import {PLAN_RETRY_DELAY_MS, processDuePlanRequests} from './modules/routes/planRequests';
 import {deleteExpiredScans} from './modules/scans/service';
@@ -16,4 +17,5 @@ export const jobs: Job[] = [
   {name: 'processDuePlanRequests', intervalMs: PLAN_RETRY_DELAY_MS, run: processDuePlanRequests},
   {name: 'compactOldPlans', intervalMs: MINUTE_MS, run: compactOldPlans},
   trafficPollingJob,
+  fuelPollingJob,
 ];

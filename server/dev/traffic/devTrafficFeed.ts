@@ -3,6 +3,7 @@ import type {Clock} from '@domain/time';
 import type {Dependencies} from '../../src/dependencies';
 import {pollTrafficFeed, trafficPollingJob} from '../../src/modules/traffic/pollTrafficFeeds';
 import type {DevFeed} from '../devFeedClient';
+import {runWithJobLock} from '../jobLock';
 import {ROADWORKS_SECTION} from '../sample-region/landmarks';
 import {formatSituationPublication, type SimulatedEvent} from './situationPublication';
 
@@ -15,12 +16,8 @@ export interface DevTrafficFeed extends DevFeed {
 
 const FEED_URL = 'http://simulator.invalid/traffic.xml';
 
-/** Holds the polling job's lock, so that a scheduled poll cannot store an older document afterwards. */
 function pollImmediately(dependencies: Dependencies): Promise<void> {
-  return dependencies.db.runTransaction(async transaction => {
-    await transaction.execute('SELECT pg_advisory_xact_lock(hashtext($1))', [trafficPollingJob.name]);
-    await pollTrafficFeed(dependencies, FEED_URL);
-  });
+  return runWithJobLock(dependencies.db, trafficPollingJob, () => pollTrafficFeed(dependencies, FEED_URL));
 }
 
 export function createDevTrafficFeed(clock: Clock): DevTrafficFeed {

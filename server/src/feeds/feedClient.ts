@@ -4,7 +4,7 @@ import {SECOND_MS} from '@domain/time';
 
 export interface FeedClient {
   /** Returns the decompressed body. No error message contains the credentials or the query of `url`. */
-  fetchFeed(url: string): Promise<Buffer>;
+  fetchFeed(url: string, acceptedMediaTypes?: string): Promise<Buffer>;
 }
 
 const DEFAULT_TIMEOUT_MS = 30 * SECOND_MS;
@@ -18,9 +18,13 @@ export function redactFeedUrl(url: string): string {
 }
 
 /** Moves credentials into a header, because `fetch` rejects them in a URL. */
-function createRequest(url: string): Request {
+function createRequest(url: string, acceptedMediaTypes: string): Request {
   const target = new URL(url);
-  const headers = new Headers({'Accept-Encoding': 'gzip', 'User-Agent': 'Gabarit'});
+  const headers = new Headers({
+    Accept: acceptedMediaTypes,
+    'Accept-Encoding': 'gzip',
+    'User-Agent': 'Gabarit',
+  });
   if (target.username || target.password) {
     const credentials = `${decodeURIComponent(target.username)}:${decodeURIComponent(target.password)}`;
     headers.set('Authorization', `Basic ${Buffer.from(credentials).toString('base64')}`);
@@ -48,8 +52,10 @@ export function createFeedClient({
   maxByteCount = DEFAULT_MAX_BYTE_COUNT,
 } = {}): FeedClient {
   return {
-    async fetchFeed(url) {
-      const response = await fetch(createRequest(url), {signal: AbortSignal.timeout(timeoutMs)});
+    async fetchFeed(url, acceptedMediaTypes = '*/*') {
+      const response = await fetch(createRequest(url, acceptedMediaTypes), {
+        signal: AbortSignal.timeout(timeoutMs),
+      });
       if (!response.ok || !response.body) {
         await response.body?.cancel();
         throw new Error(`Expected HTTP status 200 from ${redactFeedUrl(url)}, got ${response.status}`);

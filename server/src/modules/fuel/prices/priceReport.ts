@@ -9,12 +9,13 @@ export interface ReportedPrice {
   updatedAt: Instant;
 }
 
-/** What a feed or a price list states about one station. */
+/** What a feed states about one station. */
 export interface PriceReport extends LatLon {
   prices: ReportedPrice[];
 }
 
 export const MAX_PRICE_AGE_HOURS = 72;
+const MAX_CLOCK_SKEW_MS = HOUR_MS;
 
 /** A value outside its range is a placeholder, or is in cents or in another currency. */
 export const PRICE_RANGES: Record<FuelType, {min: number; max: number}> = {
@@ -26,6 +27,10 @@ export const PRICE_RANGES: Record<FuelType, {min: number; max: number}> = {
 
 export function isPlausiblePrice({fuelType, price}: Omit<ReportedPrice, 'updatedAt'>): boolean {
   return price >= PRICE_RANGES[fuelType].min && price <= PRICE_RANGES[fuelType].max;
+}
+
+export function isFutureDated(updatedAt: Instant, now: Date): boolean {
+  return Date.parse(updatedAt) > now.getTime() + MAX_CLOCK_SKEW_MS;
 }
 
 /** Returns the time of the oldest price that is still fresh at `now`. */
