@@ -5,6 +5,8 @@ import {splitList, type LanguageFile} from './languageFile';
 /** A longer time cannot be one day's driving. */
 const MAX_DRIVEN_MIN = 15 * 60;
 const MIN_UNITLESS_MINUTE_WORD = 5;
+const MAX_PHRASE_GAP_WORD_COUNT = 3;
+const DURATION_MARKER = '#';
 const NEVER_MATCHING_PATTERN = '(?!)';
 
 /** Leaves words and numbers such as `3,5` or `3:40`, each between spaces. */
@@ -45,7 +47,11 @@ export function createDrivenTimeParser(words: LanguageFile['calculation']): (tex
   ];
   const durationPattern = new RegExp(`(?<= )(?:${durationForms.join('|')})(?= )`, 'g');
   const andHalfPattern = new RegExp(` ${andHalf}( |$)`);
-  const drivenPattern = new RegExp(` ${createListPattern(words.drivenPhrases)} `);
+  const driven = createListPattern(words.drivenPhrases);
+  const gap = `(?: [a-z]+){0,${MAX_PHRASE_GAP_WORD_COUNT}}`;
+  const drivenPattern = new RegExp(
+    ` ${driven}${gap} ${DURATION_MARKER}|${DURATION_MARKER}${gap} ${driven} |^ ${DURATION_MARKER} $`,
+  );
   const exclusionPattern = new RegExp(`\\d| ${createListPattern(words.exclusionPhrases)} `);
 
   function getDurationMin({0: text, groups = {}}: RegExpExecArray): number {
@@ -60,9 +66,8 @@ export function createDrivenTimeParser(words: LanguageFile['calculation']): (tex
     if (!duration || secondDuration) return null;
 
     // Another number or an earlier break would change the result in a way that is not parsed.
-    const remainingText = text.replace(durationPattern, '');
-    if (exclusionPattern.test(remainingText)) return null;
-    if (remainingText.trim() !== '' && !drivenPattern.test(text)) return null;
+    const markedText = text.replace(durationPattern, DURATION_MARKER);
+    if (exclusionPattern.test(markedText) || !drivenPattern.test(markedText)) return null;
     const drivenMin = getDurationMin(duration);
     return drivenMin <= MAX_DRIVEN_MIN ? drivenMin : null;
   };

@@ -5,12 +5,12 @@ import {listKnowledgeLocales, readLanguageFile} from './languageFile';
 import {createLanguageScorer, splitLetterRuns} from './languageProfile';
 import {rankTopics, type RankedTopic} from './rankTopics';
 import {createTopicIndex} from './topicIndex';
-import type {TopicId} from './topics';
+import {TOPICS, type TopicId} from './topics';
 
 export interface Interpretation {
   /** The language of the question, and of the answer. */
   locale: Locale;
-  /** Set when the question asks for a break calculation, which then outranks `topicId`. */
+  /** Set when the question asks for a break calculation. */
   drivenMin: number | null;
   /** Null when no topic matches well and clearly best. */
   topicId: TopicId | null;
@@ -18,21 +18,14 @@ export interface Interpretation {
   candidateIds: TopicId[];
 }
 
-const MIN_ANSWER_SCORE = 0.45;
-const MIN_SCORE_RATIO = 1.08;
-const MIN_CANDIDATE_SCORE = 0.28;
+/** The best score, less `RUNNER_UP_PENALTY` times the second best, must reach this. */
+const MIN_CONFIDENCE = 0.28;
+const RUNNER_UP_PENALTY = 0.4;
+const MIN_SCORE_RATIO = 1.05;
+const MIN_CANDIDATE_SCORE = 0.2;
 const MAX_CANDIDATE_COUNT = 3;
 /** In words. Another language must lead the user's by more than this. */
 const USER_LOCALE_BONUS = 0.6;
-const CALCULATION_TOPIC_IDS: TopicId[] = [
-  'breaks',
-  'splitBreak',
-  'dailyDriving',
-  'weeklyDriving',
-  'dailyRest',
-  'exceedingLimits',
-  'workingTime',
-];
 
 const KNOWLEDGE_LOCALES = listKnowledgeLocales();
 
@@ -71,19 +64,28 @@ function detectLocale(question: string, preferredLocale: Locale): Locale {
 
 function selectTopic(ranking: RankedTopic[]): TopicId | null {
   const best = getItem(ranking, 0);
-  const isClearlyBest = best.score >= getItem(ranking, 1).score * MIN_SCORE_RATIO;
-  return best.score >= MIN_ANSWER_SCORE && isClearlyBest ? best.topicId : null;
+  const runnerUpScore = getItem(ranking, 1).score;
+  const isConfident = best.score - RUNNER_UP_PENALTY * runnerUpScore >= MIN_CONFIDENCE;
+  return isConfident && best.score >= runnerUpScore * MIN_SCORE_RATIO ? best.topicId : null;
+}
+
+/** Ignores digits, because a driving time such as 3.5 also resembles a weight. */
+function isAboutOtherCategory(question: string, locale: Locale): boolean {
+  const topicId = selectTopic(rankTopics(getTopicIndex(locale), question.replace(/\d/g, ' ')));
+  return topicId !== null && TOPICS[topicId].category !== 'drivingTime';
 }
 
 export function interpretQuestion(question: string, userLocale: Locale): Interpretation {
   const locale = detectLocale(question, selectKnowledgeLocale(userLocale));
+  const drivenMin = getDrivenTimeParser(locale)(question);
+  if (drivenMin !== null && !isAboutOtherCategory(question, locale))
+    return {locale, drivenMin, topicId: 'breaks', candidateIds: ['breaks', 'dailyDriving']};
+
   const ranking = rankTopics(getTopicIndex(locale), question);
-  const topicId = selectTopic(ranking);
-  const isCalculable = topicId === null || CALCULATION_TOPIC_IDS.includes(topicId);
   return {
     locale,
-    drivenMin: isCalculable ? getDrivenTimeParser(locale)(question) : null,
-    topicId,
+    drivenMin: null,
+    topicId: selectTopic(ranking),
     candidateIds: ranking
       .slice(0, MAX_CANDIDATE_COUNT)
       .filter(({score}) => score >= MIN_CANDIDATE_SCORE)

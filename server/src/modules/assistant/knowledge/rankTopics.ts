@@ -14,11 +14,11 @@ export interface RankedTopic {
   score: number;
 }
 
-const SCORE_SHARES = {coverage: 0.4, example: 0.2, term: 0.4};
+const SCORE_SHARES = {coverage: 0.55, example: 0.15, term: 0.3};
 const MIN_TERM_SIMILARITY = 0.7;
 /** By the number of distinct words in the matched terms. More words score 1. */
 const TERM_SCORES = [0, 0.75, 0.9];
-const ISOLATED_WORD_FACTOR = 0.7;
+const ISOLATED_WORD_FACTOR = 0.5;
 const OTHER_SCOPE_FACTOR = 0.85;
 
 function getBestSimilarity(word: string, query: QueryWord[]): number {
