@@ -7,10 +7,12 @@ import {eraseUserData} from '@/entities/user/model/localData';
 import {useMember} from '@/entities/user/model/member';
 import {useApplyAccount} from '@/entities/user/model/useApplyAccount';
 import {useSession} from '@/entities/user/model/useSession';
+import {ApiError} from '@/shared/api/apiError';
 import {useApi} from '@/shared/api/useApi';
 import {useEditorForm} from '@/shared/forms/useEditorForm';
 import {useRequestForm} from '@/shared/forms/useRequestForm';
 import {useServices} from '@/shared/services/services';
+import {listStoredTeamIds} from '@/shared/storage/memberStorage';
 import {useToast} from '@/shared/ui/ToastProvider';
 
 const currentPasswordSchema = z.object({currentPassword: existingPasswordSchema});
@@ -40,10 +42,18 @@ export function useAccountDeletionForm(userId: string) {
   const {t} = useTranslation();
   const api = useApi();
   const services = useServices();
-  const {endSession} = useSession();
+  const {session, endSession} = useSession();
   const {showToast, showError} = useToast();
 
   return useRequestForm(currentPasswordSchema, {currentPassword: ''}, async body => {
+    const teamIds = await listStoredTeamIds(services.storage, userId);
+    const formerTeamId = teamIds.find(teamId => teamId !== session?.team?.id);
+    if (formerTeamId)
+      throw new ApiError(
+        {code: 'proof_unsent', message: `The queue of teamId ${formerTeamId} is not flushed`},
+        null,
+      );
+
     await api.post('/account/delete', {body});
     // Ending the session first stops the sync and the query cache, which would write the data again.
     await endSession();
