@@ -5,7 +5,7 @@ import {SERVER_DIRECTORY} from '../src/paths';
 export interface ApiProcess {
   url: string;
   exited: Promise<unknown>;
-  stop(): Promise<void>;
+  stop(signal?: NodeJS.Signals): Promise<void>;
 }
 
 /** Starts the server's dev entry point, and resolves once it listens. */
@@ -27,8 +27,8 @@ export async function startApiProcess(settings: Record<string, string> = {}): Pr
   return {
     url,
     exited,
-    async stop() {
-      child.kill();
+    async stop(signal) {
+      child.kill(signal);
       await exited;
     },
   };

@@ -36,18 +36,22 @@ export function useStopDetail(context: StopContext) {
 
   const completion = useMutation({
     async mutationFn() {
-      if (!(await confirmUnscannedItems())) return;
-      if (stop.kind === 'delivery') return navigation.navigate('PodCapture', params);
       await recordStopEvent(route.id, stop.id, {type: 'done'});
       leaveStop(context, 'done');
     },
     onError: showError,
   });
 
+  async function completeStop(): Promise<void> {
+    if (!(await confirmUnscannedItems())) return;
+    if (stop.kind === 'delivery') navigation.navigate('PodCapture', params);
+    else completion.mutate();
+  }
+
   return {
     ...getStopActions(context, member),
     isCompleting: completion.isPending,
-    completeStop: () => completion.mutate(),
+    completeStop: () => void completeStop(),
     reportFailure: () => navigation.navigate('StopFailure', params),
     startNavigation: () => navigation.popTo('Navigation', {routeId: route.id}),
     openStop: (stopId: string) => navigation.replace('StopDetail', {...params, stopId}),
