@@ -1,7 +1,6 @@
 import {ORDER_STATUSES, type Order} from '@domain/order';
 import type {RouteRecord} from '@domain/route';
 import {MAX_ROUTE_STOP_COUNT} from '@domain/routeRules';
-import {normalizeSearchText, splitSearchWords} from '@domain/searchText';
 import {getCachedDayIndex} from './cachedDayIndex';
 
 export const ORDER_FILTERS = ['all', ...ORDER_STATUSES] as const;
@@ -57,29 +56,9 @@ export function createOrderRows(
     );
 }
 
-const searchTextByOrder = new WeakMap<Order, string>();
-
-function getSearchText(order: Order): string {
-  let text = searchTextByOrder.get(order);
-  if (text === undefined) {
-    const {customer, pickup, delivery, unNumber, barcodes, notes} = order;
-    const parts = [
-      customer,
-      pickup.address,
-      delivery.address,
-      unNumber && `UN ${unNumber}`,
-      ...barcodes,
-      notes,
-    ];
-    text = normalizeSearchText(parts.join(' '));
-    searchTextByOrder.set(order, text);
-  }
-  return text;
-}
-
 export function searchOrderRows(rows: readonly OrderRow[], query: string): OrderRow[] {
-  const words = splitSearchWords(query);
-  return rows.filter(({order}) => words.every(word => getSearchText(order).includes(word)));
+  const matchesQuery = createOrderMatcher(query);
+  return rows.filter(({order}) => matchesQuery(order));
 }
 
 export function filterOrderRows(rows: readonly OrderRow[], filter: OrderFilter): readonly OrderRow[] {

@@ -1,0 +1,28 @@
+import type {Order} from '@domain/order';
+import {normalizeSearchText, splitSearchWords} from '@domain/searchText';
+
+const searchTextByOrder = new WeakMap<Order, string>();
+
+function getSearchText(order: Order): string {
+  let text = searchTextByOrder.get(order);
+  if (text === undefined) {
+    const {customer, pickup, delivery, unNumber, barcodes, notes} = order;
+    const parts = [
+      customer,
+      pickup.address,
+      delivery.address,
+      unNumber && `UN ${unNumber}`,
+      ...barcodes,
+      notes,
+    ];
+    text = normalizeSearchText(parts.join(' '));
+    searchTextByOrder.set(order, text);
+  }
+  return text;
+}
+
+/** Returns a predicate that accepts the orders in which every word of `query` occurs. */
+export function createOrderMatcher(query: string): (order: Order) => boolean {
+  const words = splitSearchWords(query);
+  return order => words.every(word => getSearchText(order).includes(word));
+}
