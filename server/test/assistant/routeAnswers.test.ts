@@ -3,11 +3,13 @@ import {buildCreateRoute, buildStartRoute, buildStopEvent} from '../../../test/f
 import {buildOrder, buildStop} from '../../../test/factories/order';
 import {buildRoute, buildRouteStop, buildStraightDirections} from '../../../test/factories/route';
 import {TEST_NOW} from '../../../test/factories/time';
+import {searchStationsAhead} from '../../src/modules/fuel/service';
 import {calculateRoute} from '../../src/modules/routing/calculateRoute';
 import {createTeamWithRoute} from '../support/syncTeam';
 import {setUpTestServer} from '../support/testServer';
 
 vi.mock('../../src/modules/routing/calculateRoute');
+vi.mock('../../src/modules/fuel/service', {spy: true});
 
 const server = setUpTestServer();
 const NEXT_STOP_QUESTION = 'What is my next stop?';
@@ -24,7 +26,8 @@ const GERMAN_TOLL = {
   validFrom: '2024-07-01',
 };
 
-const askQuestion = async ({client}, text) => (await client.post('/chat').send({text}).expect(200)).text;
+const askQuestion = async ({client}, text, position) =>
+  (await client.post('/chat').send({text, position}).expect(200)).text;
 
 function setRouteTolls(tolls) {
   calculateRoute.mockImplementation(async (_dependencies, {stops}) => ({
@@ -78,5 +81,34 @@ describe('tolls', () => {
     const {driver} = await createTeamWithRoute(server);
 
     expect(await askQuestion(driver, TOLL_QUESTION)).toContain(expectedText);
+  });
+});
+
+describe('cheapest fuel', () => {
+  const question = 'Where is the cheapest fuel ahead?';
+  const station = {
+    name: 'Autohof',
+    address: 'Am Ring 1',
+    timeZone: 'Europe/Berlin',
+    prices: {diesel: 1.649},
+    updatedAt: TEST_NOW,
+    distanceKm: 12.34,
+    detourKm: 0.8,
+  };
+
+  it("is the first station of a search from the caller's position", async () => {
+    const {driver} = await createTeamWithRoute(server);
+    const position = {lat: 52.5, lon: 13.4};
+    searchStationsAhead.mockResolvedValue({stations: [station], fuelType: 'diesel'});
+
+    expect(await askQuestion(driver, question, position)).toContain('€1.649 · Autohof, Am Ring 1');
+    expect(searchStationsAhead.mock.lastCall.at(-1)).toEqual(position);
+  });
+
+  it('is unknown when no station has a price', async () => {
+    const {driver} = await createTeamWithRoute(server);
+    searchStationsAhead.mockResolvedValue({stations: [{...station, prices: {}}], fuelType: 'diesel'});
+
+    expect(await askQuestion(driver, question)).toContain('no station with a current price');
   });
 });

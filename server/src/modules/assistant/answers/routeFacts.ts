@@ -6,6 +6,10 @@ import {isStopOpen, type RouteStop} from '@domain/stop';
 import {getTollClass, hasEstimatedToll, hasUnknownToll, sumKnownTolls, type TollItem} from '@domain/toll';
 import type {Wording} from './wording';
 
+export function formatPlaceLabel({name, address}: {name: string; address: string}): string {
+  return address.startsWith(name) ? address : `${name}, ${address}`;
+}
+
 function listStopTimes(stop: RouteStop, {fillTemplate, formatDuration, formatTime}: Wording): string[] {
   const describeTime = (name: 'stopEta' | 'windowStart' | 'windowEnd', instant: string | null) =>
     instant ? [fillTemplate(name, {time: formatTime(instant, stop.timeZone)})] : [];
@@ -25,12 +29,14 @@ export function describeNextStop(route: Route, now: Date, wording: Wording): str
   const [stop] = openStops;
   if (!stop) return [formatAnswerLine('paragraph', wording.fillTemplate('noRoute'))];
 
-  const label = stop.address.startsWith(stop.name) ? stop.address : `${stop.name}, ${stop.address}`;
   const points = [
     ...listStopTimes(stop, wording),
     wording.fillTemplate('openStopCount', {count: openStops.length}),
   ];
-  return [formatAnswerLine('paragraph', label), ...points.map(point => formatAnswerLine('point', point))];
+  return [
+    formatAnswerLine('paragraph', formatPlaceLabel(stop)),
+    ...points.map(point => formatAnswerLine('point', point)),
+  ];
 }
 
 function formatTollAmount(
