@@ -12,7 +12,7 @@ export const TRIAL_NOTICE_DAY_COUNT = 7;
 /** Names the team that a request is meant for, so that work queued in one team never reaches another. */
 export const TEAM_HEADER = 'X-Team-Id';
 
-const FUEL_PRICE_RANGE_EUR = {min: 0.01, max: 10};
+export const FUEL_PRICE_RANGE_EUR = {min: 0.01, max: 10};
 
 /** Removes the spaces and hyphens that group a code, and ignores letter case. */
 export function normalizeCode(text: string): string {

@@ -58,7 +58,7 @@ export const VEHICLE_PROFILE_RANGES = {
   co2Class: {min: 1, max: 5, code: 'range'},
 } satisfies Record<string, NumberRange>;
 
-const OPERATING_RANGES = {
+export const OPERATING_RANGES = {
   payloadKg: {min: 1, max: 60_000, code: 'range_kilograms'},
   fuelLPer100: {min: 1, max: 300, code: 'range'},
 } satisfies Record<string, NumberRange>;

@@ -9,9 +9,7 @@ type RequestBody = NonNullable<RouteConfig['request']>['body'];
 function describeRequestBody({body, upload}: Operation): RequestBody {
   if (body) return {required: true, content: {'application/json': {schema: body}}};
   if (!upload) return undefined;
-  const fileSchema = z
-    .string()
-    .meta({format: 'binary', description: `At most ${upload.maxByteCount} bytes.`});
+  const fileSchema = z.string().meta({format: 'binary', maxLength: upload.maxByteCount});
   return {
     required: true,
     content: {'multipart/form-data': {schema: z.object({[upload.fieldName]: fileSchema})}},

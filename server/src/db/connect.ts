@@ -5,9 +5,7 @@ import {OperatorError} from '../operatorError';
 import {SERVER_DIRECTORY} from '../paths';
 import {createDatabasePool, type DatabasePool} from './database';
 
-function createConnectionError(databaseUrl: string, error: NodeJS.ErrnoException): OperatorError {
-  // A refused connection to localhost is an AggregateError with an empty message.
-  const reason = error.message || String(error.code);
+function createConnectionError(databaseUrl: string, reason: string): OperatorError {
   return new OperatorError(
     `Cannot connect to PostgreSQL at ${new URL(databaseUrl).host} (${reason}). Set DATABASE_URL in server/.env. ` +
       'Homebrew: postgres://<your login>@localhost:5432/gabarit. ' +
@@ -24,7 +22,7 @@ export async function connectDatabase(databaseUrl: string, logger: Logger): Prom
     return db;
   } catch (error) {
     await db.close();
-    throw createConnectionError(databaseUrl, error as NodeJS.ErrnoException);
+    throw createConnectionError(databaseUrl, (error as Error).message);
   }
 }
 

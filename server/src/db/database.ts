@@ -1,5 +1,6 @@
 import pg from 'pg';
 import type {Logger} from '../logger';
+import {rethrowDatabaseError} from './unavailableError';
 
 type Parameters = readonly unknown[];
 
@@ -36,9 +37,17 @@ function createTypeOverrides(): pg.CustomTypesConfig {
   return overrides;
 }
 
+function runQuery(
+  connection: pg.Pool | pg.PoolClient,
+  sql: string,
+  parameters: Parameters = [],
+): Promise<pg.QueryResult> {
+  return connection.query(sql, [...parameters]).catch(rethrowDatabaseError);
+}
+
 function createQueryHelpers(connection: pg.Pool | pg.PoolClient): Omit<Database, 'runTransaction'> {
-  async function queryRows<Row>(sql: string, parameters: Parameters = []): Promise<Row[]> {
-    return (await connection.query(sql, [...parameters])).rows as Row[];
+  async function queryRows<Row>(sql: string, parameters?: Parameters): Promise<Row[]> {
+    return (await runQuery(connection, sql, parameters)).rows as Row[];
   }
 
   async function queryOptionalRow<Row>(sql: string, parameters?: Parameters): Promise<Row | null> {
@@ -53,8 +62,8 @@ function createQueryHelpers(connection: pg.Pool | pg.PoolClient): Omit<Database,
     return row;
   }
 
-  async function execute(sql: string, parameters: Parameters = []): Promise<number> {
-    return (await connection.query(sql, [...parameters])).rowCount ?? 0;
+  async function execute(sql: string, parameters?: Parameters): Promise<number> {
+    return (await runQuery(connection, sql, parameters)).rowCount ?? 0;
   }
 
   return {queryRows, queryOptionalRow, queryRow, execute};
@@ -65,16 +74,16 @@ async function runAtomically<Result>(
   statements: typeof TRANSACTION_SQL,
   run: (transaction: Database) => Promise<Result>,
 ): Promise<Result> {
-  await client.query(statements.begin);
+  await runQuery(client, statements.begin);
   try {
     const result = await run({
       ...createQueryHelpers(client),
       runTransaction: runNested => runAtomically(client, SAVEPOINT_SQL, runNested),
     });
-    await client.query(statements.commit);
+    await runQuery(client, statements.commit);
     return result;
   } catch (error) {
-    await client.query(statements.rollback);
+    await runQuery(client, statements.rollback);
     throw error;
   }
 }
@@ -83,6 +92,9 @@ export function createDatabasePool(databaseUrl: string, logger: Logger): Databas
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    // Detects a database host that has failed without closing its connections.
+    keepAlive: true,
+    keepAliveInitialDelayMillis: CONNECTION_TIMEOUT_MS,
     types: createTypeOverrides(),
   });
   // Without both listeners, a PostgreSQL restart ends the process. The pool replaces lost connections.
@@ -94,7 +106,7 @@ export function createDatabasePool(databaseUrl: string, logger: Logger): Databas
   return {
     ...createQueryHelpers(pool),
     async runTransaction(run) {
-      const client = await pool.connect();
+      const client = await pool.connect().catch(rethrowDatabaseError);
       try {
         return await runAtomically(client, TRANSACTION_SQL, run);
       } finally {

@@ -1,5 +1,6 @@
 import type {ErrorRequestHandler} from 'express';
 import type {ZodError} from 'zod';
+import {DatabaseUnavailableError} from '../db/unavailableError';
 import type {Logger} from '../logger';
 import {ApiError} from './apiError';
 
@@ -25,6 +26,8 @@ function isClientError(error: unknown): error is Error & {status: number} {
 
 function convertToApiError(error: unknown): ApiError {
   if (error instanceof ApiError) return error;
+  if (error instanceof DatabaseUnavailableError)
+    return new ApiError(503, 'service_unavailable', 'PostgreSQL is unavailable');
   if (!isClientError(error)) return new ApiError(500, 'internal_error', 'Unexpected server error');
   return error.status === 413
     ? new ApiError(413, 'payload_too_large', 'Request body exceeds the size limit')

@@ -4,6 +4,7 @@ import {isTimeZone} from '@domain/timeZone';
 
 // PostgreSQL rejects NUL in text, and unpaired surrogates in jsonb.
 const UNSTORABLE_CHARACTER = /[\0\p{Surrogate}]/u;
+const MAX_INSTANT_LENGTH = 40;
 const MIN_INSTANT_MS = Date.UTC(1970, 0);
 const MAX_INSTANT_MS = Date.UTC(2200, 0);
 
@@ -16,11 +17,20 @@ export function createTextSchema(maxLength: number) {
     .refine(text => !UNSTORABLE_CHARACTER.test(text), 'invalid_character');
 }
 
+/** States a range in openapi.json. A domain validator enforces it, with a code that the app translates. */
+export function describeRange<Schema extends z.ZodNumber>(
+  schema: Schema,
+  {min, max}: {min: number; max: number},
+): Schema {
+  return schema.meta({minimum: min, maximum: max});
+}
+
 export const idSchema = z.uuid().toLowerCase();
 
 /** Accepts any UTC offset and outputs an `Instant`. */
 export const instantSchema = z.iso
   .datetime({offset: true, abort: true})
+  .max(MAX_INSTANT_LENGTH)
   .refine(text => Date.parse(text) >= MIN_INSTANT_MS && Date.parse(text) < MAX_INSTANT_MS, {
     error: 'instant_out_of_range',
     abort: true,

@@ -1,4 +1,3 @@
-import os from 'node:os';
 import sharp from 'sharp';
 import {readGrayImage, rotateImage} from '../modules/scans/image/grayImage';
 import {preparePage} from '../modules/scans/image/preparePage';
@@ -7,6 +6,7 @@ import {probePage} from '../modules/scans/ocr/probePage';
 import type {RecognizedPage} from '../modules/scans/ocr/recognizedPage';
 import {createWordReader, type ReadWords} from '../modules/scans/ocr/wordReader';
 import type {Language} from '../modules/scans/vocabulary/vocabulary';
+import {lowerProcessPriority} from '../processPriority';
 
 /** Messages between processes are JSON, so images are Base64. */
 export interface OcrTask {
@@ -17,15 +17,13 @@ export interface OcrTask {
 /** Null for an image that cannot be decoded. */
 export type OcrTaskResult = {page: RecognizedPage; jpegBase64: string} | null;
 
-/** Routing for drivers on the road takes precedence. */
-const PROCESS_NICE_VALUE = 5;
 const MAX_PHOTO_SIDE_PX = 4096;
 const STORED_PHOTO_SIDE_PX = 2400;
 
 /** A second model slows recognition, but the English one lacks diacritics and the Ukrainian one Latin letters. */
 const COMBINED_MODELS: Partial<Record<Language, Language[]>> = {eng: ['eng', 'deu'], ukr: ['ukr', 'eng']};
 
-os.setPriority(Math.max(os.getPriority(), PROCESS_NICE_VALUE));
+lowerProcessPriority();
 sharp.concurrency(1);
 sharp.cache(false);
 

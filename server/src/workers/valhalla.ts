@@ -1,6 +1,7 @@
 import {Actor} from '@valhallajs/valhallajs';
 import type {EngineAction} from '../modules/routing/engine/routingEngine';
 import {createValhallaConfig} from '../modules/routing/engine/valhallaConfig';
+import {lowerProcessPriority} from '../processPriority';
 
 export interface ValhallaTask {
   tileDirectory: string;
@@ -26,6 +27,8 @@ export default async function runTask({
   action,
   request,
 }: ValhallaTask): Promise<ValhallaResult> {
+  // A process that receives a matrix receives nothing else.
+  if (!actor && action === 'sources_to_targets') lowerProcessPriority();
   actor ??= new Actor(createValhallaConfig(tileDirectory));
   try {
     return {response: await actor[METHOD_NAMES[action]](request)};

@@ -14,9 +14,6 @@ export const healthOperations = [
     access: 'public',
     response: z.object({status: z.literal('ok')}),
     async handleRequest({db, routingEngine}) {
-      await db.execute('SELECT 1').catch(() => {
-        throw new ApiError(503, 'service_unavailable', 'PostgreSQL is unreachable');
-      });
       const region = await getActiveRegion(db);
       if (!(await probeEngine(routingEngine, region, await listRoadPoints(db, region.version))))
         throw new ApiError(503, 'service_unavailable', `Valhalla does not have graph ${region.graphId}`);

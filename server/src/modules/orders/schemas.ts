@@ -5,18 +5,19 @@ import {
   MAX_BARCODE_LENGTH,
   MAX_CUSTOMER_LENGTH,
   MAX_ORDER_NOTES_LENGTH,
+  MAX_ORDER_WEIGHT_KG,
   ORDER_STATUSES,
   type Order,
   type OrderFields,
 } from '@domain/order';
-import {MAX_PHONE_LENGTH, type Stop} from '@domain/stop';
-import {createTextSchema, idSchema, instantSchema, placeSchema} from '../../http/schemas';
+import {MAX_PHONE_LENGTH, MAX_SERVICE_MIN, type Stop} from '@domain/stop';
+import {createTextSchema, describeRange, idSchema, instantSchema, placeSchema} from '../../http/schemas';
 
 export const stopSchema = placeSchema.extend({
   id: idSchema,
   windowStart: instantSchema.nullable(),
   windowEnd: instantSchema.nullable(),
-  serviceMin: z.number(),
+  serviceMin: describeRange(z.number(), {min: 0, max: MAX_SERVICE_MIN}),
   contactPhone: createTextSchema(MAX_PHONE_LENGTH).nullable(),
 }) satisfies z.ZodType<Stop>;
 
@@ -26,7 +27,7 @@ export const orderFieldsSchema = z
     customer: createTextSchema(MAX_CUSTOMER_LENGTH),
     pickup: stopSchema,
     delivery: stopSchema,
-    weightKg: z.number(),
+    weightKg: describeRange(z.number(), {min: 0, max: MAX_ORDER_WEIGHT_KG}),
     hazardClass: z.enum(HAZARD_CLASSES).nullable(),
     unNumber: createTextSchema(4).nullable(),
     tunnelCode: z.enum(TUNNEL_CODES).nullable(),

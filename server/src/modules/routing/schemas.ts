@@ -15,6 +15,7 @@ import {instantSchema, latLonSchema} from '../../http/schemas';
 import {vehicleProfileSchema} from '../vehicles/schemas';
 
 const MAX_POLYLINE_LENGTH = 1_000_000;
+const MAX_STOP_LIST_LENGTH = 10 * MAX_ROUTE_POINT_COUNT;
 
 const minutesSchema = z
   .number()
@@ -33,6 +34,7 @@ export const routeRequestSchema = z
     stops: z
       .array(requestStopSchema)
       .min(2)
+      .max(MAX_STOP_LIST_LENGTH)
       .describe(`The start, then the stops. More than ${MAX_ROUTE_POINT_COUNT} get 422 too_many_stops`),
     vehicle: vehicleProfileSchema,
     hasHazmat: z.boolean(),

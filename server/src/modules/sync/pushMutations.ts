@@ -1,7 +1,7 @@
-import pg from 'pg';
 import {z} from 'zod';
 import {MutationError, type Mutation} from '@domain/sync/mutation';
 import type {MutationResult, Rejection} from '@domain/sync/protocol';
+import {DatabaseUnavailableError} from '../../db/unavailableError';
 import type {Dependencies} from '../../dependencies';
 import type {Member} from '../../http/authentication';
 import {createValidationError} from '../../http/errorHandler';
@@ -10,8 +10,9 @@ import type {Logger} from '../../logger';
 import {processPlanRequests} from '../routes/planRequests';
 import {runTeamTransaction, type TeamTransaction} from './changeLog';
 import {executeMutation, type Author} from './executeMutation';
+import {getRejectionStatus} from './rejectionStatus';
 import {findMutationResult, insertMutationResult} from './repository';
-import {mutationSchema} from './schemas';
+import {mutationSchema, type ResponseResult} from './schemas';
 
 interface Outcome extends MutationResult {
   unplannedRouteIds?: string[];
@@ -19,15 +20,8 @@ interface Outcome extends MutationResult {
 
 const identifiedSchema = z.object({id: idSchema});
 
-// SQLSTATE classes: connection, rollback, insufficient resources, object state, operator intervention, system error.
-const TRANSIENT_SQL_STATE = /^(08|40|53|55|57|58)/;
-
 function getRejection({code, message, details}: Rejection): Rejection {
   return {code, message, details};
-}
-
-function isTransientError(error: unknown): boolean {
-  return error instanceof pg.DatabaseError && TRANSIENT_SQL_STATE.test(error.code ?? '');
 }
 
 async function executeOnce(
@@ -66,7 +60,7 @@ async function executeInIsolation(
   try {
     return await transaction.db.runTransaction(db => executeOnce({...transaction, db}, author, mutation));
   } catch (error) {
-    if (isTransientError(error)) throw error;
+    if (error instanceof DatabaseUnavailableError) throw error;
     logger.error({err: error, mutationId: mutation.id, type: mutation.type}, 'Mutation failed');
     return {id: mutation.id, error: {code: 'internal_error', message: 'Unexpected server error'}};
   }
@@ -77,7 +71,7 @@ export async function pushMutations(
   dependencies: Dependencies,
   {team, user, removedAt}: Member,
   {deviceId, mutations}: {deviceId: string; mutations: readonly unknown[]},
-): Promise<MutationResult[]> {
+): Promise<ResponseResult[]> {
   if (mutations.length === 0) return [];
   const author = {
     actor: user,
@@ -96,5 +90,8 @@ export async function pushMutations(
     team.id,
     outcomes.flatMap(outcome => outcome.unplannedRouteIds ?? []),
   );
-  return outcomes.map(({id, error}) => ({id, error}));
+  return outcomes.map(({id, error}) => ({
+    id,
+    error: error && {...error, status: getRejectionStatus(error.code)},
+  }));
 }

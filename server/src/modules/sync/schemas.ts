@@ -61,14 +61,15 @@ export const mutationSchema = z
 
 const malformedMutationSchema = z.unknown().meta({
   type: 'object',
-  description: 'Any other value is rejected in its own result, and blocks no other mutation',
+  description: 'A value that is not a Mutation is rejected in its own result, and blocks no other mutation',
 });
 
 export const syncRequestSchema = z
   .object({
     deviceId: createTextSchema(200),
     cursor: z.string().max(200).nullable(),
-    mutations: z.array(z.union([mutationSchema, malformedMutationSchema])).max(MAX_MUTATION_COUNT),
+    // The first option accepts every value, so each mutation is parsed only once, by pushMutations.
+    mutations: z.array(z.union([malformedMutationSchema, mutationSchema])).max(MAX_MUTATION_COUNT),
   })
   .meta({id: 'SyncRequest'});
 
@@ -76,9 +77,18 @@ function createChangesSchema<EntitySchema extends z.ZodType>(entitySchema: Entit
   return z.object({updated: z.array(entitySchema), removedIds: z.array(idSchema)});
 }
 
+const rejectionSchema = z.object({
+  ...errorSchema.shape,
+  status: z.int().describe('The HTTP status that the mutation would get as a request of its own'),
+});
+
+const resultSchema = z.object({id: idSchema.nullable(), error: rejectionSchema.nullable()});
+
+export type ResponseResult = z.output<typeof resultSchema>;
+
 export const syncResponseSchema = z
   .object({
-    results: z.array(z.object({id: idSchema.nullable(), error: z.union([errorSchema, z.null()])})),
+    results: z.array(resultSchema),
     changes: z.object({
       orders: createChangesSchema(orderSchema),
       routes: createChangesSchema(routeRecordSchema),

@@ -7,33 +7,35 @@ import {
   getDefaultCo2Class,
   getDefaultPayloadKg,
   MAX_VEHICLE_NAME_LENGTH,
+  OPERATING_RANGES,
   validateVehicle,
   validateVehicleProfile,
+  VEHICLE_PROFILE_RANGES,
   VEHICLE_TYPES,
   type Vehicle,
   type VehicleFields,
   type VehicleProfile,
 } from '@domain/vehicle';
-import {createTextSchema, idSchema} from '../../http/schemas';
+import {createTextSchema, describeRange, idSchema} from '../../http/schemas';
 
 const profileShape = {
   type: z.enum(VEHICLE_TYPES),
-  heightM: z.number(),
-  widthM: z.number(),
-  lengthM: z.number(),
-  grossWeightT: z.number(),
-  axleLoadT: z.number(),
-  axleCount: z.int(),
+  heightM: describeRange(z.number(), VEHICLE_PROFILE_RANGES.heightM),
+  widthM: describeRange(z.number(), VEHICLE_PROFILE_RANGES.widthM),
+  lengthM: describeRange(z.number(), VEHICLE_PROFILE_RANGES.lengthM),
+  grossWeightT: describeRange(z.number(), VEHICLE_PROFILE_RANGES.grossWeightT),
+  axleLoadT: describeRange(z.number(), VEHICLE_PROFILE_RANGES.axleLoadT),
+  axleCount: describeRange(z.int(), VEHICLE_PROFILE_RANGES.axleCount),
   emissionClass: z.enum(EMISSION_CLASSES),
-  co2Class: z.int(),
+  co2Class: describeRange(z.int(), VEHICLE_PROFILE_RANGES.co2Class),
 };
 
 const fieldsShape = {
   ...profileShape,
   name: createTextSchema(MAX_VEHICLE_NAME_LENGTH),
-  payloadKg: z.int(),
+  payloadKg: describeRange(z.int(), OPERATING_RANGES.payloadKg),
   fuelType: z.enum(FUEL_TYPES),
-  fuelLPer100: z.number(),
+  fuelLPer100: describeRange(z.number(), OPERATING_RANGES.fuelLPer100),
   hazmatCapable: z.boolean(),
 };
 
