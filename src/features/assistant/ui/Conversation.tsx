@@ -43,6 +43,7 @@ export function Conversation({exchanges, model}: {exchanges: Exchange[]; model: 
     <ScrollView
       ref={scrollRef}
       keyboardShouldPersistTaps="handled"
+      onLayout={scrollToLatest}
       onContentSizeChange={scrollToLatest}
       onScrollBeginDrag={stopFollowing}
       contentContainerStyle={styles.content}>

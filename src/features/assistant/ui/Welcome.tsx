@@ -1,7 +1,7 @@
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import {Fragment} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet} from 'react-native';
+import {ScrollView, StyleSheet, useWindowDimensions} from 'react-native';
 import type {Schemas} from '@/shared/api/types';
 import {Card} from '@/shared/ui/Card';
 import {Divider} from '@/shared/ui/Divider';
@@ -12,7 +12,9 @@ import {ListRow} from '@/shared/ui/ListRow';
 import {Text} from '@/shared/ui/Text';
 import {CATEGORY_TILES} from './categoryTiles';
 
-const SUGGESTED_TOPIC_IDS = ['breakCalculation', 'nextStop', 'cheapestFuel', 'bansGermany'];
+const SUGGESTED_TOPIC_IDS = ['breakCalculation', 'nextStop', 'bansGermany'];
+/** In a lower window the illustration would push the suggestions out of view. */
+const MIN_ILLUSTRATED_WINDOW_HEIGHT = 780;
 
 interface WelcomeProps {
   topics: Schemas['ChatTopic'][];
@@ -22,12 +24,15 @@ interface WelcomeProps {
 
 export function Welcome({topics, onAsk}: WelcomeProps) {
   const {t} = useTranslation();
+  const hasIllustration = useWindowDimensions().height >= MIN_ILLUSTRATED_WINDOW_HEIGHT || !onAsk;
   const suggestedTopics = topics.filter(topic => SUGGESTED_TOPIC_IDS.includes(topic.id));
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-      <Column align="center">
-        <Illustration icon={MessageCircle} isWarning={!onAsk} />
-      </Column>
+      {hasIllustration && (
+        <Column align="center">
+          <Illustration icon={MessageCircle} isWarning={!onAsk} />
+        </Column>
+      )}
       <Column gap={4}>
         <Text role="heading" variant="title" align="center">
           {t(onAsk ? 'assistant.welcomeTitle' : 'trial.states.expired')}
