@@ -9,7 +9,7 @@ import {createLocalSearch, runLocalSearch, type LocalSearch} from './localSearch
 import {recreateTour} from './recreateTour';
 import {ruinTour} from './ruinTour';
 import {createEmptyTour, getStopOrder, setStopOrder, type Tour} from './tour';
-import {adaptPenalty, getPenaltyRange, type PenaltyRange} from './warpPenalty';
+import {adaptPenalty, getCostPerTime, getPenaltyLimit, MAX_PENALTY} from './warpPenalty';
 
 export interface SearchOptions {
   /** The search ends when this reaches 1. */
@@ -21,7 +21,7 @@ export interface SearchOptions {
 interface Search {
   tour: Tour;
   localSearch: LocalSearch;
-  penaltyRange: PenaltyRange;
+  costPerTime: number;
   solutions: Solution[];
   getUsedBudget: () => number;
 }
@@ -32,10 +32,18 @@ interface TourSnapshot {
   warp: number;
 }
 
+interface RunSettings {
+  /** A multiple of the mean cost of an arc of the best tour. */
+  startTemperature: number;
+  startPenalty: number;
+}
+
+/** Windows hardly count at first, because they would freeze the tour's overall shape before it is cheap. */
+const EXPLORATION_RUN: RunSettings = {startTemperature: 2, startPenalty: 0.02};
+const FEASIBILITY_RUN: RunSettings = {startTemperature: 2, startPenalty: MAX_PENALTY};
+const REFINEMENT_RUN: RunSettings = {startTemperature: 0.2, startPenalty: 10};
+
 const RANDOM_SEED = 1;
-// Temperatures are multiples of the mean cost of an arc of the best tour.
-const START_TEMPERATURE = 2;
-const REFINEMENT_START_TEMPERATURE = 0.2;
 const END_TEMPERATURE = 0.03;
 /** The temperature, the penalty and the used budget are updated once per batch. */
 const BATCH_ITERATION_COUNT = 32;
@@ -63,15 +71,28 @@ function runIteration(search: Search, current: TourSnapshot, temperature: number
   return increase <= -temperature * Math.log(tour.random()) ? takeSnapshot(tour) : current;
 }
 
-/** Cools down from the current tour, over a number of iterations or the rest of the budget, whichever ends first. */
-function runAnnealing(search: Search, startTemperature: number): void {
-  const {tour, solutions, getUsedBudget} = search;
+/** Completes `initialOrder` to a tour and cools down, for a number of iterations or until the budget ends. */
+function runAnnealing(
+  search: Search,
+  {startTemperature, startPenalty}: RunSettings,
+  initialOrder: TourNode[] = [],
+): void {
+  const {tour, solutions, costPerTime, getUsedBudget} = search;
   // A small tour converges early, and gains more from another start than from a longer run.
   const maxIterationCount = Math.max(500, 2 * tour.stops.length ** 2);
   const startBudget = getUsedBudget();
-  let current = takeSnapshot(tour);
+  let penalty = startPenalty;
   let progress = 0;
+  let hasBeenFeasible = false;
+
+  tour.warpPenalty = penalty * costPerTime;
+  setStopOrder(tour, initialOrder);
+  recreateTour(
+    tour,
+    tour.requests.filter(request => !initialOrder.includes(request)),
+  );
   recordSolution(search);
+  let current = takeSnapshot(tour);
 
   for (let batchCount = 1; progress < 1; batchCount++) {
     const meanArcCost = Math.min(solutions[0]?.cost ?? Infinity, current.cost) / (tour.stops.length + 1);
@@ -81,16 +102,16 @@ function runAnnealing(search: Search, startTemperature: number): void {
       current = runIteration(search, current, temperature);
       if (current.warp === 0) feasibleCount++;
     }
-    tour.warpPenalty = adaptPenalty(
-      tour.warpPenalty,
-      feasibleCount / BATCH_ITERATION_COUNT,
-      search.penaltyRange,
-    );
 
     const usedBudget = getUsedBudget();
     if (usedBudget >= 1) return;
     const budgetProgress = (usedBudget - startBudget) / (1 - startBudget);
     progress = Math.max(budgetProgress, (batchCount * BATCH_ITERATION_COUNT) / maxIterationCount);
+
+    hasBeenFeasible ||= feasibleCount > 0;
+    const limit = getPenaltyLimit(startPenalty, progress);
+    penalty = hasBeenFeasible ? adaptPenalty(penalty, feasibleCount / BATCH_ITERATION_COUNT, limit) : limit;
+    tour.warpPenalty = penalty * costPerTime;
   }
 }
 
@@ -100,26 +121,12 @@ export function searchHeuristically(
   {getUsedBudget, initialStopIndices}: SearchOptions,
 ): Solution[] {
   const tour = createEmptyTour(problem, createSeededRandom(RANDOM_SEED));
-  const penaltyRange = getPenaltyRange(problem);
+  const costPerTime = getCostPerTime(problem);
   const solutions: Solution[] = [];
-  const search = {tour, localSearch: createLocalSearch(tour), penaltyRange, solutions, getUsedBudget};
+  const search = {tour, localSearch: createLocalSearch(tour), costPerTime, solutions, getUsedBudget};
 
-  if (initialStopIndices) {
-    tour.warpPenalty = penaltyRange.initial;
-    setStopOrder(
-      tour,
-      initialStopIndices.map(index => getItem(tour.stops, index - 1)),
-    );
-    runAnnealing(search, REFINEMENT_START_TEMPERATURE);
-  }
-
-  let isFeasibilityInDoubt = false;
-  do {
-    tour.warpPenalty = isFeasibilityInDoubt ? penaltyRange.max : penaltyRange.initial;
-    setStopOrder(tour, []);
-    recreateTour(tour, tour.requests);
-    runAnnealing(search, START_TEMPERATURE);
-    isFeasibilityInDoubt = solutions.length === 0;
-  } while (getUsedBudget() < 1);
+  const initialOrder = initialStopIndices?.map(index => getItem(tour.stops, index - 1));
+  runAnnealing(search, initialOrder ? REFINEMENT_RUN : EXPLORATION_RUN, initialOrder);
+  while (getUsedBudget() < 1) runAnnealing(search, solutions.length > 0 ? EXPLORATION_RUN : FEASIBILITY_RUN);
   return solutions;
 }

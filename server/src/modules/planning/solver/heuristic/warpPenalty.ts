@@ -1,37 +1,32 @@
-// The constants are multiples of the problem's mean cost per unit of time, so they hold in any units.
+// A penalty is a multiple of the problem's mean cost per unit of time, so the constants hold in any units.
 import {sumBy} from '@domain/arrays';
 import type {TourProblem} from '../problem';
 
-const INITIAL_PENALTY = 10;
 const MIN_PENALTY = 0.01;
-const MAX_PENALTY = 10_000;
+export const MAX_PENALTY = 10_000;
 const TARGET_FEASIBLE_FRACTION = 0.3;
 const INCREASE_FACTOR = 1.2;
 const DECREASE_FACTOR = 0.85;
-
-export interface PenaltyRange {
-  initial: number;
-  min: number;
-  max: number;
-}
+/** Above 1, so that the limit stays low for longer. */
+const LIMIT_PROGRESS_EXPONENT = 1.5;
 
 function sumMatrix(matrix: number[][]): number {
   return sumBy(matrix, row => sumBy(row, value => value));
 }
 
-export function getPenaltyRange({costs, durations}: TourProblem): PenaltyRange {
+export function getCostPerTime({costs, durations}: TourProblem): number {
   const ratio = sumMatrix(costs) / sumMatrix(durations);
-  const costPerTime = ratio > 0 && Number.isFinite(ratio) ? ratio : 1;
-  return {
-    initial: INITIAL_PENALTY * costPerTime,
-    min: MIN_PENALTY * costPerTime,
-    max: MAX_PENALTY * costPerTime,
-  };
+  return ratio > 0 && Number.isFinite(ratio) ? ratio : 1;
+}
+
+/** Rises from `startPenalty` to `MAX_PENALTY` as `progress` goes from 0 to 1. */
+export function getPenaltyLimit(startPenalty: number, progress: number): number {
+  return startPenalty * (MAX_PENALTY / startPenalty) ** (progress ** LIMIT_PROGRESS_EXPONENT);
 }
 
 /** Keeps the search near the boundary of feasibility, where the cheapest feasible tours are. */
-export function adaptPenalty(penalty: number, feasibleFraction: number, {min, max}: PenaltyRange): number {
+export function adaptPenalty(penalty: number, feasibleFraction: number, limit: number): number {
   return feasibleFraction < TARGET_FEASIBLE_FRACTION
-    ? Math.min(max, penalty * INCREASE_FACTOR)
-    : Math.max(min, penalty * DECREASE_FACTOR);
+    ? Math.min(limit, penalty * INCREASE_FACTOR)
+    : Math.max(MIN_PENALTY, penalty * DECREASE_FACTOR);
 }
