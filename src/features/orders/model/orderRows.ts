@@ -1,8 +1,8 @@
 import {ORDER_STATUSES, type Order} from '@domain/order';
 import type {RouteRecord} from '@domain/route';
 import {MAX_ROUTE_STOP_COUNT} from '@domain/routeRules';
-import {getCachedDayIndex} from './cachedDayIndex';
 import {createOrderMatcher} from '@/entities/order/model/orderSearch';
+import {getCachedDayIndex} from './cachedDayIndex';
 
 export const ORDER_FILTERS = ['all', ...ORDER_STATUSES] as const;
 export type OrderFilter = (typeof ORDER_FILTERS)[number];
