@@ -1,5 +1,6 @@
 import {useQuery} from '@tanstack/react-query';
 import {useEffect} from 'react';
+import {useTranslation} from 'react-i18next';
 import {MINUTE_MS} from '@domain/time';
 import {useApi} from '@/shared/api/useApi';
 import {useToast} from '@/shared/ui/ToastProvider';
@@ -9,8 +10,9 @@ export const ACCOUNT_QUERY_KEY = ['account'];
 
 /** Keeps the stored user and team up to date with changes made on other devices. */
 export function useAccountRefresh(): void {
+  const {t} = useTranslation();
   const api = useApi();
-  const {showError} = useToast();
+  const {showToast, showError} = useToast();
   const {session, updateAccount} = useSession();
   const {data: account} = useQuery({
     queryKey: ACCOUNT_QUERY_KEY,
@@ -18,6 +20,11 @@ export function useAccountRefresh(): void {
     enabled: session !== null,
     refetchInterval: MINUTE_MS,
   });
+
+  const isTeamLost = Boolean(session?.team) && account?.team === null;
+  useEffect(() => {
+    if (isTeamLost) showToast({message: t('errors.team_required')});
+  }, [isTeamLost, showToast, t]);
 
   useEffect(() => {
     if (account) updateAccount(account).catch(showError);

@@ -62,7 +62,7 @@ const useStyles = createThemedStyles(colors => ({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'space-between',
-    minWidth: '45%',
+    flexBasis: '45%',
     minHeight: SIZES.touchTarget,
     paddingHorizontal: 12,
     borderRadius: RADII.input,

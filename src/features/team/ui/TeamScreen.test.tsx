@@ -86,7 +86,7 @@ describe('deleting the team', () => {
   });
 });
 
-it("closes the team's screens when the sync reports a removal", async () => {
+it("closes the team's screens with the reason when the sync reports a removal", async () => {
   const {network, session} = await openTeam();
   await act(async () => network.setOnline(false));
   network.setResponse('POST /sync', createErrorResponse(403, 'team_required'));
@@ -94,5 +94,6 @@ it("closes the team's screens when the sync reports a removal", async () => {
 
   await act(async () => network.setOnline(true));
 
-  expect(await screen.findByText('Join a team')).toBeOnTheScreen();
+  await screen.findByText('Join a team');
+  expect(screen.getByText('You are no longer a member of this team.')).toBeOnTheScreen();
 });
