@@ -3,9 +3,9 @@ import {readGrayImage, rotateImage} from '../modules/scans/image/grayImage';
 import {preparePage} from '../modules/scans/image/preparePage';
 import {decodeBarcodes} from '../modules/scans/ocr/decodeBarcodes';
 import {probePage} from '../modules/scans/ocr/probePage';
+import {readPage} from '../modules/scans/ocr/readPage';
 import type {RecognizedPage} from '../modules/scans/ocr/recognizedPage';
 import {createWordReader, type ReadWords} from '../modules/scans/ocr/wordReader';
-import type {Language} from '../modules/scans/vocabulary/vocabulary';
 import {lowerProcessPriority} from '../processPriority';
 
 /** Messages between processes are JSON, so images are Base64. */
@@ -20,14 +20,11 @@ export type OcrTaskResult = {page: RecognizedPage; jpegBase64: string} | null;
 const MAX_PHOTO_SIDE_PX = 4096;
 const STORED_PHOTO_SIDE_PX = 2400;
 
-/** A second model slows recognition, but the English one lacks diacritics and the Ukrainian one Latin letters. */
-const COMBINED_MODELS: Partial<Record<Language, Language[]>> = {eng: ['eng', 'deu'], ukr: ['ukr', 'eng']};
-
 lowerProcessPriority();
 sharp.concurrency(1);
 sharp.cache(false);
 
-let readWords: ReadWords | undefined;
+let readersPromise: Promise<[ReadWords, ReadWords]> | undefined;
 
 function openPhoto(image: Buffer, maxSidePx: number) {
   return sharp(image, {autoOrient: true})
@@ -40,14 +37,13 @@ export default async function runTask({imageBase64, languageDirectory}: OcrTask)
   const photo = await readGrayImage(openPhoto(image, MAX_PHOTO_SIDE_PX)).catch(() => null);
   if (!photo) return null;
 
-  readWords ??= await createWordReader(languageDirectory);
+  // Tesseract starts in its own threads while this one prepares the page.
+  readersPromise ??= Promise.all([createWordReader(languageDirectory), createWordReader(languageDirectory)]);
   const page = await preparePage(photo);
   const barcodes = await decodeBarcodes(page);
-  const {rotationDeg, language} = await probePage(page, readWords);
-  const words = await readWords(
-    await rotateImage(page, rotationDeg),
-    COMBINED_MODELS[language] ?? [language],
-  );
+  const readers = await readersPromise;
+  const {rotationDeg, language} = await probePage(page, readers[0]);
+  const words = await readPage(await rotateImage(page, rotationDeg), language, readers);
 
   const jpeg = await openPhoto(image, STORED_PHOTO_SIDE_PX)
     .rotate(rotationDeg)

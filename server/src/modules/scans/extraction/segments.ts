@@ -1,5 +1,5 @@
 import {getItem, getLastItem} from '@domain/arrays';
-import type {Box, Word} from '../ocr/recognizedPage';
+import {getCenterY, type Box, type Word} from '../ocr/recognizedPage';
 
 /** Adjacent words on one baseline: a line of one column, or a table cell. */
 export interface Segment extends Box {
@@ -26,10 +26,6 @@ export function createSegment(words: Word[]): Segment {
     top: Math.min(...words.map(word => word.top)),
     bottom: Math.max(...words.map(word => word.bottom)),
   };
-}
-
-export function getCenterY({top, bottom}: Box): number {
-  return (top + bottom) / 2;
 }
 
 export function isSameRow(first: Segment, second: Segment): boolean {

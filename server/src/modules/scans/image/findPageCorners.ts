@@ -1,3 +1,4 @@
+import {getItem, sumBy} from '@domain/arrays';
 import {getPixel, resizeImage, type GrayImage} from './grayImage';
 import {removeDarkDetail} from './morphology';
 
@@ -13,6 +14,7 @@ const THUMBNAIL_SIZE_PX = 480;
 const PRINT_RADIUS_PX = 7;
 const MIN_EDGE_CONTRAST = 0.08;
 const MIN_PAGE_AREA_FRACTION = 0.3;
+const MAX_AREA_DEVIATION = 0.06;
 const MAX_BORDER_PIXEL_COUNT = 20;
 
 function getPoint({width}: GrayImage, index: number): Point {
@@ -53,14 +55,30 @@ function listRegions(image: GrayImage): number[][] {
   return regions;
 }
 
+function getMeanValue(image: GrayImage, indexes: readonly number[]): number {
+  return sumBy(indexes, index => getPixel(image, index)) / indexes.length;
+}
+
+/** Unlike a shaded box on a scanned page, a sheet of paper is brighter than its surroundings. */
+function isPaper(image: GrayImage, region: readonly number[]): boolean {
+  return (
+    region.length >= MIN_PAGE_AREA_FRACTION * image.data.length &&
+    region.filter(index => getBorderDistance(image, index) === 1).length < MAX_BORDER_PIXEL_COUNT &&
+    getMeanValue(image, region) > getMeanValue(image, [...image.data.keys()])
+  );
+}
+
+function getPolygonArea(corners: readonly Point[]): number {
+  return corners.reduce((area, corner, index) => {
+    const nextCorner = getItem(corners, (index + 1) % corners.length);
+    return area + (corner.x * nextCorner.y - nextCorner.x * corner.y) / 2;
+  }, 0);
+}
+
 /** Returns null unless the whole outline of the page is inside the photo. */
 export async function findPageCorners(photo: GrayImage): Promise<PageCorners | null> {
   const thumbnail = removeDarkDetail(await resizeImage(photo, THUMBNAIL_SIZE_PX), PRINT_RADIUS_PX);
-  const pageRegion = listRegions(thumbnail).find(
-    region =>
-      region.length >= MIN_PAGE_AREA_FRACTION * thumbnail.data.length &&
-      region.filter(index => getBorderDistance(thumbnail, index) === 1).length < MAX_BORDER_PIXEL_COUNT,
-  );
+  const pageRegion = listRegions(thumbnail).find(region => isPaper(thumbnail, region));
   if (!pageRegion) return null;
 
   const points = pageRegion.map(index => getPoint(thumbnail, index));
@@ -70,5 +88,9 @@ export async function findPageCorners(photo: GrayImage): Promise<PageCorners | n
     const corner = points.reduce((best, point) => (getExtent(point) > getExtent(best) ? point : best));
     return {x: (corner.x + 0.5) * scale, y: (corner.y + 0.5) * scale};
   }
-  return [findCorner(-1, -1), findCorner(1, -1), findCorner(1, 1), findCorner(-1, 1)];
+  const corners: PageCorners = [findCorner(-1, -1), findCorner(1, -1), findCorner(1, 1), findCorner(-1, 1)];
+
+  // A region that is no quadrilateral is only part of the page, as beside a hard shadow. Cropping would lose text.
+  const areaRatio = getPolygonArea(corners) / (pageRegion.length * scale ** 2);
+  return Math.abs(areaRatio - 1) <= MAX_AREA_DEVIATION ? corners : null;
 }

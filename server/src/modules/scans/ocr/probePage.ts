@@ -1,12 +1,6 @@
 import {getItem, sumBy} from '@domain/arrays';
-import {
-  createPipeline,
-  getPixel,
-  readGrayImage,
-  resizeImage,
-  rotateImage,
-  type GrayImage,
-} from '../image/grayImage';
+import {createPipeline, readGrayImage, resizeImage, rotateImage, type GrayImage} from '../image/grayImage';
+import {countRowsForStrokes, countRowStrokes, cropRows} from '../image/rows';
 import {isTextVertical} from '../image/textDirection';
 import {detectLanguage, type Language} from '../vocabulary/vocabulary';
 import type {Word} from './recognizedPage';
@@ -25,9 +19,11 @@ const PROBE_LANGUAGES: Language[] = ['eng', 'ukr'];
 const PROBE_LONG_SIDE_PX = 2000;
 /** About 200 characters. */
 const PROBE_STROKE_COUNT = 5000;
-const MAX_INK_VALUE = 128;
 const MIN_LEGIBLE_CONFIDENCE = 0.8;
+const MIN_LETTER_COUNT = 20;
 const SUFFICIENT_LEGIBILITY = 0.4;
+/** Text that is upside down reaches this by chance. */
+const MAX_CHANCE_LEGIBILITY = 0.2;
 
 function countLetters(words: readonly Word[]): number {
   return sumBy(words, word => /\p{L}{3,}/u.exec(word.text)?.[0].length ?? 0);
@@ -35,17 +31,11 @@ function countLetters(words: readonly Word[]): number {
 
 function getLegibility(words: readonly Word[]): number {
   const legibleWords = words.filter(word => word.confidence >= MIN_LEGIBLE_CONFIDENCE);
-  return countLetters(legibleWords) / Math.max(1, countLetters(words));
+  return countLetters(legibleWords) / Math.max(MIN_LETTER_COUNT, countLetters(words));
 }
 
-/** Recognition time grows with the amount of text, so the sample ends after a number of ink strokes. */
 function cropTop(image: GrayImage): GrayImage {
-  let strokeCount = 0;
-  let index = 0;
-  for (; index < image.data.length && strokeCount < PROBE_STROKE_COUNT; index++)
-    if (getPixel(image, index) < MAX_INK_VALUE && getPixel(image, index - 1) >= MAX_INK_VALUE) strokeCount++;
-  const height = Math.ceil(index / image.width);
-  return {...image, height, data: image.data.subarray(0, image.width * height)};
+  return cropRows(image, 0, countRowsForStrokes(countRowStrokes(image), PROBE_STROKE_COUNT));
 }
 
 /** Finds the orientation and the language by reading the top of the page, in the likeliest orientation first. */
@@ -65,8 +55,8 @@ export async function probePage(page: GrayImage, readWords: ReadWords): Promise<
       probes.push(probe);
     }
   }
-  return getItem(
-    probes.toSorted((left, right) => right.legibility - left.legibility),
-    0,
-  );
+  const [bestProbe] = probes
+    .filter(probe => probe.legibility > MAX_CHANCE_LEGIBILITY)
+    .sort((left, right) => right.legibility - left.legibility);
+  return bestProbe ?? getItem(probes, 0);
 }

@@ -18,3 +18,7 @@ export interface RecognizedPage {
   /** The text of each decoded symbol. */
   barcodes: string[];
 }
+
+export function getCenterY({top, bottom}: Box): number {
+  return (top + bottom) / 2;
+}

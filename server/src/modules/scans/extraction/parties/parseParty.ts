@@ -89,7 +89,7 @@ function isStreet({text}: Segment): boolean {
   return (hasHouseNumber(text) || hasStreetWord(text)) && !endsWithLegalForm(text);
 }
 
-export function findName(parts: readonly Segment[]): Segment | null {
+function findName(parts: readonly Segment[]): Segment | null {
   const names = takeWhile(
     parts,
     ({text}) => endsWithLegalForm(text) || !(hasHouseNumber(text) || hasPostalCode(text)),
@@ -104,16 +104,25 @@ export function findName(parts: readonly Segment[]): Segment | null {
   return isWrapped ? createSegment([...previousPart.words, ...name.words]) : name;
 }
 
+/** A number on a line of its own is a postal code only below a street. Above, it is a department or an account. */
+function findPostalCodeIndex(parts: readonly Segment[]): number {
+  return parts.findIndex((part, index) => {
+    const isLoneNumber =
+      /^\d+$/.test(part.text) && !parts.some(other => other !== part && isSameRow(other, part));
+    return hasPostalCode(part.text) && (!isLoneNumber || parts.slice(0, index).some(isStreet));
+  });
+}
+
 /** Reads a name, a street and a locality from consecutive lines. */
 export function parseParty(lines: readonly Segment[]): Party {
   const parts = listParts(lines);
   const name = findName(parts);
-  const postalIndex = parts.findIndex(part => hasPostalCode(part.text));
+  const postalIndex = findPostalCodeIndex(parts);
   if (postalIndex === -1 || postalIndex > MAX_PARTS_BEFORE_POSTAL_CODE) return {name, addressParts: []};
 
   const locality = getItem(parts, postalIndex);
   const precedingParts = parts.slice(name ? 1 : 0, postalIndex);
-  const streetIndex = precedingParts.findIndex(isStreet);
+  const streetIndex = precedingParts.findIndex(part => isStreet(part) || isSameRow(part, locality));
   const streetParts = precedingParts.slice(streetIndex).filter(({text}) => !endsWithLegalForm(text));
   // In Poland and Ukraine, the street can follow the locality.
   const followingParts = takeWhile(

@@ -1,5 +1,5 @@
 import {splitSearchWords} from '@domain/searchText';
-import {listColumnSegments, takeWhile, type Segment} from '../segments';
+import {listColumnSegments, listSegmentsRightOf, takeWhile, type Segment} from '../segments';
 import {hasHouseNumber, hasPostalCodeWithCity, hasStreetWord, isContactDetail} from './addressPatterns';
 import {formatParts, listParts, parseParty, type Party} from './parseParty';
 import type {Section} from './sections';
@@ -10,6 +10,7 @@ export interface UnlabelledParty extends Party {
 }
 
 const MAX_LINE_GAP = 2.5;
+const MAX_PIECE_GAP = 6;
 const MAX_LINES_ABOVE_LOCALITY = 4;
 const MAX_CONTACT_LINE_COUNT = 6;
 const MIN_SHARED_WORD_FRACTION = 0.75;
@@ -33,13 +34,25 @@ function hasStreet({addressParts}: Party): boolean {
   );
 }
 
+/** Returns the widely spaced pieces that continue a one-line address. */
+function listRowContinuation(segments: readonly Segment[], line: Segment): Segment[] {
+  const row = listSegmentsRightOf(segments, line);
+  return takeWhile(
+    row,
+    ({left}, index) => left - (row[index - 1] ?? line).right < MAX_PIECE_GAP * line.textHeight,
+  );
+}
+
 function readParty(segments: readonly Segment[], localityLine: Segment): UnlabelledParty {
   // An issuer prints its address on one line above the envelope window and in the footer.
   const singleLineParty = parseParty([localityLine]);
   if (singleLineParty.name && hasStreet(singleLineParty)) return {...singleLineParty, issuerScore: 1};
 
   const column = listColumnSegments(segments, localityLine, 'above', MAX_LINE_GAP);
-  const linesAbove = takeWhile(column, line => !hasLocality(line)).slice(0, MAX_LINES_ABOVE_LOCALITY);
+  const linesAbove = takeWhile(
+    column,
+    line => ![line, ...listRowContinuation(segments, line)].some(hasLocality),
+  ).slice(0, MAX_LINES_ABOVE_LOCALITY);
   const hasContactDetails = listColumnSegments(segments, localityLine, 'below', MAX_LINE_GAP)
     .slice(0, MAX_CONTACT_LINE_COUNT)
     .some(line => isContactDetail(line.text));
