@@ -84,6 +84,12 @@ describe('labelled addresses', () => {
     });
   });
 
+  it('restores the ß that the model of another language cannot read', () => {
+    expect(extractValues('Adres dostawy: RingstraBe 1, 10115 Berlin').deliveryAddress).toBe(
+      'Ringstraße 1, 10115 Berlin',
+    );
+  });
+
   it('takes the ordering party of a transport order as the customer', () => {
     const {customer} = extractValues(`
       Absender            Auftraggeber

@@ -35,7 +35,8 @@ export async function createScan(
   const {page, jpeg} = await ocrEngine.recognizeImage(image, signal);
   const fields = extractFields(page);
   const foundFields = Object.values(fields).filter(field => field !== null);
-  if (foundFields.length === 0)
+  // A barcode can still be decoded when the text around it is too blurred to read.
+  if (foundFields.every(field => field === fields.barcodes))
     throw new ApiError(
       422,
       'scan_unreadable',

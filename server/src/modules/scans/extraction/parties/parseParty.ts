@@ -20,10 +20,12 @@ export interface Party {
 const DETAIL_TERMS: Term[] = ['detail', 'schedule', 'pickupDate', 'deliveryDate', 'supplyDate', 'reference'];
 /** Up to two words and a colon, as in "Customer number:". */
 const LEADING_KEY = /^[^\s,]*( [^\s,]+)? ?:/;
+/** Only the German model has the letter of "Straße". */
+const MISREAD_SHARP_S = /(?<=[Ss]tra)(?:[lfI]?[BRS3&]|f[ls])(?=e\b)/;
 const MAX_PARTS_BEFORE_POSTAL_CODE = 7;
 
 export function formatParts(parts: readonly Segment[]): string {
-  return parts.map(part => part.text).join(', ');
+  return parts.map(part => part.text.replace(MISREAD_SHARP_S, 'ß')).join(', ');
 }
 
 /** Tesseract reads a bullet as any small symbol, or as a letter with low confidence. */
