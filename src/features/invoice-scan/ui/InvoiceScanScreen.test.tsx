@@ -45,7 +45,9 @@ it('shows the photo from the form', async () => {
 });
 
 it('aborts the request when the user cancels', async () => {
-  const {network} = await scanGalleryPhoto(() => new Promise(() => undefined));
+  const {network} = await scanGalleryPhoto(
+    ({config}) => new Promise(resolve => config.signal.addEventListener('abort', resolve)),
+  );
 
   await pressButton('Cancel');
 

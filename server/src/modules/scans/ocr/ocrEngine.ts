@@ -1,3 +1,4 @@
+import {EventEmitter, once} from 'node:events';
 import fs from 'node:fs/promises';
 import os from 'node:os';
 import {Tinypool} from 'tinypool';
@@ -36,6 +37,8 @@ export function createOcrEngine(
 ): OcrEngine {
   let languageDirectory: string | undefined;
   let pendingTaskCount = 0;
+  let runningTaskCount = 0;
+  const events = new EventEmitter();
   const pool = new Tinypool({
     filename: getWorkerPath('ocr'),
     runtime: 'child_process',
@@ -45,13 +48,25 @@ export function createOcrEngine(
   });
   pool.on('error', (error: unknown) => logger.warn({err: error}, 'Idle OCR process exited'));
 
+  // Tasks wait here because Tinypool starts no process for its own queue after one is cancelled or killed.
+  async function runQueuedTask(task: OcrTask, signal: AbortSignal): Promise<OcrTaskResult> {
+    while (runningTaskCount >= maxProcessCount) await once(events, 'taskEnd', {signal});
+    runningTaskCount++;
+    try {
+      return (await pool.run(task, {signal})) as OcrTaskResult;
+    } finally {
+      runningTaskCount--;
+      events.emit('taskEnd');
+    }
+  }
+
   async function runTask(task: OcrTask, signal: AbortSignal): Promise<OcrTaskResult> {
     if (pendingTaskCount >= maxProcessCount + maxQueueLength)
       throw new ApiError(503, 'scan_busy', `OCR queue is full at maxQueueLength ${maxQueueLength}`);
     const timeoutSignal = AbortSignal.timeout(TASK_TIMEOUT_MS);
     pendingTaskCount++;
     try {
-      return (await pool.run(task, {signal: AbortSignal.any([signal, timeoutSignal])})) as OcrTaskResult;
+      return await runQueuedTask(task, AbortSignal.any([signal, timeoutSignal]));
     } catch (error) {
       if (signal.aborted) throw new ApiError(499, 'request_cancelled', 'OCR was cancelled by the client');
       if (timeoutSignal.aborted)
