@@ -31,6 +31,7 @@ describe('labelled addresses', () => {
     ['Zinnstraße 2', 'A-5801 Sankt Florach'],
     ['Havenweg 12', '3197 KA Rotterdam'],
     ['12, rue du Port', '69007 Lyon'],
+    ['5 avenue Foch, CS 40012', '75116 Paris'],
     ['Via Roma, 23', '50100 Firenze (FI)'],
     ['Průmyslová 7', '102 00 Praha 10'],
     ['4 Dock Road', 'Liverpool L3 4BQ'],
@@ -76,6 +77,8 @@ describe('labelled addresses', () => {
                          20457 Hamburg
       Telefon:           040 55512`,
     ],
+    ['below a label that ends a phrase', 'Address of the buyer\nBau AG\nKaiweg 8\n20457 Hamburg'],
+    ['below a caption with a colon', 'Consignee: name, address\nBau AG\nKaiweg 8\n20457 Hamburg'],
     ['below a misread label', 'Lieferanschritt~\nBau AG\nKaiweg 8\n20457 Hamburg'],
   ])('reads an address %s', (_layout, text) => {
     expect(extractValues(text)).toMatchObject({

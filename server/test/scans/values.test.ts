@@ -16,6 +16,8 @@ describe('time windows', () => {
     ['Lieferzeitraum      13.01.2027 bis 15.01.2027', '2027-01-13T00:00', '2027-01-15T23:59'],
     ['Date de livraison : 1er février 2027 de 8h00 à 12h', '2027-02-01T08:00', '2027-02-01T12:00'],
     ['Data dostawy\n13 stycznia 2027\nGodziny: 06:00-14:00', '2027-01-13T06:00', '2027-01-13T14:00'],
+    ['Leverdatum: 20270113', '2027-01-13T00:00', '2027-01-13T23:59'],
+    ['Data rozładunku:      13.01.2027 godz. 8-16', '2027-01-13T08:00', '2027-01-13T16:00'],
     ['Datum dodání: 13. 1. 2027', '2027-01-13T00:00', '2027-01-13T23:59'],
     ['Дата доставки: 13 січня 2027', '2027-01-13T00:00', '2027-01-13T23:59'],
     ['Delivery date: May 3, 2027 9am - 2:30 pm', '2027-05-03T09:00', '2027-05-03T14:30'],
@@ -39,6 +41,19 @@ describe('time windows', () => {
     });
   });
 
+  it('reads the dates beside the sites of a transport order', () => {
+    const values = extractValues(`
+      Ladestelle:       Hertzstraße 5       Termin:     13.01.2027
+                        84601 Erlbruck      Uhrzeit:    08:00 - 10:00
+      Entladestelle:    Kaiweg 8            Termin:     14.01.2027
+                        20457 Hamburg       Uhrzeit:    06:00 - 14:00`);
+
+    expect(values).toMatchObject({
+      pickupWindowEnd: '2027-01-13T10:00',
+      deliveryWindowStart: '2027-01-14T06:00',
+    });
+  });
+
   it('marks an English date that could be month first as uncertain', () => {
     expect(
       isFieldUncertain(extractFromText('Your invoice\nDelivery date: 02/03/2027').deliveryWindowEnd),
@@ -56,6 +71,7 @@ describe('weight', () => {
     ['Net weight: 5900 kg\nGross weight: 6400 kg', 6400],
     ['Goods      Gross weight kg\nPaint      4000\nPrimer     2400', 6400],
     ['Goods      Gross weight kg\nPaint      4000\nPrimer     2400\nTotal      6400', 6400],
+    ['Ladung: 12 Paletten, 6400 kg', 6400],
     ['Gross weight (lbs): 6400', null],
     ['Sugar, bag of 25 kg', null],
   ])('reads %j as %s', (text, weightKg) => {

@@ -37,6 +37,7 @@ function parseMonth(text: string): number {
 }
 
 const DATE_PATTERNS = [
+  /^(?<year>20\d\d)(?<month>\d\d)(?<day>\d\d)(?!\S)/g,
   /(?<!\d)(?<year>20\d\d)[-./](?<month>\d\d?)[-./](?<day>\d\d?)(?![\d]|[./]\d)/g,
   /(?<!\d)(?<day>\d\d?)(?<separator>[-./]) ?(?<month>\d\d?)\k<separator> ?(?<year>(?:20)?\d\d)(?![\d:])/g,
   /(?<!\d)(?<day>\d\d?)(?:\.|st|nd|rd|th|er)?[ -]?(?:de )?(?<month>[a-z]{3,})[.,]?[ -](?:de )?(?<year>20\d\d)/g,
@@ -44,6 +45,8 @@ const DATE_PATTERNS = [
 ];
 const TIME =
   /(?<![\d:.])([01]?\d|2[0-4])(?:[:.h]([0-5]\d)(?::\d\d)?(?!\d)|(?=(?: ?(?:-|bis|to) ?\d\d?)? ?(?:h|uhr|ur|uur|am|pm)\b)) ?(am|pm)?/g;
+
+const HOUR_RANGE = /(?<!\S)(\d\d?) ?- ?(1\d|2[0-4])(?!\S)/;
 
 function formatDate(
   {year = '', month = '', day = '', separator}: Record<string, string>,
@@ -78,7 +81,8 @@ export function parseSchedule(text: string, order: DateOrder): Schedule {
       remainingText = remainingText.replace(match[0], ' ');
     }
   }
-  return {dates: dates.sort(), times: [...remainingText.matchAll(TIME)].map(formatTime)};
+  const timeText = remainingText.replace(HOUR_RANGE, '$1:00-$2:00');
+  return {dates: dates.sort(), times: [...timeText.matchAll(TIME)].map(formatTime)};
 }
 
 /** Returns null unless a date such as 25/12/2027 shows the order. */

@@ -9,6 +9,8 @@ const NUMBER = String.raw`(\d{1,6}(?:[ .,'’]\d{3})?(?:[.,]\d+)?)`;
 const UNIT = String.raw`(kgs?|кг|t|to|tons?|tonnes?|tonnen|т)`;
 const WHOLE_QUANTITY = new RegExp(String.raw`^(?:in )?\W*(?:(?:kg|t)\W+)?${NUMBER} ?${UNIT}?\.?$`, 'iu');
 const QUANTITY_WITH_UNIT = new RegExp(String.raw`${NUMBER} ?${UNIT}(?!\p{L})`, 'iu');
+const KILOGRAM_QUANTITY = new RegExp(String.raw`${NUMBER} ?(kg|кг)`, 'iu');
+const MAX_PACK_WEIGHT_KG = 100;
 const TONNES_IN_LABEL = /[ ([][tт](?:[)\]:]|$)/;
 const MAX_HEADER_LINE_COUNT = 3;
 
@@ -87,6 +89,14 @@ function listTotalRowWeights(segments: readonly Segment[]): ScanField<number>[] 
     .map(weight => createWeightField(weight, ''));
 }
 
+/** Ignores pack sizes, and tonnes, which often describe the vehicle. */
+function listUnlabelledWeights(segments: readonly Segment[]): ScanField<number>[] {
+  return segments
+    .flatMap(segment => parseWeight(segment, KILOGRAM_QUANTITY) ?? [])
+    .filter(({value}) => value > MAX_PACK_WEIGHT_KG)
+    .map(weight => createWeightField(weight, ''));
+}
+
 /** Of several weights, the largest is the likeliest to be that of the whole shipment. */
 function selectWeight(weights: readonly ScanField<number>[], certainty: number): ScanField<number> | null {
   const [largest] = weights.toSorted((left, right) => right.value - left.value);
@@ -102,6 +112,7 @@ export function extractWeight(segments: readonly Segment[]): ScanField<number> |
   return (
     selectWeight(listLabelledWeights(segments, 'grossWeight'), CERTAINTY.labelled) ??
     selectWeight(listLabelledWeights(segments, 'weight'), CERTAINTY.ambiguous) ??
-    selectWeight(listTotalRowWeights(segments), CERTAINTY.inferred)
+    selectWeight(listTotalRowWeights(segments), CERTAINTY.inferred) ??
+    selectWeight(listUnlabelledWeights(segments), CERTAINTY.inferred)
   );
 }

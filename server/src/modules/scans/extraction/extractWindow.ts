@@ -60,6 +60,14 @@ function listSectionLines(segments: readonly Segment[], section: Section): Segme
   );
 }
 
+/** Returns each "Date:" or "Time:" that is printed to the right of a section, with its value. */
+function listLinesBeside(segments: readonly Segment[], {lines}: Section): Segment[] {
+  const keys = lines
+    .flatMap(line => listSegmentsRightOf(segments, line).slice(0, 1))
+    .filter(key => startsWithLabel(key, ['schedule']));
+  return keys.flatMap(key => [key, ...listSegmentsRightOf(segments, key).slice(0, 1)]);
+}
+
 function listSources(
   segments: readonly Segment[],
   sections: readonly Section[],
@@ -68,11 +76,17 @@ function listSources(
 ): WindowSource[] {
   const siteRole = kind === 'pickup' ? 'shipFrom' : 'shipTo';
   const siteSections = sections.filter(({heading}) => heading.role === siteRole);
+  // On an invoice, the date beside the ship-to address is the date of issue.
+  const isTransportOrder = sections.some(({heading}) => heading.role === 'shipFrom');
   return [
     {lines: listLabelledLines(segments, `${kind}Date`, order), certainty: CERTAINTY.labelled},
     ...siteSections.map(section => ({
       lines: listSectionLines(segments, section),
       certainty: CERTAINTY.labelled,
+    })),
+    ...(isTransportOrder ? siteSections : []).map(section => ({
+      lines: listLinesBeside(segments, section),
+      certainty: CERTAINTY.inferred,
     })),
     // The date of supply on an invoice is a tax date, which is usually the day of delivery.
     {

@@ -104,6 +104,14 @@ export function getTextAfterLabel(segment: Segment, {endIndex}: Label): Segment 
   return sliceSegment(segment, segment.words[endIndex]?.text === ':' ? endIndex + 1 : endIndex);
 }
 
+/** A value that follows another label belongs to that label. */
+function hasOwnLabel(segment: Segment): boolean {
+  return (
+    !/^\d/.test(segment.text) &&
+    findLabel(segment, ['schedule', 'detail', 'pickupDate', 'deliveryDate']) !== undefined
+  );
+}
+
 export interface LabelledValue<Value> {
   value: Value;
   source: Segment;
@@ -121,9 +129,7 @@ export function listLabelledValues<Value>(
     const neighbors = [
       listSegmentsRightOf(segments, segment).find(neighbor => neighbor.text !== ':'),
       listColumnSegments(segments, segment, 'below', MAX_VALUE_LINE_GAP)[0],
-    ].filter(
-      neighbor => neighbor && !findLabel(neighbor, ['schedule', 'detail', 'pickupDate', 'deliveryDate']),
-    );
+    ].filter(neighbor => neighbor && !hasOwnLabel(neighbor));
 
     for (const source of [getTextAfterLabel(segment, label), ...neighbors]) {
       const value = source ? parseValue(source.text) : null;

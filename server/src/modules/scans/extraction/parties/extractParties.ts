@@ -19,16 +19,7 @@ interface Candidate extends Party {
 /** Each list is in order of precedence. */
 const PICKUP_ROLES: Role[] = ['shipFrom', 'sender', 'seller'];
 const DELIVERY_ROLES: Role[] = ['shipTo', 'consignee', 'buyer', 'billTo'];
-const CUSTOMER_ROLES: Role[] = [
-  'principal',
-  'sender',
-  'seller',
-  'buyer',
-  'billTo',
-  'consignee',
-  'shipFrom',
-  'shipTo',
-];
+const CUSTOMER_ROLES: Role[] = ['principal', 'sender', 'seller', 'buyer', 'billTo', 'consignee'];
 
 const SITE_ROLES: Role[] = ['shipFrom', 'shipTo'];
 
@@ -95,12 +86,18 @@ function selectAddress(
   return createAddressField(best, mayBeOutranked ? CERTAINTY.inferred : best.certainty);
 }
 
+/** Without a heading or a legal form, the first line above an address can be a logo or a slogan. */
+function hasReliableName({name, certainty}: Candidate): boolean {
+  return name !== null && (certainty === CERTAINTY.labelled || endsWithLegalForm(name.text));
+}
+
 function selectCustomer(candidates: readonly Candidate[]): ScanField<string> | null {
-  const namedCandidates = candidates.filter(({name}) => name);
+  const parties = sortByRole(candidates, CUSTOMER_ROLES);
+  // A site can be a third party's warehouse.
+  const sites = sortByRole(candidates, SITE_ROLES).map(site => ({...site, certainty: CERTAINTY.inferred}));
   const best =
-    namedCandidates.find(
-      candidate => hasAddress(candidate) || endsWithLegalForm(candidate.name?.text ?? ''),
-    ) ?? namedCandidates[0];
+    parties.find(hasReliableName) ??
+    [...parties.filter(hasAddress), ...sites, ...parties].find(({name}) => name);
   if (!best?.name) return null;
   return createField(best.name.text.slice(0, MAX_CUSTOMER_LENGTH), [best.name], best.certainty);
 }
@@ -119,7 +116,7 @@ export function extractParties(
     unlabelledParties.some(({issuerScore}) => issuerScore === 0) ||
     inferredCandidates.some(({role}) => role !== 'seller');
   return {
-    customer: selectCustomer(sortByRole(candidates, CUSTOMER_ROLES)),
+    customer: selectCustomer(candidates),
     pickupAddress: selectAddress(sortByRole(candidates, PICKUP_ROLES), hasUnassignedAddress),
     deliveryAddress: selectAddress(sortByRole(candidates, DELIVERY_ROLES), hasUnassignedAddress),
   };

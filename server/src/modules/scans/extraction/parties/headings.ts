@@ -1,4 +1,5 @@
-import {findLabel, listLabels, startsWithLabel} from '../labels';
+import {getItem} from '@domain/arrays';
+import {findLabel, listLabels, startsWithLabel, type Label} from '../labels';
 import {sliceSegment, type Segment} from '../segments';
 import {hasPostalCode, hasStreetWord} from './addressPatterns';
 
@@ -35,7 +36,9 @@ const ROLES_BY_CMR_BOX: Record<string, Role> = {
   16: 'otherHeading',
 };
 
-const MAX_BOX_NUMBER_LENGTH = 3;
+/** Also matches a number that was misread as one letter. */
+const BOX_NUMBER = /^(\P{L}{1,3}|.)$/u;
+const MAX_PREFIX_WORD_COUNT = 3;
 const MIN_SPECIFIC_KEY_LENGTH = 10;
 /** A phrase of this length does not begin a company's name or a sentence. */
 const MIN_UNMISTAKABLE_KEY_LENGTH = 15;
@@ -45,30 +48,50 @@ export function isCmrNote(segments: readonly Segment[]): boolean {
   return segments.some(({text}) => /\bCMR\b/.test(text)) && boxHeadings.length >= 4;
 }
 
+/** A box number, a translation, or words such as "Address of the" may precede the phrase. */
+function hasHeadingPrefix(segment: Segment, label: Label): boolean {
+  const prefix = sliceSegment(segment, 0, label.startIndex);
+  if (!prefix) return label === listLabels(segment)[0];
+  return (
+    BOX_NUMBER.test(prefix.text) ||
+    prefix.text.endsWith('/') ||
+    (startsWithLabel(prefix, ['addressPart']) &&
+      prefix.words.length <= MAX_PREFIX_WORD_COUNT &&
+      !prefix.text.includes(':'))
+  );
+}
+
+/** False when the phrase only begins a longer one, as in "Delivery terms" and "Kunde-Nr.". */
+function hasHeadingSuffix(segment: Segment, label: Label): boolean {
+  if ((findLabel(segment, ['detail'])?.startIndex ?? Infinity) < label.endIndex) return false;
+  const suffix = sliceSegment(segment, label.endIndex);
+  return (
+    !suffix ||
+    getItem(segment.words, label.endIndex - 1).text.endsWith(':') ||
+    /^[:({/|-]/.test(suffix.text) ||
+    startsWithLabel(suffix, [...ROLES, 'addressPart']) ||
+    label.key.length >= MIN_UNMISTAKABLE_KEY_LENGTH
+  );
+}
+
+function findInlineValue(segment: Segment): Segment | null {
+  const colonIndex = segment.words.findIndex(word => word.text.endsWith(':'));
+  const value = colonIndex === -1 ? null : sliceSegment(segment, colonIndex + 1);
+  // In "Consignee: name, address", the caption continues after the colon.
+  const isCaption = value && startsWithLabel(value, ['addressPart']) && !/\d/.test(value.text);
+  return isCaption ? null : value;
+}
+
 function parseHeading(segment: Segment): Heading | null {
   const label = findLabel(segment, ROLES);
   const role = ROLES.find(candidate => label?.terms.includes(candidate));
-  if (!label || !role) return null;
-
-  // Only a box number or a translation may precede the phrase.
-  const prefix = sliceSegment(segment, 0, label.startIndex)?.text ?? '';
-  const isFirstPhrase = prefix.length <= MAX_BOX_NUMBER_LENGTH && label === listLabels(segment)[0];
-  if (!isFirstPhrase && !prefix.endsWith('/')) return null;
-
-  const rest = sliceSegment(segment, label.endIndex);
-  const colonIndex = segment.words.findIndex(word => word.text.endsWith(':'));
-  const isPhraseComplete =
-    !rest ||
-    colonIndex === label.endIndex - 1 ||
-    /^[:({/|-]/.test(rest.text) ||
-    startsWithLabel(rest, [...ROLES, 'addressPart']) ||
-    label.key.length >= MIN_UNMISTAKABLE_KEY_LENGTH;
-  // "Kunde-Nr." is one word.
-  const isCompound = (findLabel(segment, ['detail'])?.startIndex ?? Infinity) < label.endIndex;
-  if (!isPhraseComplete || isCompound) return null;
-
-  const inlineValue = colonIndex === -1 ? null : sliceSegment(segment, colonIndex + 1);
-  return {role, segment, inlineValue, isSpecific: label.key.length >= MIN_SPECIFIC_KEY_LENGTH};
+  if (!label || !role || !hasHeadingPrefix(segment, label) || !hasHeadingSuffix(segment, label)) return null;
+  return {
+    role,
+    segment,
+    inlineValue: findInlineValue(segment),
+    isSpecific: label.key.length >= MIN_SPECIFIC_KEY_LENGTH,
+  };
 }
 
 /** Finds the boxes whose caption is illegible or in another language. */

@@ -7,6 +7,7 @@ import {
   endsWithLegalForm,
   hasHouseNumber,
   hasPostalCode,
+  hasPostalCodeWithCity,
   hasStreetWord,
   isContactDetail,
 } from './addressPatterns';
@@ -106,13 +107,11 @@ function findName(parts: readonly Segment[]): Segment | null {
   return isWrapped ? createSegment([...previousPart.words, ...name.words]) : name;
 }
 
-/** A number on a line of its own is a postal code only below a street. Above, it is a department or an account. */
+/** A number shortly before a postal code with a city is a department or a post office box. */
 function findPostalCodeIndex(parts: readonly Segment[]): number {
-  return parts.findIndex((part, index) => {
-    const isLoneNumber =
-      /^\d+$/.test(part.text) && !parts.some(other => other !== part && isSameRow(other, part));
-    return hasPostalCode(part.text) && (!isLoneNumber || parts.slice(0, index).some(isStreet));
-  });
+  const firstIndex = parts.findIndex(part => hasPostalCode(part.text));
+  const localityIndex = parts.findIndex(part => hasPostalCodeWithCity(part.text));
+  return localityIndex !== -1 && localityIndex - firstIndex <= 2 ? localityIndex : firstIndex;
 }
 
 /** Reads a name, a street and a locality from consecutive lines. */

@@ -99,7 +99,11 @@ function readSection(layout: Layout, heading: Heading): Section {
   const sectionBelow = createSection(linesBelow);
   const neighbor = findNeighbor(layout, heading, segment);
   if (sectionBelow.addressParts.length > 0 || layout.isCmr || !neighbor) return sectionBelow;
-  const sectionBeside = createSection([neighbor, ...listLinesBelow(layout, neighbor)]);
+  const [nextKey] = listColumnSegments(layout.segments, segment, 'below', Infinity);
+  const continuationLines = listLinesBelow(layout, neighbor).filter(
+    line => line.bottom < (nextKey?.top ?? Infinity),
+  );
+  const sectionBeside = createSection([neighbor, ...continuationLines, ...linesBelow]);
   return sectionBeside.addressParts.length > 0 ? sectionBeside : sectionBelow;
 }
 
