@@ -1,7 +1,8 @@
 import Flame from 'lucide-react-native/icons/flame';
 import Package from 'lucide-react-native/icons/package';
 import {useTranslation} from 'react-i18next';
-import {isTunnelProhibited, TUNNEL_CATEGORIES, TUNNEL_CODES, type TunnelCode} from '@domain/hazmat';
+import {TUNNEL_CODES, type TunnelCode} from '@domain/hazmat';
+import {useHazmatText} from '@/entities/order/model/useHazmatText';
 import {useDisclosure} from '@/shared/lib/useDisclosure';
 import type {Option} from '@/shared/ui/option';
 import {OptionSheet} from '@/shared/ui/OptionSheet';
@@ -14,6 +15,7 @@ interface LoadPickerProps {
 
 export function LoadPicker({tunnelCode, onSelect}: LoadPickerProps) {
   const {t} = useTranslation();
+  const {describeTunnelCode} = useHazmatText();
   const sheet = useDisclosure();
 
   const options: Option<TunnelCode | 'none'>[] = [
@@ -22,9 +24,7 @@ export function LoadPicker({tunnelCode, onSelect}: LoadPickerProps) {
       value: code,
       icon: Flame,
       label: t('routePreview.load.tunnelCode', {code}),
-      description: t('routePreview.load.avoids', {
-        categories: TUNNEL_CATEGORIES.filter(category => isTunnelProhibited(category, code)).join(', '),
-      }),
+      description: describeTunnelCode(code),
     })),
   ];
 

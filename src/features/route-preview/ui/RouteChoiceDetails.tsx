@@ -37,7 +37,7 @@ export function RouteChoiceDetails({
         {breakDurationMin > 0 && (
           <Stat value={formatDuration(breakDurationMin)} label={t('routeFigures.breaks')} />
         )}
-        <Stat value={formatMoney(cost.fuelCost)} label={t('routeFigures.fuel')} />
+        <Stat value={formatMoney(cost.fuelCost)} label={t('fuel.costAtTeamPrice')} />
         <Stat
           value={
             directions.hasLiveTraffic ? t('routePreview.traffic.live') : t('routePreview.traffic.unavailable')
