@@ -1,16 +1,18 @@
 import {z} from 'zod';
 import {SUBSCRIPTION_STATES} from '@domain/account';
-import {validateFuelPrices} from '@domain/accountRules';
+import {FUEL_PRICE_RANGE_EUR, validateFuelPrices} from '@domain/accountRules';
 import type {FuelPrices} from '@domain/cost';
 import {createRefinement} from '@domain/validation';
-import {idSchema, instantSchema} from '../../http/schemas';
+import {describeRange, idSchema, instantSchema} from '../../http/schemas';
 import {userSchema} from '../users/schemas';
 
+const priceSchema = describeRange(z.number(), FUEL_PRICE_RANGE_EUR);
+
 const fuelPricesSchema = z.object({
-  diesel: z.number(),
-  petrol: z.number(),
-  electric: z.number(),
-  lng: z.number(),
+  diesel: priceSchema,
+  petrol: priceSchema,
+  electric: priceSchema,
+  lng: priceSchema,
 }) satisfies z.ZodType<FuelPrices>;
 
 export const fuelPricesBodySchema = fuelPricesSchema.superRefine(createRefinement(validateFuelPrices));
