@@ -7,7 +7,7 @@ test.beforeEach(async ({app}) => {
   await app.openTab('Assistant');
 });
 
-test('a driver gets answers with the legal note, and they stay in the history', async ({app, page}) => {
+test('a driver gets answers with the legal note, and they stay in the history', async ({app}) => {
   await app.fillField('Your question', 'I have driven 3 h 40, when is my break?');
   await app.pressButton('Send');
   await expect(app.getText('Break due in 50 min')).toBeVisible();
