@@ -13,9 +13,10 @@ export default defineConfig({
     projects: [
       {
         extends: true,
-        test: {name: 'server', include: ['test/**/*.test.ts'], exclude: ['test/conformance/**']},
+        test: {name: 'server', include: ['test/**/*.test.ts'], exclude: ['test/{conformance,production}/**']},
       },
       {extends: true, test: {name: 'conformance', include: ['test/conformance/**/*.test.ts']}},
+      {extends: true, test: {name: 'production', include: ['test/production/**/*.test.ts']}},
     ],
   },
 });
