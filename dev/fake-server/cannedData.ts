@@ -6,7 +6,7 @@ import type {Schemas} from '@/shared/api/types';
 import {buildOrder, buildStop} from '@test/factories/order';
 import {buildRoute} from '@test/factories/route';
 import {buildVehicle} from '@test/factories/vehicle';
-import {COMPANIES, DEPOT} from '../../server/dev/sample-region/landmarks';
+import {COMPANIES, DEPOT, FUEL_STATIONS} from '../../server/dev/sample-region/landmarks';
 import testLogins from '../test-logins.json' with {type: 'json'};
 
 const NOW = new Date().toISOString();
