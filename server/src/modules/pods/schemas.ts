@@ -8,6 +8,8 @@ import {createTextSchema, idSchema, instantSchema, latLonSchema, timeZoneSchema}
 
 // The order's references, and the codes that were added at its two stops.
 const MAX_ITEM_COUNT = MAX_BARCODE_COUNT + 2 * MAX_SCAN_COUNT;
+// The Earth's circumference, so that no real fix causes the rejection of a POD.
+const MAX_ACCURACY_M = 40_000_000;
 
 export const barcodeSchema = createTextSchema(MAX_BARCODE_LENGTH).min(1);
 
@@ -29,7 +31,7 @@ export const podFieldsSchema = z.object({
     .meta({description: `SVG path data with absolute M, L and Q commands, in a ${SIGNATURE_WIDTH} × ${SIGNATURE_HEIGHT} box`}),
   photoIds: z.array(idSchema).max(MAX_POD_PHOTO_COUNT),
   remarks: createTextSchema(MAX_POD_REMARKS_LENGTH),
-  location: latLonSchema.extend({accuracyM: z.number().min(0)}).nullable(),
+  location: latLonSchema.extend({accuracyM: z.number().min(0).max(MAX_ACCURACY_M)}).nullable(),
   consignment: consignmentSchema,
 }) satisfies z.ZodType<PodFields>;
 

@@ -35,17 +35,30 @@ function createTeamDeletedError(teamId: string): ApiError {
   return new ApiError(403, 'team_required', `teamId ${teamId} has been deleted`);
 }
 
+/** Transactions wait here rather than for the row lock, so that one busy team cannot occupy every connection. */
+const lastTransactionsByTeamId = new Map<string, Promise<unknown>>();
+
+function runAfterEarlierTransactions<Result>(teamId: string, run: () => Promise<Result>): Promise<Result> {
+  const result = Promise.allSettled([lastTransactionsByTeamId.get(teamId)]).then(run);
+  lastTransactionsByTeamId.set(teamId, result);
+  return result.finally(() => {
+    if (lastTransactionsByTeamId.get(teamId) === result) lastTransactionsByTeamId.delete(teamId);
+  });
+}
+
 export function runTeamTransaction<Result>(
   {db: pool, clock}: Pick<Dependencies, 'db' | 'clock'>,
   teamId: string,
   run: (transaction: TeamTransaction) => Promise<Result>,
 ): Promise<Result> {
-  return pool.runTransaction(async db => {
-    // Unlike FOR UPDATE, this mode does not block inserts that reference the team.
-    const rowCount = await db.execute('SELECT FROM teams WHERE id = $1 FOR NO KEY UPDATE', [teamId]);
-    if (rowCount === 0) throw createTeamDeletedError(teamId);
-    return run({db, teamId, now: clock.getNow()});
-  });
+  return runAfterEarlierTransactions(teamId, () =>
+    pool.runTransaction(async db => {
+      // Unlike FOR UPDATE, this mode does not block inserts that reference the team.
+      const rowCount = await db.execute('SELECT FROM teams WHERE id = $1 FOR NO KEY UPDATE', [teamId]);
+      if (rowCount === 0) throw createTeamDeletedError(teamId);
+      return run({db, teamId, now: clock.getNow()});
+    }),
+  );
 }
 
 export function createRouteChange(entityType: 'routes' | 'plans', route: RouteRecord): Change {
