@@ -42,6 +42,8 @@ export interface Maneuver {
   /** Destinations on the direction sign. */
   signDestinations: string[];
   roundaboutExit: number | null;
+  /** Traffic keeps to the left here, so a roundabout runs clockwise. */
+  isLeftHandTraffic: boolean;
   /** Change of bearing, positive to the right; for a roundabout, from its entry road to its exit road. */
   turnAngleDeg: number;
   /** From left to right; empty when unmapped. */
@@ -70,6 +72,8 @@ export type Hazard = {offsetM: number; lengthM: number} & (
   | {type: 'tunnel'; name: string | null; category: TunnelCategory | null}
   | {type: 'toll_start' | 'border'; /** ISO 3166-1 alpha-2. */ country: string}
   | {type: 'traffic'; cause: TrafficCause; delayMin: number}
+  /** Closed to the vehicle at certain times, but not at the planned time of passage. */
+  | {type: 'time_ban'}
   | {type: 'water_zone' | 'ferry' | 'u_turn' | 'access_only'}
 );
 
@@ -93,6 +97,8 @@ export interface DrivingBan {
 export interface Directions {
   /** Encoded with precision 6. */
   polyline: string;
+  /** Straight-line distance from the requested start to the first point. The way there is not verified. */
+  startGapM: number;
   distanceKm: number;
   /** Driving time without stops and breaks. */
   durationMin: number;

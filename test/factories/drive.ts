@@ -21,7 +21,8 @@ export function buildManeuver(
   overrides: Partial<Maneuver> = {},
 ): Maneuver {
   const names = {roadName: null, roadRefs: [], exitNumber: null, signDestinations: []};
-  return {type, offsetM, ...names, roundaboutExit: null, turnAngleDeg: 0, lanes: [], ...overrides};
+  const junction = {roundaboutExit: null, isLeftHandTraffic: false, turnAngleDeg: 0, lanes: []};
+  return {type, offsetM, ...names, ...junction, ...overrides};
 }
 
 /** Returns directions at 60 km/h, with a turn wherever the bearing of a leg changes by 45° or more. */
@@ -63,6 +64,7 @@ export function buildRoad(legSections: RoadSection[][], start: LatLon = ROAD_STA
   const distanceKm = offsetM / 1000;
   return {
     polyline: encodePolyline(points),
+    startGapM: 0,
     distanceKm,
     durationMin: distanceKm,
     tollCost: 0,

@@ -35,6 +35,7 @@ export function buildStraightDirections(points: LatLon[]): Directions {
   });
   return {
     polyline: encodePolyline(points),
+    startGapM: 0,
     distanceKm: sumBy(legs, leg => leg.distanceKm),
     durationMin: sumBy(legs, leg => leg.durationMin),
     tollCost: 0,

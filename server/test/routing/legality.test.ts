@@ -228,6 +228,12 @@ describe('stops', () => {
     expect((await postRoute(stops)).body.code).toBe('no_legal_route');
   });
 
+  it('reports how far from a standing vehicle the route begins when its own road is cut off', async () => {
+    const {startGapM} = await getRoute([oneWayTrap.getPoint(2200, -100), oneWayTrap.getPoint(4900)]);
+
+    expect(startGapM).toBeCloseTo(100, -1);
+  });
+
   it('does not move between two stops at the same gate', async () => {
     const {legs} = await getRoute([
       exactBridge.getPoint(100),
@@ -295,6 +301,14 @@ describe('hazards', () => {
 
   it('reports an access-only road that is the only access', async () => {
     expect(await getHazardTypes(onlyAccess.stops)).toEqual(['access_only']);
+  });
+
+  it('reports a night ban on a route by day', async () => {
+    expect(await getHazardTypes(nightBan.stops)).toEqual(['time_ban']);
+  });
+
+  it('does not report a night ban for trucks to a van', async () => {
+    expect(await getHazardTypes(nightBan.stops, {vehicle: VAN})).toEqual([]);
   });
 
   it('reports a ferry', async () => {

@@ -52,6 +52,7 @@ describe('POST /route', () => {
   it('describes a roundabout with its exit and the road after it', async () => {
     expect(await findManeuver('roundabout')).toMatchObject({
       roundaboutExit: expect.any(Number),
+      isLeftHandTraffic: false,
       roadRefs: [expect.stringMatching(/^B/)],
     });
   });

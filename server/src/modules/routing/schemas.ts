@@ -66,6 +66,7 @@ const maneuverSchema = z.object({
   exitNumber: z.string().nullable(),
   signDestinations: z.array(z.string()),
   roundaboutExit: z.int().nullable(),
+  isLeftHandTraffic: z.boolean(),
   turnAngleDeg: z.number(),
   lanes: z.array(
     z.object({directions: z.array(laneDirectionSchema), activeDirection: laneDirectionSchema.nullable()}),
@@ -92,7 +93,7 @@ const hazardSchema = z.discriminatedUnion('type', [
   }),
   extentSchema.extend({type: z.enum(['toll_start', 'border']), country: z.string()}),
   extentSchema.extend({type: z.literal('traffic'), cause: z.enum(TRAFFIC_CAUSES), delayMin: z.number()}),
-  extentSchema.extend({type: z.enum(['water_zone', 'ferry', 'u_turn', 'access_only'])}),
+  extentSchema.extend({type: z.enum(['water_zone', 'ferry', 'u_turn', 'access_only', 'time_ban'])}),
 ]);
 
 const tollItemSchema = z.object({
@@ -117,6 +118,7 @@ const drivingBanSchema = z.object({
 
 const directionsShape = {
   polyline: z.string(),
+  startGapM: z.number().describe('From the requested start to the polyline. The way there is not verified'),
   distanceKm: z.number(),
   durationMin: z.number(),
   tollCost: z.number(),

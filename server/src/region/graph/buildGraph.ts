@@ -12,14 +12,15 @@ import {OperatorError} from '../../operatorError';
 import type {ProgressReporter} from '../progress';
 import type {RoadPoint} from '../repository';
 import {buildAdminDatabase} from './adminDatabase';
+import {CITY_SPEEDS_CONFIG} from './citySpeeds';
 import {getGraphPaths} from './graphPaths';
 import {normalizeExtract} from './normalizeExtract';
 import {runValhallaTool} from './runValhallaTool';
 import {scanExtract} from './scanExtract';
 import {getGridCellBox, writeTimeZoneDatabase} from './timeZoneDatabase';
 
-// Increment when the normalization or Valhalla's version changes, so that stored graphs are built again.
-const GRAPH_FORMAT_VERSION = 2;
+// Increment when the normalization, the speeds or Valhalla's version change, so that stored graphs are built again.
+const GRAPH_FORMAT_VERSION = 3;
 const GRAPH_ID_LENGTH = 16;
 
 export async function calculateGraphId(pbfPath: string): Promise<string> {
@@ -51,6 +52,7 @@ async function writeGraph(
   const configPath = path.join(inputDirectory, 'valhalla.json');
   const adminPath = path.join(inputDirectory, 'admins.sqlite');
   const timeZonePath = path.join(inputDirectory, 'time-zones.sqlite');
+  const speedsPath = path.join(inputDirectory, 'speeds.json');
   await fs.mkdir(inputDirectory);
 
   const summary = await scanExtract(pbfPath, fraction => reportProgress('Reading the extract', fraction));
@@ -68,10 +70,12 @@ async function writeGraph(
   const buildSettings = {
     admin: adminPath,
     timezone: timeZonePath,
+    default_speeds_config: speedsPath,
     dataset_id: getDatasetId(path.basename(graphDirectory)),
     concurrency: os.availableParallelism(),
   };
   await fs.writeFile(configPath, JSON.stringify(createValhallaConfig(tileDirectory, buildSettings)));
+  await fs.writeFile(speedsPath, JSON.stringify(CITY_SPEEDS_CONFIG));
   await buildAdminDatabase(adminPath, configPath, [...summary.gridCellIds].map(getGridCellBox));
   writeTimeZoneDatabase(timeZonePath, summary.gridCellIds);
 

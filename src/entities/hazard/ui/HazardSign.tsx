@@ -6,6 +6,7 @@ import {ProhibitionDisc, SIGN_SIZE} from './SignParts';
 import {
   BorderSign,
   FerrySign,
+  TimeBanSign,
   TollSign,
   TrafficSign,
   TunnelSign,
@@ -31,6 +32,8 @@ function SignContent({hazard}: {hazard: Hazard}) {
       return <FerrySign />;
     case 'u_turn':
       return <UTurnSign />;
+    case 'time_ban':
+      return <TimeBanSign />;
     case 'access_only':
       return <ProhibitionDisc />;
   }

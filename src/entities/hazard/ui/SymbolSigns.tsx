@@ -102,3 +102,16 @@ export function UTurnSign() {
     </>
   );
 }
+
+export function TimeBanSign() {
+  return (
+    <>
+      <ProhibitionDisc />
+      <Path
+        d="M24 12.5a11.5 11.5 0 1 0 0 23a11.5 11.5 0 1 0 0-23M24 17.5V24l4.5 3"
+        {...STROKE_PROPS}
+        stroke={SIGN_COLORS.black}
+      />
+    </>
+  );
+}

@@ -7,15 +7,19 @@ import {Banner} from '@/shared/ui/Banner';
 
 // A smaller distance is the normal one between a building and its street.
 const MIN_REPORTED_SHORTFALL_M = 100;
+// Lower, because the vehicle has to drive this distance.
+const MIN_REPORTED_START_GAP_M = 50;
 
 interface DirectionsNoticesProps {
   directions: Directions;
   /** The name of the stop at the end of each leg; undefined for a stop that needs no notice any more. */
   stopNames: readonly (string | undefined)[];
+  /** The vehicle has left the start, which then needs no notice any more. */
+  hasDeparted?: boolean;
 }
 
-/** Warns of truck bans, and of stops that the legal road does not reach. */
-export function DirectionsNotices({directions, stopNames}: DirectionsNoticesProps) {
+/** Warns of truck bans, and of a start or stops that the legal road does not reach. */
+export function DirectionsNotices({directions, stopNames, hasDeparted}: DirectionsNoticesProps) {
   const {t} = useTranslation();
   const {formatDistance} = useFormatters();
   return (
@@ -23,6 +27,13 @@ export function DirectionsNotices({directions, stopNames}: DirectionsNoticesProp
       {directions.drivingBans.map(ban => (
         <DrivingBanBanner key={ban.country + ban.startsAt} ban={ban} />
       ))}
+      {!hasDeparted && directions.startGapM >= MIN_REPORTED_START_GAP_M && (
+        <Banner
+          tone="warning"
+          icon={MapPinOff}
+          message={t('routeNotices.startGap', {distance: formatDistance(directions.startGapM / 1000)})}
+        />
+      )}
       {directions.legs.map(({shortfallM}, index) => {
         const name = stopNames[index];
         if (shortfallM < MIN_REPORTED_SHORTFALL_M || name === undefined) return null;

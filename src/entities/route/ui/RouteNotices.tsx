@@ -36,5 +36,11 @@ export function RouteNotices({route}: {route: Route}) {
       <Banner tone="warning" message={t('routeNotices.needsCalculation')} />
     );
   }
-  return <DirectionsNotices directions={plan.directions} stopNames={plan.stopIds.map(findOpenStopName)} />;
+  return (
+    <DirectionsNotices
+      directions={plan.directions}
+      stopNames={plan.stopIds.map(findOpenStopName)}
+      hasDeparted={route.startedAt !== null}
+    />
+  );
 }

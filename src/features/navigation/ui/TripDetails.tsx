@@ -33,6 +33,7 @@ export function TripDetails({assignment, onManualArrival}: TripDetailsProps) {
       )}
       {itinerary && (
         <DirectionsNotices
+          hasDeparted
           directions={itinerary.directions}
           stopNames={itinerary.stops.map(({id}) => assignment.openStops.find(stop => stop.id === id)?.name)}
         />

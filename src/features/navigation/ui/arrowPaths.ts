@@ -86,7 +86,7 @@ function getRingPoint(angleDeg: number, radius: number): [x: number, y: number] 
 }
 
 /** Drawn anticlockwise, so an exit back along the entry road is a full turn to the left. */
-function createRoundaboutShape({turnAngleDeg, roundaboutExit}: Maneuver): ArrowShape {
+function createRoundaboutShape(turnAngleDeg: number, roundaboutExit: number | null): ArrowShape {
   const isFullTurn = turnAngleDeg > 150 && roundaboutExit !== 1;
   const angleDeg = Math.max(
     -MAX_EXIT_ANGLE_DEG,
@@ -104,6 +104,18 @@ function createRoundaboutShape({turnAngleDeg, roundaboutExit}: Maneuver): ArrowS
   };
 }
 
-export function getManeuverShape(maneuver: Maneuver): ArrowShape {
-  return maneuver.type === 'roundabout' ? createRoundaboutShape(maneuver) : MANEUVER_SHAPES[maneuver.type];
+/** A clockwise roundabout is the mirror image of an anticlockwise one with the opposite turn. */
+export function getManeuverShape({
+  type,
+  turnAngleDeg,
+  roundaboutExit,
+  isLeftHandTraffic,
+}: Maneuver): ArrowShape {
+  if (type === 'roundabout') {
+    return isLeftHandTraffic
+      ? mirrorShape(createRoundaboutShape(-turnAngleDeg, roundaboutExit))
+      : createRoundaboutShape(turnAngleDeg, roundaboutExit);
+  }
+  const shape = MANEUVER_SHAPES[type];
+  return type === 'roundabout_exit' && isLeftHandTraffic ? mirrorShape(shape) : shape;
 }

@@ -85,6 +85,13 @@ it('requests no route until one of several vehicles is chosen', async () => {
   expect(network.getRequests('POST /route')).toEqual([]);
 });
 
+it('warns when the route begins away from the start', async () => {
+  const alternatives = [{...ALTERNATIVES[0], startGapM: 350}];
+  await previewRoute({routeResponse: {...directions, alternatives}});
+
+  expect(await screen.findByText(/begins 350\sm from the start point.*not checked/)).toBeOnTheScreen();
+});
+
 it('names the stop that has no legal route', async () => {
   await previewRoute({routeResponse: createErrorResponse(422, 'no_legal_route', {stopIndex: 1})});
 

@@ -105,6 +105,7 @@ export function createDirections(
 
   return {
     polyline: encodePolyline(points),
+    startGapM: Math.round(getDistanceM(getItem(stops, 0), getItem(points, 0))),
     distanceKm: sumBy(legs, leg => leg.distanceKm),
     durationMin: sumBy(legs, leg => leg.durationMin),
     tollCost: sumKnownTolls(tolls),

@@ -4,7 +4,7 @@ import {TUNNEL_CATEGORIES} from '@domain/hazmat';
 import type {VehicleProfile} from '@domain/vehicle';
 import type {RouteLeg} from '../leg/routeLeg';
 import {findEdgeRuns, type PathEdge} from '../path/roadPath';
-import {VEHICLE_PROPERTY_BY_LIMIT_KIND} from '../restrictions/restriction';
+import {appliesToVehicle, VEHICLE_PROPERTY_BY_LIMIT_KIND} from '../restrictions/restriction';
 import type {RoadSegment} from '../roadSegment';
 import type {RoutingProfile} from '../routingContext';
 
@@ -56,6 +56,16 @@ function findTunnels(edges: readonly PathEdge[]): Hazard[] {
   });
 }
 
+/** A driver who is delayed without a connection can reach such a road while its ban is in force. */
+function findTimeBans({edges, accessOnlyRuns}: RouteLeg, {vehicle, hazmat}: RoutingProfile): Hazard[] {
+  const accessOnlyEdges = new Set(accessOnlyRuns.flatMap(run => run.edges));
+  const hasTimeBan = ({restrictions}: PathEdge) =>
+    restrictions.some(restriction => restriction.period && appliesToVehicle(restriction, vehicle, hazmat));
+  return findEdgeRuns(edges, edge => (hasTimeBan(edge) && !accessOnlyEdges.has(edge) ? true : null)).map(
+    ({offsetM, lengthM}) => ({type: 'time_ban', offsetM, lengthM}),
+  );
+}
+
 /** Offsets count from the start of the leg. */
 export function findLegHazards(leg: RouteLeg, {vehicle, hazmat}: RoutingProfile): Hazard[] {
   const hasDangerousLoad = hazmat.hasHazmat || hazmat.avoidWaterZones;
@@ -69,6 +79,7 @@ export function findLegHazards(leg: RouteLeg, {vehicle, hazmat}: RoutingProfile)
   return [
     ...findClearances(leg.edges, vehicle),
     ...findTunnels(leg.edges),
+    ...findTimeBans(leg, {vehicle, hazmat}),
     ...sections.map(({value, offsetM, lengthM}): Hazard => ({type: value, offsetM, lengthM})),
     ...leg.accessOnlyRuns.map(({offsetM, lengthM}): Hazard => ({type: 'access_only', offsetM, lengthM})),
     ...uTurns.map(({offsetM}): Hazard => ({type: 'u_turn', offsetM, lengthM: 0})),

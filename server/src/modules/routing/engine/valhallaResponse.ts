@@ -41,6 +41,7 @@ export interface ValhallaEdge {
   use: string;
   names?: string[];
   speed: number;
+  drive_on_right: boolean;
   end_heading: number;
   begin_shape_index: number;
   end_shape_index: number;
@@ -60,5 +61,5 @@ export interface ValhallaTrace {
 export const TRACE_ATTRIBUTES = [
   'shape', 'osm_changeset', 'admin.country_code', 'node.admin_index', 'node.elapsed_time', 'node.transition_time',
   'edge.way_id', 'edge.forward', 'edge.traversability', 'edge.road_class', 'edge.use', 'edge.names',
-  'edge.speed', 'edge.end_heading', 'edge.begin_shape_index', 'edge.end_shape_index',
+  'edge.speed', 'edge.drive_on_right', 'edge.end_heading', 'edge.begin_shape_index', 'edge.end_shape_index',
 ];

@@ -68,7 +68,7 @@ function describeRoad({begin_street_names, street_names, sign = {}}: ValhallaMan
 
 export function convertManeuvers(
   maneuvers: readonly ValhallaManeuver[],
-  getOffsetM: (shapeIndex: number) => number,
+  locateManeuver: (shapeIndex: number) => Pick<Maneuver, 'offsetM' | 'isLeftHandTraffic'>,
 ): Maneuver[] {
   return maneuvers.flatMap((maneuver, index) => {
     const type = MANEUVER_TYPES[maneuver.type];
@@ -81,7 +81,7 @@ export function convertManeuvers(
     const lanes = maneuver.lanes?.map(convertLane) ?? [];
     return {
       type,
-      offsetM: getOffsetM(maneuver.begin_shape_index),
+      ...locateManeuver(maneuver.begin_shape_index),
       ...describeRoad(exitManeuver),
       roundaboutExit: maneuver.roundabout_exit_count ?? null,
       turnAngleDeg: isTurn ? getTurnAngleDeg(entryBearingDeg, exitBearingDeg) : 0,

@@ -102,10 +102,15 @@ export function createRoadPath(
     shapeIndex === legLine.points.length - 1
       ? line.lengthM
       : Math.min(line.lengthM, getItem(legLine.offsetsM, shapeIndex));
+  const locateManeuver = (shapeIndex: number) => ({
+    offsetM: getOffsetM(shapeIndex),
+    isLeftHandTraffic:
+      trace.edges.findLast(edge => edge.begin_shape_index <= shapeIndex)?.drive_on_right === false,
+  });
   return {
     line,
     edges,
     durationS: sumBy(edges, edge => edge.durationS),
-    maneuvers: convertManeuvers(leg.maneuvers, getOffsetM),
+    maneuvers: convertManeuvers(leg.maneuvers, locateManeuver),
   };
 }
