@@ -42,8 +42,9 @@ export default async function runTask({imageBase64, languageDirectory}: OcrTask)
   const page = await preparePage(photo);
   const barcodes = await decodeBarcodes(page);
   const readers = await readersPromise;
-  const {rotationDeg, language} = await probePage(page, readers[0]);
-  const words = await readPage(await rotateImage(page, rotationDeg), language, readers);
+  const probe = await probePage(page, readers[0]);
+  const rotationDeg = probe?.rotationDeg ?? 0;
+  const words = probe ? await readPage(await rotateImage(page, rotationDeg), probe.language, readers) : [];
 
   const jpeg = await openPhoto(image, STORED_PHOTO_SIDE_PX)
     .rotate(rotationDeg)

@@ -15,6 +15,8 @@ const PRINT_RADIUS_PX = 7;
 const MIN_EDGE_CONTRAST = 0.08;
 const MIN_PAGE_AREA_FRACTION = 0.3;
 const MAX_AREA_DEVIATION = 0.06;
+/** A page that extends past the edge of the photo is recognized only on a clearly darker surface. */
+const MAX_CROPPED_BRIGHTNESS_RATIO = 0.65;
 const MAX_BORDER_PIXEL_COUNT = 20;
 
 function getPoint({width}: GrayImage, index: number): Point {
@@ -55,17 +57,15 @@ function listRegions(image: GrayImage): number[][] {
   return regions;
 }
 
-function getMeanValue(image: GrayImage, indexes: readonly number[]): number {
-  return sumBy(indexes, index => getPixel(image, index)) / indexes.length;
-}
-
-/** Unlike a shaded box on a scanned page, a sheet of paper is brighter than its surroundings. */
+/** Unlike a box or a band on a scanned page, a sheet of paper is brighter than its surroundings. */
 function isPaper(image: GrayImage, region: readonly number[]): boolean {
-  return (
-    region.length >= MIN_PAGE_AREA_FRACTION * image.data.length &&
-    region.filter(index => getBorderDistance(image, index) === 1).length < MAX_BORDER_PIXEL_COUNT &&
-    getMeanValue(image, region) > getMeanValue(image, [...image.data.keys()])
-  );
+  if (region.length < MIN_PAGE_AREA_FRACTION * image.data.length) return false;
+  const insideSum = sumBy(region, index => getPixel(image, index));
+  const outsideSum = image.data.reduce((sum, value) => sum + value) - insideSum;
+  const brightnessRatio = outsideSum / (image.data.length - region.length) / (insideSum / region.length);
+  const isCropped =
+    region.filter(index => getBorderDistance(image, index) === 1).length > MAX_BORDER_PIXEL_COUNT;
+  return brightnessRatio < (isCropped ? MAX_CROPPED_BRIGHTNESS_RATIO : 1);
 }
 
 function getPolygonArea(corners: readonly Point[]): number {
@@ -75,7 +75,7 @@ function getPolygonArea(corners: readonly Point[]): number {
   }, 0);
 }
 
-/** Returns null unless the whole outline of the page is inside the photo. */
+/** Returns null when the photo shows no outline of a page, as in a flatbed scan. */
 export async function findPageCorners(photo: GrayImage): Promise<PageCorners | null> {
   const thumbnail = removeDarkDetail(await resizeImage(photo, THUMBNAIL_SIZE_PX), PRINT_RADIUS_PX);
   const pageRegion = listRegions(thumbnail).find(region => isPaper(thumbnail, region));

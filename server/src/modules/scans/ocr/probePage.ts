@@ -1,4 +1,4 @@
-import {getItem, sumBy} from '@domain/arrays';
+import {sumBy} from '@domain/arrays';
 import {createPipeline, readGrayImage, resizeImage, rotateImage, type GrayImage} from '../image/grayImage';
 import {countRowsForStrokes, countRowStrokes, cropRows} from '../image/rows';
 import {isTextVertical} from '../image/textDirection';
@@ -38,8 +38,11 @@ function cropTop(image: GrayImage): GrayImage {
   return cropRows(image, 0, countRowsForStrokes(countRowStrokes(image), PROBE_STROKE_COUNT));
 }
 
-/** Finds the orientation and the language by reading the top of the page, in the likeliest orientation first. */
-export async function probePage(page: GrayImage, readWords: ReadWords): Promise<PageProbe> {
+/**
+ * Finds the orientation and the language by reading the top of the page, in the likeliest orientation first.
+ * Returns null when it is illegible in every orientation.
+ */
+export async function probePage(page: GrayImage, readWords: ReadWords): Promise<PageProbe | null> {
   const printedArea = await readGrayImage(
     createPipeline(await resizeImage(page, PROBE_LONG_SIDE_PX)).trim({background: 'white', threshold: 100}),
   );
@@ -58,5 +61,5 @@ export async function probePage(page: GrayImage, readWords: ReadWords): Promise<
   const [bestProbe] = probes
     .filter(probe => probe.legibility > MAX_CHANCE_LEGIBILITY)
     .sort((left, right) => right.legibility - left.legibility);
-  return bestProbe ?? getItem(probes, 0);
+  return bestProbe ?? null;
 }
