@@ -5,9 +5,10 @@ export type {Logger};
 
 /** Omits the other properties: pg and body-parser attach row values and request bodies to their errors. */
 function serializeError(error: unknown): object {
-  if (!(error instanceof Error)) return {message: String(error)};
-  const cause = error.cause === undefined ? undefined : serializeError(error.cause);
-  return {type: error.name, message: error.message, stack: error.stack, cause};
+  if (typeof error !== 'object' || error === null) return {message: String(error)};
+  // An error from a worker process arrives as a plain object.
+  const {name, message, stack, cause} = error as Partial<Error>;
+  return {type: name, message, stack, cause: cause === undefined ? undefined : serializeError(cause)};
 }
 
 export function createLogger(level: Config['LOG_LEVEL'], destination?: DestinationStream): Logger {

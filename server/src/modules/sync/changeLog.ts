@@ -4,6 +4,7 @@ import type {EntityType} from '@domain/sync/protocol';
 import type {Database} from '../../db/database';
 import type {Dependencies} from '../../dependencies';
 import {ApiError} from '../../http/apiError';
+import {runInTeamQueue} from './teamQueue';
 
 /** A transaction that holds the team's lock. Every write of a synchronised entity happens in one. */
 export interface TeamTransaction {
@@ -35,23 +36,12 @@ function createTeamDeletedError(teamId: string): ApiError {
   return new ApiError(403, 'team_required', `teamId ${teamId} has been deleted`);
 }
 
-/** Transactions wait here rather than for the row lock, so that one busy team cannot occupy every connection. */
-const lastTransactionsByTeamId = new Map<string, Promise<unknown>>();
-
-function runAfterEarlierTransactions<Result>(teamId: string, run: () => Promise<Result>): Promise<Result> {
-  const result = Promise.allSettled([lastTransactionsByTeamId.get(teamId)]).then(run);
-  lastTransactionsByTeamId.set(teamId, result);
-  return result.finally(() => {
-    if (lastTransactionsByTeamId.get(teamId) === result) lastTransactionsByTeamId.delete(teamId);
-  });
-}
-
 export function runTeamTransaction<Result>(
   {db: pool, clock}: Pick<Dependencies, 'db' | 'clock'>,
   teamId: string,
   run: (transaction: TeamTransaction) => Promise<Result>,
 ): Promise<Result> {
-  return runAfterEarlierTransactions(teamId, () =>
+  return runInTeamQueue(teamId, () =>
     pool.runTransaction(async db => {
       // Unlike FOR UPDATE, this mode does not block inserts that reference the team.
       const rowCount = await db.execute('SELECT FROM teams WHERE id = $1 FOR NO KEY UPDATE', [teamId]);

@@ -30,7 +30,9 @@ async function executeOnce(
   mutation: Mutation,
 ): Promise<Outcome> {
   const {db, teamId} = transaction;
-  const storedResult = await findMutationResult(db, teamId, mutation.id);
+  // Repeating an ETA report is harmless, and every moving vehicle sends one per minute.
+  const isResultStored = mutation.type !== 'reportEtas';
+  const storedResult = isResultStored && (await findMutationResult(db, teamId, mutation.id));
   if (storedResult) return storedResult;
 
   const outcome: Outcome = {id: mutation.id, error: null};
@@ -40,8 +42,7 @@ async function executeOnce(
     if (!(error instanceof MutationError)) throw error;
     outcome.error = getRejection(error);
   }
-  // Repeating an ETA report is harmless, and every moving vehicle sends one per minute.
-  if (mutation.type !== 'reportEtas') await insertMutationResult(db, teamId, outcome);
+  if (isResultStored) await insertMutationResult(db, teamId, outcome);
   return outcome;
 }
 
