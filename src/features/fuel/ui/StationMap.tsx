@@ -39,7 +39,7 @@ export function StationMap({route, model, padding}: StationMapProps) {
       lines={polyline ? [{id: 'route', kind: 'route', polyline}] : []}
       markers={[createStartMarker(lineStart ?? route.start), ...stations.map(createStationMarker)]}
       padding={padding}
-      onMarkerPress={model.selectStation}
+      onMarkerPress={model.selectPin}
     />
   );
 }

@@ -16,8 +16,8 @@ export interface Visit extends LineProjection {
 }
 
 // These counts bound the routing work, whatever the length of the route.
-export const CHEAPEST_STATION_COUNT = 12;
-export const MAX_STATION_COUNT = 20;
+const CHEAPEST_STATION_COUNT = 12;
+const MAX_STATION_COUNT = 20;
 // A detour is driven out and back, on slower roads than the route.
 const LATERAL_DISTANCE_WEIGHT = 5;
 
