@@ -78,10 +78,10 @@ describe('GET /fuel', () => {
     expect((await trip.fetchStation('Behind the bridge')).detourKm).toBeGreaterThan(9);
   });
 
-  it("measures a car's detour under a low bridge", async () => {
+  it("measures a car's detour under a low bridge to the turn at the end of the road", async () => {
     const trip = await startTrip({vehicleFields: {...CAR, payloadKg: 400}});
 
-    expect((await trip.fetchStation('Cul-de-sac')).detourKm).toBeCloseTo(0.4, 1);
+    expect((await trip.fetchStation('Cul-de-sac')).detourKm).toBeCloseTo(0.6, 1);
   });
 
   it('measures the distance from the position of the vehicle', async () => {

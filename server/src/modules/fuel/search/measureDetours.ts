@@ -1,3 +1,4 @@
+import {z} from 'zod';
 import {getItem, getLastItem} from '@domain/arrays';
 import type {LatLon} from '@domain/geometry';
 import {getBearingAtOffsetDeg, getPointAtOffset, type MeasuredLine} from '@domain/measuredLine';
@@ -22,9 +23,12 @@ const DETOUR_MARGIN_M = 20_000;
 // A station that is farther from every road that the vehicle may use is unreachable.
 const MAX_ACCESS_DISTANCE_M = 75;
 
-function createStationLocation({lat, lon}: LatLon): object {
+const arrivalSchema = z.object({end_heading: z.number().nullish()});
+
+function createStationLocation({lat, lon}: LatLon, headingDeg?: number | null): object {
   return {
-    ...createLocation({lat, lon, snapMode: 'address', radiusM: 0}),
+    ...createLocation({lat, lon, headingDeg, snapMode: 'address', radiusM: 0}),
+    radius: 0,
     search_cutoff: MAX_ACCESS_DISTANCE_M,
   };
 }
@@ -42,15 +46,16 @@ async function measureSection(requestCells: CellRequester, visits: Visit[]): Pro
   const offsetsM = visits.map(visit => visit.offsetM);
   const exitOffsetM = Math.max(0, Math.min(...offsetsM) - DETOUR_MARGIN_M);
   const rejoinOffsetM = Math.min(line.lengthM, Math.max(...offsetsM) + DETOUR_MARGIN_M);
+  const exitLocation = createLegLocation(line, exitOffsetM);
   const rejoinLocation = createLegLocation(line, rejoinOffsetM);
-  const stationLocations = visits.map(visit => createStationLocation(visit.station));
+  const arrivalLocations = visits.map(visit => createStationLocation(visit.station));
 
-  const [outboundRows, inboundRows] = await Promise.all([
-    requestCells([createLegLocation(line, exitOffsetM)], [...stationLocations, rejoinLocation]),
-    requestCells(stationLocations, [rejoinLocation]),
-  ]);
-  const outboundCells = outboundRows.flat();
-  const inboundCells = inboundRows.flat();
+  const [outboundCells = []] = await requestCells([exitLocation], [...arrivalLocations, rejoinLocation]);
+  // As in a route, the vehicle leaves a stop in the direction in which it arrived.
+  const departureLocations = visits.map((visit, index) =>
+    createStationLocation(visit.station, arrivalSchema.parse(outboundCells[index]).end_heading),
+  );
+  const inboundCells = (await requestCells(departureLocations, [rejoinLocation])).flat();
   const directTimeS = getLastItem(outboundCells).time ?? 0;
   const directDistanceKm = (rejoinOffsetM - exitOffsetM) / 1000;
 
