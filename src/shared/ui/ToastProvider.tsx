@@ -85,5 +85,10 @@ const useStyles = createThemedStyles(colors => ({
   },
   passive: {pointerEvents: 'none'},
   message: {flex: 1, paddingVertical: 16},
-  action: {justifyContent: 'center', minHeight: SIZES.drivingTouchTarget, minWidth: SIZES.touchTarget},
+  action: {
+    justifyContent: 'center',
+    alignItems: 'center',
+    minHeight: SIZES.drivingTouchTarget,
+    minWidth: SIZES.drivingTouchTarget,
+  },
 }));
