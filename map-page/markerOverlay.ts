@@ -5,6 +5,7 @@ import type {MapEvent} from '@/shared/map/protocol';
 import {postToApp} from './bridge';
 import {createElement} from './elements';
 import {createPointFeature, setFeatures} from './geoJson';
+import {findFreeShiftY, hasOverlap, shiftBox, type Box} from './labelLayout';
 import {findLabelPoint, type DecodedLine} from './lineGeometry';
 
 interface MarkerView {
@@ -60,20 +61,11 @@ function describeLineLabel(line: DecodedLine, lines: DecodedLine[]): MarkerView 
   const isSelected = line.kind === 'route';
   return {
     point: findLabelPoint(line.geometry, otherGeometries),
-    className: `label ${isSelected ? 'brand' : 'neutral'}`,
+    className: `label line-label ${isSelected ? 'brand' : 'neutral'}`,
     text: line.label,
     priority: isSelected ? 4 : 2,
     pressEvent: {type: 'linePress', lineId: line.id},
   };
-}
-
-function hasOverlap(first: DOMRect, second: DOMRect): boolean {
-  return (
-    first.left < second.right &&
-    second.left < first.right &&
-    first.top < second.bottom &&
-    second.top < first.bottom
-  );
 }
 
 /** Draws the scene's markers and the labels of its lines. */
@@ -82,7 +74,7 @@ export class MarkerOverlay {
   private markers: Marker[] = [];
 
   constructor(private readonly map: MapLibreMap) {
-    map.on('zoomend', () => this.collapseCoveredLabels());
+    map.on('zoomend', () => this.arrangeLabels());
   }
 
   setMarkers(markers: MapMarker[], lines: DecodedLine[]): void {
@@ -97,7 +89,7 @@ export class MarkerOverlay {
       'markers',
       views.map(view => createPointFeature(view.point)),
     );
-    this.collapseCoveredLabels();
+    this.arrangeLabels();
   }
 
   private addMarker({point, className, text, anchor, pressEvent}: MarkerView, zIndex: number): Marker {
@@ -108,6 +100,22 @@ export class MarkerOverlay {
       postToApp(pressEvent);
     });
     return new Marker({element, anchor, subpixelPositioning: true}).setLngLat(point).addTo(this.map);
+  }
+
+  private arrangeLabels(): void {
+    this.separateLineLabels();
+    this.collapseCoveredLabels();
+  }
+
+  /** Moves the label of a line up or down until it overlaps no other. */
+  private separateLineLabels(): void {
+    const occupiedBoxes: Box[] = [];
+    for (const label of this.markers.filter(marker => marker.getElement().matches('.line-label'))) {
+      const box = label.setOffset([0, 0]).getElement().getBoundingClientRect();
+      const shiftY = findFreeShiftY(box, occupiedBoxes);
+      label.setOffset([0, shiftY]);
+      occupiedBoxes.push(shiftBox(box, shiftY));
+    }
   }
 
   /** Reduces a label to a dot when it overlaps a label above it. */
