@@ -2,7 +2,7 @@ import type {Cost} from './cost';
 import type {Directions, RoutePreference} from './directions';
 import type {LatLon} from './geometry';
 import {getHazmatProfile, TUNNEL_CODES, type HazmatProfile} from './hazmat';
-import type {OrderLoadsById} from './order';
+import type {OrderLoadsById, OrdersById} from './order';
 import type {Place} from './place';
 import type {DriverHours, ScheduledBreak} from './schedule';
 import {isStopOpen, type RouteStop} from './stop';
@@ -76,6 +76,13 @@ export function isRouteLive({status}: Pick<Route, 'status'>): boolean {
   return status !== 'completed' && status !== 'cancelled';
 }
 
+/** True for a trip to one address, without orders, that `userId` has created to drive themselves. */
+export function isOwnTrip({createdBy, driverId, stops}: RouteRecord, userId: string): boolean {
+  const destinations = stops.filter(({kind}) => kind !== 'fuel' && kind !== 'break');
+  const hasOneAddress = destinations.length === 1 && destinations[0]?.kind === 'waypoint';
+  return hasOneAddress && createdBy === userId && driverId === userId;
+}
+
 export function getNextOpenStop({stops}: Pick<Route, 'stops'>): RouteStop | undefined {
   return stops.find(isStopOpen);
 }
@@ -102,6 +109,19 @@ export function getRouteHazmatProfile(
     tunnelCode: TUNNEL_CODES.find(code => profiles.some(profile => profile.tunnelCode === code)) ?? null,
     avoidWaterZones: profiles.some(profile => profile.avoidWaterZones),
   };
+}
+
+/** Adds to the route's profile the orders that its vehicle has picked up on other routes and still carries. */
+export function getOnBoardHazmatProfile(
+  route: RouteRecord,
+  routes: Iterable<RouteRecord>,
+  orders: OrdersById,
+): HazmatProfile {
+  const onBoardStops = [...routes]
+    .filter(({status, vehicleId}) => status === 'active' && vehicleId === route.vehicleId)
+    .flatMap(({stops}) => stops)
+    .filter(({orderId}) => orderId !== null && orders.get(orderId)?.status === 'in_transit');
+  return getRouteHazmatProfile({...route, stops: [...route.stops, ...onBoardStops]}, orders);
 }
 
 /** Returns null for a vehicle to which the driving-time rules do not apply. */

@@ -3,7 +3,7 @@ import {shouldOfferArrival} from './arrival';
 import type {Course} from './course';
 import {estimatePosition} from './estimation';
 import {applyMotionSample} from './motion';
-import {promptHazards, promptManeuver} from './prompts';
+import {promptHazards, promptManeuver, promptRouteGap} from './prompts';
 import {requestRouteIfDue} from './routeRequests';
 import {acceptFix, isAccurateFix, isFrozenFix} from './signal';
 import type {GuidanceEvent, GuidanceState, GuidanceUpdate, Prompt} from './state';
@@ -31,12 +31,9 @@ function getTransitionPrompts(previous: GuidanceState, next: GuidanceState): Pro
   return [];
 }
 
-function addPrompts(
-  course: Course,
-  previous: GuidanceState,
-  {state, effects}: GuidanceUpdate,
-): GuidanceUpdate {
-  const transitionEffects = [...effects, ...getTransitionPrompts(previous, state)];
+function addPrompts(course: Course, previous: GuidanceState, update: GuidanceUpdate): GuidanceUpdate {
+  const {state, effects: gapEffects} = promptRouteGap(update.state);
+  const transitionEffects = [...update.effects, ...gapEffects, ...getTransitionPrompts(previous, state)];
   const isPositionKnown = state.adherence === 'on_route' && state.positionSource !== 'lost';
   const isLeavingCourse = state.positionSource === 'gps' && state.missCount > 0;
   if (!isPositionKnown || isLeavingCourse) return {state, effects: transitionEffects};

@@ -31,8 +31,10 @@ export interface ItineraryPosition {
   offsetM: number;
 }
 
-const ROAD_SAMPLE_SPACING_M = 100;
-const MAX_ROAD_DEVIATION_M = 20;
+/** Less than the distance between an underpass and the slip road beside it. */
+const MAX_ROAD_DEVIATION_M = 3;
+/** The routing engine can move the start of a route to a junction nearby. */
+const START_TOLERANCE_M = 10;
 
 export function getProfileKey(vehicle: Vehicle, hazmat: HazmatProfile): string {
   return serializeRoutingInput({vehicle, hazmat, stopIds: [], points: []});
@@ -98,16 +100,20 @@ type Road = Pick<Course, 'line' | 'endOffsetM'>;
 /** True when `rest` coincides with the last part of `road`. */
 export function isRestOfRoad(road: Road, rest: Road): boolean {
   const shiftM = road.endOffsetM - rest.endOffsetM;
-  for (let offsetM = 0; offsetM <= rest.endOffsetM; offsetM += ROAD_SAMPLE_SPACING_M) {
-    const roadPoint = getPointAtOffset(road.line, offsetM + shiftM);
-    if (getDistanceM(roadPoint, getPointAtOffset(rest.line, offsetM)) > MAX_ROAD_DEVIATION_M) return false;
+  function coincidesAt(restOffsetM: number): boolean {
+    if (restOffsetM < START_TOLERANCE_M || restOffsetM > rest.endOffsetM) return true;
+    const roadPoint = getPointAtOffset(road.line, restOffsetM + shiftM);
+    return getDistanceM(roadPoint, getPointAtOffset(rest.line, restOffsetM)) <= MAX_ROAD_DEVIATION_M;
   }
-  return true;
+  return (
+    rest.line.offsetsM.every(coincidesAt) &&
+    road.line.offsetsM.every(offsetM => coincidesAt(offsetM - shiftM))
+  );
 }
 
 /**
- * Copies the times, traffic and tolls of `refreshed` onto the geometry of `leg`, so that neither the map nor the
- * prompts start again. Returns null when the stops or the roads differ.
+ * Copies the times, traffic, speed limits and tolls of `refreshed` onto the geometry of `leg`, so that neither the map
+ * nor the prompts start again. Returns null when the stops or the roads differ.
  */
 export function mergeRefreshedLeg(leg: ActiveLeg, refreshed: ActiveLeg): ActiveLeg | null {
   const {itinerary, legIndex, course} = leg;
@@ -124,7 +130,8 @@ export function mergeRefreshedLeg(leg: ActiveLeg, refreshed: ActiveLeg): ActiveL
 
   const shiftM = course.line.lengthM - refreshedLine.lengthM;
   const directions = mergeDirections(itinerary.directions, refreshed.itinerary.directions, legIndex, shiftM);
-  return {...leg, itinerary: {...itinerary, directions}, course: {...course, hazards: directions.hazards}};
+  const {hazards, speedLimits} = directions;
+  return {...leg, itinerary: {...itinerary, directions}, course: {...course, hazards, speedLimits}};
 }
 
 function mergeDirections(
@@ -142,5 +149,10 @@ function mergeDirections(
     .map(hazard => ({...hazard, offsetM: hazard.offsetM + shiftM}));
   const hazards = [...current.hazards.filter(({type}) => type !== 'traffic'), ...trafficHazards];
   hazards.sort((left, right) => left.offsetM - right.offsetM);
-  return {...refreshed, polyline: current.polyline, speedLimits: current.speedLimits, legs, hazards};
+  // The first limit also covers the road behind, where a noisy fix can put the vehicle.
+  const speedLimits = refreshed.speedLimits.map(limit => ({
+    ...limit,
+    offsetM: limit.offsetM === 0 ? 0 : limit.offsetM + shiftM,
+  }));
+  return {...refreshed, polyline: current.polyline, speedLimits, legs, hazards};
 }

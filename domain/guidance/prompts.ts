@@ -2,6 +2,7 @@ import {getLastItem} from '../arrays';
 import type {Maneuver} from '../directions';
 import {findHazardsAhead, findNextManeuverIndex, type Course} from './course';
 import type {GuidanceState, GuidanceUpdate} from './state';
+import {isAwayFromCourse} from './tracking';
 
 const SPOKEN_DISTANCES_M = [200, 300, 400, 500, 600, 800, 1000];
 const PREPARATION_LEAD_S = 25;
@@ -84,4 +85,12 @@ export function promptHazards(course: Course, state: GuidanceState): GuidanceUpd
     state: {...state, hazardPromptOffsetM: getLastItem(hazards).offsetM},
     effects: hazards.map(hazard => ({type: 'hazard', hazard, distanceM: hazard.offsetM - offsetM})),
   };
+}
+
+/** Warns once that the way to the route is not verified, however many routes are calculated meanwhile. */
+export function promptRouteGap(state: GuidanceState): GuidanceUpdate {
+  const {adherence, isGapAnnounced, isArrivalOffered} = state;
+  if (isGapAnnounced) return {state: {...state, isGapAnnounced: adherence !== 'on_route'}, effects: []};
+  if (adherence !== 'joining' || !isAwayFromCourse(state) || isArrivalOffered) return {state, effects: []};
+  return {state: {...state, isGapAnnounced: true}, effects: [{type: 'route_gap'}]};
 }

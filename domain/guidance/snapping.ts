@@ -1,5 +1,5 @@
 import {getItem} from '../arrays';
-import {getBearingDeg, getDistanceM, getTurnAngleDeg, projectOntoSegment} from '../geometry';
+import {getBearingDeg, getDistanceM, getTurnAngleDeg, projectOntoSegment, type LatLon} from '../geometry';
 import type {LocationFix} from '../locationFix';
 import {findSegmentIndex, type MeasuredLine} from '../measuredLine';
 import {SECOND_MS} from '../time';
@@ -92,4 +92,23 @@ export function snapToCourse(
     (best, candidate) => (best && getCost(best) <= getCost(candidate) ? best : candidate),
     null,
   );
+}
+
+/** Returns the straight-line distance from `point` to the nearest point of the course. */
+export function getDistanceToCourseM({line, startOffsetM, endOffsetM}: Course, point: LatLon): number {
+  const lastIndex = findSegmentIndex(line, endOffsetM);
+  let minDistanceM = Infinity;
+  let index = findSegmentIndex(line, startOffsetM);
+  while (index <= lastIndex) {
+    const {distanceM} = projectOntoSegment(
+      point,
+      getItem(line.points, index),
+      getItem(line.points, index + 1),
+    );
+    minDistanceM = Math.min(minDistanceM, distanceM);
+    // The line cannot come nearer than `minDistanceM` in less than the distance by which it is farther.
+    const nextOffsetM = getItem(line.offsetsM, index + 1) + distanceM - minDistanceM;
+    index = Math.max(index + 1, findSegmentIndex(line, nextOffsetM));
+  }
+  return minDistanceM;
 }

@@ -30,6 +30,8 @@ export interface GuidanceState {
   lastManeuverPrompt: {offsetM: number; stageIndex: number} | null;
   /** Hazards up to this offset have been announced. */
   hazardPromptOffsetM: number;
+  /** The driver has been warned of the way to the route, and has not reached the route since. */
+  isGapAnnounced: boolean;
 }
 
 /** Fixes and ticks share one clock. Motion samples may use another. */
@@ -48,7 +50,7 @@ export type Prompt =
       followingManeuver: Maneuver | null;
     }
   | {type: 'hazard'; hazard: Hazard; distanceM: number}
-  | {type: 'off_route' | 'gps_lost' | 'arrival'};
+  | {type: 'off_route' | 'route_gap' | 'gps_lost' | 'arrival'};
 
 export type GuidanceEffect = Prompt | {type: 'request_route'; reason: RouteRequestReason; fix: LocationFix};
 
@@ -72,4 +74,5 @@ export const INITIAL_GUIDANCE_STATE: GuidanceState = {
   lastRequest: null,
   lastManeuverPrompt: null,
   hazardPromptOffsetM: 0,
+  isGapAnnounced: false,
 };

@@ -176,7 +176,7 @@ describe('off the route', () => {
     for (let second = 0; second < 60; second++)
       replay.advanceSecond(addFixNoise({...roadFix, ...translatePoint(roadFix, 0, 120)}, 5, random));
 
-    expect(replay.effects).toMatchObject([{type: 'request_route'}]);
+    expect(replay.effects).toMatchObject([{type: 'request_route'}, {type: 'route_gap'}]);
   });
 });
 

@@ -9,6 +9,8 @@ export const OFF_ROUTE_MISS_COUNT = 3;
 const MAX_ALIGNED_HEADING_ERROR_DEG = 60;
 /** Narrower than the corridor, so that a parallel road at its edge does not toggle the state. */
 const MAX_REJOIN_DISTANCE_M = 30;
+/** A route can begin beyond a restriction that the vehicle stands before, so the corridor does not apply there. */
+const MAX_START_GAP_M = 15;
 
 const FILTER_GAIN = 0.5;
 /** A larger error is corrected at once, because the maneuvers within it have already been passed. */
@@ -44,13 +46,17 @@ function isConclusiveMatch({adherence}: GuidanceState, {headingErrorDeg, distanc
   return adherence !== 'off_route' || distanceM <= MAX_REJOIN_DISTANCE_M;
 }
 
+function isShortOfStart({adherence}: GuidanceState, {offsetM, distanceM}: Match, fix: LocationFix): boolean {
+  return adherence === 'joining' && offsetM === 0 && distanceM > Math.max(MAX_START_GAP_M, 2 * fix.accuracyM);
+}
+
 /** Updates the position and the adherence with a usable fix. */
 export function trackFix(course: Course, previousState: GuidanceState, fix: LocationFix): GuidanceState {
   const predictedOffsetM = predictOffsetM(previousState, fix);
   const match = snapToCourse(course, previousState, fix, predictedOffsetM);
   const state = acceptFix(previousState, fix);
 
-  if (!match) {
+  if (!match || isShortOfStart(state, match, fix)) {
     const missedState = {...state, missCount: state.missCount + 1};
     const hasLeftCourse = state.adherence === 'on_route' && isAwayFromCourse(missedState);
     return hasLeftCourse ? {...missedState, adherence: 'off_route'} : missedState;

@@ -84,11 +84,14 @@ export function SyncScope({children}: PropsWithChildren) {
     return () => subscription.remove();
   }, [engine]);
 
-  // A new plan can result from an edited vehicle, and would look stale beside the cached fleet.
+  // A new plan can result from an edited vehicle. Guidance takes the dimensions from the fleet, so a failed
+  // download of the fleet is repeated after each sync.
   useEffect(
     () =>
-      engine.store.subscribe(({entities}, previousState) => {
-        if (previousState.syncedAt !== null && entities.plans !== previousState.entities.plans)
+      engine.store.subscribe(({entities, isSyncing, error}, previousState) => {
+        const hasNewPlan = previousState.syncedAt !== null && entities.plans !== previousState.entities.plans;
+        const hasSynced = previousState.isSyncing && !isSyncing && error === null;
+        if (hasNewPlan || (hasSynced && queryClient.getQueryState(FLEET_QUERY_KEY)?.status === 'error'))
           void queryClient.invalidateQueries({queryKey: FLEET_QUERY_KEY});
       }),
     [engine, queryClient],

@@ -1,7 +1,13 @@
 import {useMemo} from 'react';
 import {useShallow} from 'zustand/react/shallow';
 import type {HazmatProfile} from '@domain/hazmat';
-import {getRouteHazmatProfile, isRouteLive, type Route, type RouteRecord} from '@domain/route';
+import {
+  getOnBoardHazmatProfile,
+  getRouteHazmatProfile,
+  isRouteLive,
+  type Route,
+  type RouteRecord,
+} from '@domain/route';
 import {isPlanStale} from '@domain/routePlan';
 import type {Vehicle} from '@domain/vehicle';
 import {useMember} from '@/entities/user/model/member';
@@ -55,6 +61,12 @@ export function useAssignedRoutes(): Route[] {
 
 export function useRouteHazmatProfile(route: Pick<Route, 'stops' | 'declaredHazmat'>): HazmatProfile {
   return useSyncState(useShallow(state => getRouteHazmatProfile(route, state.entities.orders)));
+}
+
+export function useOnBoardHazmatProfile(route: Route): HazmatProfile {
+  return useSyncState(
+    useShallow(({entities}) => getOnBoardHazmatProfile(route, entities.routes.values(), entities.orders)),
+  );
 }
 
 /** Returns the fleet's current version of the route's vehicle, or else the one that its plan was calculated for. */

@@ -8,7 +8,7 @@ import {buildRouteStop} from '@test/factories/route';
 import {TEST_NOW} from '@test/factories/time';
 import {createErrorResponse} from '@test/fakes/network';
 import {startGuidance} from '@test/guidanceHarness';
-import {selectStatus, selectStep} from './selectors';
+import {selectRouteGapM, selectSpeed, selectStatus, selectStep} from './selectors';
 
 const ROAD = buildRoad([
   [[90, 6000]],
@@ -139,6 +139,113 @@ describe('ETA refresh', () => {
     await guidance.driveAlong(ROAD, {fromM: 300, toM: 700});
 
     expect(guidance.getPolyline()).toBe(ROAD.polyline);
+  });
+
+  it('is repeated at once after its response was dropped', async () => {
+    const guidance = await startGuidance(ROUTE, {
+      response: respondAfter(14_000, () => buildResponse(BYPASS)),
+    });
+
+    await guidance.driveAlong(ROAD, {fromM: 300, toM: 700});
+
+    expect(guidance.getRequests()).toHaveLength(2);
+  });
+
+  it('switches to a slip road 10 m beside a closed underpass', async () => {
+    // prettier-ignore
+    const slipRoad = buildRoad([[[90, 1000], [80, 60], [90, 200], [100, 60], [90, 1000]]]);
+    const underpass = buildRoad([[[90, 2318]]]);
+    const guidance = await startGuidance(buildGuidedRoute(underpass), {response: buildResponse(slipRoad)});
+
+    await guidance.driveAlong(underpass, {toM: 20});
+
+    expect(guidance.getPolyline()).toBe(slipRoad.polyline);
+  });
+
+  it('shows a speed limit that has come into force', async () => {
+    const response = buildResponse({...ROAD, speedLimits: [{offsetM: 0, limitKmh: 30}]});
+    const guidance = await startGuidance(ROUTE, {response});
+
+    await guidance.driveAlong(ROAD, {toM: 20});
+
+    expect(selectSpeed(guidance.getSnapshot()).limitKmh).toBe(30);
+  });
+});
+
+describe('a refusal', () => {
+  const REFUSAL = createErrorResponse(422, 'no_legal_route', {stopIndex: 0});
+  const refuseReroute = ({body}) => (body.currentLegPolyline ? buildResponse(ROAD) : REFUSAL);
+
+  async function driveUntilRefused() {
+    const guidance = await startGuidance(ROUTE, {response: REFUSAL});
+    await guidance.driveAlong(ROAD, {toM: 400});
+    return guidance;
+  }
+
+  it('of a refresh discards the geometry', async () => {
+    const guidance = await driveUntilRefused();
+
+    expect([guidance.getPolyline(), selectStatus(guidance.getSnapshot())]).toEqual([null, 'refused']);
+  });
+
+  it('is spoken once', async () => {
+    const {announcements} = await driveUntilRefused();
+
+    expect(announcements.filter(({type}) => type === 'refused')).toHaveLength(1);
+  });
+
+  it('holds after a restart without a connection', async () => {
+    const {services} = await driveUntilRefused();
+
+    const guidance = await startGuidance(ROUTE, {storage: services.storage});
+
+    expect(guidance.getPolyline()).toBeNull();
+  });
+
+  it('ends when the server returns a route again', async () => {
+    const guidance = await driveUntilRefused();
+
+    guidance.services.network.setResponse('POST /route', buildResponse(ROAD));
+    await guidance.driveAlong(ROAD, {fromM: 420, toM: 640});
+
+    expect(selectStatus(guidance.getSnapshot())).toBe('guiding');
+  });
+
+  it('of a reroute keeps the route to return to', async () => {
+    const guidance = await startGuidance(ROUTE, {response: refuseReroute});
+
+    await takeDetour(guidance);
+
+    expect([guidance.getPolyline(), selectStatus(guidance.getSnapshot())]).toEqual([
+      ROAD.polyline,
+      'refused',
+    ]);
+  });
+});
+
+describe('a route that begins 40 m ahead of a standing vehicle', () => {
+  const APPROACH = buildRoad([[[90, 40]]], translatePoint(ROAD_START, 270, 40));
+
+  async function standBeforeRoute() {
+    const guidance = await startGuidance(ROUTE, {response: buildResponse(ROAD)});
+    await guidance.driveAlong(APPROACH, {toM: 1, speedMps: 0.01});
+    return guidance;
+  }
+
+  it('shows the gap instead of a maneuver', async () => {
+    const snapshot = (await standBeforeRoute()).getSnapshot();
+
+    expect([selectStatus(snapshot), selectRouteGapM(snapshot)]).toEqual(['joining', 40]);
+  });
+
+  it('speaks one warning and no maneuver', async () => {
+    expect((await standBeforeRoute()).announcements).toEqual([{type: 'route_gap'}]);
+  });
+
+  it('is requested again without a heading', async () => {
+    const [request] = (await standBeforeRoute()).getRequests();
+
+    expect(request.stops[0].headingDeg).toBeNull();
   });
 });
 

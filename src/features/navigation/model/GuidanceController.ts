@@ -44,6 +44,8 @@ export class GuidanceController {
   private assignment: Assignment;
   private state = INITIAL_GUIDANCE_STATE;
   private leg: ActiveLeg | null = null;
+  /** No cached geometry is used for this stop until the server returns a route again. */
+  private refusedStopId: string | null;
   private pendingRequest: (RouteRequest & {abortController: AbortController}) | null = null;
   private forecastTimeMs = 0;
   private noticeTimer: ReturnType<typeof setTimeout> | undefined;
@@ -54,6 +56,7 @@ export class GuidanceController {
     this.dependencies = dependencies;
     this.assignment = assignment;
     this.hoursTracker = new HoursTracker(session?.hoursLog ?? null, !isSameRoute);
+    this.refusedStopId = isSameRoute ? session.refusedStopId : null;
     this.selectLeg(isSameRoute ? session.position : null);
     this.updateForecast();
     this.subscriptions = this.subscribeToServices();
@@ -139,14 +142,25 @@ export class GuidanceController {
     if (abortController.signal.aborted) return;
 
     this.pendingRequest = null;
+    if (result.failure?.isRefusal) this.handleRefusal(request);
     const notice = this.applyResult(result, request);
     if (origin.currentLegPolyline) this.showNotice(notice);
     this.dependencies.store.setState({failure: result.failure});
     this.updateForecast();
   }
 
+  /** A refresh starts on the course, so its refusal means that the course itself is illegal or closed. */
+  private handleRefusal({reason}: RouteRequest): void {
+    const {store, speakAnnouncement} = this.dependencies;
+    if (!store.getState().failure?.isRefusal) speakAnnouncement({type: 'refused'});
+    if (reason !== 'refresh') return;
+    this.leg = null;
+    this.refusedStopId = this.assignment.openStops[0]?.id ?? null;
+  }
+
   private applyResult({itinerary, timeSavedMin}: ItineraryResult, request: RouteRequest): Notice | null {
     if (!itinerary) return null;
+    this.refusedStopId = null;
     const {leg} = this;
     const newLeg = activateLeg({itinerary, legIndex: 0, offsetM: 0});
     const isRefresh = leg !== null && request.reason === 'refresh';
@@ -157,6 +171,9 @@ export class GuidanceController {
       this.leg = newLeg;
       this.state = switchCourse(newLeg.course, this.state, 0);
       if (isRefresh) return getRefreshNotice(leg, newLeg, timeSavedMin);
+    } else if (isRefresh) {
+      // The server may have left the course because it is illegal, so the next refresh must not wait.
+      this.state = resetRequestThrottle(this.state);
     }
     return null;
   }
@@ -177,7 +194,10 @@ export class GuidanceController {
   private selectLeg(current: ItineraryPosition | null): void {
     const {route, openStops, profileKey} = this.assignment;
     const [nextStop] = openStops;
-    const position = nextStop && findCachedPosition({current, plan: route.plan}, profileKey, nextStop);
+    const position =
+      nextStop &&
+      nextStop.id !== this.refusedStopId &&
+      findCachedPosition({current, plan: route.plan}, profileKey, nextStop);
     this.leg = position ? activateLeg(position) : null;
     if (position && this.leg) this.state = switchCourse(this.leg.course, this.state, position.offsetM);
   }
@@ -212,6 +232,7 @@ export class GuidanceController {
       savedAtMs: this.getNowMs(),
       hoursLog,
       position: this.getPosition(),
+      refusedStopId: this.refusedStopId,
     });
   }
 

@@ -54,6 +54,8 @@ export function getAnnouncementText(
     case 'time_saved':
       return t('navigation.voice.timeSaved', {count: announcement.timeSavedMin});
     case 'off_route':
+    case 'route_gap':
+    case 'refused':
     case 'gps_lost':
     case 'arrival':
       return t(`navigation.voice.${announcement.type}`);

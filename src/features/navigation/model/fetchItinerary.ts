@@ -3,7 +3,7 @@ import type {LatLon} from '@domain/geometry';
 import type {DriverHours} from '@domain/schedule';
 import {formatInstant} from '@domain/time';
 import {getVehicleProfile} from '@domain/vehicle';
-import {ApiError} from '@/shared/api/apiError';
+import {ApiError, hasErrorCode} from '@/shared/api/apiError';
 import type {ApiClient} from '@/shared/api/client';
 import type {Schemas} from '@/shared/api/types';
 import type {Assignment} from './assignment';
@@ -54,10 +54,15 @@ export async function fetchItinerary(
   } catch (error) {
     // In the request, index 0 is the origin.
     const openStopIndex = error instanceof ApiError ? Number(error.details.stopIndex) - 1 : -1;
-    const failure = {error, stopName: openStops[openStopIndex]?.name ?? null};
-    if (failure.stopName === null || openStopIndex === 0)
-      return {itinerary: null, timeSavedMin: null, failure};
-    const reachableStops = openStops.slice(0, openStopIndex);
-    return {...(await fetchItinerary(api, {...request, openStops: reachableStops}, signal)), failure};
+    const stopName = openStops[openStopIndex]?.name ?? null;
+    const isLaterStop = stopName !== null && openStopIndex > 0;
+    const failure = {error, stopName, isRefusal: !isLaterStop && hasErrorCode(error, 'no_legal_route')};
+    if (!isLaterStop) return {itinerary: null, timeSavedMin: null, failure};
+    const result = await fetchItinerary(
+      api,
+      {...request, openStops: openStops.slice(0, openStopIndex)},
+      signal,
+    );
+    return result.itinerary ? {...result, failure} : result;
   }
 }

@@ -11,6 +11,8 @@ const sessionSchema = z.object({
   isRunning: z.boolean(),
   savedAtMs: z.number(),
   position: z.custom<ItineraryPosition>().nullable(),
+  /** The stop to which the server last refused the cached road. */
+  refusedStopId: z.string().nullable(),
   hoursLog: z.custom<HoursLog>().nullable(),
 });
 

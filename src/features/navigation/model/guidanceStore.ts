@@ -9,17 +9,19 @@ import type {DriverHours} from '@domain/schedule';
 export type Notice =
   {type: 'time_saved'; timeSavedMin: number} | {type: 'road_changed' | 'stops_changed' | 'profile_changed'};
 
-export type Announcement = Prompt | BreakPrompt | Notice;
+export type Announcement = Prompt | BreakPrompt | Notice | {type: 'refused'};
 
 export interface RoutingFailure {
   error: unknown;
   /** Set when the server names a stop that it cannot reach. */
   stopName: string | null;
+  /** The server knows no legal road from the vehicle to the next stop. */
+  isRefusal: boolean;
 }
 
 /** Everything that the Navigation screen shows of a running guidance. */
 export interface GuidanceSnapshot {
-  /** Null while no geometry exists for the next stop and the present vehicle and load. */
+  /** Null while no legal geometry exists for the next stop and the present vehicle and load. */
   leg: ActiveLeg | null;
   state: GuidanceState;
   nowMs: number;

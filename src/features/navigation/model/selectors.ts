@@ -2,12 +2,13 @@
 // the components whose text changes.
 import {findHazardsAhead, findNextManeuverIndex, findSpeedLimitKmh} from '@domain/guidance/course';
 import {findFollowingManeuver} from '@domain/guidance/prompts';
+import {getDistanceToCourseM} from '@domain/guidance/snapping';
 import {getBearingAtOffsetDeg, getPointAtOffset} from '@domain/measuredLine';
 import {getNextBreak} from '@domain/schedule';
 import type {MapVehicle} from '@/shared/map/mapTypes';
 import type {GuidanceSnapshot} from './guidanceStore';
 
-export type GuidanceStatus = 'searching' | 'lost' | 'routing' | 'joining' | 'guiding';
+export type GuidanceStatus = 'searching' | 'lost' | 'routing' | 'refused' | 'joining' | 'guiding';
 
 const KMH_PER_MPS = 3.6;
 const SPEEDING_TOLERANCE_KMH = 3;
@@ -15,6 +16,7 @@ const SPEEDING_TOLERANCE_KMH = 3;
 const MAX_DETAIL_DISTANCE_M = 1200;
 const MAX_AT_STOP_DISTANCE_M = 15;
 const MAX_FOLLOWING_GAP_M = 1000;
+const MIN_DISPLAYED_GAP_M = 10;
 
 function roundDistanceM(distanceM: number): number {
   const stepM = distanceM < 300 ? 10 : 50;
@@ -26,12 +28,20 @@ export function selectDistanceM({state}: GuidanceSnapshot, targetOffsetM: number
   return roundDistanceM(targetOffsetM - state.offsetM);
 }
 
-export function selectStatus({leg, state}: GuidanceSnapshot): GuidanceStatus {
+export function selectStatus({leg, state, failure}: GuidanceSnapshot): GuidanceStatus {
   if (state.positionSource === 'searching') return 'searching';
-  if (!leg) return 'routing';
+  if (!leg) return failure?.isRefusal ? 'refused' : 'routing';
   if (state.isArrivalOffered) return 'guiding';
   if (state.positionSource === 'lost') return 'lost';
-  return ({joining: 'joining', off_route: 'routing', on_route: 'guiding'} as const)[state.adherence];
+  if (state.adherence === 'on_route') return 'guiding';
+  if (failure?.isRefusal) return 'refused';
+  return state.adherence === 'joining' ? 'joining' : 'routing';
+}
+
+/** Returns the distance to a route that the vehicle has not joined yet, and otherwise 0. */
+export function selectRouteGapM({leg, state}: GuidanceSnapshot): number {
+  if (!leg || !state.lastFix || state.adherence !== 'joining') return 0;
+  return roundDistanceM(Math.max(MIN_DISPLAYED_GAP_M, getDistanceToCourseM(leg.course, state.lastFix)));
 }
 
 export function selectStep({leg, state}: GuidanceSnapshot) {

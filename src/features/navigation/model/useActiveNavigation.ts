@@ -1,5 +1,6 @@
 import {useEffect, useState} from 'react';
 import {useStore} from 'zustand';
+import {useOwnTripReplacement} from '@/entities/route/model/useOwnTrip';
 import {useRouteActions} from '@/entities/route/model/useRouteActions';
 import {useIsOnline} from '@/shared/services/useIsOnline';
 import type {Assignment} from './assignment';
@@ -14,13 +15,18 @@ export function useActiveNavigation(assignment: Assignment) {
 
   const isRunning = useStore(store, ({nowMs}) => nowMs > 0);
   const hasLeg = useStore(store, ({leg}) => leg !== null);
-  const blockingFailure = useStore(store, ({leg, failure}) => (leg ? null : failure));
+  // Under way, a driver without a legal route needs the map to find a way out.
+  const isUnderWay = assignment.route.status === 'active';
+  const blockingFailure = useStore(store, ({leg, failure}) =>
+    leg || (isUnderWay && failure?.isRefusal) ? null : failure,
+  );
 
   const routeId = assignment.route.id;
-  const needsStart = hasLeg && assignment.route.status !== 'active' && startError === null;
+  const needsStart = hasLeg && !isUnderWay && startError === null;
   useEffect(() => {
     if (needsStart) startRoute(routeId).catch(setStartError);
   }, [needsStart, routeId, startRoute]);
+  useOwnTripReplacement(hasLeg ? routeId : null);
 
   return {
     store,

@@ -41,9 +41,9 @@ export function useGuidance(assignment: Assignment) {
     fetchItinerary(api, request, signal),
   );
   const speakAnnouncement = useEffectEvent((announcement: Announcement) => {
-    // A turn must not wait behind queued speech.
-    if (announcement.type === 'maneuver' && announcement.distanceM === null)
-      services.speechSynthesis.stopSpeaking();
+    // Neither a turn nor a refusal may wait behind queued speech.
+    const isImminentTurn = announcement.type === 'maneuver' && announcement.distanceM === null;
+    if (isImminentTurn || announcement.type === 'refused') services.speechSynthesis.stopSpeaking();
     speakText(getAnnouncementText(t, formatters, announcement));
   });
   // The next report replaces a failed one.

@@ -5,7 +5,7 @@ import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Route} from '@domain/route';
 import type {Vehicle} from '@domain/vehicle';
-import {useRouteHazmatProfile} from '@/entities/route/model/useRoutes';
+import {useOnBoardHazmatProfile} from '@/entities/route/model/useRoutes';
 import {useErrorMessage} from '@/shared/i18n/useErrorMessage';
 import {Button} from '@/shared/ui/Button';
 import {EmptyState} from '@/shared/ui/EmptyState';
@@ -46,7 +46,7 @@ function BlockedState({guidance}: {guidance: ReturnType<typeof useActiveNavigati
 
 export function ActiveNavigation({route, vehicle}: {route: Route; vehicle: Vehicle}) {
   const {t} = useTranslation();
-  const hazmat = useRouteHazmatProfile(route);
+  const hazmat = useOnBoardHazmatProfile(route);
   const assignment = useMemo(() => createAssignment(route, vehicle, hazmat), [hazmat, route, vehicle]);
   const guidance = useActiveNavigation(assignment);
 

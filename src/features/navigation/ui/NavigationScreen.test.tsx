@@ -1,11 +1,14 @@
-import {act, screen} from '@testing-library/react-native';
+import {act, screen, waitFor} from '@testing-library/react-native';
 import {translatePoint} from '@domain/geometry';
 import {Text} from '@/shared/ui/Text';
 import {buildCourse, buildFixOnLine, buildManeuver, buildRoad, ROAD_START} from '@test/factories/drive';
 import {buildGuidedRoute} from '@test/factories/guidedRoute';
+import {buildOrder} from '@test/factories/order';
+import {buildRoute} from '@test/factories/route';
 import {buildSession} from '@test/factories/session';
 import {TEST_NOW} from '@test/factories/time';
 import {buildVehicle} from '@test/factories/vehicle';
+import {createErrorResponse} from '@test/fakes/network';
 import {createFakeServices} from '@test/fakes/services';
 import {pressButton, renderApp} from '@test/renderApp';
 
@@ -14,6 +17,7 @@ jest.mock('@/shared/ui/Text', () => ({Text: jest.fn(jest.requireActual('@/shared
 
 const SESSION = buildSession();
 const VEHICLE = buildVehicle();
+const OWN_TRIP = {createdBy: SESSION.user.id, driverId: SESSION.user.id, status: 'active'};
 const EXIT = buildManeuver('exit_right', 800, {
   exitNumber: '12',
   roadRefs: ['A 111'],
@@ -38,14 +42,21 @@ function buildMotorway() {
 const ROAD = buildMotorway();
 const LINE = buildCourse(ROAD).line;
 
-async function openNavigation({services = createFakeServices(), fleetVehicle = VEHICLE, ...overrides} = {}) {
+async function openNavigation({
+  services = createFakeServices(),
+  fleetVehicle = VEHICLE,
+  otherRoutes = [],
+  orders = [],
+  ...overrides
+} = {}) {
   const route = buildGuidedRoute(ROAD, {vehicle: VEHICLE, driverId: SESSION.user.id, ...overrides});
   let nowMs = Date.parse(TEST_NOW);
   services.clock = {getNow: () => new Date(nowMs)};
   const app = await renderApp({
     services,
     session: SESSION,
-    routes: [route],
+    routes: [route, ...otherRoutes],
+    orders,
     vehicles: [fleetVehicle],
     screens: ['Today', {name: 'Navigation', params: {routeId: route.id}}],
   });
@@ -144,6 +155,77 @@ it('shows "Needs connection" off the route while offline', async () => {
   for (const distanceM of [100, 120, 140]) await emitFix(600, translatePoint(ROAD_START, 0, distanceM));
 
   expect(screen.getByText('Needs connection')).toBeOnTheScreen();
+});
+
+it('warns of the way to a route that the vehicle has not joined', async () => {
+  const {emitFix} = await openNavigation();
+  await screen.findByText('Waiting for GPS');
+
+  await emitFix(0, translatePoint(translatePoint(ROAD_START, 90, 5000), 0, 350));
+
+  expect(screen.getByText('350 m from the route')).toBeOnTheScreen();
+  expect(screen.getByText(/not checked for your vehicle/)).toBeOnTheScreen();
+});
+
+it('shows the map without the route when the road ahead has become illegal', async () => {
+  const {services, network, emitFix} = await openNavigation({status: 'active'});
+  await screen.findByText('Waiting for GPS');
+  network.setResponse('POST /route', createErrorResponse(422, 'no_legal_route', {stopIndex: 0}));
+
+  await emitFix(600);
+
+  expect(await screen.findByText('No legal route')).toBeOnTheScreen();
+  expect(services.map.getScene().lines).toEqual([]);
+});
+
+it('routes for dangerous goods that the vehicle has picked up on another route', async () => {
+  const orders = [buildOrder({hazardClass: '3', tunnelCode: 'D', status: 'in_transit'})];
+  const otherRoutes = [buildRoute({orders, vehicle: VEHICLE, driverId: SESSION.user.id, status: 'active'})];
+
+  const {network} = await startDriving({orders, otherRoutes});
+
+  expect(network.getRequests('POST /route')[0].body).toMatchObject({hasHazmat: true, tunnelCode: 'D'});
+});
+
+it('routes for an edited vehicle although the first download of the fleet failed', async () => {
+  const {network, syncServer, route, emitFix} = await startDriving();
+  const vehicle = {...VEHICLE, heightM: 4.3};
+  const fleetResponses = [createErrorResponse(503, 'service_unavailable')];
+  network.setResponse(
+    'GET /vehicles',
+    () => fleetResponses.pop() ?? {vehicles: [vehicle], defaultVehicleId: null},
+  );
+  syncServer.publish({routes: [{...route, plan: {...route.plan, vehicle}}]});
+
+  // Each ETA report causes a sync.
+  for (let offsetM = 620; offsetM <= 3100; offsetM += 20) await emitFix(offsetM);
+
+  expect(network.getRequests('POST /route').at(-1).body.vehicle.heightM).toBe(4.3);
+});
+
+it("cancels the driver's own trip when they end its navigation", async () => {
+  const {services} = await startDriving(OWN_TRIP);
+
+  await pressButton('End navigation');
+
+  expect(await screen.findByText('No route assigned')).toBeOnTheScreen();
+  expect(services.speechSynthesis.spokenTexts).not.toContainEqual(expect.stringContaining('cancelled'));
+});
+
+it("keeps a dispatcher's route when the driver ends its navigation", async () => {
+  await startDriving();
+
+  await pressButton('End navigation');
+
+  expect(await screen.findByRole('button', {name: 'Continue navigation'})).toBeOnTheScreen();
+});
+
+it("cancels the driver's unfinished own trip when another route is navigated", async () => {
+  const ownTrip = buildRoute({...OWN_TRIP, vehicle: VEHICLE});
+
+  const {syncServer} = await startDriving({otherRoutes: [ownTrip]});
+
+  await waitFor(() => expect(syncServer.getRoute(ownTrip.id).status).toBe('cancelled'));
 });
 
 it('completes the route and releases the phone on arrival at its last waypoint', async () => {

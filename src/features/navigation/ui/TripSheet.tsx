@@ -5,6 +5,8 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import type {RouteStop} from '@domain/stop';
+import {useOwnTripCancellation} from '@/entities/route/model/useOwnTrip';
+import {useAppNavigation} from '@/shared/navigation/screenParams';
 import {Button} from '@/shared/ui/Button';
 import {Column} from '@/shared/ui/Layout';
 import {SheetBackground, SheetHandle} from '@/shared/ui/SheetParts';
@@ -35,12 +37,19 @@ export function TripSheet({
   const sheetRef = useRef<BottomSheet>(null);
   const [isExpanded, setIsExpanded] = useState(false);
   const recordArrival = useStopArrival(assignment);
+  const navigation = useAppNavigation();
+  const cancelOwnTrip = useOwnTripCancellation(assignment.route);
   const hasArrived = nextStop.status === 'arrived';
   const isAtStop = useGuidanceSelector(({state}) => state.isArrivalOffered) || hasArrived;
 
   function setExpansion(shouldExpand: boolean) {
     setIsExpanded(shouldExpand);
     sheetRef.current?.snapToIndex(shouldExpand ? 1 : 0);
+  }
+
+  function endNavigation() {
+    navigation.goBack();
+    cancelOwnTrip?.();
   }
 
   function confirmArrival() {
@@ -64,7 +73,12 @@ export function TripSheet({
         onLayout={({nativeEvent}) => onCollapsedHeightChange(nativeEvent.layout.height)}>
         <SheetHandle />
         <Column gap={8}>
-          <TripSummary stop={nextStop} isExpanded={isExpanded} onToggle={() => setExpansion(!isExpanded)} />
+          <TripSummary
+            stop={nextStop}
+            isExpanded={isExpanded}
+            onToggle={() => setExpansion(!isExpanded)}
+            onEnd={endNavigation}
+          />
           {isAtStop ? (
             <Button
               icon={MapPinCheck}

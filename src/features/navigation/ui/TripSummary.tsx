@@ -7,7 +7,6 @@ import {useStopText} from '@/entities/stop/model/useStopText';
 import {WindowStatusChip} from '@/entities/stop/ui/WindowStatusChip';
 import {joinParts} from '@/shared/i18n/joinParts';
 import {useFormatters} from '@/shared/i18n/useFormatters';
-import {useAppNavigation} from '@/shared/navigation/screenParams';
 import {SIZES} from '@/shared/theme/tokens';
 import {IconButton} from '@/shared/ui/IconButton';
 import {Row} from '@/shared/ui/Layout';
@@ -41,11 +40,11 @@ interface TripSummaryProps {
   stop: RouteStop;
   isExpanded: boolean;
   onToggle: () => void;
+  onEnd: () => void;
 }
 
-export function TripSummary({stop, isExpanded, onToggle}: TripSummaryProps) {
+export function TripSummary({stop, isExpanded, onToggle, onEnd}: TripSummaryProps) {
   const {t} = useTranslation();
-  const navigation = useAppNavigation();
   const {formatStopTime} = useStopText();
   const forecastEta = useGuidanceSelector(
     ({forecast}) => forecast?.etas.find(({stopId}) => stopId === stop.id)?.eta,
@@ -70,7 +69,7 @@ export function TripSummary({stop, isExpanded, onToggle}: TripSummaryProps) {
         size={SIZES.drivingTouchTarget}
         icon={X}
         label={t('navigation.end')}
-        onPress={() => navigation.goBack()}
+        onPress={onEnd}
       />
     </Row>
   );

@@ -75,6 +75,9 @@ export function NextStopCard({route, stop, overview}: NextStopCardProps) {
             onPress={overview.startNavigation}
           />
         )}
+        {overview.cancelOwnTrip && (
+          <Button variant="link" label={t('today.endTrip')} onPress={overview.cancelOwnTrip} />
+        )}
       </Column>
     </Card>
   );

@@ -4,7 +4,7 @@ import {buildRoute} from '@test/factories/route';
 import {buildSession} from '@test/factories/session';
 import {TEST_NOW} from '@test/factories/time';
 import {buildVehicle} from '@test/factories/vehicle';
-import {renderApp} from '@test/renderApp';
+import {pressButton, renderApp} from '@test/renderApp';
 
 const vehicle = buildVehicle();
 
@@ -39,6 +39,17 @@ it('marks a stop whose ETA is after its window as late', async () => {
   });
 
   expect(await screen.findByText(/late$/)).toBeOnTheScreen();
+});
+
+it("ends the driver's own trip", async () => {
+  const session = buildSession();
+  const {id} = session.user;
+  const route = buildRoute({vehicle, createdBy: id, driverId: id, status: 'active'});
+  await renderApp({session, routes: [route], vehicles: [vehicle]});
+
+  await pressButton('End this trip');
+
+  expect(await screen.findByText('No route assigned')).toBeOnTheScreen();
 });
 
 it('disables Start after the trial', async () => {
