@@ -24,7 +24,8 @@ export function ZoomableScan({uri}: {uri: string}) {
           <Animated.View style={[styles.fill, contentStyle]}>
             <Image
               role="img"
-              alt={t('invoiceScan.document')}
+              accessible
+              aria-label={t('invoiceScan.document')}
               source={{uri}}
               resizeMode="contain"
               resizeMethod="scale"
