@@ -55,11 +55,12 @@ export async function planWithCurrentLeg(
   if (!connectsSameStops(points, itinerary, newLeg)) return null;
   if (followsSameRoad(points, newLeg)) return best.directions;
 
-  const path = await searchPath(context, 'trace_route', {
+  const request = {
     encoded_polyline: encodePolyline(points),
     shape_match: 'edge_walk',
     ...createCosting(context.vehicle, context.hazmat),
-  });
+  };
+  const path = await searchPath(context, 'trace_route', request, 'fromVehicles');
   const firstLeg = path && createRouteLeg(context, path, createLegClock(itinerary, []));
   if (!firstLeg || !isDrivable(firstLeg, newLeg)) return null;
 

@@ -55,9 +55,11 @@ async function searchUntilAccepted(
   maxSearchCount: number,
   listRejectedEdges: (leg: RouteLeg) => PathEdge[],
 ): Promise<Solution | null> {
+  const {snapMode, headingDeg} = initialQuery.origin;
+  const cacheName = snapMode !== 'exact' && typeof headingDeg === 'number' ? 'fromVehicles' : 'fromStops';
   let query = initialQuery;
   for (let searchCount = 0; searchCount < maxSearchCount; searchCount++) {
-    const path = await searchPath(context, 'route', createLegRequest(context, query));
+    const path = await searchPath(context, 'route', createLegRequest(context, query), cacheName);
     if (!path) return null;
     const leg = createRouteLeg(context, path, query.clock);
     const correctedQuery = correctQuery(query, leg, listRejectedEdges(leg));

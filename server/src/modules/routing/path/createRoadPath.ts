@@ -4,11 +4,9 @@ import {getPointAtOffset, measureLine, type MeasuredLine} from '@domain/measured
 import {decodePolyline} from '@domain/polyline';
 import type {WayRow} from '../../../region/repository';
 import type {ValhallaEdge, ValhallaLeg, ValhallaTrace} from '../engine/valhallaResponse';
-import {parseRestrictions} from '../restrictions/parseRestrictions';
-import {getVehicleClass} from '../restrictions/restriction';
 import type {RoutingProfile} from '../routingContext';
-import {getRoadSpeeds} from '../speeds/legalSpeeds';
 import {convertManeuvers, findRoadName} from './convertManeuvers';
+import {createEdgeRulesReader} from './edgeRules';
 import type {PathEdge, RoadPath} from './roadPath';
 
 const KMH_PER_MPS = 3.6;
@@ -45,18 +43,19 @@ function createEdges(
   profile: RoutingProfile,
 ): PathEdge[] {
   const waysById = new Map(ways.map(way => [way.wayId, way]));
+  const getEdgeRules = createEdgeRulesReader(profile);
   let endTimeS = 0;
 
   return trace.edges.map((edge, edgeIndex) => {
-    const way = waysById.get(edge.way_id) ?? UNTAGGED_WAY;
+    const {tags, nodeTags} = waysById.get(edge.way_id) ?? UNTAGGED_WAY;
     const direction = edge.forward ? 'forward' : 'backward';
     const offsetM = getItem(line.offsetsM, edge.begin_shape_index);
     const lengthM = getItem(line.offsetsM, edge.end_shape_index) - offsetM;
     const country = findCountry(trace, edgeIndex, line, offsetM + lengthM / 2);
-    const speeds = getRoadSpeeds({country, roadClass: edge.road_class, tags: way.tags}, direction, profile);
+    const rules = getEdgeRules({tags, nodeTags, country, roadClass: edge.road_class, direction});
 
     const startNode = trace.edges[edgeIndex - 1]?.end_node ?? {elapsed_time: 0, transition_time: 0};
-    const speedKmh = Math.min(Math.max(1, edge.speed), speeds.maxSpeedKmh);
+    const speedKmh = Math.min(Math.max(1, edge.speed), rules.speeds.maxSpeedKmh);
     const durationS = isFerry(edge)
       ? edge.end_node.elapsed_time - startNode.elapsed_time
       : startNode.transition_time + (lengthM / speedKmh) * KMH_PER_MPS;
@@ -67,7 +66,7 @@ function createEdges(
       name: findRoadName(edge.names),
       country,
       roadClass: edge.road_class,
-      tags: way.tags,
+      tags: rules.tags,
       isFerry: isFerry(edge),
       isTraversable: edge.traversability === 'both' || edge.traversability === direction,
       start: getItem(line.points, edge.begin_shape_index),
@@ -77,8 +76,8 @@ function createEdges(
       lengthM,
       elapsedS: endTimeS - durationS,
       durationS,
-      speeds,
-      restrictions: parseRestrictions(way, getVehicleClass(profile.vehicle), direction),
+      speeds: rules.speeds,
+      restrictions: rules.restrictions,
     };
   });
 }

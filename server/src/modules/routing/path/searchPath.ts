@@ -82,12 +82,14 @@ export async function searchPath(
   context: RoutingContext,
   action: SearchAction,
   request: SearchRequest,
+  cacheName: 'fromStops' | 'fromVehicles',
 ): Promise<RoadPath | null> {
   const {dependencies, region, vehicle, hazmat} = context;
+  const cache = dependencies.pathCache[cacheName];
   const cacheKey = hashText(JSON.stringify([region.version, vehicle, hazmat, request])).toString('base64');
-  const cacheEntry = dependencies.pathCache.get(cacheKey) ?? {
+  const cacheEntry = cache.get(cacheKey) ?? {
     path: await requestPath(context, action, request),
   };
-  dependencies.pathCache.set(cacheKey, cacheEntry);
+  cache.set(cacheKey, cacheEntry);
   return cacheEntry.path;
 }
