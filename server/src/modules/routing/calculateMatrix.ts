@@ -5,6 +5,7 @@ import type {Region} from '../../region/repository';
 import {EngineRefusalError, type RoutingEngine} from './engine/routingEngine';
 import {ADDRESS_SEARCH_FILTER, createCosting, MAX_SNAP_DISTANCE_M} from './engine/valhallaRequest';
 import {
+  assertNoPolarStop,
   assertStopCount,
   assertStopsInRegion,
   createNoLegalRouteError,
@@ -31,7 +32,6 @@ export type CellRequester = (sources: object[], targets: object[]) => Promise<Ce
 
 const WIDE_RADIUS_M = 500;
 const UNCONNECTED_REGIONS_CODE = 170;
-const MAX_UNSPLIT_SOURCE_COUNT = 30;
 
 export function createCellRequester(
   routingEngine: RoutingEngine,
@@ -56,39 +56,37 @@ export function createCellRequester(
   };
 }
 
-/** Two engine processes share a large matrix. */
-function splitSources(sources: object[]): object[][] {
-  if (sources.length <= MAX_UNSPLIT_SOURCE_COUNT) return [sources];
-  const middleIndex = Math.ceil(sources.length / 2);
-  return [sources.slice(0, middleIndex), sources.slice(middleIndex)];
-}
-
-/** Returns for each location whether a round trip from the first one exists. */
-async function checkRoundTrips(locations: object[], requestCells: CellRequester): Promise<boolean[]> {
-  const start = locations.slice(0, 1);
-  const [outboundRows, inboundRows] = await Promise.all([
-    requestCells(start, locations),
-    requestCells(locations, start),
-  ]);
-  const inboundCells = inboundRows.flat();
-  return outboundRows
-    .flat()
-    .map((cell, index) => cell.time !== null && getItem(inboundCells, index).time !== null);
+/** Returns the indexes of the locations that have a round trip to at most half of all locations. */
+function findIsolatedIndexes(rows: Cell[][]): number[] {
+  return rows.flatMap((row, index) => {
+    const roundTrips = row.filter(
+      (cell, otherIndex) => cell.time !== null && getItem(getItem(rows, otherIndex), index).time !== null,
+    );
+    return roundTrips.length <= rows.length / 2 ? index : [];
+  });
 }
 
 /** As in a route, a stop whose nearest road is cut off for the vehicle is served from another road nearby. */
-async function widenIsolatedLocations(locations: object[], requestCells: CellRequester): Promise<object[]> {
-  const widenLocation = (location: object) => ({...location, radius: WIDE_RADIUS_M});
-  let checkedLocations = locations;
-  let hasRoundTrip = await checkRoundTrips(locations, requestCells);
+async function requestRows(locations: object[], requestCells: CellRequester): Promise<Cell[][]> {
+  const rows = await requestCells(locations, locations);
+  const isolatedIndexes = findIsolatedIndexes(rows);
+  if (isolatedIndexes.length === 0) return rows;
 
-  const isStartIsolated = hasRoundTrip.filter(Boolean).length <= locations.length / 2;
-  if (isStartIsolated) {
-    checkedLocations = locations.with(0, widenLocation(getItem(locations, 0)));
-    hasRoundTrip = await checkRoundTrips(checkedLocations, requestCells);
-  }
-  return checkedLocations.map((location, index) =>
-    hasRoundTrip[index] ? location : widenLocation(location),
+  const correctedLocations = locations.map((location, index) =>
+    isolatedIndexes.includes(index) ? {...location, radius: WIDE_RADIUS_M} : location,
+  );
+  const widenedLocations = isolatedIndexes.map(index => getItem(correctedLocations, index));
+  const [outboundRows, inboundRows] = await Promise.all([
+    requestCells(widenedLocations, correctedLocations),
+    requestCells(correctedLocations, widenedLocations),
+  ]);
+  return rows.map(
+    (row, sourceIndex) =>
+      outboundRows[isolatedIndexes.indexOf(sourceIndex)] ??
+      row.map(
+        (cell, targetIndex) =>
+          getItem(inboundRows, sourceIndex)[isolatedIndexes.indexOf(targetIndex)] ?? cell,
+      ),
   );
 }
 
@@ -101,6 +99,7 @@ export async function calculateMatrix(
   {points, vehicle, hazmat}: MatrixRequest,
 ): Promise<TravelMatrix> {
   assertStopCount(points);
+  assertNoPolarStop(points);
   const region = await getActiveRegion(db);
   const costing = createCosting(vehicle, hazmat);
   const locations = points.map(({lat, lon}, index) => ({
@@ -116,12 +115,7 @@ export async function calculateMatrix(
     throw createNoLegalRouteError(points, unmatchedIndex);
   }
 
-  const requestCells = createCellRequester(routingEngine, region, costing);
-  const reachableLocations = await widenIsolatedLocations(locations, requestCells);
-  const rowGroups = await Promise.all(
-    splitSources(reachableLocations).map(sources => requestCells(sources, reachableLocations)),
-  );
-  const rows = rowGroups.flat();
+  const rows = await requestRows(locations, createCellRequester(routingEngine, region, costing));
   return {
     durationsMin: rows.map(row => row.map(({time}) => (time === null ? null : time / 60))),
     distancesKm: rows.map(row => row.map(({distance}) => distance)),

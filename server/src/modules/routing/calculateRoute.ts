@@ -14,7 +14,7 @@ import {findOpenLeg} from './leg/findOpenLeg';
 import {getRoadSegments} from './leg/routeLeg';
 import {createLegClock, type Itinerary} from './leg/timeline';
 import {createEndpoint, createLegQuery, planLegs} from './planLegs';
-import {assertStopCount, assertStopsInRegion, createNoLegalRouteError} from './refusals';
+import {assertNoPolarStop, assertStopCount, assertStopsInRegion, createNoLegalRouteError} from './refusals';
 import {getActiveRegion, type RoutingContext} from './routingContext';
 import type {RequestStop, RouteRequest, RouteResponse} from './schemas';
 
@@ -74,6 +74,7 @@ function listChoices(candidates: readonly Candidate[], fuelCostPerKm: number): R
 async function planCandidates(dependencies: Dependencies, request: RouteRequest) {
   const {stops, hasHazmat, tunnelCode, avoidWaterZones, preference = 'fastest'} = request;
   assertStopCount(stops);
+  assertNoPolarStop(stops);
   const [region, traffic] = await Promise.all([
     getActiveRegion(dependencies.db),
     getTrafficSnapshot(dependencies),

@@ -6,6 +6,9 @@ import type {Region} from '../../region/repository';
 import type {RoutingEngine} from './engine/routingEngine';
 import {MAX_SNAP_DISTANCE_M, UNRESTRICTED_COSTING} from './engine/valhallaRequest';
 
+// Near a pole, the search radius spans every longitude and Valhalla runs into its timeout.
+const MAX_LATITUDE_DEG = 89;
+
 function describeStop(stops: readonly LatLon[], stopIndex: number): string {
   const {lat, lon} = getItem(stops, stopIndex);
   return `stops[${stopIndex}] (${lat}, ${lon})`;
@@ -14,6 +17,16 @@ function describeStop(stops: readonly LatLon[], stopIndex: number): string {
 export function createNoLegalRouteError(stops: readonly LatLon[], stopIndex: number): ApiError {
   const message = `No legal route connects ${describeStop(stops, stopIndex)} for this vehicle and load`;
   return new ApiError(422, 'no_legal_route', message, {stopIndex});
+}
+
+function createOutsideRegionError(stops: readonly LatLon[], stopIndex: number): ApiError {
+  const message = `${describeStop(stops, stopIndex)} is more than ${MAX_SNAP_DISTANCE_M} m from any road of the region`;
+  return new ApiError(422, 'stop_outside_region', message, {stopIndex});
+}
+
+export function assertNoPolarStop(stops: readonly LatLon[]): void {
+  const stopIndex = stops.findIndex(({lat}) => Math.abs(lat) > MAX_LATITUDE_DEG);
+  if (stopIndex !== -1) throw createOutsideRegionError(stops, stopIndex);
 }
 
 export function assertStopCount({length}: readonly LatLon[]): void {
@@ -49,7 +62,5 @@ export async function assertStopsInRegion(
     minimum_reachability: 0,
   }));
   const [stopIndex] = await findUnmatchedIndexes(engine, region, locations, UNRESTRICTED_COSTING);
-  if (stopIndex === undefined) return;
-  const message = `${describeStop(stops, stopIndex)} is more than ${MAX_SNAP_DISTANCE_M} m from any road of the region`;
-  throw new ApiError(422, 'stop_outside_region', message, {stopIndex});
+  if (stopIndex !== undefined) throw createOutsideRegionError(stops, stopIndex);
 }
