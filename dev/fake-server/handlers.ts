@@ -1,5 +1,5 @@
 import {createEmptyPage} from '@domain/sync/protocol';
-import type {HttpMethod, PathFor, RequestInput, ResponseBody, Schemas} from '@/shared/api/types';
+import type {HttpMethod, PathFor, RequestInput, ResponseBody} from '@/shared/api/types';
 import {buildStraightDirections} from '@test/factories/route';
 import {buildScan} from '@test/factories/scan';
 import {COMPANIES, DEPOT} from '../../server/dev/sample-region/landmarks';
