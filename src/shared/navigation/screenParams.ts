@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import type {NativeStackNavigationProp, NativeStackScreenProps} from '@react-navigation/native-stack';
 import type {EmailCodeLink, EmailCodePurpose} from '@domain/emailCode';
+import type {Place} from '@domain/place';
 import type {RoutePlan} from '@domain/route';
 import type {RouteStop} from '@domain/stop';
 
@@ -33,7 +34,8 @@ export type ScreenParams = {
   OrderEditor: {orderId?: string; templateOrderId?: string};
   InvoiceScan: undefined;
 
-  RoutePlanner: {routeId?: string; orderIds?: string[]};
+  /** `defaultStart` applies until the user has chosen a start point on this phone. */
+  RoutePlanner: {routeId?: string; orderIds?: string[]; defaultStart?: Place};
   RouteDetail: {routeId: string};
   /** A route that is not saved yet passes its plan. */
   CostSummary: {routeId: string} | {plan: RoutePlan; stops: RouteStop[]};

@@ -33,7 +33,11 @@ function createReturnStop(start: Place): RouteStop {
 }
 
 /** Merges the user's unsaved changes with `route`, or with the defaults of a new route. */
-export function useRouteDraft(route: Route | undefined, initialOrderIds: readonly string[]) {
+export function useRouteDraft(
+  route: Route | undefined,
+  initialOrderIds: readonly string[],
+  defaultStart: Place | null,
+) {
   const {clock} = useServices();
   const {user, canDispatch} = useMember();
   const {vehicles, defaultVehicle} = useFleet();
@@ -46,7 +50,7 @@ export function useRouteDraft(route: Route | undefined, initialOrderIds: readonl
   const defaultFields: DraftFields = {
     vehicleId: defaultVehicle?.id ?? null,
     driverId: canDispatch ? null : user.id,
-    start: lastStart,
+    start: lastStart ?? defaultStart,
     startAt: suggestStartTime(stops, openedAt),
     preference: 'fastest',
     declaredHazmat: NO_HAZMAT,

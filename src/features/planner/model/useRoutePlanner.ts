@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {getItem} from '@domain/arrays';
 import type {Order} from '@domain/order';
+import type {Place} from '@domain/place';
 import {isRouteLive, type Route} from '@domain/route';
 import {canManageRoute} from '@domain/sync/permissions';
 import {useOrdersById} from '@/entities/order/model/useOrders';
@@ -16,12 +17,16 @@ import {useRouteDraft} from './useRouteDraft';
 import {useSaveRoute} from './useSaveRoute';
 
 /** `route` is undefined for a new route. */
-export function useRoutePlanner(route: Route | undefined, initialOrderIds: readonly string[]) {
+export function useRoutePlanner(
+  route: Route | undefined,
+  initialOrderIds: readonly string[],
+  defaultStart: Place | null,
+) {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const {user, canDispatch, isReadOnly} = useMember();
   const {showToast} = useToast();
-  const draft = useRouteDraft(route, initialOrderIds);
+  const draft = useRouteDraft(route, initialOrderIds, defaultStart);
   const request = createPlanRequest(draft, useOrdersById());
   const optimization = useOptimization(draft, request);
   const preview = usePlanPreview(draft, request, optimization.result);

@@ -14,9 +14,15 @@ import {PlannerFooter} from './PlannerFooter';
 import {StopList} from './StopList';
 import {StopSheet} from './StopSheet';
 
-function RoutePlannerView({route, orderIds}: {route: Route | undefined; orderIds: string[]}) {
+interface RoutePlannerViewProps {
+  route: Route | undefined;
+  orderIds: string[];
+  defaultStart: Place | null;
+}
+
+function RoutePlannerView({route, orderIds, defaultStart}: RoutePlannerViewProps) {
   const {t} = useTranslation();
-  const planner = useRoutePlanner(route, orderIds);
+  const planner = useRoutePlanner(route, orderIds, defaultStart);
   const [selectedStopId, selectStop] = useState<string | null>(null);
   const {draft, preview, orderPicker, startSearch} = planner;
   const selectedStop = draft.stops.find(stop => stop.id === selectedStopId);
@@ -59,5 +65,11 @@ export function RoutePlannerScreen({route: {params}}: ScreenProps<'RoutePlanner'
   const {t} = useTranslation();
   const route = useRoute(params.routeId);
   if (params.routeId && !route) return <MissingRouteScreen title={t('planner.title')} />;
-  return <RoutePlannerView route={route} orderIds={params.orderIds ?? []} />;
+  return (
+    <RoutePlannerView
+      route={route}
+      orderIds={params.orderIds ?? []}
+      defaultStart={params.defaultStart ?? null}
+    />
+  );
 }
