@@ -7,7 +7,18 @@ execFileSync(process.execPath, ['--import', 'tsx', 'scripts/map-page/main.ts'], 
   stdio: 'inherit',
 });
 
-module.exports = mergeConfig(getDefaultConfig(__dirname), {
+const defaultConfig = getDefaultConfig(__dirname);
+
+/** Metro calls this before each bundle, so it is where a release without an HTTPS server is refused. */
+function getTransformOptions(entryPoints, options, getDependencies) {
+  const apiUrl = process.env.GABARIT_API_URL;
+  if (!options.dev && !apiUrl?.startsWith('https://'))
+    throw new Error(`GABARIT_API_URL must be an https URL in a release build, got ${apiUrl}`);
+  return defaultConfig.transformer.getTransformOptions(entryPoints, options, getDependencies);
+}
+
+module.exports = mergeConfig(defaultConfig, {
+  transformer: {getTransformOptions},
   resolver: {blockList: [/[\\/]server[\\/](node_modules|\.cache)[\\/]/]},
   // Babel inlines this variable, so a change must invalidate the transform cache.
   cacheVersion: process.env.GABARIT_API_URL ?? '',

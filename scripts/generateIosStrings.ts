@@ -8,6 +8,8 @@ const CATALOG_PATH = path.resolve(import.meta.dirname, '../ios/Gabarit/InfoPlist
 
 const TRANSLATION_KEYS: Record<string, keyof typeof en.systemPermissions> = {
   NSCameraUsageDescription: 'camera',
+  // Never shown. App Store validation requires it, because the geolocation library links that API.
+  NSLocationAlwaysAndWhenInUseUsageDescription: 'location',
   NSLocationWhenInUseUsageDescription: 'location',
   NSMicrophoneUsageDescription: 'microphone',
   NSMotionUsageDescription: 'motion',
