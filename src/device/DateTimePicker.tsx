@@ -1,5 +1,5 @@
-import NativePicker from '@react-native-community/datetimepicker';
-import {useState} from 'react';
+import NativePicker, {DateTimePickerAndroid} from '@react-native-community/datetimepicker';
+import {useEffect, useEffectEvent, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Platform} from 'react-native';
 import {getLanguageTag} from '@domain/locale';
@@ -8,6 +8,8 @@ import type {DateTimePickerProps} from '@/shared/services/dateTimePicker';
 import {useTheme} from '@/shared/theme/theme';
 import {Button} from '@/shared/ui/Button';
 import {Sheet} from '@/shared/ui/Sheet';
+
+type DialogMode = 'date' | 'time';
 
 function IosPicker({title, initialDate, timeZone, onConfirm, onCancel}: DateTimePickerProps) {
   const {t} = useTranslation();
@@ -31,29 +33,34 @@ function IosPicker({title, initialDate, timeZone, onConfirm, onCancel}: DateTime
   );
 }
 
-/** Android has no combined picker, so a time dialog follows the date dialog. */
+/**
+ * Android has no combined picker, so a time dialog follows the date dialog. The library's component would
+ * reset the dialog's selection on each render, so this uses its imperative API.
+ */
 function AndroidPicker({initialDate, timeZone, onConfirm, onCancel}: DateTimePickerProps) {
-  const [day, setDay] = useState<Date | null>(null);
-  const dialogProps = {timeZoneName: timeZone, onDismiss: onCancel};
+  const confirmDate = useEffectEvent(onConfirm);
+  const cancelSelection = useEffectEvent(onCancel);
 
-  return day === null ? (
-    <NativePicker
-      key="date"
-      {...dialogProps}
-      mode="date"
-      value={initialDate}
-      onValueChange={(_event, date) => setDay(date)}
-    />
-  ) : (
-    <NativePicker
-      key="time"
-      {...dialogProps}
-      mode="time"
-      is24Hour
-      value={day}
-      onValueChange={(_event, date) => onConfirm(date)}
-    />
-  );
+  useEffect(() => {
+    let openMode: DialogMode = 'date';
+
+    function openDialog(mode: DialogMode, value: Date, onSelect: (date: Date) => void): void {
+      openMode = mode;
+      DateTimePickerAndroid.open({
+        mode,
+        value,
+        is24Hour: true,
+        timeZoneName: timeZone,
+        onValueChange: (_event, date) => onSelect(date),
+        onDismiss: () => cancelSelection(),
+      });
+    }
+
+    openDialog('date', initialDate, day => openDialog('time', day, date => confirmDate(date)));
+    return () => void DateTimePickerAndroid.dismiss(openMode);
+  }, [initialDate, timeZone]);
+
+  return null;
 }
 
 export const DateTimePicker = Platform.OS === 'ios' ? IosPicker : AndroidPicker;

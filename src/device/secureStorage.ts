@@ -1,3 +1,4 @@
+import {Platform} from 'react-native';
 import {
   ACCESSIBLE,
   getGenericPassword,
@@ -8,8 +9,15 @@ import type {SecureStorage} from '@/shared/services/storage';
 
 export const secureStorage: SecureStorage = {
   async getItem(key) {
-    const credentials = await getGenericPassword({service: key});
-    return credentials ? credentials.password : null;
+    try {
+      const credentials = await getGenericPassword({service: key});
+      return credentials ? credentials.password : null;
+    } catch (error) {
+      if (Platform.OS === 'ios') throw error;
+      // A value whose Keystore key is lost stays unreadable, and would fail every start of the app.
+      console.warn(`The Keystore failed to decrypt key ${key}`, error);
+      return null;
+    }
   },
 
   async setItem(key, value) {

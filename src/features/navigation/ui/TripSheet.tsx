@@ -1,12 +1,14 @@
 import BottomSheet, {BottomSheetScrollView} from '@gorhom/bottom-sheet';
+import {useFocusEffect} from '@react-navigation/native';
 import MapPinCheck from 'lucide-react-native/icons/map-pin-check';
-import {useRef, useState} from 'react';
+import {useCallback, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import type {RouteStop} from '@domain/stop';
 import {useOwnTripCancellation} from '@/entities/route/model/useOwnTrip';
 import {useAppNavigation} from '@/shared/navigation/screenParams';
+import {useServices} from '@/shared/services/services';
 import {Button} from '@/shared/ui/Button';
 import {Column} from '@/shared/ui/Layout';
 import {SheetBackground, SheetHandle} from '@/shared/ui/SheetParts';
@@ -33,6 +35,7 @@ export function TripSheet({
   onCollapsedHeightChange,
 }: TripSheetProps) {
   const {t} = useTranslation();
+  const {system} = useServices();
   const paddingBottom = Math.max(16, useSafeAreaInsets().bottom);
   const sheetRef = useRef<BottomSheet>(null);
   const [isExpanded, setIsExpanded] = useState(false);
@@ -41,6 +44,9 @@ export function TripSheet({
   const cancelOwnTrip = useOwnTripCancellation(assignment.route);
   const hasArrived = nextStop.status === 'arrived';
   const isAtStop = useGuidanceSelector(({state}) => state.isArrivalOffered) || hasArrived;
+
+  // On Android, a drag of the map from the screen's edge is a back gesture, which must not end guidance.
+  useFocusEffect(useCallback(() => system.interceptBackButton(() => sheetRef.current?.collapse()), [system]));
 
   function setExpansion(shouldExpand: boolean) {
     setIsExpanded(shouldExpand);
