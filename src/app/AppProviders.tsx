@@ -8,6 +8,7 @@ import {ThemeProvider} from '@/shared/theme/theme';
 import {ConfirmProvider} from '@/shared/ui/ConfirmProvider';
 import {ToastProvider} from '@/shared/ui/ToastProvider';
 import type {AppStores} from './loadAppStores';
+import {ErrorBoundary} from './ErrorBoundary';
 import {SessionScope} from './SessionScope';
 
 export function AppProviders({
@@ -23,13 +24,15 @@ export function AppProviders({
           <I18nextProvider i18n={stores.i18n}>
             <ThemeProvider>
               <SafeAreaProvider>
-                <ToastProvider>
-                  <SessionScope>
-                    <BottomSheetModalProvider>
-                      <ConfirmProvider>{children}</ConfirmProvider>
-                    </BottomSheetModalProvider>
-                  </SessionScope>
-                </ToastProvider>
+                <ErrorBoundary>
+                  <ToastProvider>
+                    <SessionScope>
+                      <BottomSheetModalProvider>
+                        <ConfirmProvider>{children}</ConfirmProvider>
+                      </BottomSheetModalProvider>
+                    </SessionScope>
+                  </ToastProvider>
+                </ErrorBoundary>
               </SafeAreaProvider>
             </ThemeProvider>
           </I18nextProvider>

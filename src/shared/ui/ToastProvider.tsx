@@ -1,41 +1,42 @@
-import {useEffect, useMemo, useState, type PropsWithChildren} from 'react';
+import {useCallback, useEffect, useMemo, useState, type PropsWithChildren} from 'react';
 import {AccessibilityInfo} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useErrorMessage} from '@/shared/i18n/useErrorMessage';
 import {createRequiredContext} from '@/shared/lib/createRequiredContext';
-import {createThemedStyles} from '@/shared/theme/theme';
-import {FLOATING_SHADOW, RADII, SIZES} from '@/shared/theme/tokens';
-import {Row} from './Layout';
-import {Text} from './Text';
-import {Touchable} from './Touchable';
-
-interface Toast {
-  message: string;
-  action?: {label: string; onPress: () => void};
-}
+import {ToastOverlay, type Toast} from './ToastOverlay';
 
 interface Toaster {
   showToast: (toast: Toast) => void;
   showError: (error: unknown) => void;
 }
 
-export const TOAST_DURATION_MS = 6000;
-// Clears a screen's footer and the bottom bar.
-const BOTTOM_OFFSET = 92;
+interface ToastState {
+  toast: Toast | null;
+  hideToast: () => void;
+  /** Hides the provider's own overlay until the returned function is called. */
+  registerModal: () => () => void;
+}
 
-const [ContextProvider, useToast] = createRequiredContext<Toaster>('Toast');
+const TOAST_DURATION_MS = 6000;
+
+const [ToasterProvider, useToast] = createRequiredContext<Toaster>('Toast');
+const [ToastStateProvider, useToastState] = createRequiredContext<ToastState>('ToastState');
 export {useToast};
 
 export function ToastProvider({children}: PropsWithChildren) {
-  const styles = useStyles();
-  const insets = useSafeAreaInsets();
   const getErrorMessage = useErrorMessage();
   const [toast, setToast] = useState<Toast | null>(null);
+  const [modalCount, setModalCount] = useState(0);
+  const hideToast = () => setToast(null);
 
   const toaster = useMemo<Toaster>(
     () => ({showToast: setToast, showError: error => setToast({message: getErrorMessage(error)})}),
     [getErrorMessage],
   );
+
+  const registerModal = useCallback(() => {
+    setModalCount(count => count + 1);
+    return () => setModalCount(count => count - 1);
+  }, []);
 
   useEffect(() => {
     if (!toast) return;
@@ -44,51 +45,17 @@ export function ToastProvider({children}: PropsWithChildren) {
     return () => clearTimeout(timer);
   }, [toast]);
 
-  function runAction() {
-    setToast(null);
-    toast?.action?.onPress();
-  }
-
   return (
-    <ContextProvider value={toaster}>
-      {children}
-      {toast && (
-        <Row
-          role="status"
-          gap={16}
-          style={[styles.toast, !toast.action && styles.passive, {bottom: insets.bottom + BOTTOM_OFFSET}]}>
-          <Text weight="medium" color="onBrand" style={styles.message}>
-            {toast.message}
-          </Text>
-          {toast.action && (
-            <Touchable onPress={runAction} style={styles.action}>
-              <Text weight="bold" color="accent">
-                {toast.action.label}
-              </Text>
-            </Touchable>
-          )}
-        </Row>
-      )}
-    </ContextProvider>
+    <ToasterProvider value={toaster}>
+      <ToastStateProvider value={{toast, hideToast, registerModal}}>{children}</ToastStateProvider>
+      <ToastOverlay toast={modalCount === 0 ? toast : null} onHide={hideToast} />
+    </ToasterProvider>
   );
 }
 
-const useStyles = createThemedStyles(colors => ({
-  toast: {
-    position: 'absolute',
-    left: 16,
-    right: 16,
-    paddingHorizontal: 16,
-    borderRadius: RADII.button,
-    backgroundColor: colors.navy,
-    boxShadow: FLOATING_SHADOW,
-  },
-  passive: {pointerEvents: 'none'},
-  message: {flex: 1, paddingVertical: 16},
-  action: {
-    justifyContent: 'center',
-    alignItems: 'center',
-    minHeight: SIZES.drivingTouchTarget,
-    minWidth: SIZES.drivingTouchTarget,
-  },
-}));
+/** Shows the toast inside a native `Modal`, which covers the provider's own overlay. */
+export function ModalToast() {
+  const {toast, hideToast, registerModal} = useToastState();
+  useEffect(() => registerModal(), [registerModal]);
+  return <ToastOverlay toast={toast} onHide={hideToast} />;
+}

@@ -1,0 +1,66 @@
+import {render, screen, within} from '@testing-library/react-native';
+import {Text} from 'react-native';
+import {createFakeServices} from '@test/fakes/services';
+import {pressButton} from '@test/renderApp';
+import {Button} from '@/shared/ui/Button';
+import {FullScreenModal} from '@/shared/ui/FullScreenModal';
+import {useToast} from '@/shared/ui/ToastProvider';
+import {App} from './App';
+import {AppProviders} from './AppProviders';
+import {loadAppStores} from './loadAppStores';
+
+async function renderInProviders(children) {
+  const services = createFakeServices();
+  render(
+    <AppProviders services={services} stores={await loadAppStores(services)}>
+      {children}
+    </AppProviders>,
+  );
+}
+
+describe('after an exception', () => {
+  beforeEach(() => {
+    jest.spyOn(console, 'error').mockImplementation(() => undefined);
+  });
+
+  afterEach(() => console.error.mockRestore());
+
+  it('offers to load the stores again', async () => {
+    const services = createFakeServices();
+    jest.spyOn(services.storage, 'getItem').mockRejectedValueOnce(new Error('SQLITE_BUSY'));
+    render(<App services={services} />);
+
+    await pressButton('Try again');
+
+    expect(await screen.findByRole('button', {name: 'Sign in'})).toBeOnTheScreen();
+  });
+
+  it('offers to render again', async () => {
+    const getContent = jest.fn(() => {
+      throw new Error('Render failure');
+    });
+    const Content = () => <Text>{getContent()}</Text>;
+    await renderInProviders(<Content />);
+
+    getContent.mockReturnValue('Recovered');
+    await pressButton('Try again');
+
+    expect(screen.getByText('Recovered')).toBeOnTheScreen();
+  });
+});
+
+it('shows a toast inside an open modal', async () => {
+  function SaveButton() {
+    const {showToast} = useToast();
+    return <Button label="Save" onPress={() => showToast({message: 'Saved'})} />;
+  }
+  await renderInProviders(
+    <FullScreenModal onBack={jest.fn()}>
+      <SaveButton />
+    </FullScreenModal>,
+  );
+
+  await pressButton('Save');
+
+  expect(within(screen.UNSAFE_getByType(FullScreenModal)).getByText('Saved')).toBeOnTheScreen();
+});
