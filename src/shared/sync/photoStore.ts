@@ -4,10 +4,14 @@ import type {ApiClient} from '@/shared/api/client';
 import {sendWithInactivityTimeout} from '@/shared/api/inactivityTimeout';
 import type {Files} from '@/shared/services/files';
 
+const FILE_EXTENSION = '.jpg';
+
 /** The POD photos of one member that the server does not hold yet. */
 export interface PhotoStore {
   /** Moves a temporary file into the store, and returns the ID of the photo. */
   importPhoto(sourceUri: string): Promise<string>;
+  /** Returns the photos that were imported before this store was created. */
+  listEarlierPhotoIds(): Promise<string[]>;
   findUri(photoId: string): Promise<string | null>;
   uploadPhoto(podId: string, photoId: string): Promise<void>;
   removePhoto(photoId: string): Promise<void>;
@@ -21,22 +25,27 @@ interface PhotoStoreOptions {
 }
 
 export function createPhotoStore({files, directory, getApi}: PhotoStoreOptions): PhotoStore {
-  const getFileName = (photoId: string) => `${photoId}.jpg`;
-  const getPath = (photoId: string) => `${directory}/${getFileName(photoId)}`;
+  const importedIds = new Set<string>();
+  const getPath = (photoId: string) => `${directory}/${photoId}${FILE_EXTENSION}`;
+
+  async function listPhotoIds(): Promise<string[]> {
+    return (await files.documents.listFiles(directory))
+      .filter(({name}) => name.endsWith(FILE_EXTENSION))
+      .map(({name}) => name.slice(0, -FILE_EXTENSION.length));
+  }
 
   async function findUri(photoId: string): Promise<string | null> {
-    const entries = await files.documents.listFiles(directory);
-    return entries.some(({name}) => name === getFileName(photoId))
-      ? files.documents.getUri(getPath(photoId))
-      : null;
+    return (await listPhotoIds()).includes(photoId) ? files.documents.getUri(getPath(photoId)) : null;
   }
 
   return {
     findUri,
+    listEarlierPhotoIds: async () => (await listPhotoIds()).filter(photoId => !importedIds.has(photoId)),
     removePhoto: photoId => files.documents.removeFile(getPath(photoId)),
 
     async importPhoto(sourceUri) {
       const photoId = generateId();
+      importedIds.add(photoId);
       await files.documents.importFile(sourceUri, getPath(photoId)).catch(throwStorageError);
       return photoId;
     },

@@ -55,6 +55,15 @@ it('delivers exactly one POD with all photos after a 500, a restart and a 200', 
   expect(phone.server.getPods()).toMatchObject([{id: podId, photoIds, pendingPhotoIds: []}]);
 });
 
+it('deletes at the next start the photo of a capture that a crash has interrupted', async () => {
+  const phone = await createPhone();
+  await phone.engine.photoStore.importPhoto('photo');
+
+  await restartAndSynchronize(phone);
+
+  expect(phone.files.documents.entries.size).toBe(0);
+});
+
 it('keeps the photo files until the server holds them', async () => {
   const phone = await createPhone();
   await capturePod(phone);

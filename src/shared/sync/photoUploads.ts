@@ -26,6 +26,21 @@ export function getDiscardedEntries(queue: readonly QueueEntry[], entryId: strin
   );
 }
 
+/** Deletes the files of an earlier app run that no upload in `queue` refers to, as after a crash during a capture. */
+export async function removeOrphanedPhotos(
+  photoStore: PhotoStore,
+  queue: readonly QueueEntry[],
+): Promise<void> {
+  // A corrupt entry may refer to any file.
+  if (queue.some(({mutation}) => mutation === null)) return;
+  const queuedIds = new Set(
+    queue.map(({mutation}) => (mutation?.type === 'uploadPhoto' ? mutation.photoId : null)),
+  );
+  for (const photoId of await photoStore.listEarlierPhotoIds()) {
+    if (!queuedIds.has(photoId)) await photoStore.removePhoto(photoId);
+  }
+}
+
 /** Deletes the file once the server holds it. Resolves to the rejection, if any, and rejects if a retry can succeed. */
 export async function sendPhoto(
   photoStore: PhotoStore,

@@ -15,7 +15,7 @@ import {
   type RuleContext,
 } from './entityMaps';
 import type {PhotoStore} from './photoStore';
-import {getDiscardedEntries, getReadyUploads, sendPhoto} from './photoUploads';
+import {getDiscardedEntries, getReadyUploads, removeOrphanedPhotos, sendPhoto} from './photoUploads';
 import {
   appendMutation,
   createMutation,
@@ -58,7 +58,7 @@ export interface SyncEngine {
   discardEntry: (entryId: string) => Promise<void>;
 }
 
-export interface SyncEngineOptions {
+interface SyncEngineOptions {
   storage: KeyValueStorage;
   transport: SyncTransport;
   photoStore: PhotoStore;
@@ -121,6 +121,8 @@ export function createSyncEngine({
   async function readState(): Promise<StoredState> {
     const {state, repairs} = parseStoredState(await recordStorage.readAll());
     if (repairs.size > 0) await recordStorage.write(repairs);
+    // A failed removal is repeated at the next start.
+    await Promise.allSettled([removeOrphanedPhotos(photoStore, state.queue)]);
     return publishState(state);
   }
 
