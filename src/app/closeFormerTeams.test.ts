@@ -1,4 +1,5 @@
 import {TEAM_HEADER} from '@domain/accountRules';
+import {createEmptyPage} from '@domain/sync/protocol';
 import {createMemberStorage, getMemberDirectory} from '@/shared/storage/memberStorage';
 import {createTestEngine} from '@test/createTestEngine';
 import {buildOrder} from '@test/factories/order';
@@ -33,7 +34,17 @@ async function createServicesWithQueuedPod() {
   return services;
 }
 
-const closeTeam = services => closeFormerTeams(services, {...session, team: null}, signal);
+async function createServicesWithRefusedPod() {
+  const services = await createServicesWithQueuedPod();
+  services.network.setResponse('POST /sync', ({body}) => ({
+    ...createEmptyPage(body.cursor),
+    results: body.mutations.map(({id}) => ({id, error: {code: 'team_required', message: 'team_required'}})),
+  }));
+  return services;
+}
+
+const closeTeam = (services, confirmDiscard = async () => true) =>
+  closeFormerTeams(services, {...session, team: null}, signal, confirmDiscard);
 const listStoredPaths = ({storage, files}) => [...storage.entries.keys(), ...files.documents.entries.keys()];
 
 it('sends the POD and its photo to the former team', async () => {
@@ -75,6 +86,23 @@ it('erases the queue and the photos of a deleted team', async () => {
   expect(listStoredPaths(services)).toEqual([]);
 });
 
+it('keeps a refused POD and its photo when the user does not discard it', async () => {
+  const services = await createServicesWithRefusedPod();
+  const expectedPaths = listStoredPaths(services);
+
+  await closeTeam(services, async () => false);
+
+  expect(listStoredPaths(services)).toEqual(expectedPaths);
+});
+
+it('erases a refused POD when the user discards it', async () => {
+  const services = await createServicesWithRefusedPod();
+
+  await closeTeam(services, async () => true);
+
+  expect(listStoredPaths(services)).toEqual([]);
+});
+
 it.each([
   ['the current team', session],
   ['another user', buildSession()],
@@ -82,7 +110,7 @@ it.each([
   const services = await createServicesWithQueuedPod();
   const expectedPaths = listStoredPaths(services);
 
-  await closeFormerTeams(services, activeSession, signal);
+  await closeFormerTeams(services, activeSession, signal, async () => true);
 
   expect(listStoredPaths(services)).toEqual(expectedPaths);
 });

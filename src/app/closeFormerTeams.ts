@@ -6,11 +6,16 @@ import {createApiClient} from '@/shared/api/client';
 import type {Services} from '@/shared/services/services';
 import {createMemberStorage, getMemberDirectory, listStoredTeamIds} from '@/shared/storage/memberStorage';
 import {createPhotoStore} from '@/shared/sync/photoStore';
+import type {QueueEntry} from '@/shared/sync/queue';
 import {createSyncEngine} from '@/shared/sync/syncEngine';
 import {createSyncTransport} from '@/shared/sync/syncTransport';
 
-/** Returns whether nothing is left that the team could still receive. */
-async function flushQueue(services: Services, {token, user}: Session, teamId: string): Promise<boolean> {
+/** Returns the PODs that the team will not accept, or null if the upload has failed and must be repeated. */
+async function flushQueue(
+  services: Services,
+  {token, user}: Session,
+  teamId: string,
+): Promise<QueueEntry[] | null> {
   const {apiUrl, httpAdapter, clock, files, storage, system} = services;
   const api = createApiClient({apiUrl, httpAdapter, token, teamId});
   const transport = createSyncTransport(api, () => system.getDeviceId());
@@ -27,26 +32,33 @@ async function flushQueue(services: Services, {token, user}: Session, teamId: st
   });
 
   await engine.synchronize();
-  const {error} = engine.store.getState();
-  return error === null || hasErrorCode(error, 'team_required');
+  const {error, queue} = engine.store.getState();
+  if (error !== null && !hasErrorCode(error, 'team_required')) return null;
+  return queue.filter(({mutation}) => mutation?.type === 'recordPod');
 }
 
 /**
  * Uploads the proof that is queued for teams that the user has left, and then erases their data from the phone.
- * Returns the number of former teams that remain.
+ * A team with refused PODs is erased only if `confirmDiscard` resolves to true.
+ * Returns the number of former teams whose upload must be repeated.
  */
 export async function closeFormerTeams(
   services: Services,
   session: Session,
   signal: AbortSignal,
+  confirmDiscard: (refusedPods: QueueEntry[]) => Promise<boolean>,
 ): Promise<number> {
   const teamIds = await listStoredTeamIds(services.storage, session.user.id);
   let remainingCount = 0;
   for (const teamId of teamIds.filter(id => id !== session.team?.id)) {
-    const isFlushed = await flushQueue(services, session, teamId);
+    const refusedPods = await flushQueue(services, session, teamId);
+    if (refusedPods === null) {
+      remainingCount++;
+      continue;
+    }
+    const canErase = refusedPods.length === 0 || (await confirmDiscard(refusedPods));
     // After an abort, the user may have joined the same team again.
-    if (isFlushed && !signal.aborted) await eraseMemberData(services, session.user.id, teamId);
-    else remainingCount++;
+    if (canErase && !signal.aborted) await eraseMemberData(services, session.user.id, teamId);
   }
   return remainingCount;
 }

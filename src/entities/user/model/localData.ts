@@ -4,6 +4,9 @@ import {SHARED_DIRECTORY} from '@/shared/services/sharing';
 import {createMemberStorage, getMemberDirectory, listStoredTeamIds} from '@/shared/storage/memberStorage';
 import {splitKeys} from '@/shared/sync/recordStorage';
 
+/** The query that uploads and then erases the data of the user's former teams. */
+export const FORMER_TEAMS_QUERY_KEY = ['remainingFormerTeamCount'];
+
 type LocalStores = Pick<Services, 'storage' | 'files'>;
 
 /** Deletes what the phone holds for one user in one team. */

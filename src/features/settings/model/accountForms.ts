@@ -1,9 +1,10 @@
+import {useQueryClient} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 import {validatePassword} from '@domain/accountRules';
 import {createRefinement} from '@domain/validation';
 import {existingPasswordSchema, nameFormSchema} from '@/entities/user/model/formSchemas';
-import {eraseUserData} from '@/entities/user/model/localData';
+import {eraseUserData, FORMER_TEAMS_QUERY_KEY} from '@/entities/user/model/localData';
 import {useMember} from '@/entities/user/model/member';
 import {useApplyAccount} from '@/entities/user/model/useApplyAccount';
 import {useSession} from '@/entities/user/model/useSession';
@@ -42,17 +43,20 @@ export function useAccountDeletionForm(userId: string) {
   const {t} = useTranslation();
   const api = useApi();
   const services = useServices();
+  const queryClient = useQueryClient();
   const {session, endSession} = useSession();
   const {showToast, showError} = useToast();
 
   return useRequestForm(currentPasswordSchema, {currentPassword: ''}, async body => {
     const teamIds = await listStoredTeamIds(services.storage, userId);
     const formerTeamId = teamIds.find(teamId => teamId !== session?.team?.id);
-    if (formerTeamId)
+    if (formerTeamId) {
+      void queryClient.invalidateQueries({queryKey: FORMER_TEAMS_QUERY_KEY}, {cancelRefetch: false});
       throw new ApiError(
         {code: 'proof_unsent', message: `The queue of teamId ${formerTeamId} is not flushed`},
         null,
       );
+    }
 
     await api.post('/account/delete', {body});
     // Ending the session first stops the sync and the query cache, which would write the data again.
