@@ -20,6 +20,8 @@ export function useLeaveTeam() {
     async mutationFn() {
       // A former member can upload only proof, so queued edits are sent first.
       await syncEngine.synchronize();
+      const {error} = syncEngine.store.getState();
+      if (error) return showError(error);
       await api.delete('/team/membership');
       await applyAccount({user: {...user, teamId: null}, team: null});
     },

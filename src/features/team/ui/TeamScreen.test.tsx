@@ -62,6 +62,18 @@ it('does not share an error response as the export', async () => {
   expect(shareDownload).not.toHaveBeenCalled();
 });
 
+it('does not leave the team while the sync fails', async () => {
+  const {network} = await openTeam(buildSession({user: {role: 'dispatcher'}}));
+  network.setResponse('POST /sync', createErrorResponse(503, 'service_unavailable'));
+
+  await pressButton('Leave team');
+  await screen.findByText('Leave Berger Transporte?');
+  await pressButton('Leave team');
+
+  await screen.findByText(/The server is not available/);
+  expect(network.getRequests('DELETE /team/membership')).toEqual([]);
+});
+
 describe('deleting the team', () => {
   async function submitName(name) {
     const app = await openTeam();
