@@ -29,3 +29,12 @@ it('lets a transfer that makes progress exceed 15 s', () => {
 
   expect(signal.aborted).toBe(false);
 });
+
+it('passes on a cancellation that precedes the request', async () => {
+  const controller = new AbortController();
+  controller.abort();
+
+  const isAborted = await sendWithInactivityTimeout(async ({signal}) => signal.aborted, controller.signal);
+
+  expect(isAborted).toBe(true);
+});

@@ -19,6 +19,7 @@ export async function sendWithInactivityTimeout<Result>(
   const controller = new AbortController();
   const startTimer = () => setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
   let timer = startTimer();
+  if (cancelSignal?.aborted) controller.abort();
   cancelSignal?.addEventListener('abort', () => controller.abort());
 
   function restartTimer(): void {
