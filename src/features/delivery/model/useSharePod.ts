@@ -1,6 +1,8 @@
 import {useMutation} from '@tanstack/react-query';
 import {fromByteArray} from 'base64-js';
 import type {Pod} from '@domain/pod';
+import {DAY_MS, formatInstant} from '@domain/time';
+import {getLocalDayIndex} from '@domain/timeZone';
 import {sendWithInactivityTimeout} from '@/shared/api/inactivityTimeout';
 import {useApi} from '@/shared/api/useApi';
 import {useLocale} from '@/shared/i18n/useLocale';
@@ -11,7 +13,9 @@ const MAX_NAME_LENGTH = 50;
 
 function getPdfFileName({consignment, capturedAt}: Pod): string {
   const words = consignment.customer.slice(0, MAX_NAME_LENGTH).match(/[\p{L}\p{N}]+/gu) ?? [];
-  return `${['POD', capturedAt.slice(0, 'YYYY-MM-DD'.length), ...words].join('-')}.pdf`;
+  const dayIndex = getLocalDayIndex(Date.parse(capturedAt), consignment.timeZone);
+  const localDate = formatInstant(dayIndex * DAY_MS).slice(0, 'YYYY-MM-DD'.length);
+  return `${['POD', localDate, ...words].join('-')}.pdf`;
 }
 
 export function useSharePod(pod: Pod) {
