@@ -1,2 +1,1 @@
-require('react-native-reanimated').setUpTests();
 require('fast-check').configureGlobal({seed: 2027});
