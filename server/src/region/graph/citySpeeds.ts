@@ -1,7 +1,7 @@
 // Valhalla times a road at its speed limit, which no vehicle averages between traffic lights. These tables replace
 // that speed where the road network is dense. They are part of the graph, so routes and matrices agree.
 //
-// The speeds are planning values in km/h. They lie somewhat above the averages that OpenStreetMapSpeeds (2022) reports
+// The speeds are planning values in km/h. They lie slightly above the averages that OpenStreetMapSpeeds (2022) reports
 // for German, French and Polish cities, because Valhalla adds the time of each junction.
 
 type Speed = number | null;
@@ -35,8 +35,8 @@ function createSpeedTable(roadSpeeds: RoadSpeeds) {
 /** The content of Valhalla's `default_speeds_config`. An entry without a country applies everywhere. */
 export const CITY_SPEEDS_CONFIG = [
   {
-    urban: createSpeedTable([70, 50, 30, 27, 25, 20, 18, 10]),
-    suburban: createSpeedTable([null, 70, 38, 35, 32, 25, 20, 10]),
+    urban: createSpeedTable([70, 45, 26, 24, 22, 18, 15, 10]),
+    suburban: createSpeedTable([null, 65, 32, 30, 28, 22, 18, 10]),
     rural: createSpeedTable([null, null, null, null, null, null, null, null]),
   },
 ];
