@@ -8,9 +8,11 @@
 }
 @font-face {
   font-family: Roboto-Bold;
+  font-weight: 700;
   src: url('../assets/fonts/Roboto-Bold.ttf');
 }
 @font-face {
   font-family: Roboto-Black;
+  font-weight: 900;
   src: url('../assets/fonts/Roboto-Black.ttf');
 }

@@ -51,6 +51,8 @@ export function SignText({text, fontSize, centerY = 24, color = SIGN_COLORS.blac
       y={centerY + fontSize * HALF_CAPITAL_HEIGHT}
       textAnchor="middle"
       fontFamily={FONTS.black}
+      // On iOS, the default weight of SVG text overrides that of the named font.
+      fontWeight="900"
       fontSize={fontSize}
       fill={color}>
       {text}

@@ -22,6 +22,7 @@ function DimensionLabel({x, y, text}: {x: number; y: number; text: string}) {
         y={y + 4.5}
         textAnchor="middle"
         fontFamily={FONTS.bold}
+        fontWeight="700"
         fontSize={13}
         fill={colors.brandText}>
         {text}
