@@ -8,8 +8,7 @@ const bundledBackend: BackendModule = {
   type: 'backend',
   init: () => undefined,
   read(locale, _namespace, callback) {
-    const loadTranslation = TRANSLATION_LOADERS[locale as Locale] ?? TRANSLATION_LOADERS.en;
-    loadTranslation?.().then(
+    TRANSLATION_LOADERS[locale as Locale]().then(
       translation => callback(null, translation.default),
       (error: Error) => callback(error, null),
     );
