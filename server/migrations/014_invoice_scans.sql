@@ -5,6 +5,8 @@ CREATE TABLE invoice_scans (
   jpeg bytea NOT NULL,
   fields jsonb NOT NULL,
   confidence double precision NOT NULL CHECK (confidence BETWEEN 0 AND 1),
+  -- No foreign key: it is compared with an order's createdBy, which outlives the account.
+  created_by uuid NOT NULL,
   created_at timestamptz NOT NULL,
   PRIMARY KEY (team_id, id)
 );

@@ -1,10 +1,11 @@
 import {once} from 'node:events';
 import {beforeEach, describe, expect, it, vi} from 'vitest';
-import {buildSaveOrder} from '../../../test/factories/mutation';
+import {buildCreateRoute, buildSaveOrder} from '../../../test/factories/mutation';
 import {buildOrder} from '../../../test/factories/order';
+import {buildRoute} from '../../../test/factories/route';
 import {COMPANIES} from '../../dev/sample-region/landmarks';
 import {deleteExpiredScans, UNCONFIRMED_SCAN_LIFETIME_MS} from '../../src/modules/scans/service';
-import {createSyncMember} from '../support/syncTeam';
+import {createSyncMember, createSyncTeam} from '../support/syncTeam';
 import {setUpTestServer} from '../support/testServer';
 import {layOutPage} from './layOutPage';
 
@@ -24,8 +25,8 @@ beforeEach(() => {
 const postScan = ({client}, text = DOCUMENT) =>
   client.post('/scans').attach('image', Buffer.from(text), 'page.jpg');
 
-async function createScan(text) {
-  const member = await createSyncMember(server, {role: 'dispatcher'});
+async function createScan(text, role = 'dispatcher') {
+  const member = await createSyncMember(server, {role});
   const {body: scan} = await postScan(member, text).expect(200);
   return {member, scan, imagePath: `/scans/${scan.id}/image`};
 }
@@ -88,13 +89,45 @@ describe('POST /scans', () => {
 });
 
 describe('GET /scans/{scanId}/image', () => {
-  it('returns the photo to a member of the team', async () => {
-    const {member, imagePath} = await createScan();
-    const driver = await server.createMember({role: 'driver', team: member.team});
+  it('returns the photo to the driver who scanned it', async () => {
+    const {member, imagePath} = await createScan(DOCUMENT, 'driver');
 
-    const {body} = await driver.client.get(imagePath).expect('Content-Type', 'image/jpeg');
+    const {body} = await member.client.get(imagePath).expect('Content-Type', 'image/jpeg');
 
     expect(body.toString()).toBe(DOCUMENT);
+  });
+
+  it("returns a driver's photo to a dispatcher", async () => {
+    const {member, imagePath} = await createScan(DOCUMENT, 'driver');
+    const dispatcher = await server.createMember({role: 'dispatcher', team: member.team});
+
+    await dispatcher.client.get(imagePath).expect(200);
+  });
+
+  it("returns the photo to the driver of the order's route", async () => {
+    const {dispatcher, driver, vehicle} = await createSyncTeam(server);
+    const {body: scan} = await postScan(dispatcher);
+    const order = buildOrder({sourceScanId: scan.id});
+    const route = buildRoute({orders: [order], vehicle, driverId: driver.user.id});
+    await dispatcher.applyMutations(buildSaveOrder(order), buildCreateRoute(route));
+
+    await driver.client.get(`/scans/${scan.id}/image`).expect(200);
+  });
+
+  it('hides the photo from a driver who cannot see its order', async () => {
+    const {member, scan, imagePath} = await createScan();
+    await member.applyMutations(buildSaveOrder(buildOrder({sourceScanId: scan.id})));
+    const driver = await server.createMember({role: 'driver', team: member.team});
+
+    await driver.client.get(imagePath).expect(404);
+  });
+
+  it("hides a colleague's photo from a driver whose own order refers to it", async () => {
+    const {member, scan, imagePath} = await createScan();
+    const driver = await createSyncMember(server, {role: 'driver', team: member.team});
+    await driver.applyMutations(buildSaveOrder(buildOrder({sourceScanId: scan.id})));
+
+    await driver.client.get(imagePath).expect(404);
   });
 
   it('hides the photo from another team', async () => {

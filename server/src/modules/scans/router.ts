@@ -1,8 +1,6 @@
-import {createNotFoundError} from '../../http/apiError';
 import {defineOperation} from '../../http/operation';
-import {findScanImage} from './repository';
 import {scanParamsSchema, scanSchema} from './schemas';
-import {createScan} from './service';
+import {createScan, getScanImage} from './service';
 
 export const scanOperations = [
   defineOperation({
@@ -29,9 +27,8 @@ export const scanOperations = [
     params: scanParamsSchema,
     response: {contentType: 'image/jpeg'},
     async handleRequest({db}, {caller, params: {scanId}, response}) {
-      const image = await findScanImage(db, caller.team.id, scanId);
-      if (!image) throw createNotFoundError('scanId', scanId);
-      response.type('image/jpeg').set('Cache-Control', 'no-store').send(image.jpeg);
+      const jpeg = await getScanImage(db, caller, scanId);
+      response.type('jpeg').send(jpeg);
     },
   }),
 ];

@@ -1,14 +1,16 @@
 import {sumBy} from '@domain/arrays';
 import type {Place} from '@domain/place';
 import type {ScanField} from '@domain/scan';
+import {canDispatch} from '@domain/sync/permissions';
 import {DAY_MS, MINUTE_MS} from '@domain/time';
+import type {Database} from '../../db/database';
 import type {Dependencies} from '../../dependencies';
-import {ApiError} from '../../http/apiError';
+import {ApiError, createNotFoundError} from '../../http/apiError';
 import type {Member} from '../../http/authentication';
 import {consumeRateLimit, type RateLimit} from '../../http/rateLimit';
 import type {Geocoder} from '../geocode/geocoder';
 import {extractFields} from './extraction/extractFields';
-import {deleteUnconfirmedScans, insertScan} from './repository';
+import {deleteUnconfirmedScans, findScanImage, insertScan} from './repository';
 import type {Scan} from './schemas';
 
 const SCAN_RATE_LIMIT: RateLimit = {name: 'scan', maxAttemptCount: 120, windowMs: 10 * MINUTE_MS};
@@ -48,8 +50,20 @@ export async function createScan(
     findExactPlace(geocoder, fields.pickupAddress),
     findExactPlace(geocoder, fields.deliveryAddress),
   ]);
-  const {id} = await insertScan(db, team.id, {jpeg, fields, confidence, createdAt: clock.getNow()});
+  const {id} = await insertScan(db, team.id, {
+    jpeg,
+    fields,
+    confidence,
+    createdBy: user.id,
+    createdAt: clock.getNow(),
+  });
   return {id, confidence, fields, places: {pickup, delivery}};
+}
+
+export async function getScanImage(db: Database, {team, user}: Member, scanId: string): Promise<Buffer> {
+  const image = await findScanImage(db, team.id, scanId, canDispatch(user) ? null : user.id);
+  if (!image) throw createNotFoundError('scanId', scanId);
+  return image.jpeg;
 }
 
 export function deleteExpiredScans({db, clock}: Dependencies): Promise<void> {
