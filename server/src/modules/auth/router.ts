@@ -48,7 +48,7 @@ export const authOperations = [
     response: {contentType: 'text/html'},
     handleRequest(_dependencies, {query, response}) {
       const appLink = formatEmailCodeLink(query);
-      response.set({'Cache-Control': 'no-store', Refresh: `0; url=${appLink}`});
+      response.set('Refresh', `0; url=${appLink}`);
       response.send(composeEmailCodeMail(query, query.locale, appLink).html);
       return Promise.resolve();
     },

@@ -7,9 +7,6 @@ import {createPodPdf, getPhoto, receivePhoto} from './service';
 
 const photoParamsSchema = z.object({podId: idSchema, photoId: idSchema});
 
-// A phone's HTTP cache is shared by all of its users.
-const PRIVATE_HEADERS = {'Cache-Control': 'no-store'};
-
 export const podOperations = [
   defineOperation({
     operationId: 'uploadPodPhoto',
@@ -34,7 +31,7 @@ export const podOperations = [
     response: {contentType: 'image/jpeg'},
     async handleRequest({db}, {caller, params, response}) {
       const jpeg = await getPhoto(db, caller, params);
-      response.set(PRIVATE_HEADERS).type('jpeg').send(jpeg);
+      response.type('jpeg').send(jpeg);
     },
   }),
   defineOperation({
@@ -48,7 +45,7 @@ export const podOperations = [
     response: {contentType: 'application/pdf'},
     async handleRequest({db}, {caller, params, query, response}) {
       const pdf = await createPodPdf(db, caller, params.podId, query.locale ?? caller.user.locale);
-      response.set(PRIVATE_HEADERS).type('pdf').send(pdf);
+      response.type('pdf').send(pdf);
     },
   }),
 ];
