@@ -1,5 +1,6 @@
 import {describe, expect, it} from 'vitest';
 import {DAY_MS, MINUTE_MS} from '@domain/time';
+import {runBeforeNextTransaction} from '../support/runBeforeNextTransaction';
 import {setUpTestServer, TEST_PASSWORD} from '../support/testServer';
 
 const server = setUpTestServer();
@@ -19,6 +20,14 @@ describe('POST /auth/sign-in', () => {
 
     const response = await server.createClient(body.token).get('/auth/session');
     expect(response.body.user).toEqual(user);
+  });
+
+  it('refuses a password that is changed during the request', async () => {
+    const {user, client} = await server.createMember();
+    const change = {currentPassword: TEST_PASSWORD, password: 'another long password'};
+    runBeforeNextTransaction(server, () => client.put('/account/password').send(change));
+
+    await postCredentials(user.email, TEST_PASSWORD).expect(401);
   });
 
   it('ignores letter case and surrounding whitespace in email', async () => {

@@ -1,6 +1,7 @@
 import {describe, expect, it} from 'vitest';
 import {DAY_MS} from '@domain/time';
 import {setTeamSubscription} from '../../src/modules/teams/activation';
+import {runBeforeNextTransaction} from '../support/runBeforeNextTransaction';
 import {setUpTestServer} from '../support/testServer';
 
 const FUEL_PRICES = {diesel: 1.659, petrol: 1.7, electric: 0.39, lng: 1.2};
@@ -59,6 +60,20 @@ describe('creating and joining', () => {
     await owner.client.post('/team/invite-code');
 
     expect((await joinTeam(await createGuest(), inviteCode)).body.code).toBe('invalid_invite_code');
+  });
+
+  it('refuses an invite code that is rotated during the request', async () => {
+    const owner = await server.createMember();
+    const inviteCode = await fetchInviteCode(owner);
+    runBeforeNextTransaction(server, () => owner.client.post('/team/invite-code'));
+
+    expect((await joinTeam(await createGuest(), inviteCode)).body.code).toBe('invalid_invite_code');
+  });
+
+  it("keeps the invite code out of a shared phone's HTTP cache", async () => {
+    const {client} = await server.createMember();
+
+    await client.get('/team/invite-code').expect('Cache-Control', 'no-store');
   });
 
   it('returns 429 after 10 wrong invite codes', async () => {

@@ -2,8 +2,13 @@ import type {EmailCode} from '@domain/emailCode';
 import {MINUTE_MS} from '@domain/time';
 import type {Dependencies} from '../../dependencies';
 import {ApiError} from '../../http/apiError';
-import {findUserWithPasswordHash, insertUser, updatePasswordHash} from '../users/repository';
-import type {User} from '../users/schemas';
+import {
+  findUserWithPasswordHash,
+  insertUser,
+  lockPasswordHash,
+  updatePasswordHash,
+  type UserWithPasswordHash,
+} from '../users/repository';
 import {limitFailures, type AttemptLimits} from './attemptLimits';
 import {redeemEmailCode, verifyEmailCode} from './emailCodes';
 import {hashPassword, verifyPassword} from './passwords';
@@ -23,13 +28,12 @@ export function verifyCredentials(
   {email, password}: Credentials,
   ipAddress: string,
   refusal: ApiError,
-): Promise<User> {
+): Promise<UserWithPasswordHash> {
   return limitFailures(dependencies, PASSWORD_LIMITS, {subject: email, ipAddress}, async () => {
     const row = await findUserWithPasswordHash(dependencies.db, email);
     const isPasswordValid = await verifyPassword(password, row?.passwordHash ?? null);
     if (!row || !isPasswordValid) throw refusal;
-    const {passwordHash, ...user} = row;
-    return user;
+    return row;
   });
 }
 
@@ -39,7 +43,12 @@ export async function signIn(
   ipAddress: string,
 ): Promise<NewSession> {
   const refusal = new ApiError(401, 'invalid_credentials', 'email or password is incorrect');
-  return createSession(dependencies, await verifyCredentials(dependencies, credentials, ipAddress, refusal));
+  const {passwordHash, ...user} = await verifyCredentials(dependencies, credentials, ipAddress, refusal);
+  return dependencies.db.runTransaction(async db => {
+    // A password change during the verification would not revoke the new token.
+    if (!(await lockPasswordHash(db, user.id, passwordHash))) throw refusal;
+    return createSession({db, clock: dependencies.clock}, user);
+  });
 }
 
 /** Only the holder of a valid code learns whether the address is registered. */

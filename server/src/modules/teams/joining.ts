@@ -6,10 +6,11 @@ import {ApiError} from '../../http/apiError';
 import {createTrialExpiredError} from '../../http/authentication';
 import {limitFailures, type AttemptLimits} from '../auth/attemptLimits';
 import type {Session} from '../auth/schemas';
+import {runTeamTransaction} from '../sync/changeLog';
 import type {User} from '../users/schemas';
 import {insertMembership} from './members';
 import type {Team} from './schemas';
-import {createTeam, findTeamByInviteCode} from './service';
+import {createTeam, findTeamByInviteCode, getInviteCode} from './service';
 
 const INVITE_LIMITS: AttemptLimits = {
   name: 'joinTeam',
@@ -17,6 +18,10 @@ const INVITE_LIMITS: AttemptLimits = {
   perIpAddress: 50,
   windowMs: 15 * MINUTE_MS,
 };
+
+function createInvalidInviteError(): ApiError {
+  return new ApiError(422, 'invalid_invite_code', 'inviteCode belongs to no team');
+}
 
 async function addMember(db: Database, team: Team, user: User, role: Role): Promise<Session> {
   if (!(await insertMembership(db, team.id, user.id, role)))
@@ -36,9 +41,13 @@ export async function joinTeam(
 ): Promise<Session> {
   const team = await limitFailures(dependencies, INVITE_LIMITS, {subject: user.id, ipAddress}, async () => {
     const invitingTeam = await findTeamByInviteCode(dependencies, inviteCode);
-    if (!invitingTeam) throw new ApiError(422, 'invalid_invite_code', 'inviteCode belongs to no team');
+    if (!invitingTeam) throw createInvalidInviteError();
     return invitingTeam;
   });
   if (team.subscriptionState === 'expired') throw createTrialExpiredError(team);
-  return addMember(dependencies.db, team, user, 'driver');
+  return runTeamTransaction(dependencies, team.id, async ({db}) => {
+    // Otherwise a member who is removed during this request would join again with the rotated code.
+    if ((await getInviteCode(db, team.id)) !== inviteCode) throw createInvalidInviteError();
+    return addMember(db, team, user, 'driver');
+  });
 }

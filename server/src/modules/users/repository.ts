@@ -5,6 +5,8 @@ import type {User} from './schemas';
 export const USER_COLUMNS = `users.id, email, display_name AS "displayName", locale, team_id AS "teamId", role,
   created_at AS "createdAt"`;
 
+export type UserWithPasswordHash = User & {passwordHash: string};
+
 export function insertUser(db: Database, user: Omit<User, 'id'>, passwordHash: string): Promise<User> {
   return db.queryRow<User>(
     `INSERT INTO users (email, password_hash, display_name, locale, team_id, role, created_at)
@@ -13,14 +15,17 @@ export function insertUser(db: Database, user: Omit<User, 'id'>, passwordHash: s
   );
 }
 
-export function findUserWithPasswordHash(
-  db: Database,
-  email: string,
-): Promise<(User & {passwordHash: string}) | null> {
+export function findUserWithPasswordHash(db: Database, email: string): Promise<UserWithPasswordHash | null> {
   return db.queryOptionalRow(
     `SELECT ${USER_COLUMNS}, password_hash AS "passwordHash" FROM users WHERE email = $1`,
     [email],
   );
+}
+
+/** Blocks a change of the password until the transaction ends. Returns false if `passwordHash` is not current. */
+export async function lockPasswordHash(db: Database, userId: string, passwordHash: string): Promise<boolean> {
+  const sql = 'SELECT FROM users WHERE id = $1 AND password_hash = $2 FOR SHARE';
+  return (await db.execute(sql, [userId, passwordHash])) > 0;
 }
 
 /** Returns null if no user has `email`. */
