@@ -1,4 +1,5 @@
 import sharp from 'sharp';
+import {openPhoto} from '../images';
 import {readGrayImage, rotateImage} from '../modules/scans/image/grayImage';
 import {preparePage} from '../modules/scans/image/preparePage';
 import {decodeBarcodes} from '../modules/scans/ocr/decodeBarcodes';
@@ -25,12 +26,6 @@ sharp.concurrency(1);
 sharp.cache(false);
 
 let readersPromise: Promise<[ReadWords, ReadWords]> | undefined;
-
-function openPhoto(image: Buffer, maxSidePx: number) {
-  return sharp(image, {autoOrient: true})
-    .flatten({background: 'white'})
-    .resize(maxSidePx, maxSidePx, {fit: 'inside', withoutEnlargement: true});
-}
 
 export default async function runTask({imageBase64, languageDirectory}: OcrTask): Promise<OcrTaskResult> {
   const image = Buffer.from(imageBase64, 'base64');

@@ -1,7 +1,6 @@
-import sharp from 'sharp';
 import {ApiError} from '../../../http/apiError';
+import {readImageSize} from '../../../images';
 
-const SUPPORTED_FORMATS = ['jpeg', 'png', 'webp'];
 const MAX_MEGAPIXEL_COUNT = 64;
 const MIN_SIDE_PX = 300;
 const MAX_ASPECT_RATIO = 10;
@@ -12,14 +11,10 @@ export function createInvalidImageError(): ApiError {
 
 /** Reads only the header, so a refusal takes no worker process. */
 export async function validateImage(image: Buffer): Promise<void> {
-  const metadata =
-    image.length > 0 &&
-    (await sharp(image, {limitInputPixels: false})
-      .metadata()
-      .catch(() => null));
-  if (!metadata || !SUPPORTED_FORMATS.includes(metadata.format)) throw createInvalidImageError();
+  const size = await readImageSize(image);
+  if (!size) throw createInvalidImageError();
 
-  const {width, height} = metadata;
+  const {width, height} = size;
   if (width * height > MAX_MEGAPIXEL_COUNT * 1e6) {
     const message = `image must have at most ${MAX_MEGAPIXEL_COUNT} megapixels, got ${width} x ${height}`;
     throw new ApiError(413, 'scan_image_too_large', message, {max: MAX_MEGAPIXEL_COUNT});
