@@ -7,6 +7,8 @@ export default defineConfig({
   test: {
     // Child processes inherit execArgv, so workers run from their TypeScript sources.
     execArgv: ['--import', 'tsx'],
+    // Each worker loads the server's modules once. Use vi.spyOn, because vi.mock misses modules that are already loaded.
+    isolate: false,
     setupFiles: ['test/support/setup.ts'],
     testTimeout: 60_000,
     hookTimeout: 180_000,

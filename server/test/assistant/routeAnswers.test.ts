@@ -3,13 +3,13 @@ import {buildCreateRoute, buildStartRoute, buildStopEvent} from '../../../test/f
 import {buildOrder, buildStop} from '../../../test/factories/order';
 import {buildRoute, buildRouteStop, buildStraightDirections} from '../../../test/factories/route';
 import {TEST_NOW} from '../../../test/factories/time';
-import {searchStationsAhead} from '../../src/modules/fuel/service';
-import {calculateRoute} from '../../src/modules/routing/calculateRoute';
+import * as fuelService from '../../src/modules/fuel/service';
+import * as routing from '../../src/modules/routing/calculateRoute';
 import {createTeamWithRoute} from '../support/syncTeam';
 import {setUpTestServer} from '../support/testServer';
 
-vi.mock('../../src/modules/routing/calculateRoute');
-vi.mock('../../src/modules/fuel/service', {spy: true});
+const calculateRoute = vi.spyOn(routing, 'calculateRoute');
+const searchStationsAhead = vi.spyOn(fuelService, 'searchStationsAhead');
 
 const server = setUpTestServer();
 const NEXT_STOP_QUESTION = 'What is my next stop?';

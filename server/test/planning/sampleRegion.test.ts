@@ -1,11 +1,11 @@
 import {describe, expect, it, vi} from 'vitest';
 import {PAINT_HAZMAT} from '../../../test/factories/order';
 import {COMPANIES, DEPOT, RESTRICTIONS, TOWN_HALLS} from '../../dev/sample-region/landmarks';
-import {calculateRoute} from '../../src/modules/routing/calculateRoute';
+import * as routing from '../../src/modules/routing/calculateRoute';
 import {setUpTestServer} from '../support/testServer';
 import {buildTrip, buildWaypoint, setUpPlanningClient} from './planningClient';
 
-vi.mock('../../src/modules/routing/calculateRoute', {spy: true});
+const calculateRoute = vi.spyOn(routing, 'calculateRoute');
 
 const {postDraft, previewRoute, optimizeRoute} = setUpPlanningClient(
   setUpTestServer({region: 'sample'}),

@@ -21,11 +21,11 @@ import {buildRoute, buildRouteStop, buildStraightDirections} from '../../../test
 import {ApiError} from '../../src/http/apiError';
 import {compactOldPlans, PLAN_DETAIL_RETENTION_MS} from '../../src/modules/routes/compactPlans';
 import {PLAN_RETRY_DELAY_MS, processDuePlanRequests} from '../../src/modules/routes/planRequests';
-import {calculateRoute} from '../../src/modules/routing/calculateRoute';
+import * as routing from '../../src/modules/routing/calculateRoute';
 import {createSyncTeam, createTeamWithRoute} from '../support/syncTeam';
 import {setUpTestServer} from '../support/testServer';
 
-vi.mock('../../src/modules/routing/calculateRoute');
+const calculateRoute = vi.spyOn(routing, 'calculateRoute');
 
 const server = setUpTestServer();
 const putVehicle = ({client}, vehicle) => client.put(`/vehicles/${vehicle.id}`).send(vehicle).expect(200);
