@@ -114,5 +114,12 @@ const useStyles = createThemedStyles(colors => ({
   titleRow: {minHeight: 60, paddingLeft: 6, paddingRight: 12},
   title: {flex: 1},
   preview: {flex: 1, overflow: 'hidden'},
-  problem: {flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 12, padding: 32},
+  problem: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 12,
+    paddingHorizontal: 24,
+    paddingBottom: 40,
+  },
 }));

@@ -43,7 +43,14 @@ export function Viewfinder({hint, shape, color = 'onBrand'}: ViewfinderProps) {
 }
 
 const useStyles = createThemedStyles(colors => ({
-  overlay: {alignItems: 'center', justifyContent: 'center', gap: 16, padding: 24, pointerEvents: 'none'},
+  overlay: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 12,
+    padding: 24,
+    paddingBottom: RADII.sheet + 12,
+    pointerEvents: 'none',
+  },
   frame: {flex: 1, width: '100%', borderRadius: RADII.button, boxShadow: `0 0 0 1000px ${colors.backdrop}99`},
   label: {maxWidth: 360, maxHeight: 200},
   page: {maxWidth: 480},

@@ -7,6 +7,9 @@ import {useServices} from '@/shared/services/services';
 import type {FieldProps} from './Field';
 import {PickerField} from './PickerField';
 
+/** What fits in a field of half the width of a small phone. */
+const MAX_LENGTH_BESIDE_ICON = 8;
+
 interface DateTimeFieldProps extends FieldProps {
   value: Instant | null;
   timeZone: string;
@@ -41,7 +44,7 @@ export function DateTimeField({
     <>
       <PickerField
         {...fieldProps}
-        icon={value === null ? Clock : undefined}
+        icon={value === null && fieldProps.placeholder.length <= MAX_LENGTH_BESIDE_ICON ? Clock : undefined}
         valueText={value && formatDateTime(value, timeZone)}
         onPress={openPicker}
         onClear={() => onChange(null)}

@@ -6,7 +6,8 @@ import {getLocalDayIndex} from '@domain/timeZone';
 /** An `Instant`, a `Date` or milliseconds since the epoch. */
 type DateInput = Instant | Date | number;
 
-const TIME_OPTIONS = {hour: 'numeric', minute: '2-digit'} as const;
+// Freight papers and tachographs use 24 hours, also where the locale's default is 12.
+const TIME_OPTIONS = {hour: 'numeric', minute: '2-digit', hourCycle: 'h23'} as const;
 const DAYS_PER_WEEK = 7;
 
 /** Constructing an Intl format is far slower than using it, above all on Android. */

@@ -1,6 +1,6 @@
 import type {LucideIcon} from 'lucide-react-native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 import {TONES, type Tone} from '@/shared/theme/palette';
 import {useTheme} from '@/shared/theme/theme';
 import {RADII, SIZES} from '@/shared/theme/tokens';
@@ -8,6 +8,9 @@ import {Icon} from './Icon';
 import {Column, Row} from './Layout';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
+
+/** The action moves below the text when it would leave less than this. */
+const MIN_TEXT_WIDTH = 190;
 
 interface BannerProps {
   tone: Tone;
@@ -21,6 +24,7 @@ interface BannerProps {
 
 export function Banner({tone, message, title, icon = CircleAlert, action, isFullWidth}: BannerProps) {
   const {colors} = useTheme();
+  const {fontScale} = useWindowDimensions();
   const {foreground, background} = TONES[tone];
   return (
     <Row
@@ -28,23 +32,25 @@ export function Banner({tone, message, title, icon = CircleAlert, action, isFull
       gap={12}
       style={[styles.banner, !isFullWidth && styles.rounded, {backgroundColor: colors[background]}]}>
       <Icon icon={icon} color={foreground} size={20} />
-      <Column grow style={styles.text}>
-        {title ? (
-          <Text weight="bold" color={foreground}>
-            {title}
+      <Row grow wrap style={styles.content}>
+        <Column style={[styles.text, {flexBasis: MIN_TEXT_WIDTH * fontScale}]}>
+          {title ? (
+            <Text weight="bold" color={foreground}>
+              {title}
+            </Text>
+          ) : null}
+          <Text variant="secondary" weight={title ? 'regular' : 'medium'} color={foreground}>
+            {message}
           </Text>
-        ) : null}
-        <Text variant="secondary" weight={title ? 'regular' : 'medium'} color={foreground}>
-          {message}
-        </Text>
-      </Column>
-      {action && (
-        <Touchable onPress={() => action.onPress()} style={styles.action}>
-          <Text variant="secondary" weight="bold" align="right" color={foreground}>
-            {action.label}
-          </Text>
-        </Touchable>
-      )}
+        </Column>
+        {action && (
+          <Touchable onPress={() => action.onPress()} style={styles.action}>
+            <Text variant="secondary" weight="bold" color={foreground}>
+              {action.label}
+            </Text>
+          </Touchable>
+        )}
+      </Row>
     </Row>
   );
 }
@@ -52,11 +58,13 @@ export function Banner({tone, message, title, icon = CircleAlert, action, isFull
 const styles = StyleSheet.create({
   banner: {paddingHorizontal: 16},
   rounded: {borderRadius: RADII.input},
-  text: {paddingVertical: 12},
+  content: {paddingVertical: 12},
+  text: {flexGrow: 1, flexShrink: 1},
   action: {
     justifyContent: 'center',
     minHeight: SIZES.touchTarget,
     minWidth: SIZES.touchTarget,
-    maxWidth: '40%',
+    maxWidth: '100%',
+    marginVertical: -12,
   },
 });

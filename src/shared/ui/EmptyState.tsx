@@ -34,6 +34,6 @@ export function EmptyState({icon, title, message, isWarning, children}: EmptySta
 }
 
 const styles = StyleSheet.create({
-  container: {flexGrow: 1, padding: 16},
+  container: {flexGrow: 1, paddingHorizontal: 16},
   fullWidth: {width: '100%', maxWidth: 400},
 });

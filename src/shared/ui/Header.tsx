@@ -46,6 +46,7 @@ export function Header({title, isRoot, onBack, actions, headerContent}: HeaderPr
           role="heading"
           variant="title"
           color="onBrand"
+          numberOfLines={2}
           style={[styles.title, isRoot && styles.rootTitle]}>
           {title}
         </Text>

@@ -1,15 +1,17 @@
 import type {LucideIcon} from 'lucide-react-native';
 import {StyleSheet, View} from 'react-native';
 import Svg, {Circle, Path, Rect} from 'react-native-svg';
+import {useIsShortWindow} from '@/shared/lib/useIsShortWindow';
 import {useTheme} from '@/shared/theme/theme';
 import {Icon} from './Icon';
 
 /** A road through hills, beside a sign that shows `icon`. */
 export function Illustration({icon, isWarning}: {icon: LucideIcon; isWarning?: boolean}) {
   const {colors} = useTheme();
+  const scale = useIsShortWindow() ? 0.7 : 1;
   return (
     <View aria-hidden>
-      <Svg width={240} height={160} viewBox="0 0 240 160">
+      <Svg width={240 * scale} height={160 * scale} viewBox="0 0 240 160">
         <Path d="M14 150a106 118 0 0 1 212 0z" fill={colors.brandBackground} />
         <Circle cx={70} cy={74} r={12} fill={colors.accent} />
         <Path
@@ -42,11 +44,11 @@ export function Illustration({icon, isWarning}: {icon: LucideIcon; isWarning?: b
         />
         <Rect x={2} y={149} width={236} height={4} rx={2} fill={colors.border} />
       </Svg>
-      <View style={styles.icon}>
-        <Icon icon={icon} color={isWarning ? 'hazmatText' : 'onBrand'} size={32} />
+      <View style={[styles.icon, {left: 158 * scale, top: 32 * scale}]}>
+        <Icon icon={icon} color={isWarning ? 'hazmatText' : 'onBrand'} size={32 * scale} />
       </View>
     </View>
   );
 }
 
-const styles = StyleSheet.create({icon: {position: 'absolute', left: 158, top: 32}});
+const styles = StyleSheet.create({icon: {position: 'absolute'}});

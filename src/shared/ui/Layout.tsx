@@ -12,7 +12,11 @@ export function Column({gap, align, justify, grow, style, ...props}: LayoutProps
   return (
     <View
       {...props}
-      style={[{gap, alignItems: align, justifyContent: justify}, grow && styles.grow, style]}
+      style={[
+        {rowGap: gap, columnGap: gap, alignItems: align, justifyContent: justify},
+        grow && styles.grow,
+        style,
+      ]}
     />
   );
 }

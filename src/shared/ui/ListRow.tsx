@@ -10,19 +10,22 @@ import {Touchable} from './Touchable';
 interface ListRowProps {
   title: string;
   subtitle?: string;
+  /** A third line. */
+  caption?: string;
   leading?: ReactNode;
   /** Defaults to a chevron when `onPress` is given. */
   trailing?: ReactNode;
   onPress?: () => void;
 }
 
-export function ListRow({title, subtitle, leading, trailing, onPress}: ListRowProps) {
+export function ListRow({title, subtitle, caption, leading, trailing, onPress}: ListRowProps) {
   const content = (
     <Row gap={12} style={styles.row}>
       {leading}
       <Column grow>
         <Text weight="medium">{title}</Text>
         {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
+        {caption ? <Text variant="caption">{caption}</Text> : null}
       </Column>
       {trailing === undefined && onPress ? <Icon icon={ChevronRight} size={20} /> : trailing}
     </Row>

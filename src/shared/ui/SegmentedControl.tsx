@@ -46,10 +46,12 @@ export function SegmentedControl<Value extends string>({
 const useStyles = createThemedStyles(colors => ({
   track: {padding: 4, borderRadius: RADII.button, backgroundColor: colors.chipBackground},
   segment: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     alignItems: 'center',
     justifyContent: 'center',
     minHeight: SIZES.touchTarget,
+    minWidth: '24%',
     padding: 4,
     borderRadius: RADII.input,
   },

@@ -1,4 +1,5 @@
 import {Text as NativeText, StyleSheet, type TextProps as NativeTextProps} from 'react-native';
+import {removeGreekAccents} from '@/shared/i18n/greekAccents';
 import type {ColorName} from '@/shared/theme/palette';
 import {useTheme} from '@/shared/theme/theme';
 import {FONTS, TEXT_VARIANTS} from '@/shared/theme/tokens';
@@ -15,7 +16,7 @@ export interface TextProps extends NativeTextProps {
 
 const SMALL_VARIANTS: TextVariant[] = ['secondary', 'caption', 'label'];
 
-export function Text({variant = 'body', color, weight, align, style, ...props}: TextProps) {
+export function Text({variant = 'body', color, weight, align, style, children, ...props}: TextProps) {
   const {colors} = useTheme();
   const defaultColor = SMALL_VARIANTS.includes(variant) ? 'textSecondary' : 'textPrimary';
   return (
@@ -27,8 +28,9 @@ export function Text({variant = 'body', color, weight, align, style, ...props}: 
         {color: colors[color ?? defaultColor], textAlign: align},
         weight && {fontFamily: FONTS[weight]},
         style,
-      ]}
-    />
+      ]}>
+      {variant === 'label' && typeof children === 'string' ? removeGreekAccents(children) : children}
+    </NativeText>
   );
 }
 

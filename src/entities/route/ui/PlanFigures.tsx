@@ -1,5 +1,6 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import type {RoutePlan} from '@domain/route';
 import {useTollTotalText} from '@/entities/toll/model/useTollTotalText';
 import {useFormatters} from '@/shared/i18n/useFormatters';
@@ -35,8 +36,13 @@ export function PlanFigures({plan, isStale, onOpenCostSummary}: PlanFiguresProps
       onPress={() => onOpenCostSummary()}>
       <Row gap={0}>
         <Row grow wrap>
-          {figures.map(figure => (
-            <Stat key={figure.label} {...figure} />
+          {/* The figures wrap in pairs. */}
+          {[figures.slice(0, 2), figures.slice(2)].map((pair, index) => (
+            <Row key={index} align="flex-start" style={styles.pair}>
+              {pair.map(figure => (
+                <Stat key={figure.label} {...figure} />
+              ))}
+            </Row>
           ))}
         </Row>
         <Icon icon={ChevronRight} size={20} />
@@ -44,3 +50,5 @@ export function PlanFigures({plan, isStale, onOpenCostSummary}: PlanFiguresProps
     </Touchable>
   );
 }
+
+const styles = StyleSheet.create({pair: {flexGrow: 1, flexShrink: 1}});

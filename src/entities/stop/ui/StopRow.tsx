@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {getWindowStatus} from '@domain/schedule';
 import type {RouteStop} from '@domain/stop';
+import {shortenAddress} from '@/entities/place/model/addressText';
 import {joinParts} from '@/shared/i18n/joinParts';
 import {TONES, type Tone} from '@/shared/theme/palette';
 import {Column} from '@/shared/ui/Layout';
@@ -58,7 +59,9 @@ export function StopRow({stop, stopNumber, accessory, onPress}: StopRowProps) {
   return (
     <ListRow
       title={stop.name}
-      subtitle={joinParts(t(`stop.kinds.${stop.kind}`), formatWindow(stop))}
+      // Both stops of an order have the customer's name, so the address tells them apart.
+      subtitle={shortenAddress(stop.address, stop.name)}
+      caption={joinParts(t(`stop.kinds.${stop.kind}`), formatWindow(stop))}
       leading={<StopMarker kind={stop.kind} stopNumber={stopNumber} status={stop.status} />}
       trailing={
         <>

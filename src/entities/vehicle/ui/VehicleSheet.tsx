@@ -1,7 +1,10 @@
 import Plus from 'lucide-react-native/icons/plus';
 import {useTranslation} from 'react-i18next';
+import {isRouteLive} from '@domain/route';
 import type {Vehicle} from '@domain/vehicle';
+import {useRoutes} from '@/entities/route/model/useRoutes';
 import {useMember} from '@/entities/user/model/member';
+import {joinParts} from '@/shared/i18n/joinParts';
 import {useAppNavigation} from '@/shared/navigation/screenParams';
 import {Button} from '@/shared/ui/Button';
 import {OptionSheet} from '@/shared/ui/OptionSheet';
@@ -20,11 +23,17 @@ export function VehicleSheet({vehicles, selectedVehicleId, onSelect, onClose}: V
   const navigation = useAppNavigation();
   const {canDispatch, isReadOnly} = useMember();
   const getVehicleSummary = useVehicleSummary();
+  const liveRoutes = useRoutes().filter(isRouteLive);
+
+  function describeVehicle(vehicle: Vehicle): string {
+    const count = liveRoutes.filter(route => route.vehicleId === vehicle.id).length;
+    return joinParts(getVehicleSummary(vehicle), count > 0 && t('route.openRouteCount', {count}));
+  }
 
   const options = vehicles.map(vehicle => ({
     value: vehicle.id,
     label: vehicle.name,
-    description: getVehicleSummary(vehicle),
+    description: describeVehicle(vehicle),
     icon: VEHICLE_ICONS[vehicle.type],
   }));
 

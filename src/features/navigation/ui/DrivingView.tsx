@@ -90,7 +90,7 @@ const styles = StyleSheet.create({
   overlay: {position: 'absolute', pointerEvents: 'box-none'},
   instruments: {margin: OVERLAY_MARGIN},
   warnings: {flexDirection: 'row-reverse', alignItems: 'flex-start', gap: 8, pointerEvents: 'none'},
-  compactWarnings: {flexDirection: 'column', marginRight: 64},
+  compactWarnings: {flexDirection: 'row', flexWrap: 'wrap', marginRight: 64},
   badges: {alignItems: 'flex-start', gap: 8, maxWidth: '100%'},
   badgesBesideLane: {flex: 1},
   speedometer: {left: 0, bottom: 4},

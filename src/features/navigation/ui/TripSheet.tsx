@@ -7,6 +7,7 @@ import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import type {RouteStop} from '@domain/stop';
 import {useOwnTripCancellation} from '@/entities/route/model/useOwnTrip';
+import {useIsShortWindow} from '@/shared/lib/useIsShortWindow';
 import {useAppNavigation} from '@/shared/navigation/screenParams';
 import {useServices} from '@/shared/services/services';
 import {Button} from '@/shared/ui/Button';
@@ -37,6 +38,7 @@ export function TripSheet({
   const {t} = useTranslation();
   const {system} = useServices();
   const paddingBottom = Math.max(16, useSafeAreaInsets().bottom);
+  const isShortWindow = useIsShortWindow();
   const sheetRef = useRef<BottomSheet>(null);
   const [isExpanded, setIsExpanded] = useState(false);
   const recordArrival = useStopArrival(assignment);
@@ -92,14 +94,15 @@ export function TripSheet({
               onPress={confirmArrival}
             />
           ) : (
-            <ProfileChips assignment={assignment} />
+            !isShortWindow && <ProfileChips assignment={assignment} />
           )}
         </Column>
       </View>
       <BottomSheetScrollView>
-        <View aria-hidden={!isExpanded} style={[styles.content, {paddingBottom}]}>
+        <Column gap={12} aria-hidden={!isExpanded} style={[styles.content, {paddingBottom}]}>
+          {isShortWindow && <ProfileChips assignment={assignment} />}
           <TripDetails assignment={assignment} onManualArrival={isAtStop ? undefined : confirmArrival} />
-        </View>
+        </Column>
       </BottomSheetScrollView>
     </BottomSheet>
   );

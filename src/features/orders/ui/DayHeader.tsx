@@ -2,7 +2,6 @@ import Route from 'lucide-react-native/icons/route';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useDayText} from '@/shared/i18n/useDayText';
-import {SIZES} from '@/shared/theme/tokens';
 import {Button} from '@/shared/ui/Button';
 import {Row} from '@/shared/ui/Layout';
 import {Text} from '@/shared/ui/Text';
@@ -19,7 +18,7 @@ export function DayHeader({row: {dayIndex, draftIds}, todayIndex, onPlan}: DayHe
   const getDayText = useDayText();
 
   return (
-    <Row justify="space-between" style={styles.header}>
+    <Row wrap justify="space-between" style={styles.header}>
       <Text role="heading" variant="label">
         {dayIndex === null ? t('orders.noDate') : getDayText(dayIndex, todayIndex)}
       </Text>
@@ -39,6 +38,6 @@ export function DayHeader({row: {dayIndex, draftIds}, todayIndex, onPlan}: DayHe
 
 const styles = StyleSheet.create({
   // The touch target extends over the gaps of the list.
-  header: {minHeight: SIZES.touchTarget, marginTop: -10, marginBottom: -12},
-  planButton: {maxWidth: '60%'},
+  header: {paddingVertical: 12, marginTop: -10, marginBottom: -12},
+  planButton: {maxWidth: '100%', marginVertical: -12},
 });

@@ -1,11 +1,11 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {OrderStopKind, RouteStop} from '@domain/stop';
+import {splitAddress} from '@/entities/place/model/addressText';
 import {useStopText} from '@/entities/stop/model/useStopText';
 import {createThemedStyles} from '@/shared/theme/theme';
 import {Column, Row} from '@/shared/ui/Layout';
 import {Text} from '@/shared/ui/Text';
-import {splitAddress} from '../model/splitAddress';
 
 interface ReferenceDateProps {
   /** Times on this day are shown without a date. */
@@ -23,11 +23,20 @@ function StopLine({stop, referenceDate}: {stop: RouteStop} & ReferenceDateProps)
       : formatWindow(stop);
 
   return (
-    <Row>
-      <View style={[styles.marker, stop.kind === 'pickup' && styles.pickupMarker]} />
-      <Row grow gap={6} align="baseline">
-        <Text numberOfLines={1}>{locality}</Text>
-        <Text variant="secondary" numberOfLines={1} style={styles.street}>
+    <Row align="stretch">
+      <Column align="center" style={styles.rail}>
+        <View style={[styles.marker, stop.kind === 'pickup' && styles.pickupMarker]} />
+        {stop.kind === 'pickup' && (
+          <Column grow justify="space-evenly">
+            <View style={styles.dot} />
+            <View style={styles.dot} />
+            <View style={styles.dot} />
+          </Column>
+        )}
+      </Column>
+      <Row grow wrap gap={6} align="baseline" style={styles.place}>
+        <Text>{locality}</Text>
+        <Text variant="secondary" numberOfLines={1}>
           {street}
         </Text>
       </Row>
@@ -43,25 +52,20 @@ export function OrderStopLines({
   delivery,
   referenceDate,
 }: Record<OrderStopKind, RouteStop> & ReferenceDateProps) {
-  const styles = useStyles();
   return (
-    <View>
+    <Column gap={6}>
       <StopLine stop={pickup} referenceDate={referenceDate} />
-      <Column gap={2} style={styles.connector}>
-        <View style={styles.dot} />
-        <View style={styles.dot} />
-        <View style={styles.dot} />
-      </Column>
       <StopLine stop={delivery} referenceDate={referenceDate} />
-    </View>
+    </Column>
   );
 }
 
 const useStyles = createThemedStyles(colors => ({
-  marker: {width: 10, height: 10, marginRight: 2, borderRadius: 5, backgroundColor: colors.brand},
+  marker: {width: 10, height: 10, borderRadius: 5, backgroundColor: colors.brand},
   pickupMarker: {borderRadius: 3, backgroundColor: colors.textPrimary},
-  connector: {marginLeft: 4, marginVertical: -2},
+  // Extends to the marker of the next line.
+  rail: {marginTop: 6, marginBottom: -12, marginRight: 2},
   dot: {width: 2, height: 2, borderRadius: 1, backgroundColor: colors.inputBorder},
-  street: {flex: 1},
+  place: {rowGap: 0},
   time: {maxWidth: '55%'},
 }));

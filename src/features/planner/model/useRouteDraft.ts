@@ -7,6 +7,7 @@ import {validateRoute} from '@domain/routeRules';
 import {createPlaceStop, type RouteStop} from '@domain/stop';
 import {useOrdersById} from '@/entities/order/model/useOrders';
 import {useMember} from '@/entities/user/model/member';
+import {useTeamMembers} from '@/entities/user/model/useTeamMembers';
 import {useFleet} from '@/entities/vehicle/model/useFleet';
 import {useServices} from '@/shared/services/services';
 import {suggestStartTime} from './startTime';
@@ -40,6 +41,7 @@ export function useRouteDraft(
 ) {
   const {clock} = useServices();
   const {user, canDispatch} = useMember();
+  const isOnlyMember = useTeamMembers().members?.length === 1;
   const {vehicles, defaultVehicle} = useFleet();
   const ordersById = useOrdersById();
   const {lastStart, storeLastStart} = useLastStart();
@@ -49,7 +51,7 @@ export function useRouteDraft(
 
   const defaultFields: DraftFields = {
     vehicleId: defaultVehicle?.id ?? null,
-    driverId: canDispatch ? null : user.id,
+    driverId: canDispatch && !isOnlyMember ? null : user.id,
     start: lastStart ?? defaultStart,
     startAt: suggestStartTime(stops, openedAt),
     preference: 'fastest',

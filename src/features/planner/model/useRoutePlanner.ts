@@ -75,6 +75,7 @@ export function useRoutePlanner(
     createOrder,
     openCostSummary,
     removeStop: (stopId: string) => draft.setStops(removeStop(draft.stops, stopId)),
+    editVehicle: () => navigation.navigate('VehicleEditor', {vehicleId: draft.vehicle?.id}),
     openOrder: (orderId: string) => navigation.navigate('OrderDetail', {orderId}),
   };
 }

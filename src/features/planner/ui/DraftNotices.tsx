@@ -7,10 +7,17 @@ import {Banner} from '@/shared/ui/Banner';
 import {ErrorBanner} from '@/shared/ui/ErrorState';
 import type {RoutePlanner} from '../model/useRoutePlanner';
 
-function IssueBanner({issue: {code, params, path}}: {issue: ValidationIssue}) {
+function IssueBanner({
+  issue: {code, params, path},
+  planner,
+}: {
+  issue: ValidationIssue;
+  planner: RoutePlanner;
+}) {
   const {t} = useTranslation();
   const getErrorText = useCodeText('errors');
   const [, stopIndex] = path;
+  const canEditVehicle = planner.canAssign && code === 'vehicle_not_hazmat_capable';
   return (
     <Banner
       tone="danger"
@@ -18,6 +25,7 @@ function IssueBanner({issue: {code, params, path}}: {issue: ValidationIssue}) {
         code === 'payload_exceeded' ? t('planner.afterStop', {number: Number(stopIndex) + 1}) : undefined
       }
       message={getErrorText(code, params)}
+      action={canEditVehicle ? {label: t('vehicles.editTitle'), onPress: planner.editVehicle} : undefined}
     />
   );
 }
@@ -44,7 +52,7 @@ export function DraftNotices({planner}: {planner: RoutePlanner}) {
     <>
       <MissingInputBanner planner={planner} />
       {firstIssuePerCode.map(issue => (
-        <IssueBanner key={issue.code} issue={issue} />
+        <IssueBanner key={issue.code} issue={issue} planner={planner} />
       ))}
       {!isUnderWay && fields.startAt < openedAt && (
         <Banner tone="warning" icon={Clock} message={t('planner.startTimePassed')} />

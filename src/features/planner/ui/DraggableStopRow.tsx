@@ -58,7 +58,7 @@ const useStyles = createThemedStyles(colors => ({
   dragged: {boxShadow: FLOATING_SHADOW},
   handle: {
     width: SIZES.touchTarget,
-    height: SIZES.touchTarget,
+    height: 60,
     alignItems: 'center',
     justifyContent: 'center',
   },

@@ -2,6 +2,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Plus from 'lucide-react-native/icons/plus';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
+import {shortenAddress} from '@/entities/place/model/addressText';
 import {IconMarker} from '@/entities/route/ui/IconMarker';
 import {PlanFigures} from '@/entities/route/ui/PlanFigures';
 import {VehiclePicker} from '@/entities/vehicle/ui/VehiclePicker';
@@ -44,7 +45,7 @@ export function PlannerHeader({planner}: {planner: RoutePlanner}) {
       <ListRow
         leading={<IconMarker icon={MapPin} tone={draft.start ? 'neutral' : 'brand'} />}
         title={draft.start ? t('route.start') : t('routePreview.changeStart')}
-        subtitle={draft.start?.address}
+        subtitle={draft.start ? shortenAddress(draft.start.address) : undefined}
         onPress={draft.isUnderWay ? undefined : planner.startSearch.open}
       />
       {!draft.hasStops && planner.canChangeOrders && (

@@ -259,3 +259,14 @@ it('discards the result of Optimise when the draft has changed meanwhile', async
   expect(await screen.findByText(/Optimise it again/)).toBeOnTheScreen();
   expect(listStopNames()).toEqual(['Alpha', 'Alpha', 'Beta', 'Beta']);
 });
+
+it('assigns a new route to the only member of a team', async () => {
+  const session = buildSession();
+  const responses = {'GET /team/members': {members: [session.user]}};
+  const {syncServer} = await renderPlanner({orderIds: [alpha.id]}, {session, responses});
+  await selectDepot();
+
+  await pressButton('Save');
+
+  await waitFor(() => expect(syncServer.mutations).toMatchObject([{fields: {driverId: session.user.id}}]));
+});

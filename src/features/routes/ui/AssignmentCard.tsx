@@ -1,3 +1,4 @@
+import UserRoundPen from 'lucide-react-native/icons/user-round-pen';
 import {useTranslation} from 'react-i18next';
 import {useDriverName} from '@/entities/route/model/useDriverName';
 import {useRouteVehicle} from '@/entities/route/model/useRoutes';
@@ -7,6 +8,7 @@ import {VEHICLE_ICONS} from '@/entities/vehicle/ui/vehicleIcons';
 import {useDisclosure} from '@/shared/lib/useDisclosure';
 import {Button} from '@/shared/ui/Button';
 import {Card} from '@/shared/ui/Card';
+import {IconButton} from '@/shared/ui/IconButton';
 import {IconTile} from '@/shared/ui/IconTile';
 import {ListRow} from '@/shared/ui/ListRow';
 import type {RouteDetail} from '../model/useRouteDetail';
@@ -20,22 +22,23 @@ export function AssignmentCard({detail: {route, canAssign, assignDriver}}: {deta
   const vehicle = useRouteVehicle(route);
   const driverSheet = useDisclosure();
   const {driverId} = route;
+  const assignButton = driverId ? (
+    <IconButton
+      variant="filled"
+      icon={UserRoundPen}
+      label={t('routes.detail.reassign')}
+      onPress={driverSheet.open}
+    />
+  ) : (
+    <Button isCompact variant="secondary" label={t('route.assign')} onPress={driverSheet.open} />
+  );
 
   return (
     <Card>
       <ListRow
         leading={<DriverAvatar driverId={driverId} />}
         title={getDriverName(driverId)}
-        trailing={
-          canAssign && (
-            <Button
-              isCompact
-              variant="secondary"
-              label={driverId ? t('routes.detail.reassign') : t('route.assign')}
-              onPress={driverSheet.open}
-            />
-          )
-        }
+        trailing={canAssign && assignButton}
       />
       {vehicle && (
         <ListRow

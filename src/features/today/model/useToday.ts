@@ -19,7 +19,9 @@ export function useToday() {
     initialSync: useInitialSync(),
     canCreateRoute: !isReadOnly,
     needsFirstVehicle: canDispatch && !isReadOnly && vehicles?.length === 0,
+    canPlanRoute: canDispatch && !isReadOnly && Boolean(vehicles?.length),
     selectRoute,
+    planRoute: () => navigation.navigate('RoutePlanner', {}),
     createRoute: () => navigation.navigate('RoutePreview'),
     addVehicle: () => navigation.navigate('VehicleEditor', {}),
   };

@@ -9,12 +9,15 @@ import {HazmatPlate} from '@/entities/order/ui/HazmatPlate';
 import {RouteMap} from '@/entities/route/ui/RouteMap';
 import {useStopText} from '@/entities/stop/model/useStopText';
 import {WindowStatusChip} from '@/entities/stop/ui/WindowStatusChip';
+import {useIsShortWindow} from '@/shared/lib/useIsShortWindow';
 import {Button} from '@/shared/ui/Button';
 import {Card} from '@/shared/ui/Card';
 import {Column, Row} from '@/shared/ui/Layout';
 import {Text} from '@/shared/ui/Text';
 import {Touchable} from '@/shared/ui/Touchable';
 import type {RouteOverview} from '../model/useRouteOverview';
+
+const MAX_LARGE_NAME_LENGTH = 24;
 
 interface NextStopCardProps {
   route: Route;
@@ -25,6 +28,7 @@ interface NextStopCardProps {
 export function NextStopCard({route, stop, overview}: NextStopCardProps) {
   const {t} = useTranslation();
   const {formatStopTime} = useStopText();
+  const isShortWindow = useIsShortWindow();
   const ordersById = useOrdersById();
   const order = stop.orderId === null ? undefined : ordersById.get(stop.orderId);
   const hasArrived = stop.status === 'arrived';
@@ -33,7 +37,7 @@ export function NextStopCard({route, stop, overview}: NextStopCardProps) {
   return (
     <Card style={styles.card}>
       <Touchable aria-label={t('today.routeDetails')} onPress={overview.openRoute}>
-        <RouteMap route={route} isInteractive={false} style={styles.map} />
+        <RouteMap route={route} isInteractive={false} style={{height: isShortWindow ? 144 : 190}} />
       </Touchable>
       <Column gap={12} style={styles.details}>
         <Row gap={12} align="flex-start">
@@ -45,7 +49,9 @@ export function NextStopCard({route, stop, overview}: NextStopCardProps) {
                 total: overview.stops.length,
               })}
             </Text>
-            <Text variant="title">{stop.name}</Text>
+            <Text variant={stop.name.length > MAX_LARGE_NAME_LENGTH ? 'heading' : 'title'} numberOfLines={3}>
+              {stop.name}
+            </Text>
             <Text variant="secondary">{stop.address}</Text>
           </Column>
           {arrivalTime && (
@@ -85,7 +91,6 @@ export function NextStopCard({route, stop, overview}: NextStopCardProps) {
 
 const styles = StyleSheet.create({
   card: {gap: 0, padding: 0, overflow: 'hidden'},
-  map: {height: 190},
   details: {padding: 16},
   arrival: {maxWidth: '40%'},
 });

@@ -1,4 +1,5 @@
 import Navigation from 'lucide-react-native/icons/navigation';
+import Route from 'lucide-react-native/icons/route';
 import Search from 'lucide-react-native/icons/search';
 import Truck from 'lucide-react-native/icons/truck';
 import {useTranslation} from 'react-i18next';
@@ -21,7 +22,9 @@ function TodayContent() {
     initialSync,
     canCreateRoute,
     needsFirstVehicle,
+    canPlanRoute,
     selectRoute,
+    planRoute,
     createRoute,
     addVehicle,
   } = useToday();
@@ -69,6 +72,9 @@ function TodayContent() {
       message={needsFirstVehicle ? t('today.empty.firstVehicleMessage') : t('today.empty.message')}>
       {needsFirstVehicle && <Button icon={Truck} label={t('vehicle.add')} onPress={addVehicle} />}
       {createButton}
+      {canPlanRoute && (
+        <Button variant="secondary" icon={Route} label={t('routes.plan')} onPress={planRoute} />
+      )}
     </EmptyState>
   );
 }

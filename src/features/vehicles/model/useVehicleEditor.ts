@@ -12,7 +12,8 @@ import {
   type Vehicle,
   type VehicleFields,
 } from '@domain/vehicle';
-import {getVehiclePreset, type VehiclePresetId} from '@domain/vehiclePresets';
+import {getVehiclePreset, VEHICLE_PRESET_IDS, type VehiclePresetId} from '@domain/vehiclePresets';
+import {useFleet} from '@/entities/vehicle/model/useFleet';
 import {useDeleteVehicle, useSaveVehicle} from '@/entities/vehicle/model/vehicleMutations';
 import {useDiscardGuard} from '@/shared/forms/useDiscardGuard';
 import {useValidatedForm} from '@/shared/forms/useValidatedForm';
@@ -26,12 +27,21 @@ export type VehicleEditor = ReturnType<typeof useVehicleEditor>;
 
 const INITIAL_PRESET_ID: VehiclePresetId = 'semiTrailer';
 
+/** Returns the initial preset, then those of the types in `fleet`, then the rest. */
+function sortPresetIds(fleet: readonly Vehicle[]): VehiclePresetId[] {
+  const fleetPresetIds = VEHICLE_PRESET_IDS.filter(id =>
+    fleet.some(({type}) => type === getVehiclePreset(id).type),
+  );
+  return [...new Set([INITIAL_PRESET_ID, ...fleetPresetIds, ...VEHICLE_PRESET_IDS])];
+}
+
 /** Edits `vehicle`, or creates a vehicle when it is null. */
 export function useVehicleEditor(vehicle: Vehicle | null) {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const requestConfirmation = useConfirm();
   const {formatInputNumber} = useFormatters();
+  const {vehicles = []} = useFleet();
   const saveMutation = useSaveVehicle();
   const deleteMutation = useDeleteVehicle();
 
@@ -95,6 +105,7 @@ export function useVehicleEditor(vehicle: Vehicle | null) {
 
   return {
     control: form.control,
+    presetIds: sortPresetIds(vehicles),
     presetId,
     isSaving: saveMutation.isPending,
     isDeleting: deleteMutation.isPending,

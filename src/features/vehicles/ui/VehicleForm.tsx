@@ -2,7 +2,6 @@ import Trash from 'lucide-react-native/icons/trash';
 import {Controller} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {VEHICLE_TYPES, type Vehicle} from '@domain/vehicle';
-import {VEHICLE_PRESET_IDS} from '@domain/vehiclePresets';
 import {VEHICLE_ICONS} from '@/entities/vehicle/ui/vehicleIcons';
 import {FormTextField} from '@/shared/forms/FormTextField';
 import {Button} from '@/shared/ui/Button';
@@ -21,7 +20,7 @@ import {FuelSection} from './FuelSection';
 export function VehicleForm({vehicle}: {vehicle: Vehicle | null}) {
   const {t} = useTranslation();
   const editor = useVehicleEditor(vehicle);
-  const presetOptions = VEHICLE_PRESET_IDS.map(value => ({value, label: t(`vehicles.presets.${value}`)}));
+  const presetOptions = editor.presetIds.map(value => ({value, label: t(`vehicles.presets.${value}`)}));
   const typeOptions = VEHICLE_TYPES.map(value => ({
     value,
     label: t(`vehicle.types.${value}`),
@@ -67,10 +66,6 @@ export function VehicleForm({vehicle}: {vehicle: Vehicle | null}) {
             />
           )}
         />
-      </Card>
-      <DimensionSections editor={editor} />
-      <FuelSection editor={editor} />
-      <Card>
         <Controller
           control={editor.control}
           name="hazmatCapable"
@@ -84,6 +79,8 @@ export function VehicleForm({vehicle}: {vehicle: Vehicle | null}) {
           )}
         />
       </Card>
+      <DimensionSections editor={editor} />
+      <FuelSection editor={editor} />
       {vehicle && (
         <Button
           variant="danger"

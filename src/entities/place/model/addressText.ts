@@ -6,3 +6,10 @@ export function splitAddress(address: string): {locality: string; street: string
   const lastPart = parts.pop() ?? '';
   return {locality: lastPart.replace(LEADING_POSTAL_CODE, ''), street: parts.join(', ')};
 }
+
+/** Returns the company or street, and the locality. A company that equals `shownName` is not repeated. */
+export function shortenAddress(address: string, shownName?: string): string {
+  const {locality, street} = splitAddress(address);
+  const site = street.split(', ').find(part => part !== shownName);
+  return site ? `${site}, ${locality}` : locality;
+}
