@@ -15,8 +15,8 @@ export async function scanBarcodes(app, barcodes) {
   await app.pressButton('Done');
 }
 
-export async function signPod(app, page, signerName) {
-  const {x, y} = await page.getByLabel('Signature pad').boundingBox();
+export async function drawSignature(page, padLabel) {
+  const {x, y} = await page.getByLabel(padLabel).boundingBox();
   await page.mouse.move(x + 40, y + 120);
   await page.mouse.down();
   for (const offset of [70, 120, 170, 220]) {
@@ -24,6 +24,10 @@ export async function signPod(app, page, signerName) {
     await page.mouse.move(x + offset, y + 120, {steps: 2});
   }
   await page.mouse.up();
+}
+
+export async function signPod(app, page, signerName) {
+  await drawSignature(page, 'Signature pad');
   await app.fillField('Signed by', signerName);
 }
 

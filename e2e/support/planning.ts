@@ -1,22 +1,20 @@
 import {randomUUID} from 'node:crypto';
-import testLogins from '../../dev/test-logins.json' with {type: 'json'};
 import {DEPOT} from '../../server/dev/sample-region/landmarks';
 import {buildMutation, buildSaveOrder} from '../../test/factories/mutation';
 import {buildOrder, buildStop} from '../../test/factories/order';
 import {expect} from './fixtures';
+import {getAuthorizationHeaders, getTestLogin} from './logins';
 
 /** `pickup` and `delivery` are landmarks, optionally with other fields of a stop. */
 export function buildTrip(customer, pickup, delivery, fields = {}) {
   return buildOrder({customer, pickup: buildStop(pickup), delivery: buildStop(delivery), ...fields});
 }
 
-/** Creates `orders` through the API, as the dispatcher. */
-export async function createOrders(request, orders) {
-  const login = testLogins.find(({role}) => role === 'dispatcher');
-  const {token} = await (await request.post('/api/auth/sign-in', {data: login})).json();
+/** Creates `orders` through the API, in the team of `login`. */
+export async function createOrders(request, orders, login = getTestLogin('dispatcher')) {
   const mutations = orders.map(order => buildMutation(buildSaveOrder(order)));
   const response = await request.post('/api/sync', {
-    headers: {Authorization: `Bearer ${token}`},
+    headers: await getAuthorizationHeaders(request, login),
     data: {deviceId: randomUUID(), cursor: null, mutations},
     failOnStatusCode: true,
   });
