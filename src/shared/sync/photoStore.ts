@@ -1,4 +1,4 @@
-import {v4 as generateId} from 'uuid';
+import {v4 as generateUuid} from 'uuid';
 import {ApiError, throwStorageError} from '@/shared/api/apiError';
 import type {ApiClient} from '@/shared/api/client';
 import {sendWithInactivityTimeout} from '@/shared/api/inactivityTimeout';
@@ -44,7 +44,7 @@ export function createPhotoStore({files, directory, getApi}: PhotoStoreOptions):
     removePhoto: photoId => files.documents.removeFile(getPath(photoId)),
 
     async importPhoto(sourceUri) {
-      const photoId = generateId();
+      const photoId = generateUuid();
       importedIds.add(photoId);
       await files.documents.importFile(sourceUri, getPath(photoId)).catch(throwStorageError);
       return photoId;

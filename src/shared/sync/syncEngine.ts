@@ -1,4 +1,4 @@
-import {v4 as generateId} from 'uuid';
+import {v4 as generateUuid} from 'uuid';
 import {createStore, type StoreApi} from 'zustand/vanilla';
 import {getItem} from '@domain/arrays';
 import {MutationError, type Mutation, type MutationBody} from '@domain/sync/mutation';
@@ -145,7 +145,7 @@ export function createSyncEngine({
       const draft = createEntityDraft(store.getState().entities, getRuleContext());
       let {queue} = state;
       for (const body of bodies) {
-        const mutation = createMutation(draft.getEntities(), body, generateId(), createdAt);
+        const mutation = createMutation(draft.getEntities(), body, generateUuid(), createdAt);
         queue = appendMutation(queue, draft.getEntities(), mutation);
         try {
           draft.applyMutation(mutation);
@@ -250,7 +250,7 @@ export function createSyncEngine({
     synchronize,
     load: () =>
       runExclusively(() => undefined).catch((error: unknown) => store.setState({isLoaded: true, error})),
-    retryEntry: entryId => updateQueue(queue => requeueEntry(queue, entryId, generateId(), getNow())),
+    retryEntry: entryId => updateQueue(queue => requeueEntry(queue, entryId, generateUuid(), getNow())),
     discardEntry,
   };
 }

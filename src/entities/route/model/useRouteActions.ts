@@ -1,5 +1,5 @@
 import {useMemo} from 'react';
-import {v4 as generateId} from 'uuid';
+import {v4 as generateUuid} from 'uuid';
 import type {RouteFields} from '@domain/route';
 import type {RouteStopFields, StopEta} from '@domain/stop';
 import type {StopEvent} from '@domain/stopEvent';
@@ -18,7 +18,7 @@ function createRouteActions({enqueue, store}: SyncEngine) {
   return {
     /** Returns the ID of the new route. */
     createRoute: async (fields: RouteFields, stops: RouteStopFields[]): Promise<string> => {
-      const routeId = generateId();
+      const routeId = generateUuid();
       await enqueue([{type: 'createRoute', routeId, fields, stops}]);
       return routeId;
     },
@@ -27,8 +27,6 @@ function createRouteActions({enqueue, store}: SyncEngine) {
     /** `beforeStopId` null appends the stop. */
     insertStop: (routeId: string, stop: RouteStopFields, beforeStopId: string | null) =>
       updateRoute(routeId, {}, [{type: 'insertStop', stop, position: getPosition(routeId, beforeStopId)}]),
-    moveStop: (routeId: string, stopId: string, beforeStopId: string | null) =>
-      updateRoute(routeId, {}, [{type: 'moveStop', stopId, position: getPosition(routeId, beforeStopId)}]),
     removeStop: (routeId: string, stopId: string) => updateRoute(routeId, {}, [{type: 'removeStop', stopId}]),
     startRoute: (routeId: string) => enqueue([{type: 'startRoute', routeId}]),
     cancelRoute: (routeId: string) => enqueue([{type: 'cancelRoute', routeId}]),
@@ -38,7 +36,7 @@ function createRouteActions({enqueue, store}: SyncEngine) {
   };
 }
 
-export type RouteActions = ReturnType<typeof createRouteActions>;
+type RouteActions = ReturnType<typeof createRouteActions>;
 
 /** Each action resolves once it is stored on the phone, and rejects with an `ApiError`. */
 export function useRouteActions(): RouteActions {

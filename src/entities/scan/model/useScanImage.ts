@@ -1,6 +1,6 @@
 import {useQuery} from '@tanstack/react-query';
-import {fromByteArray} from 'base64-js';
 import {useApi} from '@/shared/api/useApi';
+import {createJpegDataUri} from '@/shared/lib/createJpegDataUri';
 
 /** Downloads the photo of a scan as a data URI. */
 export function useScanImage(scanId: string) {
@@ -13,7 +13,7 @@ export function useScanImage(scanId: string) {
         responseType: 'arraybuffer',
         signal,
       });
-      return `data:image/jpeg;base64,${fromByteArray(new Uint8Array(jpeg))}`;
+      return createJpegDataUri(jpeg);
     },
   });
 }

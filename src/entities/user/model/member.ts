@@ -1,4 +1,5 @@
-import {getSubscriptionState, hasRole} from '@domain/account';
+import {getSubscriptionState} from '@domain/account';
+import {canDispatch} from '@domain/sync/permissions';
 import type {Schemas} from '@/shared/api/types';
 import {createRequiredContext} from '@/shared/lib/createRequiredContext';
 
@@ -12,7 +13,7 @@ export interface Member {
 }
 
 export function createMember(user: Schemas['User'], team: Schemas['Team'], isReadOnly: boolean): Member {
-  return {user, team, isReadOnly, canDispatch: hasRole(user.role, 'dispatcher')};
+  return {user, team, isReadOnly, canDispatch: canDispatch(user)};
 }
 
 /** Also compares with `now`, because the trial can end while the phone is offline. */

@@ -1,7 +1,7 @@
 import {useQuery} from '@tanstack/react-query';
-import {fromByteArray} from 'base64-js';
 import type {Pod} from '@domain/pod';
 import {useApi} from '@/shared/api/useApi';
+import {createJpegDataUri} from '@/shared/lib/createJpegDataUri';
 import {sendWithInactivityTimeout} from '@/shared/api/inactivityTimeout';
 import {useSyncEngine} from '@/shared/sync/useSync';
 
@@ -24,7 +24,7 @@ export function usePhotoUri(photoId: string, pod?: Pod) {
           responseType: 'arraybuffer',
         }),
       );
-      return `data:image/jpeg;base64,${fromByteArray(new Uint8Array(jpeg))}`;
+      return createJpegDataUri(jpeg);
     },
   });
 }

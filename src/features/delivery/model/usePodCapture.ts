@@ -1,6 +1,6 @@
 import {useMutation} from '@tanstack/react-query';
 import {useState} from 'react';
-import {v4 as generateId} from 'uuid';
+import {v4 as generateUuid} from 'uuid';
 import {z} from 'zod';
 import type {Order} from '@domain/order';
 import {createConsignment, validatePodEvidence, type PodEvidence} from '@domain/pod';
@@ -28,7 +28,7 @@ export function usePodCapture(context: StopContext, order: Order) {
   const {route, stop, checklist} = context;
   const {enqueue} = useSyncEngine();
   const leaveStop = useLeaveStop();
-  const [podId] = useState(() => generateId());
+  const [podId] = useState(() => generateUuid());
   const {location, isSearching} = usePodLocation();
   const {control, formState, handleSubmit, setValue, trigger} = useValidatedForm(evidenceSchema, NO_EVIDENCE);
   const {errors, isDirty, isSubmitted} = formState;

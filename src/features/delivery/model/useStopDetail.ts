@@ -1,11 +1,10 @@
 import {useMutation} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
 import {countScannedItems} from '@domain/checklist';
-import {createPhoneUrl} from '@domain/phoneUrl';
 import {useRouteActions} from '@/entities/route/model/useRouteActions';
+import {useCallContact} from '@/entities/stop/model/useCallContact';
 import {useMember} from '@/entities/user/model/member';
 import {useAppNavigation} from '@/shared/navigation/screenParams';
-import {useServices} from '@/shared/services/services';
 import {useConfirm} from '@/shared/ui/ConfirmProvider';
 import {useToast} from '@/shared/ui/ToastProvider';
 import {getStopActions} from './stopActions';
@@ -14,7 +13,7 @@ import type {StopContext} from './useRouteStop';
 
 export function useStopDetail(context: StopContext) {
   const {t} = useTranslation();
-  const {system} = useServices();
+  const callContact = useCallContact();
   const {recordStopEvent} = useRouteActions();
   const {showError} = useToast();
   const navigation = useAppNavigation();
@@ -55,7 +54,7 @@ export function useStopDetail(context: StopContext) {
     reportFailure: () => navigation.navigate('StopFailure', params),
     startNavigation: () => navigation.popTo('Navigation', {routeId: route.id}),
     openStop: (stopId: string) => navigation.replace('StopDetail', {...params, stopId}),
-    callContact: (phoneNumber: string) => void system.openUrl(createPhoneUrl(phoneNumber)).catch(showError),
+    callContact,
   };
 }
 

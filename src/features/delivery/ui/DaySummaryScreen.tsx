@@ -21,6 +21,7 @@ import {Column, Row} from '@/shared/ui/Layout';
 import {Screen} from '@/shared/ui/Screen';
 import {SectionCard} from '@/shared/ui/SectionCard';
 import {Text} from '@/shared/ui/Text';
+import {ValueRow} from '@/shared/ui/ValueRow';
 import {getDaySummary} from '../model/daySummary';
 import {StopUnavailableScreen} from './StopUnavailableScreen';
 
@@ -39,15 +40,6 @@ function CountTile({count, label, tone}: {count: number; label: string; tone: To
   );
 }
 
-function FigureRow({label, value}: {label: string; value: string}) {
-  return (
-    <Row accessible justify="space-between">
-      <Text color="textSecondary">{label}</Text>
-      <Text weight="bold">{value}</Text>
-    </Row>
-  );
-}
-
 function FiguresCard({route}: {route: Route}) {
   const {t} = useTranslation();
   const {formatDistance, formatDuration, formatKilograms} = useFormatters();
@@ -59,14 +51,14 @@ function FiguresCard({route}: {route: Route}) {
         <CountTile tone="success" count={summary.deliveredCount} label={t('pod.delivered')} />
         <CountTile tone="danger" count={summary.failedCount} label={t('stop.statuses.failed')} />
       </Row>
-      <FigureRow label={t('daySummary.duration')} value={formatDuration(summary.durationMin)} />
+      <ValueRow label={t('daySummary.duration')} value={formatDuration(summary.durationMin)} />
       {route.plan && (
-        <FigureRow
+        <ValueRow
           label={t('daySummary.plannedDistance')}
           value={formatDistance(route.plan.directions.distanceKm)}
         />
       )}
-      <FigureRow label={t('daySummary.weight')} value={formatKilograms(summary.deliveredKg)} />
+      <ValueRow label={t('daySummary.weight')} value={formatKilograms(summary.deliveredKg)} />
     </Card>
   );
 }

@@ -13,6 +13,7 @@ import {useTeamMembers} from '@/entities/user/model/useTeamMembers';
 import {useFormatters} from '@/shared/i18n/useFormatters';
 import {MapCanvas} from '@/shared/map/MapCanvas';
 import type {ScreenProps} from '@/shared/navigation/screenParams';
+import {UnavailableScreen} from '@/shared/sync/UnavailableScreen';
 import {Banner} from '@/shared/ui/Banner';
 import {Button} from '@/shared/ui/Button';
 import {Card} from '@/shared/ui/Card';
@@ -29,7 +30,6 @@ import {PhotoGrid} from './PhotoGrid';
 import {PhotoTile} from './PhotoTile';
 import {PlaceHeading} from './PlaceHeading';
 import {SignaturePanel} from './SignaturePanel';
-import {UnavailableScreen} from './UnavailableScreen';
 
 const PIN_ZOOM = 15;
 

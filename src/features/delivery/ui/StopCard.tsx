@@ -10,12 +10,12 @@ import {projectStopEtas} from '@domain/etaProjection';
 import type {Instant} from '@domain/time';
 import {HazmatPlate} from '@/entities/order/ui/HazmatPlate';
 import {useStopText} from '@/entities/stop/model/useStopText';
+import {StopFailureBanner} from '@/entities/stop/ui/StopFailureBanner';
 import {WindowStatusChip} from '@/entities/stop/ui/WindowStatusChip';
 import {useFormatters} from '@/shared/i18n/useFormatters';
 import {useNow} from '@/shared/lib/useNow';
 import {createThemedStyles} from '@/shared/theme/theme';
 import {RADII} from '@/shared/theme/tokens';
-import {Banner} from '@/shared/ui/Banner';
 import {Card} from '@/shared/ui/Card';
 import {Chip} from '@/shared/ui/Chip';
 import {Icon} from '@/shared/ui/Icon';
@@ -44,17 +44,6 @@ function StatusChip({stop, eta}: {stop: RouteStop; eta: Instant | null}) {
   }
 }
 
-function FailureBanner({stop: {failReason, failNote}}: {stop: RouteStop}) {
-  const {t} = useTranslation();
-  if (!failReason) return null;
-  const reason = t(`stop.failReasons.${failReason}`);
-  return failNote ? (
-    <Banner tone="danger" title={reason} message={failNote} />
-  ) : (
-    <Banner tone="danger" message={reason} />
-  );
-}
-
 export function StopCard({
   context: {route, stop, order},
   children,
@@ -78,7 +67,7 @@ export function StopCard({
         <WindowStatusChip stop={stop} eta={arrivalTime} />
         {order && <HazmatPlate order={order} />}
       </Row>
-      <FailureBanner stop={stop} />
+      <StopFailureBanner stop={stop} />
       {order?.notes ? (
         <Row gap={10} align="flex-start" style={styles.notes}>
           <Icon icon={StickyNote} size={20} />

@@ -1,6 +1,6 @@
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import {useTranslation} from 'react-i18next';
-import {UnavailableScreen} from './UnavailableScreen';
+import {UnavailableScreen} from '@/shared/sync/UnavailableScreen';
 
 export function StopUnavailableScreen() {
   const {t} = useTranslation();

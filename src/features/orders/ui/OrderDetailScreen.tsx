@@ -12,12 +12,13 @@ import {HazmatPlate} from '@/entities/order/ui/HazmatPlate';
 import {OrderStatusChip} from '@/entities/order/ui/OrderStatusChip';
 import {OrderPodCards} from '@/entities/pod/ui/OrderPodCards';
 import {SourceScanCard} from '@/entities/scan/ui/SourceScanCard';
+import {StopFailureBanner} from '@/entities/stop/ui/StopFailureBanner';
 import {TrialBanner} from '@/entities/user/ui/TrialBanner';
 import {useNow} from '@/shared/lib/useNow';
 import {useAppNavigation, type ScreenProps} from '@/shared/navigation/screenParams';
+import {UnavailableScreen} from '@/shared/sync/UnavailableScreen';
 import {Banner} from '@/shared/ui/Banner';
 import {Button} from '@/shared/ui/Button';
-import {EmptyState} from '@/shared/ui/EmptyState';
 import {IconButton} from '@/shared/ui/IconButton';
 import {Row} from '@/shared/ui/Layout';
 import {Screen} from '@/shared/ui/Screen';
@@ -34,9 +35,8 @@ const MAX_LARGE_TITLE_LENGTH = 32;
 function FailureBanner({stops}: {stops: RouteStop[]}) {
   const {t} = useTranslation();
   const stop = stops.find(({failReason}) => failReason !== null);
-  if (!stop?.failReason) return <Banner tone="danger" message={t('orders.detail.routeCancelled')} />;
-  const reason = t(`stop.failReasons.${stop.failReason}`);
-  return <Banner tone="danger" title={stop.failNote && reason} message={stop.failNote || reason} />;
+  if (!stop) return <Banner tone="danger" message={t('orders.detail.routeCancelled')} />;
+  return <StopFailureBanner stop={stop} />;
 }
 
 function OrderDetail({order}: {order: Order}) {
@@ -119,8 +119,11 @@ export function OrderDetailScreen({route: {params}}: ScreenProps<'OrderDetail'>)
   const order = useOrder(params.orderId);
   if (order) return <OrderDetail key={order.id} order={order} />;
   return (
-    <Screen title={t('orders.detail.title')}>
-      <EmptyState icon={PackageX} title={t('orders.detail.missing')} message={t('errors.not_found')} />
-    </Screen>
+    <UnavailableScreen
+      screenTitle={t('orders.detail.title')}
+      icon={PackageX}
+      title={t('orders.detail.missing')}
+      message={t('errors.not_found')}
+    />
   );
 }

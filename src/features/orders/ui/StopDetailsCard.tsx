@@ -1,32 +1,19 @@
 import Phone from 'lucide-react-native/icons/phone';
 import {useTranslation} from 'react-i18next';
-import {createPhoneUrl} from '@domain/phoneUrl';
 import {getWindowStatus} from '@domain/schedule';
 import type {OrderStopKind, RouteStop} from '@domain/stop';
 import type {Instant} from '@domain/time';
 import {OrderStopCard} from '@/entities/order/ui/OrderStopCard';
+import {useCallContact} from '@/entities/stop/model/useCallContact';
 import {useStopText} from '@/entities/stop/model/useStopText';
 import {WINDOW_STATUS_STYLES} from '@/entities/stop/ui/windowStatusStyles';
 import {useFormatters} from '@/shared/i18n/useFormatters';
-import {useServices} from '@/shared/services/services';
 import {Button} from '@/shared/ui/Button';
 import {Chip} from '@/shared/ui/Chip';
 import {Divider} from '@/shared/ui/Divider';
-import {Column, Row} from '@/shared/ui/Layout';
+import {Column} from '@/shared/ui/Layout';
 import {Text} from '@/shared/ui/Text';
-import {useToast} from '@/shared/ui/ToastProvider';
-
-function ValueRow({label, value}: {label: string; value: string | null}) {
-  if (value === null) return null;
-  return (
-    <Row accessible gap={16} justify="space-between">
-      <Text color="textSecondary">{label}</Text>
-      <Text weight="bold" align="right">
-        {value}
-      </Text>
-    </Row>
-  );
-}
+import {ValueRow} from '@/shared/ui/ValueRow';
 
 /** Compares the actual arrival, or else the ETA, with the window. */
 function PunctualityChip({stop}: {stop: RouteStop}) {
@@ -43,8 +30,7 @@ function PunctualityChip({stop}: {stop: RouteStop}) {
 
 export function StopDetailsCard({kind, stop}: {kind: OrderStopKind; stop: RouteStop}) {
   const {t} = useTranslation();
-  const {system} = useServices();
-  const {showError} = useToast();
+  const callContact = useCallContact();
   const {formatDuration} = useFormatters();
   const {formatStopTime, formatWindow} = useStopText();
   const {contactPhone} = stop;
@@ -73,7 +59,7 @@ export function StopDetailsCard({kind, stop}: {kind: OrderStopKind; stop: RouteS
           variant="secondary"
           icon={Phone}
           label={t('stopDetail.call', {phone: contactPhone})}
-          onPress={() => void system.openUrl(createPhoneUrl(contactPhone)).catch(showError)}
+          onPress={() => callContact(contactPhone)}
         />
       )}
     </OrderStopCard>
