@@ -17,6 +17,6 @@ const bundledBackend: BackendModule = {
 
 export async function createI18n(locale: Locale): Promise<I18n> {
   const i18n = createInstance().use(bundledBackend);
-  await i18n.init({lng: locale, fallbackLng: false, interpolation: {escapeValue: false}});
+  await i18n.init({lng: locale, fallbackLng: false, initAsync: false, interpolation: {escapeValue: false}});
   return i18n;
 }
