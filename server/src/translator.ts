@@ -1,6 +1,7 @@
 import fs from 'node:fs';
-import {DEFAULT_LOCALE, type Locale} from '@domain/locale';
+import type {Locale} from '@domain/locale';
 import {getAppAssetPath} from './appAssets';
+import {memoizeByKey} from './memoizeByKey';
 
 /** `key` is a dotted path in the app's locale files, and `values` fill its `{{placeholders}}`. */
 export type Translate = (key: string, values?: Record<string, string | number>) => string;
@@ -8,8 +9,6 @@ export type Translate = (key: string, values?: Record<string, string | number>) 
 interface Translation {
   [name: string]: string | Translation;
 }
-
-const textsByLocale = new Map<Locale, Map<string, string>>();
 
 function flattenTranslation(translation: Translation, keyPrefix = ''): [key: string, text: string][] {
   return Object.entries(translation).flatMap<[string, string]>(([name, value]) =>
@@ -21,15 +20,10 @@ function flattenTranslation(translation: Translation, keyPrefix = ''): [key: str
 
 function readTexts(locale: Locale): Map<string, string> {
   const filePath = getAppAssetPath('locales', `${locale}.json`);
-  if (!fs.existsSync(filePath)) return new Map();
   return new Map(flattenTranslation(JSON.parse(fs.readFileSync(filePath, 'utf8')) as Translation));
 }
 
-function getTexts(locale: Locale): Map<string, string> {
-  const texts = textsByLocale.get(locale) ?? readTexts(locale);
-  textsByLocale.set(locale, texts);
-  return texts;
-}
+const getTexts = memoizeByKey(readTexts);
 
 export function fillPlaceholders(text: string, values: Record<string, string | number>): string {
   return text.replace(/\{\{(\w+)\}\}/g, (_match, name: string) => String(values[name]));
@@ -37,8 +31,8 @@ export function fillPlaceholders(text: string, values: Record<string, string | n
 
 export function createTranslator(locale: Locale): Translate {
   return (key, values = {}) => {
-    const text = getTexts(locale).get(key) ?? getTexts(DEFAULT_LOCALE).get(key);
-    if (text === undefined) throw new RangeError(`key ${key} is missing from locale ${DEFAULT_LOCALE}`);
+    const text = getTexts(locale).get(key);
+    if (text === undefined) throw new RangeError(`key ${key} is missing from locale ${locale}`);
     return fillPlaceholders(text, values);
   };
 }

@@ -1,11 +1,11 @@
 import {describe, expect, it} from 'vitest';
+import {LOCALES} from '@domain/locale';
 import {splitSearchWords} from '@domain/searchText';
 import {QUESTION_SETS} from '../../benchmarks/assistant/questionSets';
 import {interpretQuestion} from '../../src/modules/assistant/knowledge/knowledgeBase';
 import {
   getSuggestedQuestion,
   getTopicText,
-  listKnowledgeLocales,
   readLanguageFile,
 } from '../../src/modules/assistant/knowledge/languageFile';
 import {TOPIC_IDS} from '../../src/modules/assistant/knowledge/topics';
@@ -29,7 +29,7 @@ function listFigures({articles, templates}) {
   );
 }
 
-describe.each(listKnowledgeLocales())('knowledge/%s.json', locale => {
+describe.each(LOCALES)('knowledge/%s.json', locale => {
   const file = readLanguageFile(locale);
 
   it('has the structure of the English file', () => {

@@ -9,7 +9,7 @@ import {consumeRateLimit, type RateLimit} from '../../http/rateLimit';
 import type {AnswerContext} from './answers/answerContext';
 import {composeKnowledgeAnswer, listSources} from './answers/knowledgeAnswer';
 import {createWording} from './answers/wording';
-import {getLanguageFile, interpretQuestion, selectKnowledgeLocale} from './knowledge/knowledgeBase';
+import {getLanguageFile, interpretQuestion} from './knowledge/knowledgeBase';
 import {getSuggestedQuestion, getTopicText} from './knowledge/languageFile';
 import {TOPIC_IDS, TOPICS} from './knowledge/topics';
 import type {LanguageModel} from './model/languageModel';
@@ -21,8 +21,8 @@ import type {TextStream} from './textStream';
 export const MAX_STORED_EXCHANGE_COUNT = 50;
 const QUESTION_RATE_LIMIT: RateLimit = {name: 'chat', maxAttemptCount: 60, windowMs: 5 * MINUTE_MS};
 
-export function listChatTopics(userLocale: Locale): ChatTopic[] {
-  const file = getLanguageFile(selectKnowledgeLocale(userLocale));
+export function listChatTopics(locale: Locale): ChatTopic[] {
+  const file = getLanguageFile(locale);
   const {title, examples} = file.calculation;
   return [
     {id: 'breakCalculation', category: 'drivingTime', title, question: getItem(examples, 0).question},

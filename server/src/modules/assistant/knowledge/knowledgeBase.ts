@@ -1,7 +1,8 @@
 import {getItem} from '@domain/arrays';
-import {DEFAULT_LOCALE, type Locale} from '@domain/locale';
+import {LOCALES, type Locale} from '@domain/locale';
+import {memoizeByKey} from '../../../memoizeByKey';
 import {createDrivenTimeParser} from './drivenTime';
-import {listKnowledgeLocales, readLanguageFile} from './languageFile';
+import {readLanguageFile} from './languageFile';
 import {createLanguageScorer, splitLetterRuns} from './languageProfile';
 import {rankTopics, type RankedTopic} from './rankTopics';
 import {createTopicIndex} from './topicIndex';
@@ -27,33 +28,18 @@ const MAX_CANDIDATE_COUNT = 3;
 /** In words. Another language must lead the user's by more than this. */
 const USER_LOCALE_BONUS = 0.6;
 
-const KNOWLEDGE_LOCALES = listKnowledgeLocales();
-
-/** A language is read and indexed on first use, so the number of languages does not delay the start. */
-function memoizeByLocale<Value>(createValue: (locale: Locale) => Value): (locale: Locale) => Value {
-  const values = new Map<Locale, Value>();
-  return locale => {
-    const value = values.get(locale) ?? createValue(locale);
-    values.set(locale, value);
-    return value;
-  };
-}
-
-export const getLanguageFile = memoizeByLocale(readLanguageFile);
-const getLanguageScorer = memoizeByLocale(locale => createLanguageScorer(getLanguageFile(locale)));
-const getTopicIndex = memoizeByLocale(locale => createTopicIndex(getLanguageFile(locale)));
-const getDrivenTimeParser = memoizeByLocale(locale =>
+// A language is read and indexed on first use, so the number of languages does not delay the start.
+export const getLanguageFile = memoizeByKey(readLanguageFile);
+const getLanguageScorer = memoizeByKey((locale: Locale) => createLanguageScorer(getLanguageFile(locale)));
+const getTopicIndex = memoizeByKey((locale: Locale) => createTopicIndex(getLanguageFile(locale)));
+const getDrivenTimeParser = memoizeByKey((locale: Locale) =>
   createDrivenTimeParser(getLanguageFile(locale).calculation),
 );
-
-export function selectKnowledgeLocale(userLocale: Locale): Locale {
-  return KNOWLEDGE_LOCALES.includes(userLocale) ? userLocale : DEFAULT_LOCALE;
-}
 
 function detectLocale(question: string, preferredLocale: Locale): Locale {
   const words = splitLetterRuns(question);
   let best = {locale: preferredLocale, score: getLanguageScorer(preferredLocale)(words) + USER_LOCALE_BONUS};
-  for (const locale of KNOWLEDGE_LOCALES) {
+  for (const locale of LOCALES) {
     // No score exceeds the word count, so the remaining languages need not be loaded.
     if (best.score >= words.length) break;
     const score = getLanguageScorer(locale)(words);
@@ -76,7 +62,7 @@ function isAboutOtherCategory(question: string, locale: Locale): boolean {
 }
 
 export function interpretQuestion(question: string, userLocale: Locale): Interpretation {
-  const locale = detectLocale(question, selectKnowledgeLocale(userLocale));
+  const locale = detectLocale(question, userLocale);
   const drivenMin = getDrivenTimeParser(locale)(question);
   if (drivenMin !== null && !isAboutOtherCategory(question, locale))
     return {locale, drivenMin, topicId: 'breaks', candidateIds: ['breaks', 'dailyDriving']};

@@ -1,7 +1,7 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import {getItem} from '@domain/arrays';
-import {LOCALES, type Locale} from '@domain/locale';
+import type {Locale} from '@domain/locale';
 import type englishFile from '../../../../knowledge/en.json';
 import {SERVER_DIRECTORY} from '../../../paths';
 import {isRouteTopic, type TopicId} from './topics';
@@ -20,16 +20,9 @@ export interface TopicText {
   keywords: string;
 }
 
-function getFilePath(locale: Locale): string {
-  return path.join(SERVER_DIRECTORY, 'knowledge', `${locale}.json`);
-}
-
-export function listKnowledgeLocales(): Locale[] {
-  return LOCALES.filter(locale => fs.existsSync(getFilePath(locale)));
-}
-
 export function readLanguageFile(locale: Locale): LanguageFile {
-  return JSON.parse(fs.readFileSync(getFilePath(locale), 'utf8')) as LanguageFile;
+  const filePath = path.join(SERVER_DIRECTORY, 'knowledge', `${locale}.json`);
+  return JSON.parse(fs.readFileSync(filePath, 'utf8')) as LanguageFile;
 }
 
 /** Splits at a comma and a space, so that an entry can contain a decimal comma. */
