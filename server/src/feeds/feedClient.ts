@@ -1,6 +1,7 @@
 import {promisify} from 'node:util';
 import {gunzip} from 'node:zlib';
 import {SECOND_MS} from '@domain/time';
+import {hashText} from '../hash';
 
 export interface FeedClient {
   /** Returns the decompressed body. No error message contains the credentials or the query of `url`. */
@@ -10,6 +11,11 @@ export interface FeedClient {
 const DEFAULT_TIMEOUT_MS = 30 * SECOND_MS;
 const DEFAULT_MAX_BYTE_COUNT = 64 * 1024 * 1024;
 const GZIP_SIGNATURE = Buffer.from([0x1f, 0x8b]);
+
+/** Identifies a feed in the database without storing the credentials in `url`. */
+export function getFeedId(url: string): string {
+  return hashText(url).toString('hex');
+}
 
 /** Returns `url` without its credentials and its query, which can contain an API key. */
 export function redactFeedUrl(url: string): string {

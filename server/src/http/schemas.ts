@@ -37,8 +37,8 @@ export const instantSchema = z.iso
   })
   .overwrite(text => new Date(text).toISOString());
 
-export const latitudeSchema = z.number().min(-90).max(90);
-export const longitudeSchema = z.number().min(-180).max(180);
+const latitudeSchema = z.number().min(-90).max(90);
+const longitudeSchema = z.number().min(-180).max(180);
 export const latLonSchema = z.object({lat: latitudeSchema, lon: longitudeSchema});
 
 export const latLonQuerySchema = z.object({

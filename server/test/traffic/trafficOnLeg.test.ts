@@ -4,8 +4,8 @@ import {translatePoint} from '@domain/geometry';
 import {measureLine, sliceLine} from '@domain/measuredLine';
 import {encodePolyline} from '@domain/polyline';
 import {DAY_MS, MINUTE_MS} from '@domain/time';
+import {getBounds} from '../../src/bounds';
 import {avoidTraffic} from '../../src/modules/traffic/avoidTraffic';
-import {getBounds} from '../../src/modules/traffic/bounds';
 import {findTrafficOnLeg} from '../../src/modules/traffic/findTrafficOnLeg';
 import {indexEvents} from '../../src/modules/traffic/trafficSnapshot';
 

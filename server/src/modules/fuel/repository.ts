@@ -1,9 +1,9 @@
 import type {LatLon} from '@domain/geometry';
 import type {Instant} from '@domain/time';
 import type {FuelType} from '@domain/vehicle';
+import type {Bounds} from '../../bounds';
 import type {Database} from '../../db/database';
 import type {Tags} from '../../region/osm/types';
-import type {Bounds} from '../traffic/bounds';
 import type {ReportedPrice} from './prices/priceReport';
 
 type StationKind = 'fuel' | 'charging';

@@ -5,9 +5,7 @@ import {DAY_MS, HOUR_MS} from '@domain/time';
 import {getUtcOffsetMs} from '@domain/timeZone';
 
 /** Parses `HH:MM` to milliseconds since midnight. */
-export const timeOfDaySchema = z.iso
-  .time({precision: -1})
-  .transform(time => Date.parse(`1970-01-01T${time}Z`));
+const timeOfDaySchema = z.iso.time({precision: -1}).transform(time => Date.parse(`1970-01-01T${time}Z`));
 
 const monthDaySchema = z.string().regex(/^(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/);
 

@@ -3,8 +3,8 @@ import {roundToCents} from '@domain/cost';
 import {DAY_MS} from '@domain/time';
 import type {TollItem, TollKind} from '@domain/toll';
 import type {VehicleProfile} from '@domain/vehicle';
+import {groupItems} from '../../grouping';
 import {getStartOfDayMs} from './calendar';
-import {groupItems} from './grouping';
 import {getCorridorFractions, type RatedSegment} from './ratedSegments';
 import type {Scheme} from './tariffSchema';
 

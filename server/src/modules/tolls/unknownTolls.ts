@@ -1,8 +1,8 @@
 import {getItem, getLastItem, sumBy} from '@domain/arrays';
 import {getTollClass, type TollItem} from '@domain/toll';
 import type {VehicleProfile} from '@domain/vehicle';
+import {groupItems, splitIntoRuns} from '../../grouping';
 import type {RoadSegment} from '../routing/roadSegment';
-import {groupItems, splitIntoRuns} from './grouping';
 import type {MatchedSegment} from './ratedSegments';
 import {hasAnyTag} from './roadRules';
 import type {Tariffs} from './tariffs';

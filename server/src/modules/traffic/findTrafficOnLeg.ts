@@ -3,7 +3,7 @@ import type {Hazard, TrafficCause} from '@domain/directions';
 import type {MeasuredLine} from '@domain/measuredLine';
 import {HOUR_MS, MINUTE_MS, SECOND_MS} from '@domain/time';
 import type {VehicleProfile} from '@domain/vehicle';
-import {getBounds} from './bounds';
+import {getBounds} from '../../bounds';
 import {getSectionDelayS} from './delay';
 import {findOverlaps, groupSpans, indexSegments, type Span} from './lineOverlap';
 import type {AffectedSection} from './trafficEvent';

@@ -2,7 +2,7 @@ import {getItem} from '@domain/arrays';
 import {projectOntoSegment, type LatLon} from '@domain/geometry';
 import {measureLine, type MeasuredLine} from '@domain/measuredLine';
 import {decodePolyline} from '@domain/polyline';
-import {createBoundsIndex, getBounds, type Bounds, type BoundsIndex} from './bounds';
+import {createBoundsIndex, getBounds, type Bounds, type BoundsIndex} from '../../bounds';
 import type {RoadSection} from './trafficEvent';
 
 /** A range of offsets along a line. */

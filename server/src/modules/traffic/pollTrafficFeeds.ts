@@ -1,7 +1,7 @@
 import {setImmediate} from 'node:timers/promises';
 import {DAY_MS, MINUTE_MS} from '@domain/time';
 import type {Dependencies} from '../../dependencies';
-import {redactFeedUrl} from '../../feeds/feedClient';
+import {getFeedId, redactFeedUrl} from '../../feeds/feedClient';
 import {hashText} from '../../hash';
 import type {Job} from '../../jobScheduler';
 import {findActiveRegion, type Region} from '../../region/repository';
@@ -38,7 +38,7 @@ async function matchNewRecords(
 
 async function updateFeed(dependencies: Dependencies, region: Region, url: string): Promise<void> {
   const {db, clock, feedClient, logger} = dependencies;
-  const feedId = repository.getFeedId(url);
+  const feedId = getFeedId(url);
   const records = await parseSituations((await feedClient.fetchFeed(url)).toString());
   const {fingerprints, newEvents} = await matchNewRecords(dependencies, region, feedId, records);
 
@@ -81,13 +81,13 @@ export async function pollTrafficFeed(dependencies: Dependencies, url: string): 
     await updateFeed(dependencies, region, url);
   } catch (error) {
     dependencies.logger.warn({err: error, feed: redactFeedUrl(url)}, 'Traffic feed update failed');
-    await recordFailure(dependencies, repository.getFeedId(url));
+    await recordFailure(dependencies, getFeedId(url));
   }
 }
 
 export async function pollTrafficFeeds(dependencies: Dependencies): Promise<void> {
   const urls = dependencies.config.TRAFFIC_FEED_URLS;
-  await repository.deleteOtherFeeds(dependencies.db, urls.map(repository.getFeedId));
+  await repository.deleteOtherFeeds(dependencies.db, urls.map(getFeedId));
   for (const url of urls) await pollTrafficFeed(dependencies, url);
 }
 

@@ -1,6 +1,5 @@
 import type {Instant} from '@domain/time';
 import type {Database} from '../../db/database';
-import {hashText} from '../../hash';
 import type {TrafficEvent} from './trafficEvent';
 
 export interface FeedStatus {
@@ -11,10 +10,6 @@ export interface FeedStatus {
 }
 
 export type StoredEvent = TrafficEvent & {fingerprint: string};
-
-export function getFeedId(url: string): string {
-  return hashText(url).toString('hex');
-}
 
 export function listFeeds(db: Database): Promise<FeedStatus[]> {
   return db.queryRows<FeedStatus>(

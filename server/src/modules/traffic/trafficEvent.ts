@@ -1,5 +1,5 @@
 import type {TrafficCause} from '@domain/directions';
-import type {Bounds} from './bounds';
+import type {Bounds} from '../../bounds';
 import type {Validity} from './validity';
 import type {VehicleFilter} from './vehicleFilter';
 

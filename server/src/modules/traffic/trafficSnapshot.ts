@@ -1,8 +1,9 @@
 import {MINUTE_MS} from '@domain/time';
+import {createBoundsIndex, type BoundsIndex} from '../../bounds';
 import type {Database} from '../../db/database';
 import type {Dependencies} from '../../dependencies';
-import {createBoundsIndex, type BoundsIndex} from './bounds';
-import {getFeedId, listFeeds, listMatchedEvents} from './repository';
+import {getFeedId} from '../../feeds/feedClient';
+import {listFeeds, listMatchedEvents} from './repository';
 import type {AffectedSection, TrafficEvent} from './trafficEvent';
 
 export interface TrafficSnapshot {

@@ -1,4 +1,5 @@
 import {getDistanceM, interpolatePoint, METERS_PER_DEGREE, type LatLon} from '@domain/geometry';
+import {addToGroup} from '../../grouping';
 import type {IndexedPlace, PlaceKind, PostalAddress} from '../../modules/geocode/indexedPlace';
 import type {SettlementType} from './placeTags';
 
@@ -101,7 +102,7 @@ export class PlaceCatalog {
       pointCount: 0,
     };
     const key = getSectionKey(names, point, 0);
-    this.sectionsByKey.set(key, [...(this.sectionsByKey.get(key) ?? []), section]);
+    addToGroup(this.sectionsByKey, key, section);
     return section;
   }
 }

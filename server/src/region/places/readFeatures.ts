@@ -1,5 +1,6 @@
 import {getItem} from '@domain/arrays';
 import type {LatLon} from '@domain/geometry';
+import {addToGroup} from '../../grouping';
 import {readPbf} from '../osm/readPbf';
 import type {OsmMember, OsmWay, Tags} from '../osm/types';
 import {NodeLocations} from './nodeLocations';
@@ -39,8 +40,7 @@ async function readMultipolygons(
     for (const {id, tags, members} of block.readRelations()) {
       const outerWay = members.find(member => member.type === 'way' && member.role === 'outer');
       if (!outerWay || tags.type !== 'multipolygon' || !isSelected(tags)) continue;
-      const elements = elementsByWayId.get(outerWay.id) ?? [];
-      elementsByWayId.set(outerWay.id, [...elements, {osmType: 'relation', osmId: id, tags}]);
+      addToGroup(elementsByWayId, outerWay.id, {osmType: 'relation', osmId: id, tags});
     }
   }
   return elementsByWayId;

@@ -1,9 +1,9 @@
 import {getItem} from '@domain/arrays';
 import type {Database} from '../../../db/database';
 import type {Dependencies} from '../../../dependencies';
+import {groupItems} from '../../../grouping';
 import {OperatorError} from '../../../operatorError';
 import {findActiveRegion} from '../../../region/repository';
-import {groupItems} from '../../tolls/grouping';
 import {matchStations, MAX_MATCH_DISTANCE_M} from '../prices/matchStations';
 import {getMinUpdatedAt, MAX_PRICE_AGE_HOURS} from '../prices/priceReport';
 import {getStationKind, listStationLocations, upsertPrices, type StationLocation} from '../repository';

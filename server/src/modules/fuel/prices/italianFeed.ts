@@ -2,7 +2,7 @@
 import type {LatLon} from '@domain/geometry';
 import {parseDecimal} from '@domain/numberText';
 import type {FuelType} from '@domain/vehicle';
-import {groupItems} from '../../tolls/grouping';
+import {groupItems} from '../../../grouping';
 import type {PriceReport, ReportedPrice} from './priceReport';
 import {parseTimestamp} from './timestamp';
 

@@ -1,6 +1,5 @@
 import {getDistanceM, type LatLon} from '@domain/geometry';
-import {createBoundsIndex, getBounds} from '../../traffic/bounds';
-import {getBoundsAround} from '../search/corridor';
+import {createBoundsIndex, getBounds, getBoundsAround} from '../../../bounds';
 
 export const MAX_MATCH_DISTANCE_M = 150;
 

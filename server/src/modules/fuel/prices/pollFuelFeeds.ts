@@ -1,8 +1,7 @@
 import {MINUTE_MS} from '@domain/time';
 import type {Dependencies} from '../../../dependencies';
-import {redactFeedUrl} from '../../../feeds/feedClient';
+import {getFeedId, redactFeedUrl} from '../../../feeds/feedClient';
 import type {Job} from '../../../jobScheduler';
-import {getFeedId} from '../../traffic/repository';
 import {deleteSourcePrices, listStationLocations, upsertPrices} from '../repository';
 import {matchStations} from './matchStations';
 import {isItalianStationFile, parseFeed} from './parseFeed';

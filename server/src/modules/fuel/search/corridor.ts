@@ -1,8 +1,8 @@
 import {getItem} from '@domain/arrays';
 import {FUEL_CORRIDOR_RADIUS_M} from '@domain/fuelStation';
-import {getMetersPerLonDegree, METERS_PER_DEGREE, projectOntoSegment, type LatLon} from '@domain/geometry';
+import {projectOntoSegment, type LatLon} from '@domain/geometry';
 import {findSegmentIndex, sliceLine, type MeasuredLine} from '@domain/measuredLine';
-import {createBoundsIndex, getBounds, type Bounds} from '../../traffic/bounds';
+import {createBoundsIndex, getBounds, getBoundsAround, type Bounds} from '../../../bounds';
 
 export interface LineProjection {
   offsetM: number;
@@ -18,13 +18,6 @@ export interface Corridor {
 }
 
 const SECTION_LENGTH_M = 10_000;
-
-export function getBoundsAround(points: readonly LatLon[], radiusM: number): Bounds {
-  const [west, south, east, north] = getBounds(points);
-  const latMargin = radiusM / METERS_PER_DEGREE;
-  const lonMargin = radiusM / getMetersPerLonDegree(Math.max(-south, north) + latMargin);
-  return [west - lonMargin, south - latMargin, east + lonMargin, north + latMargin];
-}
 
 /** Returns the point of `line` that is nearest to `point`, among the segments between the two offsets. */
 export function projectOntoLine(

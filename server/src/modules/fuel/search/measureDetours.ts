@@ -3,12 +3,12 @@ import {getItem, getLastItem} from '@domain/arrays';
 import type {LatLon} from '@domain/geometry';
 import {getBearingAtOffsetDeg, getPointAtOffset, type MeasuredLine} from '@domain/measuredLine';
 import type {Dependencies} from '../../../dependencies';
+import {groupItems} from '../../../grouping';
 import {createCellRequester, type CellRequester} from '../../routing/calculateMatrix';
 import {createCosting} from '../../routing/engine/valhallaRequest';
 import {createLocation} from '../../routing/leg/legRequest';
 import {findUnmatchedIndexes} from '../../routing/refusals';
 import {getActiveRegion, type RoutingProfile} from '../../routing/routingContext';
-import {groupItems} from '../../tolls/grouping';
 import type {Visit} from './selectVisits';
 
 export interface MeasuredVisit extends Visit {

@@ -1,5 +1,6 @@
 import {getItem, getLastItem} from '@domain/arrays';
 import {splitSearchWords} from '@domain/searchText';
+import {addToGroup} from '../../../grouping';
 import {isWithinEditDistance} from '../../geocode/text/edits';
 import {LABEL_TERMS, listPhrases, type Term} from '../vocabulary/vocabulary';
 import {listColumnSegments, listSegmentsRightOf, sliceSegment, type Segment} from './segments';
@@ -32,8 +33,7 @@ export function getPhraseKey(text: string): string {
 
 const TERMS_BY_KEY = new Map<string, Term[]>();
 for (const term of LABEL_TERMS)
-  for (const key of listPhrases(term).map(getPhraseKey))
-    TERMS_BY_KEY.set(key, [...(TERMS_BY_KEY.get(key) ?? []), term]);
+  for (const key of listPhrases(term).map(getPhraseKey)) addToGroup(TERMS_BY_KEY, key, term);
 const KEYS = [...TERMS_BY_KEY.keys()];
 
 function findExactKey(text: string): string | undefined {

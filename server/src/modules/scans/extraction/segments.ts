@@ -70,7 +70,7 @@ export function listSegmentsRightOf(segments: readonly Segment[], origin: Segmen
 }
 
 /** True for left-aligned, right-aligned and centred text. */
-export function isSameColumn(first: Segment, second: Segment): boolean {
+function isSameColumn(first: Segment, second: Segment): boolean {
   const tolerance = COLUMN_TOLERANCE * Math.max(first.textHeight, second.textHeight);
   const overlap = Math.min(first.right, second.right) - Math.max(first.left, second.left);
   const minWidth = Math.min(first.right - first.left, second.right - second.left);

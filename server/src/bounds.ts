@@ -1,6 +1,6 @@
 import Flatbush from 'flatbush';
 import {getItem} from '@domain/arrays';
-import type {LatLon} from '@domain/geometry';
+import {getMetersPerLonDegree, METERS_PER_DEGREE, type LatLon} from '@domain/geometry';
 
 export type Bounds = [west: number, south: number, east: number, north: number];
 
@@ -20,6 +20,13 @@ export function getBounds(points: readonly LatLon[]): Bounds {
     north = Math.max(north, lat);
   }
   return [west - PADDING_DEG, south - PADDING_DEG, east + PADDING_DEG, north + PADDING_DEG];
+}
+
+export function getBoundsAround(points: readonly LatLon[], radiusM: number): Bounds {
+  const [west, south, east, north] = getBounds(points);
+  const latMargin = radiusM / METERS_PER_DEGREE;
+  const lonMargin = radiusM / getMetersPerLonDegree(Math.max(-south, north) + latMargin);
+  return [west - lonMargin, south - latMargin, east + lonMargin, north + latMargin];
 }
 
 export function createBoundsIndex<Item extends {bounds: Bounds}>(items: readonly Item[]): BoundsIndex<Item> {
