@@ -1,3 +1,4 @@
+import {setImmediate} from 'node:timers/promises';
 import {zipSync} from 'fflate';
 import {describe, expect, it} from 'vitest';
 import {parseFeed} from '../../src/modules/fuel/prices/parseFeed';
@@ -73,6 +74,14 @@ describe('Italian feed', () => {
     const stations = buildItalianStations('7|"Rossi|Nord | Est|45.1|9.2');
 
     expect(await parseFeed(PRICES, stations)).toMatchObject([{lat: 45.1, lon: 9.2}]);
+  });
+
+  it('returns to the event loop while it parses a large file', async () => {
+    const stations = buildItalianStations(...Array(5000).fill('7|Rossi|Nord|45.1|9.2'));
+
+    const first = await Promise.race([parseFeed(PRICES, stations), setImmediate('other task')]);
+
+    expect(first).toBe('other task');
   });
 
   it('names the station file when it is missing', async () => {

@@ -1,22 +1,30 @@
 // "Osservaprezzi carburanti" of MIMIT: one file of stations and one of prices.
+import {setImmediate} from 'node:timers/promises';
 import type {LatLon} from '@domain/geometry';
 import {parseDecimal} from '@domain/numberText';
 import type {FuelType} from '@domain/vehicle';
-import {groupItems} from '../../../grouping';
+import {addToGroup} from '../../../grouping';
 import type {PriceReport, ReportedPrice} from './priceReport';
 import {parseTimestamp} from './timestamp';
 
+const BATCH_ROW_COUNT = 1000;
 const FUEL_TYPES_BY_GRADE = new Map<string, FuelType>([
   ['Gasolio', 'diesel'],
   ['Benzina', 'petrol'],
   ['GNL', 'lng'],
 ]);
 
-/** The files are not valid CSV: they escape neither quotation marks nor separators. */
-function splitRows(text: string): string[][] {
+/**
+ * Returns to the event loop between batches. The files are not valid CSV: they escape neither quotation marks nor
+ * separators.
+ */
+async function visitRows(text: string, visitRow: (row: string[]) => void): Promise<void> {
   const [, header = '', ...lines] = text.split(/\r?\n/);
   const separator = header.includes('|') ? '|' : ';';
-  return lines.map(line => line.split(separator));
+  for (const [index, line] of lines.entries()) {
+    if (index % BATCH_ROW_COUNT === 0) await setImmediate();
+    visitRow(line.split(separator));
+  }
 }
 
 function readStationPrices(rows: readonly string[][]): ReportedPrice[] {
@@ -36,10 +44,15 @@ function readLocation(row: readonly string[]): LatLon | null {
   return lat && lon ? {lat, lon} : null;
 }
 
-export function parseItalianFeed(stationText: string, priceText: string): PriceReport[] {
-  const priceRowsByStationId = groupItems(splitRows(priceText), ([stationId]) => stationId);
-  return splitRows(stationText).flatMap(row => {
+export async function parseItalianFeed(stationText: string, priceText: string): Promise<PriceReport[]> {
+  const priceRowsByStationId = new Map<string | undefined, string[][]>();
+  await visitRows(priceText, row => addToGroup(priceRowsByStationId, row[0], row));
+
+  const reports: PriceReport[] = [];
+  await visitRows(stationText, row => {
     const location = readLocation(row);
-    return location ? {...location, prices: readStationPrices(priceRowsByStationId.get(row[0]) ?? [])} : [];
+    if (location)
+      reports.push({...location, prices: readStationPrices(priceRowsByStationId.get(row[0]) ?? [])});
   });
+  return reports;
 }
