@@ -1,13 +1,10 @@
 import {build, preview} from 'vite';
-import {startApiProcess} from '../../server/dev/apiProcess';
 import {createPreviewConfig} from '../../dev/launcher/previewConfig';
-import {dropDatabase, generateTemporaryDatabaseUrl} from '../../server/dev/databaseAdmin';
-import {readDevEnvironment} from '../../server/dev/environment';
+import {startTemporaryApi} from '../../server/dev/temporaryApi';
 
 /** Starts the real server on a temporary database, and serves a production build of the preview. */
 export default async function startServers() {
-  const databaseUrl = generateTemporaryDatabaseUrl(readDevEnvironment().DATABASE_URL);
-  const api = await startApiProcess({DATABASE_URL: databaseUrl, HOST: '127.0.0.1', PORT: '0'});
+  const api = await startTemporaryApi();
 
   const previewConfig = createPreviewConfig(api.url, 'production');
   await build(previewConfig);
@@ -17,6 +14,5 @@ export default async function startServers() {
   return async () => {
     await previewServer.close();
     await api.stop();
-    await dropDatabase(databaseUrl);
   };
 }

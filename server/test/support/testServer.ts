@@ -1,7 +1,7 @@
-import {randomUUID} from 'node:crypto';
 import supertest from 'supertest';
 import {afterAll, beforeAll, beforeEach} from 'vitest';
 import {TEST_NOW} from '../../../test/factories/time';
+import {createSignedInUser} from '../../dev/createSignedInUser';
 import {createDatabaseIfMissing, dropDatabase, generateTemporaryDatabaseUrl} from '../../dev/databaseAdmin';
 import {createDevMailer} from '../../dev/devMailer';
 import {DEV_DEFAULTS, readDevEnvironment} from '../../dev/environment';
@@ -11,9 +11,7 @@ import {parseConfig} from '../../src/config';
 import {openDependencies} from '../../src/dependencies';
 import {createLogger} from '../../src/logger';
 import {hashPassword} from '../../src/modules/auth/passwords';
-import {createSession} from '../../src/modules/auth/sessions';
 import {createTeam} from '../../src/modules/teams/service';
-import {insertUser} from '../../src/modules/users/repository';
 import {importRegion} from '../../src/region/importRegion';
 import {startHttpServer} from '../../src/server';
 
@@ -56,19 +54,11 @@ export function setUpTestServer({settings = {}, overrides = {}, region} = {}) {
     async createMember({role = 'owner', team} = {}) {
       const {dependencies} = server;
       const memberTeam = team === undefined ? await createTeam(dependencies, 'Test Haulage') : team;
-      const user = await insertUser(
-        dependencies.db,
-        {
-          email: `${randomUUID()}@example.com`,
-          displayName: `Test ${role}`,
-          locale: 'en',
-          teamId: memberTeam?.id ?? null,
-          role,
-          createdAt: TEST_NOW,
-        },
+      const session = await createSignedInUser(
+        dependencies,
+        {teamId: memberTeam?.id ?? null, role},
         passwordHash,
       );
-      const session = await createSession(dependencies, user);
       return {...session, client: server.createClient(session.token)};
     },
   };
