@@ -15,6 +15,13 @@ export interface Verification {
   hasTimeBan: boolean;
 }
 
+const MAX_ROUNDING_ERROR_M = 0.5;
+
+/** Rounding of coordinates can extend a path that begins or ends at a junction into the road beyond it. */
+function listDrivenEdges({edges}: RoadPath): PathEdge[] {
+  return edges.filter(({lengthM}, index) => lengthM > MAX_ROUNDING_ERROR_M || (index > 0 && index < edges.length - 1));
+}
+
 function findActiveRestrictions(
   edge: PathEdge,
   {vehicle, hazmat}: RoutingProfile,
@@ -30,7 +37,8 @@ function findActiveRestrictions(
 }
 
 /** Checks every edge against the original tags of its way, at the time of passage. */
-export function verifyPath({edges}: RoadPath, profile: RoutingProfile, timeline: Timeline): Verification {
+export function verifyPath(path: RoadPath, profile: RoutingProfile, timeline: Timeline): Verification {
+  const edges = listDrivenEdges(path);
   const prohibitedEdges: PathEdge[] = [];
   const accessOnlyEdges = new Set<PathEdge>();
   let hasTimeBan = false;
