@@ -4,7 +4,7 @@ import {NO_HAZMAT} from '@domain/hazmat';
 import {JUDGED_DEPARTURE, judgeRoute} from '../../benchmarks/routing/legalityJudge';
 import {readRawExtract} from '../../benchmarks/routing/rawExtract';
 import {setUpRouteClient} from '../routing/routeClient';
-import {buildHazmat, CAR, TRUCK} from '../support/routeRequest';
+import {buildHazmat, CAR, TRUCK, VAN} from '../support/routeRequest';
 import {setUpTestServer} from '../support/testServer';
 
 const pbfPath = path.join(process.env.CONFORMANCE_DATA_DIRECTORY, 'osm/berlin.osm.pbf');
@@ -59,4 +59,15 @@ describe.each([
   it('is avoided by a vehicle that may not', async () => {
     expect(await listBarredSections(barredProfile)).toEqual([]);
   });
+});
+
+// prettier-ignore
+it.each([
+  ['to a yard behind a low passage', TRUCK, [[52.5182, 13.29747], [52.5122, 13.29747]]],
+  ['along a single service road', TRUCK, [[52.57582, 13.46759], [52.57654, 13.46803]]],
+  ['out of the end of a driveway', VAN, [[52.49727, 13.58044], [52.51062, 13.57782], [52.52118, 13.59194]]],
+])('finds a route %s', async (_description, vehicle, coordinates) => {
+  const {legs} = await getRoute(coordinates.map(([lat, lon]) => ({lat, lon})), {vehicle});
+
+  expect(legs).toHaveLength(coordinates.length - 1);
 });

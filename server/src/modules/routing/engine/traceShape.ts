@@ -4,15 +4,18 @@ import {getDatasetId} from './valhallaConfig';
 import {UNRESTRICTED_COSTING} from './valhallaRequest';
 import {TRACE_ATTRIBUTES, type ValhallaTrace} from './valhallaResponse';
 
+export type ShapeMatch = 'walk_or_snap' | 'map_snap';
+
 /** Returns the graph edges under the `shape` of a route. */
 export async function traceShape(
   engine: RoutingEngine,
   region: Region,
   shape: string,
+  shapeMatch: ShapeMatch = 'walk_or_snap',
 ): Promise<ValhallaTrace> {
   const trace = await engine.runAction<ValhallaTrace>(region, 'trace_attributes', {
     encoded_polyline: shape,
-    shape_match: 'walk_or_snap',
+    shape_match: shapeMatch,
     filters: {action: 'include', attributes: TRACE_ATTRIBUTES},
     ...UNRESTRICTED_COSTING,
   });

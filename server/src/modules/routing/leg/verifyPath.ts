@@ -1,4 +1,10 @@
-import {findEdgeRuns, type EdgeRun, type PathEdge, type RoadPath} from '../path/roadPath';
+import {
+  findEdgeRuns,
+  MAX_ROUNDING_ERROR_M,
+  type EdgeRun,
+  type PathEdge,
+  type RoadPath,
+} from '../path/roadPath';
 import {appliesToVehicle, type Restriction} from '../restrictions/restriction';
 import {isWithinPeriod} from '../restrictions/timePeriod';
 import type {RoutingProfile} from '../routingContext';
@@ -15,11 +21,11 @@ export interface Verification {
   hasTimeBan: boolean;
 }
 
-const MAX_ROUNDING_ERROR_M = 0.5;
-
 /** Rounding of coordinates can extend a path that begins or ends at a junction into the road beyond it. */
 function listDrivenEdges({edges}: RoadPath): PathEdge[] {
-  return edges.filter(({lengthM}, index) => lengthM > MAX_ROUNDING_ERROR_M || (index > 0 && index < edges.length - 1));
+  return edges.filter(
+    ({lengthM}, index) => lengthM > MAX_ROUNDING_ERROR_M || (index > 0 && index < edges.length - 1),
+  );
 }
 
 function findActiveRestrictions(

@@ -5,6 +5,9 @@ import type {Restriction} from '../restrictions/restriction';
 import type {RoadSegment} from '../roadSegment';
 import type {RoadSpeeds} from '../speeds/legalSpeeds';
 
+/** Points within this distance differ only by the rounding of their coordinates. */
+export const MAX_ROUNDING_ERROR_M = 0.5;
+
 /** The part of a path between two junctions. Offsets and times count from the start of the path. */
 export interface PathEdge extends Omit<RoadSegment, 'passageTimeMs'> {
   wayId: number;

@@ -1,12 +1,14 @@
 import {getItem} from '@domain/arrays';
+import {getDistanceM} from '@domain/geometry';
+import {decodePolyline, encodePolyline} from '@domain/polyline';
 import {hashText} from '../../../hash';
 import {listWays} from '../../../region/repository';
 import {EngineRefusalError} from '../engine/routingEngine';
-import {traceShape} from '../engine/traceShape';
+import {traceShape, type ShapeMatch} from '../engine/traceShape';
 import type {ValhallaLeg, ValhallaRoute, ValhallaTrace} from '../engine/valhallaResponse';
 import type {RoutingContext} from '../routingContext';
 import {createRoadPath} from './createRoadPath';
-import type {RoadPath} from './roadPath';
+import {MAX_ROUNDING_ERROR_M, type RoadPath} from './roadPath';
 
 type SearchAction = 'route' | 'trace_route';
 
@@ -17,6 +19,8 @@ const OUTPUT_OPTIONS = {directions_type: 'maneuvers', turn_lanes: true};
 const NO_PATH_CODES = [154, 170, 171, 442];
 const UNMATCHED_COST_FACTOR_CODES = [173, 233];
 const REPLACED_OPTION_WARNING_CODE = 500;
+// Walking the edges is exact and fast, but it can end early without an error.
+const SHAPE_MATCHES: ShapeMatch[] = ['walk_or_snap', 'map_snap'];
 
 async function requestLeg(
   context: RoutingContext,
@@ -43,13 +47,22 @@ async function requestLeg(
   }
 }
 
+/** A leg from a junction can repeat its first point, and Valhalla cannot walk the edges of such a shape. */
+function removeRepeatedStart(shape: string): string {
+  const points = decodePolyline(shape);
+  const isRepeated =
+    points.length > 2 && getDistanceM(getItem(points, 0), getItem(points, 1)) <= MAX_ROUNDING_ERROR_M;
+  return isRepeated ? encodePolyline(points.slice(1)) : shape;
+}
+
 /** Returns the graph edges under `leg`. A leg that cannot be traced cannot be verified, and is not used. */
 async function traceLeg(
   {dependencies, region}: RoutingContext,
   leg: ValhallaLeg,
+  shapeMatch: ShapeMatch,
 ): Promise<ValhallaTrace | null> {
   try {
-    return await traceShape(dependencies.routingEngine, region, leg.shape);
+    return await traceShape(dependencies.routingEngine, region, removeRepeatedStart(leg.shape), shapeMatch);
   } catch (error) {
     if (!(error instanceof EngineRefusalError)) throw error;
     dependencies.logger.warn({err: error}, 'Discarded a leg that trace_attributes cannot match');
@@ -63,15 +76,16 @@ async function requestPath(
   request: SearchRequest,
 ): Promise<RoadPath | null> {
   const leg = await requestLeg(context, action, request);
-  const trace = leg && (await traceLeg(context, leg));
-  if (!trace) return null;
-  const wayIds = new Set(trace.edges.map(edge => edge.way_id));
-  return createRoadPath(
-    leg,
-    trace,
-    await listWays(context.dependencies.db, context.region.version, [...wayIds]),
-    context,
-  );
+  if (!leg) return null;
+  for (const shapeMatch of SHAPE_MATCHES) {
+    const trace = await traceLeg(context, leg, shapeMatch);
+    if (!trace) return null;
+    const wayIds = new Set(trace.edges.map(edge => edge.way_id));
+    const ways = await listWays(context.dependencies.db, context.region.version, [...wayIds]);
+    const path = createRoadPath(leg, trace, ways, context);
+    if (path) return path;
+  }
+  return null;
 }
 
 /**
