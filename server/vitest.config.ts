@@ -9,6 +9,7 @@ export default defineConfig({
     execArgv: ['--import', 'tsx'],
     // Each worker loads the server's modules once. Use vi.spyOn, because vi.mock misses modules that are already loaded.
     isolate: false,
+    globalSetup: ['test/support/globalSetup.ts'],
     setupFiles: ['test/support/setup.ts'],
     testTimeout: 60_000,
     hookTimeout: 180_000,

@@ -8,13 +8,17 @@ function getDatabaseName(databaseUrl: string): string {
   return decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
 }
 
+function getDatabaseIdentifier(databaseUrl: string): string {
+  return pg.escapeIdentifier(getDatabaseName(databaseUrl));
+}
+
 function replaceDatabaseName(databaseUrl: string, databaseName: string): string {
   const url = new URL(databaseUrl);
   url.pathname = databaseName;
   return url.href;
 }
 
-async function runOnMaintenanceDatabase(
+export async function runOnMaintenanceDatabase(
   databaseUrl: string,
   run: (db: Database) => Promise<unknown>,
 ): Promise<void> {
@@ -40,9 +44,17 @@ export function createDatabaseIfMissing(databaseUrl: string): Promise<void> {
   });
 }
 
-export function dropDatabase(databaseUrl: string): Promise<void> {
-  const identifier = pg.escapeIdentifier(getDatabaseName(databaseUrl));
+/** Fails while `templateUrl` has a connection. */
+export function copyDatabase(templateUrl: string, databaseUrl: string): Promise<void> {
   return runOnMaintenanceDatabase(databaseUrl, db =>
-    db.execute(`DROP DATABASE IF EXISTS ${identifier} WITH (FORCE)`),
+    db.execute(
+      `CREATE DATABASE ${getDatabaseIdentifier(databaseUrl)} TEMPLATE ${getDatabaseIdentifier(templateUrl)}`,
+    ),
+  );
+}
+
+export function dropDatabase(databaseUrl: string): Promise<void> {
+  return runOnMaintenanceDatabase(databaseUrl, db =>
+    db.execute(`DROP DATABASE IF EXISTS ${getDatabaseIdentifier(databaseUrl)} WITH (FORCE)`),
   );
 }

@@ -4,7 +4,7 @@ import {rethrowDatabaseError} from './unavailableError';
 
 type Parameters = readonly unknown[];
 
-/** Query helpers whose names state the expected row count. */
+/** Query methods whose names state the expected row count. */
 export interface Database {
   queryRows<Row>(sql: string, parameters?: Parameters): Promise<Row[]>;
   queryOptionalRow<Row>(sql: string, parameters?: Parameters): Promise<Row | null>;
@@ -45,7 +45,7 @@ function runQuery(
   return connection.query(sql, [...parameters]).catch(rethrowDatabaseError);
 }
 
-function createQueryHelpers(connection: pg.Pool | pg.PoolClient): Omit<Database, 'runTransaction'> {
+function createQueryMethods(connection: pg.Pool | pg.PoolClient): Omit<Database, 'runTransaction'> {
   async function queryRows<Row>(sql: string, parameters?: Parameters): Promise<Row[]> {
     return (await runQuery(connection, sql, parameters)).rows as Row[];
   }
@@ -77,7 +77,7 @@ async function runAtomically<Result>(
   await runQuery(client, statements.begin);
   try {
     const result = await run({
-      ...createQueryHelpers(client),
+      ...createQueryMethods(client),
       runTransaction: runNested => runAtomically(client, SAVEPOINT_SQL, runNested),
     });
     await runQuery(client, statements.commit);
@@ -104,7 +104,7 @@ export function createDatabasePool(databaseUrl: string, logger: Logger): Databas
   );
 
   return {
-    ...createQueryHelpers(pool),
+    ...createQueryMethods(pool),
     async runTransaction(run) {
       const client = await pool.connect().catch(rethrowDatabaseError);
       try {

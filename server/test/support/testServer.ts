@@ -2,18 +2,17 @@ import supertest from 'supertest';
 import {afterAll, beforeAll, beforeEach} from 'vitest';
 import {TEST_NOW} from '../../../test/factories/time';
 import {createSignedInUser} from '../../dev/createSignedInUser';
-import {createDatabaseIfMissing, dropDatabase, generateTemporaryDatabaseUrl} from '../../dev/databaseAdmin';
+import {dropDatabase, generateTemporaryDatabaseUrl} from '../../dev/databaseAdmin';
 import {createDevMailer} from '../../dev/devMailer';
 import {DEV_DEFAULTS, readDevEnvironment} from '../../dev/environment';
-import {SAMPLE_PBF_PATH} from '../../dev/sample-region/paths';
 import {createApp} from '../../src/app';
 import {parseConfig} from '../../src/config';
 import {openDependencies} from '../../src/dependencies';
 import {createLogger} from '../../src/logger';
 import {hashPassword} from '../../src/modules/auth/passwords';
 import {createTeam} from '../../src/modules/teams/service';
-import {importRegion} from '../../src/region/importRegion';
 import {startHttpServer} from '../../src/server';
+import {createTestDatabase} from './testDatabase';
 
 export const TEST_PASSWORD = 'correct horse battery';
 
@@ -31,7 +30,7 @@ function createTestClock() {
 /**
  * Runs the API on its own database for the tests of one file. Tests isolate themselves by creating teams.
  * `settings` are environment variables, and `overrides` replace dependencies. `region` is 'sample' or the
- * path of an extract to import; its graph is built once and reused by later runs.
+ * path of an extract to import.
  */
 export function setUpTestServer({settings = {}, overrides = {}, region} = {}) {
   const databaseUrl = generateTemporaryDatabaseUrl(readDevEnvironment().DATABASE_URL);
@@ -64,7 +63,7 @@ export function setUpTestServer({settings = {}, overrides = {}, region} = {}) {
   };
 
   beforeAll(async () => {
-    await createDatabaseIfMissing(databaseUrl);
+    await createTestDatabase(databaseUrl, region);
     const config = parseConfig({...DEV_DEFAULTS, DATABASE_URL: databaseUrl, ...settings});
     const logger = createLogger('info', {write: line => server.logLines.push(line)});
     server.dependencies = await openDependencies(config, {
@@ -73,13 +72,6 @@ export function setUpTestServer({settings = {}, overrides = {}, region} = {}) {
       logger,
       ...overrides,
     });
-    if (region) {
-      await importRegion(server.dependencies.db, {
-        pbfPath: region === 'sample' ? SAMPLE_PBF_PATH : region,
-        regionDirectory: config.REGION_DIRECTORY,
-        reportProgress: () => undefined,
-      });
-    }
     httpServer = await startHttpServer(createApp(server.dependencies), '127.0.0.1', 0);
     server.url = httpServer.url;
   });
