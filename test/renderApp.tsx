@@ -10,6 +10,10 @@ import {createFakeSyncServer} from './fakes/syncServer';
 configure({asyncUtilTimeout: 20_000});
 // By default the query cache notifies components from a timer, outside the act() scope of a test.
 notifyManager.setScheduler(queueMicrotask);
+// Lists and animations update from timers. Fake timers advance only in `findBy` and `waitFor`, inside act().
+beforeEach(() => jest.useFakeTimers({doNotFake: ['nextTick', 'queueMicrotask']}));
+// The test renderer has no native views, and a bottom sheet needs the tag of its scroll view.
+jest.spyOn(jest.requireActual('react-native'), 'findNodeHandle', 'get').mockReturnValue(() => 1);
 
 /** The fake server lives as long as `services`, so it keeps its data across a simulated restart. */
 function startSyncServer(services, actor, vehicles) {
