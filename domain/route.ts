@@ -111,6 +111,12 @@ export function getRouteHazmatProfile(
   };
 }
 
+/** The goods of a failed delivery stay on board. */
+function isOrderOnBoard({orderId, kind, status}: RouteStop, orders: OrdersById): boolean {
+  const orderStatus = orderId === null ? undefined : orders.get(orderId)?.status;
+  return orderStatus === 'in_transit' || (orderStatus === 'failed' && kind === 'pickup' && status === 'done');
+}
+
 /** Adds to the route's profile the orders that its vehicle has picked up on other routes and still carries. */
 export function getOnBoardHazmatProfile(
   route: RouteRecord,
@@ -120,7 +126,7 @@ export function getOnBoardHazmatProfile(
   const onBoardStops = [...routes]
     .filter(({status, vehicleId}) => status === 'active' && vehicleId === route.vehicleId)
     .flatMap(({stops}) => stops)
-    .filter(({orderId}) => orderId !== null && orders.get(orderId)?.status === 'in_transit');
+    .filter(stop => isOrderOnBoard(stop, orders));
   return getRouteHazmatProfile({...route, stops: [...route.stops, ...onBoardStops]}, orders);
 }
 

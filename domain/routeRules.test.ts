@@ -2,7 +2,7 @@ import {buildOrder, PAINT_HAZMAT} from '@test/factories/order';
 import {buildRoute, buildRouteStop} from '@test/factories/route';
 import {buildVehicle} from '@test/factories/vehicle';
 import {createOrderStop} from './order';
-import {getRouteHazmatProfile} from './route';
+import {getOnBoardHazmatProfile, getRouteHazmatProfile} from './route';
 import {isPlanStale} from './routePlan';
 import {getLegLoads, MAX_ROUTE_STOP_COUNT, validateRoute} from './routeRules';
 import {indexById} from './sync/protocol';
@@ -74,6 +74,30 @@ it('takes the strictest tunnel code of the orders and the declared goods', () =>
     avoidWaterZones: true,
   });
 });
+
+it.each([
+  ['in_transit', 'pending', 'D'],
+  ['failed', 'failed', 'D'],
+  ['delivered', 'done', null],
+])(
+  "gives an order that is %s, with its delivery %s, on the vehicle's other route the tunnel code %s",
+  (status, deliveryStatus, expectedCode) => {
+    const stops = [
+      {...createPickup(paint), status: 'done'},
+      {...createDelivery(paint), status: deliveryStatus},
+      buildRouteStop(),
+    ];
+    const otherRoute = buildRoute({vehicle, stops, status: 'active', plan: null});
+
+    const profile = getOnBoardHazmatProfile(
+      buildRoute({vehicle}),
+      [otherRoute],
+      indexById([{...paint, status}]),
+    );
+
+    expect(profile.tunnelCode).toBe(expectedCode);
+  },
+);
 
 describe('isPlanStale', () => {
   const route = buildRoute({orders: [first], vehicle});
