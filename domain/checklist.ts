@@ -26,13 +26,13 @@ export interface ChecklistItem {
   isExpected: boolean;
 }
 
-export interface ChecklistSources {
+interface ChecklistSources {
   orders: OrdersById;
   scanLists: ReadonlyMap<string, ScanList>;
 }
 
 /** `barcode` has the checklist's spelling if the code is on it. */
-export type ScanOutcome =
+type ScanOutcome =
   | {type: 'matched' | 'repeated' | 'new'; barcode: string}
   | {type: 'wrongStop'; barcode: string; otherStop: RouteStop};
 

@@ -3,7 +3,7 @@ import type {FuelType} from './vehicle';
 /** EUR per litre; per kg for LNG and per kWh for electricity. */
 export type FuelPrices = Record<FuelType, number>;
 
-export interface CostInput {
+interface CostInput {
   distanceKm: number;
   fuelLPer100: number;
   fuelPrice: number;

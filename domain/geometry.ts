@@ -3,7 +3,7 @@ export interface LatLon {
   lon: number;
 }
 
-export interface SegmentProjection {
+interface SegmentProjection {
   point: LatLon;
   /** Position of `point` on the segment, from 0 at its start to 1 at its end. */
   fraction: number;

@@ -5,7 +5,7 @@ import {isStopOpen, type RouteStop} from './stop';
 import {getVehicleProfile, type Vehicle} from './vehicle';
 
 /** What determines the roads that a plan may use. */
-export type RoutingInput = Pick<RoutePlan, 'vehicle' | 'hazmat' | 'stopIds' | 'points'>;
+type RoutingInput = Pick<RoutePlan, 'vehicle' | 'hazmat' | 'stopIds' | 'points'>;
 
 /**
  * Returns the stops that a plan connects: the finished ones, then the open ones. A delivery whose pickup has

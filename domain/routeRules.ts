@@ -13,7 +13,7 @@ type RouteDraft = Pick<RouteRecord, 'stops' | 'declaredHazmat'> & {id?: string};
 
 type OrderStatesById = ReadonlyMap<string, OrderLoad & Pick<Order, 'status' | 'routeId'>>;
 
-export interface LegLoad {
+interface LegLoad {
   weightKg: number;
   /** An order of 0 kg also counts as a load. */
   isLoaded: boolean;

@@ -13,7 +13,7 @@ export function getRouteStatus(
 }
 
 /** Returns the status that the stops of `route` give the order. */
-export function getOrderStatus(route: RouteRecord, orderId: string): OrderStatus {
+function getOrderStatus(route: RouteRecord, orderId: string): OrderStatus {
   const getStopStatus = (kind: OrderStopKind) =>
     route.stops.find(stop => stop.orderId === orderId && stop.kind === kind)?.status;
   const deliveryStatus = getStopStatus('delivery');

@@ -4,7 +4,7 @@ import {formatInstant, MINUTE_MS, type Instant} from './time';
 export const MAX_CONTINUOUS_DRIVING_MIN = 4.5 * 60;
 export const BREAK_DURATION_MIN = 45;
 export const MAX_DAILY_DRIVING_MIN = 9 * 60;
-export const MAX_DUTY_MIN = 13 * 60;
+const MAX_DUTY_MIN = 13 * 60;
 export const DAILY_REST_DURATION_MIN = 11 * 60;
 
 export interface TimeWindow {

@@ -36,7 +36,7 @@ export function hasEstimatedToll(tolls: readonly TollItem[]): boolean {
 }
 
 export const TOLL_CLASSES = ['car', 'van', 'truck'] as const;
-export type TollClass = (typeof TOLL_CLASSES)[number];
+type TollClass = (typeof TOLL_CLASSES)[number];
 
 /** Tariffs go by mass, so a truck of up to 3.5 t pays as a van. Only the `truck` class is priced net of VAT. */
 export function getTollClass({type, grossWeightT}: VehicleProfile): TollClass {

@@ -86,7 +86,7 @@ export function buildFixOnLine(line: MeasuredLine, offsetM: number, speedMps: nu
 }
 
 /** Returns a standard normal value (Box–Muller). */
-export function sampleGaussian(random: Random): number {
+function sampleGaussian(random: Random): number {
   return Math.sqrt(-2 * Math.log(1 - random())) * Math.cos(2 * Math.PI * random());
 }
 

@@ -7,7 +7,7 @@ const errorBodySchema = z.object({
   details: z.record(z.string(), z.unknown()).optional(),
 });
 
-export type ErrorBody = z.output<typeof errorBodySchema>;
+type ErrorBody = z.output<typeof errorBodySchema>;
 
 /** A failed call. `code` selects the text `errors.<code>`; `status` is null when no response arrived. */
 export class ApiError extends Error {

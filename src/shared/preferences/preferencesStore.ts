@@ -17,7 +17,7 @@ const preferencesSchema = z.object({
 });
 
 /** Settings of the phone, which also apply before sign-in. */
-export type Preferences = z.output<typeof preferencesSchema>;
+type Preferences = z.output<typeof preferencesSchema>;
 
 interface PreferencesState {
   preferences: Preferences;

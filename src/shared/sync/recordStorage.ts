@@ -5,7 +5,7 @@ const CHUNK_PATTERN = /[^]{1,240000}/gu;
 // SQLite before 3.32 allows 999 parameters in a statement.
 const MAX_KEYS_PER_CALL = 900;
 
-export interface RecordStorage {
+interface RecordStorage {
   readAll(): Promise<Map<string, string>>;
   /** Applies all changes or none. A null text deletes the record. Call `readAll` first. */
   write(changes: ReadonlyMap<string, string | null>): Promise<void>;

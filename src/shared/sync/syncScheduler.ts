@@ -3,14 +3,14 @@ import {hasErrorCode} from '@/shared/api/apiError';
 import type {Unsubscribe} from '@/shared/services/subscription';
 import type {SyncEngine} from './syncEngine';
 
-export interface SyncTiming {
+interface SyncTiming {
   pollIntervalMs: number;
   minRetryDelayMs: number;
   maxRetryDelayMs: number;
 }
 
 /** Even without a reconnect event, a change travels in either direction within 30 s. */
-export const SYNC_TIMING: SyncTiming = {
+const SYNC_TIMING: SyncTiming = {
   pollIntervalMs: 15 * SECOND_MS,
   minRetryDelayMs: SECOND_MS,
   maxRetryDelayMs: 25 * SECOND_MS,

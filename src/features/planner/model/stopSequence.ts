@@ -54,8 +54,7 @@ function hasDeliveryBeforePickup(stops: readonly RouteStop[], stopId: string): b
   return getPairedStops(stops, stopId)[0]?.kind === 'delivery';
 }
 
-export type MoveResult =
-  {outcome: 'moved'; stops: RouteStop[]} | {outcome: 'unchanged' | 'delivery_before_pickup'};
+type MoveResult = {outcome: 'moved'; stops: RouteStop[]} | {outcome: 'unchanged' | 'delivery_before_pickup'};
 
 /** Clamps `toIndex` to the range of the movable stops. */
 export function moveStop(tour: Tour, fromIndex: number, toIndex: number): MoveResult {

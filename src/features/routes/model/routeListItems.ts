@@ -1,7 +1,7 @@
 import {isRouteLive, type Route} from '@domain/route';
 import {getLocalDayIndex} from '@domain/timeZone';
 
-export interface RouteListItem {
+interface RouteListItem {
   route: Route;
   isFirstOfDay: boolean;
 }
