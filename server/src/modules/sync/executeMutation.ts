@@ -6,7 +6,7 @@ import {insertStopEvent} from '../routes/repository';
 import {isTeamMember} from '../teams/members';
 import type {TeamTransaction} from './changeLog';
 import {loadMutationEntities, type LoadedEntities} from './loadEntities';
-import {storeEffect} from './storeEffect';
+import {storeEffect, storeEtas} from './storeEffect';
 
 export interface Author extends Pick<MutationContext, 'actor' | 'trialExpiredAt'> {
   /** Set for a former member. */
@@ -51,6 +51,10 @@ export async function executeMutation(
   if (author.removedAt) requireEarlierProof(mutation, author.removedAt);
   const entities = await loadMutationEntities(transaction, mutation);
   const effect = applyMutation({...entities, ...author}, mutation);
+  if (mutation.type === 'reportEtas') {
+    await storeEtas(transaction, effect);
+    return [];
+  }
   if (mutation.type === 'createRoute' || mutation.type === 'updateRoute') {
     for (const route of effect.routes ?? []) await requireReferences(transaction, entities, route);
   }

@@ -11,6 +11,15 @@ import type {TeamTransaction} from './changeLog';
 
 export type LoadedEntities = Omit<MutationContext, 'actor' | 'trialExpiredAt'>;
 
+const NO_ENTITIES: LoadedEntities = {
+  routes: new Map(),
+  scanLists: new Map(),
+  pods: new Map(),
+  orders: new Map(),
+  deletedOrders: new Map(),
+  vehicles: new Map(),
+};
+
 function getReferencedOrderIds(mutation: Mutation, route: RouteRecord | undefined): string[] {
   if ('orderId' in mutation) return [mutation.orderId];
   if ('stops' in mutation) return mutation.stops.flatMap(stop => stop.orderId ?? []);
@@ -36,6 +45,7 @@ export async function loadMutationEntities(
 ): Promise<LoadedEntities> {
   const {db, teamId} = transaction;
   const routes = await listRoutes(db, teamId, 'routeId' in mutation ? [mutation.routeId] : []);
+  if (mutation.type === 'reportEtas') return {...NO_ENTITIES, routes: indexById(routes)};
   const [route] = routes;
   const orderIds = [...getReferencedOrderIds(mutation, route), ...routes.flatMap(getRouteOrderIds)];
   const orderRows = await listOrderRows(db, teamId, orderIds);

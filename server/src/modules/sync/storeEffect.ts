@@ -39,6 +39,14 @@ async function createOrderChanges({db, teamId}: TeamTransaction, orders: Order[]
   }));
 }
 
+/** ETAs affect neither plans nor viewers. They are the most frequent write, so they hold the team's lock briefly. */
+export async function storeEtas(transaction: TeamTransaction, {routes = []}: MutationEffect): Promise<void> {
+  for (const route of routes) {
+    await upsertRoute(transaction.db, transaction.teamId, route);
+    await recordChanges(transaction, [createRouteChange('routes', route)]);
+  }
+}
+
 /** Writes `effect` and logs its changes. Returns the IDs of the routes that need a new plan. */
 export async function storeEffect(
   transaction: TeamTransaction,
