@@ -41,7 +41,12 @@ async function createEntities({dependencies: {db}, clock}, caller, privateText) 
   const [photo, pendingPhoto] = photoIds.map(photoId => ({podId: recordPod.podId, photoId}));
   await insertPhoto(db, team.id, photo, JPEG);
 
-  const scan = await insertScan(db, team.id, {...buildScan(), jpeg: JPEG, createdAt: clock.getNow()});
+  const scan = await insertScan(db, team.id, {
+    ...buildScan(),
+    jpeg: JPEG,
+    createdBy: caller.user.id,
+    createdAt: clock.getNow(),
+  });
   return {vehicle, unusedVehicle, order, draftOrder, route, unsavedRoute, photo, pendingPhoto, scan};
 }
 
