@@ -79,7 +79,8 @@ iframe {
   border-radius: 16px;
   background: light-dark(#fff, #151e2c);
 }
-#panel select {
+#panel :is(select, label, label input) {
+  box-sizing: border-box;
   width: 100%;
 }
 #panel :is(button, input, select) {
@@ -90,6 +91,12 @@ iframe {
   color: inherit;
   font: 14px/20px Roboto-Medium;
   cursor: pointer;
+}
+#panel input {
+  background: none;
+  box-shadow: inset 0 0 0 1px light-dark(#8593a8, #6b7c96);
+  font-family: Roboto-Regular;
+  cursor: text;
 }
 #panel button::first-letter {
   text-transform: uppercase;

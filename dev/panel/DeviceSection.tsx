@@ -32,12 +32,13 @@ export function DeviceSection() {
           Deny {name}
         </button>
       ))}
-      <input
-        aria-label="What the microphone hears"
-        title="What the microphone hears"
-        defaultValue={spokenTextStore.getState()}
-        onChange={event => spokenTextStore.setState(event.target.value)}
-      />
+      <label>
+        What the microphone hears
+        <input
+          defaultValue={spokenTextStore.getState()}
+          onChange={event => spokenTextStore.setState(event.target.value)}
+        />
+      </label>
     </section>
   );
 }

@@ -2,7 +2,7 @@ import {findTextDefects} from './findTextDefects';
 import {OPTIONS} from './options';
 
 /** The tour is faster than a user, so a toast would cover the screens that follow its own. */
-const HIDDEN_TOAST_STYLE = '[role=status] {visibility: hidden}';
+const HIDDEN_TOAST_STYLE = '[role=status]:not(:has(svg)) {visibility: hidden}';
 
 /** A browser has no system text size, so this enlarges every Text and TextInput. */
 function scaleText(textScale) {
@@ -26,6 +26,7 @@ export async function createCapture({app, page}) {
       await page.screenshot({
         path: `${OPTIONS.outputDirectory}/${name}-${theme}.png`,
         animations: 'disabled',
+        style: HIDDEN_TOAST_STYLE,
       });
     }
     // The next screen starts in the current theme, which halves the number of theme changes.

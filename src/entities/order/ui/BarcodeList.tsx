@@ -28,7 +28,9 @@ export function BarcodeList({barcodes, onRemove}: BarcodeListProps) {
         <Row key={index} gap={12}>
           <Icon icon={Barcode} size={20} />
           <Column grow>
-            <Text selectable>{formatBarcode(barcode)}</Text>
+            <Text selectable variant="secondary" weight="medium" color="textPrimary">
+              {formatBarcode(barcode)}
+            </Text>
           </Column>
           {onRemove && (
             <IconButton

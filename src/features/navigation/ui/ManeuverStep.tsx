@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {Maneuver} from '@domain/directions';
 import {useFormatters} from '@/shared/i18n/useFormatters';
+import {useIsShortWindow} from '@/shared/lib/useIsShortWindow';
 import {createThemedStyles} from '@/shared/theme/theme';
 import {RADII} from '@/shared/theme/tokens';
 import {Column, Row} from '@/shared/ui/Layout';
@@ -58,6 +59,7 @@ function RoadName({maneuver, stopName}: {maneuver: Maneuver; stopName: string}) 
 export function ManeuverStep({stopName}: {stopName: string}) {
   const {t} = useTranslation();
   const styles = useStyles();
+  const isShortWindow = useIsShortWindow();
   const step = useGuidanceSelector(selectStep);
   if (!step) return null;
 
@@ -65,8 +67,8 @@ export function ManeuverStep({stopName}: {stopName: string}) {
   const exitNumber = maneuver.type === 'roundabout' ? maneuver.roundaboutExit : maneuver.exitNumber;
   return (
     <>
-      <Row gap={14} style={styles.step}>
-        <ManeuverArrow maneuver={maneuver} size={68} />
+      <Row gap={12} style={styles.step}>
+        <ManeuverArrow maneuver={maneuver} size={isShortWindow ? 56 : 68} />
         <Column grow>
           <Row wrap gap={0} justify="space-between">
             {isAtStop ? (

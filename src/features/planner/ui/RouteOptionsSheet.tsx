@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {createIntegerRange} from '@domain/arrays';
 import {ROUTE_PREFERENCES} from '@domain/directions';
 import {MAX_CONTINUOUS_DRIVING_MIN} from '@domain/schedule';
+import {shortenAddress} from '@/entities/place/model/addressText';
 import {SelectField} from '@/shared/forms/SelectField';
 import {useFormatters} from '@/shared/i18n/useFormatters';
 import {Button} from '@/shared/ui/Button';
@@ -32,7 +33,7 @@ export function RouteOptionsSheet({draft, onClose}: {draft: RouteDraft; onClose:
       {draft.start && (
         <SwitchRow
           title={t('planner.options.returnToStart')}
-          subtitle={draft.start.address}
+          subtitle={shortenAddress(draft.start.address)}
           value={draft.returnsToStart}
           onChange={draft.setReturnsToStart}
         />

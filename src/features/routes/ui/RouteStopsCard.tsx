@@ -1,6 +1,7 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
 import {Fragment} from 'react';
 import {useTranslation} from 'react-i18next';
+import {shortenAddress} from '@/entities/place/model/addressText';
 import {BreakRows} from '@/entities/route/ui/BreakRows';
 import {IconMarker} from '@/entities/route/ui/IconMarker';
 import {useStopText} from '@/entities/stop/model/useStopText';
@@ -24,7 +25,7 @@ export function RouteStopsCard({
       <ListRow
         leading={<IconMarker icon={MapPin} tone="neutral" />}
         title={t('route.start')}
-        subtitle={start.address}
+        subtitle={shortenAddress(start.address)}
         trailing={
           <Text weight="bold">{formatStopTime(route.startedAt ?? route.startAt, start.timeZone)}</Text>
         }

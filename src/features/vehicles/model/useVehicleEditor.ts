@@ -2,6 +2,7 @@ import {useState} from 'react';
 import type {Control} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {v4 as generateUuid} from 'uuid';
+import {shallow} from 'zustand/shallow';
 import {parseDecimal} from '@domain/numberText';
 import {
   getDefaultAxleCount,
@@ -57,11 +58,23 @@ export function useVehicleEditor(vehicle: Vehicle | null) {
     navigation.goBack();
   }
 
-  function applyPreset(selectedPresetId: VehiclePresetId) {
+  function getPresetValues(id: VehiclePresetId): VehicleFormValues {
     const {name, hazmatCapable} = form.getValues();
-    const fields = {...getVehiclePreset(selectedPresetId), name, hazmatCapable};
-    form.reset(createVehicleFormValues(fields, formatInputNumber), {keepDefaultValues: true});
+    return createVehicleFormValues({...getVehiclePreset(id), name, hazmatCapable}, formatInputNumber);
+  }
+
+  function applyPreset(selectedPresetId: VehiclePresetId) {
+    form.reset(getPresetValues(selectedPresetId), {keepDefaultValues: true});
     setPresetId(selectedPresetId);
+  }
+
+  /** A new vehicle whose figures are still those of a preset changes to the preset of `type`. */
+  function selectType(type: Vehicle['type']) {
+    if (type === form.getValues('type')) return;
+    const typePresetId = VEHICLE_PRESET_IDS.find(id => getVehiclePreset(id).type === type);
+    if (!vehicle && typePresetId && shallow(form.getValues(), getPresetValues(presetId)))
+      applyPreset(typePresetId);
+    else form.setValue('type', type, {shouldDirty: true, shouldValidate: true});
   }
 
   /** On a new vehicle, axle count and payload follow the weight until the user sets them. */
@@ -111,6 +124,7 @@ export function useVehicleEditor(vehicle: Vehicle | null) {
     isDeleting: deleteMutation.isPending,
     error: saveMutation.error ?? deleteMutation.error,
     applyPreset,
+    selectType,
     applyWeightDefaults,
     applyFuelTypeDefaults,
     applyEmissionClassDefaults,

@@ -62,7 +62,7 @@ export function VehicleForm({vehicle}: {vehicle: Vehicle | null}) {
               label={t('vehicles.fields.type')}
               options={typeOptions}
               value={field.value}
-              onChange={field.onChange}
+              onChange={editor.selectType}
             />
           )}
         />

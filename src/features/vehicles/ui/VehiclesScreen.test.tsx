@@ -126,3 +126,22 @@ describe('editor', () => {
     expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
   });
 });
+
+describe('type of a new vehicle', () => {
+  it('applies the preset of the chosen type', async () => {
+    await openEditor();
+
+    await selectOption('Van');
+
+    expect(screen.getByLabelText('Gross weight')).toHaveDisplayValue('3.5');
+  });
+
+  it('keeps a typed height', async () => {
+    await openEditor();
+    await fillField('Height', '3.2');
+
+    await selectOption('Van');
+
+    expect(screen.getByLabelText('Height')).toHaveDisplayValue('3.2');
+  });
+});
