@@ -45,7 +45,7 @@ export function Banner({tone, message, title, icon = CircleAlert, action, isFull
         </Column>
         {action && (
           <Touchable onPress={() => action.onPress()} style={styles.action}>
-            <Text variant="secondary" weight="bold" color={foreground}>
+            <Text variant="secondary" weight="bold" color={foreground} style={styles.actionLabel}>
               {action.label}
             </Text>
           </Touchable>
@@ -60,6 +60,7 @@ const styles = StyleSheet.create({
   rounded: {borderRadius: RADII.input},
   content: {paddingVertical: 12},
   text: {flexGrow: 1, flexShrink: 1},
+  actionLabel: {textDecorationLine: 'underline'},
   action: {
     justifyContent: 'center',
     minHeight: SIZES.touchTarget,
