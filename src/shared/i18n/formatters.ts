@@ -36,7 +36,9 @@ export function createFormatters(locale: Locale, t: TFunction) {
 
   function formatMoney(amountEur: number, fractionDigitCount = 2): string {
     const digits = {minimumFractionDigits: fractionDigitCount, maximumFractionDigits: fractionDigitCount};
-    return getNumberFormat({style: 'currency', currency: 'EUR', ...digits}).format(amountEur);
+    const text = getNumberFormat({style: 'currency', currency: 'EUR', ...digits}).format(amountEur);
+    // Some locales outside the euro area use the currency code, which is three times as wide.
+    return text.replace('EUR', '€');
   }
 
   function formatDistance(distanceKm: number): string {
