@@ -2,17 +2,7 @@ import os from 'node:os';
 import {expect, it, onTestFinished, vi} from 'vitest';
 import {createLogger} from '../../src/logger';
 import {createSolverPool} from '../../src/modules/planning/solverPool';
-
-const STOP = {windowStart: 0, windowEnd: 100, serviceTime: 0, demand: 0};
-const MATRIX = [
-  [0, 1],
-  [2, 0],
-];
-const TASK = {
-  problem: {stops: [STOP, STOP], costs: MATRIX, durations: MATRIX, pairs: [], capacity: 0},
-  cpuTimeMs: 10,
-};
-const SOLUTIONS = [{stopIndices: [1], cost: 3}];
+import {SOLUTIONS, TASK} from './solverTask';
 
 async function startPool() {
   const pool = createSolverPool(createLogger('silent'), {maxProcessCount: 1, maxQueueLength: 2});
