@@ -217,6 +217,17 @@ describe('POD Capture', () => {
     await waitFor(() => expect(syncServer.getPods()).toMatchObject([{pendingPhotoIds: []}]));
   });
 
+  it('names a POD that the former team refuses after a removal', async () => {
+    const {services, network} = await renderCapture();
+    network.setResponse('POST /sync', createErrorResponse(403, 'team_required'));
+    await confirmPodWithPhoto();
+    screen.unmount();
+
+    await renderApp({services, session: {...session, team: null}});
+
+    expect(await screen.findByText(/Spree Lacke GmbH.*Not accepted/)).toBeOnTheScreen();
+  });
+
   it('keeps a POD from a second user of the phone, and sends it when the first returns', async () => {
     const {services, network, syncServer} = await renderCapture();
     await act(async () => network.setOnline(false));
