@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {v4 as generateId} from 'uuid';
+import {v4 as generateUuid} from 'uuid';
 import {NO_HAZMAT} from '@domain/hazmat';
 import type {Place} from '@domain/place';
 import {getInitialDrivenMin, type Route, type RouteFields} from '@domain/route';
@@ -30,7 +30,7 @@ function omitUnchangedFields(fields: Partial<RouteFields>, route: Route | undefi
 
 function createReturnStop(start: Place): RouteStop {
   const [name = start.address] = start.address.split(',');
-  return createPlaceStop(generateId(), 'waypoint', {...start, name});
+  return createPlaceStop(generateUuid(), 'waypoint', {...start, name});
 }
 
 /** Merges the user's unsaved changes with `route`, or with the defaults of a new route. */
