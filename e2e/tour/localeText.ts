@@ -29,7 +29,9 @@ function readVocabulary(locale) {
 
 function convertToPattern(template) {
   const literals = template.split(PLACEHOLDER).map(text => text.replace(/[.*+?^$()|[\]\\]/g, '\\$&'));
-  return literals.join('.+').replace(/\s/g, '\\s');
+  const pattern = literals.join('.+').replace(/\s/g, '\\s');
+  // Greek text in capitals has no accents.
+  return pattern.replace(/[άέήίόύώ]/gi, vowel => `[${vowel}${vowel.normalize('NFD')[0]}]`);
 }
 
 /** Returns a function from a key to the source of a regular expression for its text, in any plural form. */

@@ -6,6 +6,9 @@ import type {RoutePlanner} from '../model/useRoutePlanner';
 import {DraggableStopRow} from './DraggableStopRow';
 import {PlannerHeader} from './PlannerHeader';
 
+/** With the default of 30, this short list scrolls as soon as its last fully visible row is lifted. */
+const AUTOSCROLL_THRESHOLD = 12;
+
 interface StopListProps {
   planner: RoutePlanner;
   onSelectStop: (stopId: string) => void;
@@ -41,6 +44,7 @@ export function StopList({planner, onSelectStop}: StopListProps) {
           onPress={() => onSelectStop(item.id)}
         />
       )}
+      autoscrollThreshold={AUTOSCROLL_THRESHOLD}
       onDragEnd={dropStop}
       onScrollOffsetChange={storeScrollOffset}
       containerStyle={styles.container}
