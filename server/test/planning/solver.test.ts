@@ -75,13 +75,11 @@ function findMinCostByBruteForce(instance) {
   );
 }
 
-const smallCases = fc
-  .sample(createInstanceArbitrary(1, 8), 120)
-  .map(instance => ({
-    instance,
-    problem: convertToProblem(instance),
-    minCost: findMinCostByBruteForce(instance),
-  }));
+const smallCases = fc.sample(createInstanceArbitrary(1, 8), 120).map(instance => ({
+  instance,
+  problem: convertToProblem(instance),
+  minCost: findMinCostByBruteForce(instance),
+}));
 
 function expectMinCosts(cases, solve) {
   const costs = cases.map(({instance, problem}) => {
