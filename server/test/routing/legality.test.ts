@@ -4,33 +4,13 @@ import {calculateMatrix} from '../../src/modules/routing/calculateMatrix';
 import {createRoadNetwork} from '../support/roadNetwork';
 import {buildHazmat, CAR, TRUCK, VAN} from '../support/routeRequest';
 import {setUpTestServer} from '../support/testServer';
+import {createRowBuilder} from './roadRows';
 import {setUpRouteClient} from './routeClient';
 
 const NIGHT = '2027-01-12T23:00:00+01:00';
-const ROW_SPACING_M = 4000;
 
 const network = createRoadNetwork();
-let rowCount = 0;
-
-/** Adds a road from x = 0 to 5000 whose part from 2000 to 3000 has `tags`, and a detour around that part. */
-function addRow(tags, {hasDetour = true} = {}) {
-  const y = rowCount++ * ROW_SPACING_M;
-  const addWay = (name, positions, wayTags) =>
-    network.addWay(
-      name,
-      positions.map(([x, offsetY = 0]) => [x, y + offsetY]),
-      wayTags,
-    );
-  const westWayId = addWay('west', [[0], [500], [1000]]);
-  const approachWayId = addWay('approach', [[1000], [2000]]);
-  addWay('direct', [[2000], [2500], [3000]], tags);
-  addWay('east', [[3000], [4000], [5000]]);
-  if (hasDetour) addWay('detour', [[1000], [1000, 1200], [4000, 1200], [4000]]);
-
-  const getPoint = (x, offsetY = 0) => network.getPoint(x, y + offsetY);
-  const addNode = (x, nodeTags) => network.addNode(x, y, nodeTags);
-  return {addWay, addNode, getPoint, westWayId, approachWayId, stops: [getPoint(100), getPoint(4900)]};
-}
+const addRow = createRowBuilder(network);
 
 const lowBridge = addRow({maxheight: '2.2'});
 const exactBridge = addRow({maxheight: '4.2'});
@@ -39,15 +19,9 @@ const axleLimit = addRow({maxaxles: '3'});
 const nightBan = addRow({'hgv:conditional': 'no @ (22:00-06:00)'});
 const nightWeightLimit = addRow({'maxweight:conditional': '7.5 @ (22:00-06:00)'});
 const waterZone = addRow({'hazmat:water': 'no'});
-const advisoryZone = addRow({'hazmat:water': 'permissive'});
 const accessOnly = addRow({hgv: 'destination'});
-const onlyAccess = addRow({hgv: 'destination'}, {hasDetour: false});
 const onlyLowBridge = addRow({maxheight: '3.5'}, {hasDetour: false});
 const onlyAxleLimit = addRow({maxaxles: '3'}, {hasDetour: false});
-const ferry = addRow(
-  {highway: '', route: 'ferry', motor_vehicle: 'yes', duration: '00:20'},
-  {hasDetour: false},
-);
 const tunnels = Object.fromEntries(
   TUNNEL_CATEGORIES.map(category => [category, addRow({tunnel: 'yes', 'hazmat:adr_tunnel_cat': category})]),
 );
@@ -83,8 +57,6 @@ const {postRoute, getRoute} = setUpRouteClient(server);
 
 const getWayNames = async (stops, overrides) =>
   network.listWayNames((await getRoute(stops, overrides)).polyline);
-const getHazardTypes = async (stops, overrides) =>
-  (await getRoute(stops, overrides)).hazards.map(({type}) => type);
 
 describe('limits and bans', () => {
   it('routes a 2.6 m van around a 2.2 m bridge', async () => {
@@ -267,57 +239,5 @@ describe('calculateMatrix', () => {
     });
 
     expect(durationsMin.flat()).not.toContain(null);
-  });
-});
-
-describe('hazards', () => {
-  it('reports a tight clearance with its position and limit', async () => {
-    const {hazards} = await getRoute(exactBridge.stops);
-
-    expect(hazards).toEqual([
-      {
-        type: 'clearance',
-        limitKind: 'height',
-        limit: 4.2,
-        offsetM: expect.closeTo(1900, -1),
-        lengthM: expect.closeTo(1000, -1),
-      },
-    ]);
-  });
-
-  it('does not report a clearance that is ample', async () => {
-    expect(await getHazardTypes(exactBridge.stops, {vehicle: VAN})).toEqual([]);
-  });
-
-  it('reports a tunnel with its category and extent', async () => {
-    const {hazards} = await getRoute(tunnels.D.stops);
-
-    expect(hazards).toMatchObject([{type: 'tunnel', category: 'D', lengthM: expect.closeTo(1000, -2)}]);
-  });
-
-  it('reports an advisory water zone to a vehicle with dangerous goods', async () => {
-    expect(await getHazardTypes(advisoryZone.stops, buildHazmat('E'))).toEqual(['water_zone']);
-  });
-
-  it('reports an access-only road that is the only access', async () => {
-    expect(await getHazardTypes(onlyAccess.stops)).toEqual(['access_only']);
-  });
-
-  it('reports a night ban on a route by day', async () => {
-    expect(await getHazardTypes(nightBan.stops)).toEqual(['time_ban']);
-  });
-
-  it('does not report a night ban for trucks to a van', async () => {
-    expect(await getHazardTypes(nightBan.stops, {vehicle: VAN})).toEqual([]);
-  });
-
-  it('reports a ferry', async () => {
-    expect(await getHazardTypes(ferry.stops)).toContain('ferry');
-  });
-
-  it('reports the U-turn after a stop in a dead end', async () => {
-    const stops = [onlyLowBridge.getPoint(100), onlyLowBridge.getPoint(1500), onlyLowBridge.getPoint(100)];
-
-    expect(await getHazardTypes(stops)).toEqual(['u_turn']);
   });
 });
