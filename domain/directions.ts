@@ -94,6 +94,14 @@ export interface DrivingBan {
   timeZone: string;
 }
 
+/** One period in which a section of the route is closed to the vehicle. */
+export interface TimedBan extends Pick<DrivingBan, 'startsAt' | 'endsAt' | 'timeZone'> {
+  offsetM: number;
+  lengthM: number;
+  /** Null for a ban that is signposted on the road. */
+  nationalRule: Pick<DrivingBan, 'country' | 'reason'> | null;
+}
+
 export interface Directions {
   /** Encoded with precision 6. */
   polyline: string;
@@ -109,6 +117,8 @@ export interface Directions {
   hazards: Hazard[];
   speedLimits: SpeedLimit[];
   drivingBans: DrivingBan[];
+  /** The periods around the planned passage, with which the phone checks another time. Omitted when none exists. */
+  timedBans?: TimedBan[];
   hasLiveTraffic: boolean;
   legs: Leg[];
 }
