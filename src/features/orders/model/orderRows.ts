@@ -1,7 +1,7 @@
 import {ORDER_STATUSES, type Order} from '@domain/order';
+import {createOrderMatcher} from '@domain/orderSearch';
 import type {RouteRecord} from '@domain/route';
 import {MAX_ROUTE_STOP_COUNT} from '@domain/routeRules';
-import {createOrderMatcher} from '@/entities/order/model/orderSearch';
 import {getCachedDayIndex} from './cachedDayIndex';
 
 export const ORDER_FILTERS = ['all', ...ORDER_STATUSES] as const;

@@ -1,8 +1,8 @@
 import {useMemo, useState} from 'react';
 import {isOrderPlannable, type Order} from '@domain/order';
+import {createOrderMatcher} from '@domain/orderSearch';
 import {getRouteOrderIds} from '@domain/route';
 import type {RouteStop} from '@domain/stop';
-import {createOrderMatcher} from '@/entities/order/model/orderSearch';
 import {useOrders} from '@/entities/order/model/useOrders';
 
 /** An order without a window sorts last. */

@@ -1,9 +1,9 @@
-import type {Order} from '@domain/order';
-import {normalizeSearchText, splitSearchWords} from '@domain/searchText';
+import type {Order} from './order';
+import {normalizeSearchText, splitSearchWords} from './searchText';
 
 const searchTextByOrder = new WeakMap<Order, string>();
 
-function getSearchText(order: Order): string {
+export function getOrderSearchText(order: Order): string {
   let text = searchTextByOrder.get(order);
   if (text === undefined) {
     const {customer, pickup, delivery, unNumber, barcodes, notes} = order;
@@ -24,5 +24,5 @@ function getSearchText(order: Order): string {
 /** Returns a predicate that accepts the orders in which every word of `query` occurs. */
 export function createOrderMatcher(query: string): (order: Order) => boolean {
   const words = splitSearchWords(query);
-  return order => words.every(word => getSearchText(order).includes(word));
+  return order => words.every(word => getOrderSearchText(order).includes(word));
 }
