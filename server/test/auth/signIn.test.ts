@@ -72,6 +72,16 @@ describe('POST /auth/sign-in', () => {
     expect((await postCredentials(user.email, TEST_PASSWORD)).status).toBe(200);
   });
 
+  it('accepts more parallel sign-ins than the limit of failures', async () => {
+    const {user} = await server.createMember();
+
+    const responses = await Promise.all(
+      Array.from({length: 16}, () => postCredentials(user.email, TEST_PASSWORD)),
+    );
+
+    expect(responses.map(response => response.status)).not.toContain(429);
+  });
+
   it('logs neither the password nor the token', async () => {
     const {user} = await server.createMember();
 

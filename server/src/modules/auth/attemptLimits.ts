@@ -1,5 +1,6 @@
 import type {Dependencies} from '../../dependencies';
 import {consumeRateLimit, refundRateLimit, type RateLimit} from '../../http/rateLimit';
+import {createKeyedQueue} from '../../keyedQueue';
 
 /** The maximum attempt counts within `windowMs`. */
 export interface AttemptLimits {
@@ -14,6 +15,9 @@ interface Attempt {
   subject: string;
   ipAddress: string;
 }
+
+// An attempt counts while it runs, so this stays below every limit. Otherwise correct attempts could exceed one.
+const verificationQueue = createKeyedQueue(4);
 
 function listCounters(
   {name, perSubject, perIpAddress, windowMs}: AttemptLimits,
@@ -35,14 +39,16 @@ export async function consumeAttempt(
 }
 
 /** Counts `attempt` only if `verify` throws. It counts first and refunds later, so parallel guesses are limited too. */
-export async function limitFailures<Result>(
+export function limitFailures<Result>(
   dependencies: Dependencies,
   limits: AttemptLimits,
   attempt: Attempt,
   verify: () => Promise<Result>,
 ): Promise<Result> {
-  await consumeAttempt(dependencies, limits, attempt);
-  const result = await verify();
-  for (const [limit, key] of listCounters(limits, attempt)) await refundRateLimit(dependencies, limit, key);
-  return result;
+  return verificationQueue.runTask(attempt.ipAddress, async () => {
+    await consumeAttempt(dependencies, limits, attempt);
+    const result = await verify();
+    for (const [limit, key] of listCounters(limits, attempt)) await refundRateLimit(dependencies, limit, key);
+    return result;
+  });
 }
