@@ -1,16 +1,10 @@
-import {readFileSync} from 'node:fs';
 import {expect, test} from './support/fixtures';
 import {visitAccountScreens, visitRootScreens} from './tour/accountScreens';
 import {startTour} from './tour/createTour';
 import {visitDrivingScreens} from './tour/drivingScreens';
 import {createUntranslatedTextFilter, readScreenTexts} from './tour/localeText';
 import {visitPlanningScreens} from './tour/planningScreens';
-
-/** Reads the keys of `ScreenParams` from its source, because a type does not exist at run time. */
-function readScreenNames() {
-  const source = readFileSync(new URL('../src/shared/navigation/screenParams.ts', import.meta.url), 'utf8');
-  return new Set(source.match(/(?<=^ {2})[A-Z]\w+(?=:)/gm));
-}
+import {readScreenNames} from './tour/screenNames';
 
 test('acceptance check 10, language switch: every screen is in Polish without a restart', async ({
   app,

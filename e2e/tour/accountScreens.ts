@@ -47,7 +47,7 @@ async function confirmEmail(tour, email, stateName) {
 async function visitSignInScreens(tour) {
   await tour.visitScreen('SignIn');
   await tour.pressButton('auth.signIn');
-  await tour.visitScreen('SignIn', 'error');
+  await tour.visitScreen('SignIn', 'invalid');
 
   await tour.pressButton('auth.forgotPassword');
   await confirmEmail(tour, NEW_USER.email, 'password-reset');

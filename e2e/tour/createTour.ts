@@ -26,7 +26,7 @@ export function createTour({app, page}, locale, onVisit) {
     async visitScreen(screenName, stateName = 'default') {
       // React Navigation sets the document's title to the name of the current screen.
       await expect(page).toHaveTitle(screenName);
-      if (stateName !== 'loading')
+      if (!stateName.endsWith('loading'))
         await expect(page.getByRole('progressbar', {name: getLabel('common.loading')})).toHaveCount(0);
       await onVisit(screenName, stateName);
     },

@@ -47,7 +47,7 @@ async function deliverPaint(tour) {
   await tour.visitScreen('StopDetail', 'delivery');
   await tour.pressButton('stopDetail.complete.delivery');
   await tour.pressButton('pod.confirm');
-  await tour.visitScreen('PodCapture', 'error');
+  await tour.visitScreen('PodCapture', 'invalid');
 
   await drawSignature(tour.page, tour.getLabel('pod.signaturePad'));
   await tour.fillField('pod.signedBy', 'K. Brandt');

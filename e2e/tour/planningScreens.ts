@@ -46,7 +46,7 @@ async function visitOrderScreens(tour) {
 
   await tour.pressButton('orders.add');
   await tour.pressButton('common.save');
-  await tour.visitScreen('OrderEditor', 'error');
+  await tour.visitScreen('OrderEditor', 'invalid');
   await tour.goBack();
 }
 
