@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import {describe, expect, it} from 'vitest';
-import {getEasterSundayMs} from '../../src/modules/driving-bans/banDays';
+import {getEasterSundayMs, getOrthodoxEasterSundayMs} from '../../src/modules/driving-bans/banDays';
 import {BANS_BY_COUNTRY} from '../../src/modules/driving-bans/banRules';
 import {findDrivingBans} from '../../src/modules/driving-bans/findDrivingBans';
-import {buildSegments, RIGID_TRUCK, TRUCK, VAN} from '../tolls/segments';
+import {buildSegments, reverseRoad, RIGID_TRUCK, TRUCK, VAN} from '../tolls/segments';
 
 const SUNDAY_AFTERNOON = '2027-01-17T14:00+01:00';
 const CITIES = {
@@ -44,6 +44,11 @@ describe('hours', () => {
     ['DE', 'public_holiday', '2027-05-06T00:00+02:00', '2027-05-06T22:00+02:00'],
     ['SI', 'public_holiday', '2027-03-26T14:00+01:00', '2027-03-26T22:00+01:00'],
     ['PL', 'public_holiday', '2027-11-10T18:00+01:00', '2027-11-10T22:00+01:00'],
+    ['PL', 'weekend', '2028-06-23T18:00+02:00', '2028-06-23T22:00+02:00'],
+    ['PL', 'weekend', '2028-09-03T08:00+02:00', '2028-09-03T22:00+02:00'],
+    ['HU', 'public_holiday', '2027-08-20T08:00+02:00', '2027-08-22T22:00+02:00'],
+    ['HU', 'public_holiday', '2027-12-23T22:00+01:00', '2027-12-26T22:00+01:00'],
+    ['SK', 'public_holiday', '2027-05-01T09:00+02:00', '2027-05-01T19:00+02:00'],
     ['AT', 'night', '2027-01-12T22:00+01:00', '2027-01-13T05:00+01:00'],
     ['LI', 'night', '2027-01-12T22:00+01:00', '2027-01-13T05:00+01:00'],
   ])('finds the %s %s ban from %s to %s', (country, reason, startsAt, endsAt) => {
@@ -66,10 +71,14 @@ describe('hours', () => {
     ]);
   });
 
-  it('uses Eastern European time in Romania', () => {
-    expect(getBans(TRUCK, {country: 'RO', at: '2027-12-01T12:00Z', tags: {ref: 'A2'}})).toMatchObject([
-      {startsAt: toInstant('2027-12-01T06:00+02:00')},
-    ]);
+  it.each([
+    ['Orthodox Good Friday', 'RO', 'A2', '2027-04-30T06:00+03:00'],
+    ['the eve of a holiday', 'RO', 'A2', '2027-05-31T16:00+03:00'],
+    ['Good Friday', 'HR', 'D8', '2027-03-26T15:00+01:00'],
+    ['the Friday before a holiday on a Monday', 'HR', 'D8', '2027-10-29T15:00+02:00'],
+    ['the Sunday after a holiday on a Saturday', 'HR', 'D8', '2027-05-02T12:00+02:00'],
+  ])('finds the ban on %s in %s on the %s from %s', (_description, country, ref, at) => {
+    expect(getBans(TRUCK, {country, at, tags: {ref}})).toMatchObject([{startsAt: toInstant(at)}]);
   });
 
   it('joins a Sunday and the following holiday', () => {
@@ -98,10 +107,10 @@ describe('vehicles', () => {
     );
   });
 
-  it('bans a light truck with a trailer in Germany', () => {
+  it.each(['DE', 'CZ'])('bans a light truck with a trailer in %s', country => {
     const combination = {...TRUCK, grossWeightT: 7, lengthM: 13};
 
-    expect(getBans(combination, {country: 'DE', at: SUNDAY_AFTERNOON})).toHaveLength(1);
+    expect(getBans(combination, {country, at: SUNDAY_AFTERNOON})).toHaveLength(1);
   });
 
   it('does not ban a van', () => {
@@ -152,6 +161,29 @@ describe('scope', () => {
     },
   );
 
+  it.each([
+    ['southbound', '2027-03-20', 1],
+    ['northbound', '2027-03-20', 0],
+    ['northbound', '2027-03-06', 1],
+    ['northbound', '2027-03-05', 0],
+  ])('finds on the Brenner motorway %s in the morning of %s %i bans', (direction, date, expectedCount) => {
+    const road = {
+      country: 'AT',
+      tags: {ref: 'A13'},
+      from: [47.04, 11.485],
+      to: [47.01, 11.5],
+      at: `${date}T09:00Z`,
+    };
+
+    expect(getBans(TRUCK, direction === 'southbound' ? road : reverseRoad(road))).toHaveLength(expectedCount);
+  });
+
+  it('bans transit through Luxembourg to Germany on 15 August', () => {
+    const roads = ['BE', 'LU', 'DE'].map(country => ({country, at: '2028-08-15T12:00Z'}));
+
+    expect(getBans(TRUCK, ...roads)).toMatchObject([{country: 'LU'}]);
+  });
+
   it('has no Swiss ban on 26 December when Christmas Day is a Monday', () => {
     expect(getBans(TRUCK, {country: 'CH', at: '2028-12-26T12:00Z'})).toEqual([]);
   });
@@ -161,6 +193,13 @@ it.each(['2008-03-23', '2025-04-20', '2027-03-28', '2038-04-25', '2049-04-18', '
   'calculates Easter Sunday %s',
   date => {
     expect(getEasterSundayMs(Number(date.slice(0, 4)))).toBe(Date.parse(date));
+  },
+);
+
+it.each(['2025-04-20', '2026-04-12', '2027-05-02', '2028-04-16'])(
+  'calculates Orthodox Easter Sunday %s',
+  date => {
+    expect(getOrthodoxEasterSundayMs(Number(date.slice(0, 4)))).toBe(Date.parse(date));
   },
 );
 

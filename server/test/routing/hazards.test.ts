@@ -10,6 +10,9 @@ const addRow = createRowBuilder(network);
 
 const exactBridge = addRow({maxheight: '4.2'});
 const nightBan = addRow({'hgv:conditional': 'no @ (22:00-06:00)'});
+const exemptNightBan = addRow({'hgv:conditional': 'destination @ (22:00-06:00)'});
+const seasonalBan = addRow({'hgv:conditional': 'no @ (Jan 14-Mar 31)'});
+const holidayBan = addRow({'hgv:conditional': 'no @ PH'});
 const advisoryZone = addRow({'hazmat:water': 'permissive'});
 const onlyAccess = addRow({hgv: 'destination'}, {hasDetour: false});
 const onlyLowBridge = addRow({maxheight: '3.5'}, {hasDetour: false});
@@ -74,5 +77,49 @@ describe('hazards', () => {
     const stops = [onlyLowBridge.getPoint(100), onlyLowBridge.getPoint(1500), onlyLowBridge.getPoint(100)];
 
     expect(await getHazardTypes(stops)).toEqual(['u_turn']);
+  });
+});
+
+describe('timedBans', () => {
+  async function listSignpostedBans(stops, departAt = '2027-01-12T12:00:00+01:00') {
+    const {timedBans = []} = await getRoute(stops, {departAt});
+    return timedBans.filter(ban => !ban.nationalRule);
+  }
+
+  it('has one entry for each night from one day before the passage to three days after it', async () => {
+    expect(await listSignpostedBans(nightBan.stops)).toEqual(
+      [11, 12, 13, 14].map(day => ({
+        offsetM: expect.closeTo(1900, -1),
+        lengthM: expect.closeTo(1000, -1),
+        startsAt: `2027-01-${day}T21:00:00.000Z`,
+        endsAt: `2027-01-${day + 1}T05:00:00.000Z`,
+        timeZone: 'Europe/Berlin',
+        nationalRule: null,
+      })),
+    );
+  });
+
+  it('has the real end of a ban that lasts for months', async () => {
+    expect(await listSignpostedBans(seasonalBan.stops)).toMatchObject([{endsAt: '2027-03-31T22:00:00.000Z'}]);
+  });
+
+  it('resolves PH to a holiday of the road’s country', async () => {
+    const bans = await listSignpostedBans(holidayBan.stops, '2028-10-02T12:00:00+02:00');
+
+    expect(bans).toMatchObject([{startsAt: '2028-10-02T22:00:00.000Z'}]);
+  });
+
+  it('omits a destination-exempt ban on the road of a stop', async () => {
+    expect(await listSignpostedBans([exemptNightBan.getPoint(100), exemptNightBan.getPoint(2700)])).toEqual(
+      [],
+    );
+  });
+
+  it('has the national Sunday ban on a route planned for Friday', async () => {
+    const {timedBans} = await getRoute(tunnel.stops, {departAt: '2027-01-15T12:00:00+01:00'});
+
+    expect(timedBans).toMatchObject([
+      {offsetM: 0, startsAt: '2027-01-16T23:00:00.000Z', nationalRule: {country: 'DE', reason: 'weekend'}},
+    ]);
   });
 });

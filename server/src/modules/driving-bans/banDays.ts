@@ -1,12 +1,28 @@
 import {z} from 'zod';
 import {getItem} from '@domain/arrays';
 import {DAY_MS} from '@domain/time';
-import {formatMonthDay} from '../tolls/calendar';
+import {countryCodeSchema} from '../tolls/tariffSchema';
+import holidays from './data/holidays.json';
 
-const WEEKDAYS = ['sunday', 'monday', 'tuesday', 'wednesday', 'thursday', 'friday', 'saturday'];
+export const WEEKDAYS = ['sunday', 'monday', 'tuesday', 'wednesday', 'thursday', 'friday', 'saturday'];
 
-/** A weekday, a date as `MM-DD`, or a number of days from Easter Sunday, such as `easter-2` or `easter+0`. */
-export const dayNameSchema = z.union([z.enum(WEEKDAYS), z.string().regex(/^(\d\d-\d\d|easter[+-]\d+)$/)]);
+/** A date as `MM-DD`, or a number of days from Easter Sunday, such as `easter-2` or `orthodox_easter+1`. */
+const annualDaySchema = z.string().regex(/^(\d\d-\d\d|(orthodox_)?easter[+-]\d+)$/);
+
+/** Also a weekday, `holiday`, a date as `YYYY-MM-DD`, or an inclusive interval of two such dates with a slash. */
+export const daySelectorSchema = z.union([
+  annualDaySchema,
+  z.enum([...WEEKDAYS, 'holiday']),
+  z.string().regex(/^\d{4}-\d\d-\d\d(\/\d{4}-\d\d-\d\d)?$/),
+]);
+
+const HOLIDAYS_BY_COUNTRY = z.record(countryCodeSchema, z.array(annualDaySchema)).parse(holidays.countries);
+// From 1900 to 2099.
+const JULIAN_CALENDAR_LAG_DAYS = 13;
+
+function getFollowingSundayMs(dayMs: number): number {
+  return dayMs + (WEEKDAYS.length - new Date(dayMs).getUTCDay()) * DAY_MS;
+}
 
 /** Lichtenberg's form of Gauss's formula for the Gregorian calendar. */
 export function getEasterSundayMs(year: number): number {
@@ -16,17 +32,36 @@ export function getEasterSundayMs(year: number): number {
   const lunarCycleYear = year % 19;
   const moonOffset = (19 * lunarCycleYear + lunarCorrection) % 30;
   const fullMoonMarchDay = 21 + moonOffset - Math.floor((moonOffset + Math.floor(lunarCycleYear / 11)) / 29);
-  const fullMoon = new Date(Date.UTC(year, 2, fullMoonMarchDay));
-  return fullMoon.getTime() + (WEEKDAYS.length - fullMoon.getUTCDay()) * DAY_MS;
+  return getFollowingSundayMs(Date.UTC(year, 2, fullMoonMarchDay));
 }
 
-/** Returns every name by which a rule can refer to the local day that starts at `dayMs`. */
-export function getDayNames(dayMs: number): string[] {
+/** Gauss's formula for the Julian calendar. */
+export function getOrthodoxEasterSundayMs(year: number): number {
+  const fullMoonMarchDay = 21 + ((19 * (year % 19) + 15) % 30);
+  return getFollowingSundayMs(Date.UTC(year, 2, fullMoonMarchDay + JULIAN_CALENDAR_LAG_DAYS));
+}
+
+/** Returns whether any of `selectors` denotes a given day. */
+export type DayMatcher = (selectors: readonly string[]) => boolean;
+
+/** `dayMs` is the start of a local day in `country`. */
+export function createDayMatcher(dayMs: number, country: string): DayMatcher {
   const date = new Date(dayMs);
-  const easterOffset = (dayMs - getEasterSundayMs(date.getUTCFullYear())) / DAY_MS;
-  return [
+  const isoDate = date.toISOString().slice(0, 'YYYY-MM-DD'.length);
+  const formatOffsetFrom = (sundayMs: number) =>
+    `${dayMs < sundayMs ? '' : '+'}${(dayMs - sundayMs) / DAY_MS}`;
+  const names = [
     getItem(WEEKDAYS, date.getUTCDay()),
-    formatMonthDay(dayMs),
-    `easter${easterOffset < 0 ? '' : '+'}${easterOffset}`,
+    isoDate,
+    isoDate.slice('YYYY-'.length),
+    `easter${formatOffsetFrom(getEasterSundayMs(date.getUTCFullYear()))}`,
+    `orthodox_easter${formatOffsetFrom(getOrthodoxEasterSundayMs(date.getUTCFullYear()))}`,
   ];
+  if (HOLIDAYS_BY_COUNTRY[country]?.some(holiday => names.includes(holiday))) names.push('holiday');
+
+  return selectors =>
+    selectors.some(selector => {
+      const [firstDate = '', lastDate] = selector.split('/');
+      return lastDate ? isoDate >= firstDate && isoDate <= lastDate : names.includes(selector);
+    });
 }

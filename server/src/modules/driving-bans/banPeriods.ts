@@ -1,8 +1,9 @@
 import type {DrivingBan} from '@domain/directions';
 import {DAY_MS} from '@domain/time';
 import {getStartOfDayMs, isInSeason} from '../tolls/calendar';
-import {getDayNames} from './banDays';
+import {createDayMatcher} from './banDays';
 import type {BanRule} from './banRules';
+import type {TimeSpan} from './passageSpan';
 
 /** Exceeds the longest chain of Sundays and holidays, so that a merged period has its real start and end. */
 const SEARCH_MARGIN_MS = 4 * DAY_MS;
@@ -14,11 +15,11 @@ export interface BanPeriod {
   endMs: number;
 }
 
-function listPeriodsOfDay(rules: readonly BanRule[], dayMs: number): BanPeriod[] {
-  const dayNames = getDayNames(dayMs);
-  const includesDay = (days: string[]) => days.some(day => dayNames.includes(day));
+function listPeriodsOfDay(rules: readonly BanRule[], country: string, dayMs: number): BanPeriod[] {
+  const includesDay = createDayMatcher(dayMs, country);
   return rules
-    .filter(({days, exceptDays}) => (!days || includesDay(days)) && !includesDay(exceptDays))
+    .filter(({days}) => !days || includesDay(days))
+    .filter(({weekdays, exceptDays}) => includesDay(weekdays) && !includesDay(exceptDays))
     .filter(({season}) => !season || isInSeason(dayMs, season))
     .map(({reason, hours, dayOffsets}) => ({
       reason,
@@ -42,17 +43,21 @@ function mergePeriods(periods: readonly BanPeriod[]): BanPeriod[] {
 }
 
 /**
- * Returns the periods around the local times `firstMs` to `lastMs`. Adjoining weekend and holiday bans form one
- * period. Night bans stay separate, because their exemptions differ.
+ * Returns the periods that overlap the local times `firstMs` to `lastMs`. Adjoining weekend and holiday bans form
+ * one period. Night bans stay separate, because their exemptions differ.
  */
-export function listBanPeriods(rules: readonly BanRule[], firstMs: number, lastMs: number): BanPeriod[] {
+export function listBanPeriods(
+  rules: readonly BanRule[],
+  country: string,
+  {firstMs, lastMs}: TimeSpan,
+): BanPeriod[] {
   const periods: BanPeriod[] = [];
   const firstDayMs = getStartOfDayMs(firstMs - SEARCH_MARGIN_MS);
   for (let dayMs = firstDayMs; dayMs <= lastMs + SEARCH_MARGIN_MS; dayMs += DAY_MS) {
-    periods.push(...listPeriodsOfDay(rules, dayMs));
+    periods.push(...listPeriodsOfDay(rules, country, dayMs));
   }
   return [
     ...mergePeriods(periods.filter(period => period.reason !== 'night')),
     ...periods.filter(period => period.reason === 'night'),
-  ];
+  ].filter(({startMs, endMs}) => startMs <= lastMs && endMs > firstMs);
 }

@@ -3,18 +3,20 @@ import {DRIVING_BAN_REASONS} from '@domain/directions';
 import {EMISSION_CLASSES} from '@domain/vehicle';
 import {timeZoneSchema} from '../../http/schemas';
 import {hoursSchema, seasonSchema} from '../tolls/calendar';
-import {roadRuleSchema, validateRoadIds} from '../tolls/roadRules';
+import {pointSchema, roadRuleSchema, validateRoadIds} from '../tolls/roadRules';
 import {countryCodeSchema} from '../tolls/tariffSchema';
-import {dayNameSchema} from './banDays';
+import {daySelectorSchema, WEEKDAYS} from './banDays';
 import drivingBans from './data/drivingBans.json';
 
-const dayOffsetSchema = z.int().min(-1).max(1);
+const dayOffsetSchema = z.int().min(-3).max(2);
 
 const banRuleSchema = z.strictObject({
   reason: z.enum(DRIVING_BAN_REASONS),
   /** Omitted for a daily ban. */
-  days: z.array(dayNameSchema).optional(),
-  exceptDays: z.array(dayNameSchema).default([]),
+  days: z.array(daySelectorSchema).optional(),
+  /** Restricts `days` to those that fall on one of these. */
+  weekdays: z.array(z.enum(WEEKDAYS)).default(WEEKDAYS),
+  exceptDays: z.array(daySelectorSchema).default([]),
   season: seasonSchema.optional(),
   hours: hoursSchema,
   /** The days on which `hours` start and end, relative to the listed day. */
@@ -24,6 +26,8 @@ const banRuleSchema = z.strictObject({
   aboveLengthM: z.number().positive().optional(),
   roads: z.array(z.string()).optional(),
   isMotorwayOnly: z.boolean().default(false),
+  /** Restricts the rule to the direction of travel that approaches this point. */
+  towards: pointSchema.optional(),
   /** Restricts the rule to routes that cross the country and leave it for this one. */
   transitTo: countryCodeSchema.optional(),
 });
@@ -43,6 +47,7 @@ const countryBansSchema = z
 
 const banFileSchema = z.strictObject({
   checkedOn: z.iso.date(),
+  source: z.string().min(1),
   countries: z.record(countryCodeSchema, countryBansSchema),
 });
 

@@ -116,6 +116,11 @@ const drivingBanSchema = z.object({
   timeZone: z.string(),
 });
 
+const timedBanSchema = extentSchema.extend({
+  ...drivingBanSchema.pick({startsAt: true, endsAt: true, timeZone: true}).shape,
+  nationalRule: drivingBanSchema.pick({country: true, reason: true}).nullable(),
+});
+
 const directionsShape = {
   polyline: z.string(),
   startGapM: z.number().describe('From the requested start to the polyline. The way there is not verified'),
@@ -126,6 +131,10 @@ const directionsShape = {
   hazards: z.array(hazardSchema),
   speedLimits: z.array(z.object({offsetM: z.number(), limitKmh: z.number().nullable()})),
   drivingBans: z.array(drivingBanSchema),
+  timedBans: z
+    .array(timedBanSchema)
+    .optional()
+    .describe('From one day before the planned passage to three days after it'),
   hasLiveTraffic: z.boolean(),
   legs: z.array(legSchema),
 };

@@ -1,7 +1,7 @@
 // A local time is the reading of a wall clock, counted in milliseconds from 1970-01-01 00:00 on that clock.
 import {LRUCache} from 'lru-cache';
 import {z} from 'zod';
-import {DAY_MS, HOUR_MS} from '@domain/time';
+import {DAY_MS, formatInstant, HOUR_MS, type Instant} from '@domain/time';
 import {getUtcOffsetMs} from '@domain/timeZone';
 
 /** Parses `HH:MM` to milliseconds since midnight. */
@@ -34,16 +34,19 @@ export function createLocalTimeConverter(timeZone: string): (epochMs: number) =>
   };
 }
 
+/** A local time that a change of the clocks repeats resolves to its second occurrence. */
+export function convertToInstant(localTimeMs: number, timeZone: string): Instant {
+  const getLocalTimeMs = createLocalTimeConverter(timeZone);
+  const getOffsetMs = (epochMs: number) => getLocalTimeMs(epochMs) - epochMs;
+  return formatInstant(localTimeMs - getOffsetMs(localTimeMs - getOffsetMs(localTimeMs)));
+}
+
 export function getStartOfDayMs(localTimeMs: number): number {
   return Math.floor(localTimeMs / DAY_MS) * DAY_MS;
 }
 
-export function formatMonthDay(localTimeMs: number): string {
-  return new Date(localTimeMs).toISOString().slice(5, 10);
-}
-
 export function isInSeason(localTimeMs: number, [firstDay, lastDay]: [string, string]): boolean {
-  const day = formatMonthDay(localTimeMs);
+  const day = new Date(localTimeMs).toISOString().slice('YYYY-'.length, 'YYYY-MM-DD'.length);
   return firstDay <= lastDay ? day >= firstDay && day <= lastDay : day >= firstDay || day <= lastDay;
 }
 

@@ -3,7 +3,7 @@ import {getLastItem} from '@domain/arrays';
 import {interpolatePoint, projectOntoSegment, type LatLon} from '@domain/geometry';
 import type {RoadClass, RoadSegment} from '../routing/roadSegment';
 
-const pointSchema = z
+export const pointSchema = z
   .tuple([z.number().min(-90).max(90), z.number().min(-180).max(180)])
   .transform(([lat, lon]): LatLon => ({lat, lon}));
 

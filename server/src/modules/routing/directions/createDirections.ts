@@ -4,7 +4,7 @@ import {getDistanceM, getTurnAngleDeg, type LatLon} from '@domain/geometry';
 import {getBearingAtOffsetDeg} from '@domain/measuredLine';
 import {encodePolyline} from '@domain/polyline';
 import {sumKnownTolls} from '@domain/toll';
-import {findDrivingBans} from '../../driving-bans/findDrivingBans';
+import {findDrivingBans, findNationalTimedBans} from '../../driving-bans/findDrivingBans';
 import {calculateTolls} from '../../tolls/calculateTolls';
 import {getLocalTime} from '../leg/localTime';
 import {getLegDurationS, getRoadSegments, type RouteLeg} from '../leg/routeLeg';
@@ -12,6 +12,7 @@ import type {PathEdge} from '../path/roadPath';
 import {isWithinPeriod} from '../restrictions/timePeriod';
 import type {RoutingContext} from '../routingContext';
 import {findBorders, findLegHazards} from './findHazards';
+import {findLegTimedBans} from './findTimedBans';
 
 interface PositionedLeg {
   leg: RouteLeg;
@@ -102,6 +103,10 @@ export function createDirections(
     ...findBorders(segments),
     ...tollStarts,
   ];
+  const timedBans = [
+    ...positionedLegs.flatMap(({leg, offsetM}) => shiftOffsets(findLegTimedBans(leg, context), offsetM)),
+    ...findNationalTimedBans(segments, context.vehicle),
+  ];
 
   return {
     polyline: encodePolyline(points),
@@ -113,6 +118,7 @@ export function createDirections(
     hazards: hazards.sort((left, right) => left.offsetM - right.offsetM),
     speedLimits: listSpeedLimits(positionedLegs),
     drivingBans: findDrivingBans(segments, context.vehicle),
+    ...(timedBans.length > 0 && {timedBans}),
     hasLiveTraffic: context.traffic.isLive,
     legs,
   };
