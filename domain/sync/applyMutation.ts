@@ -21,9 +21,10 @@ function isFinishingActiveRoute({routes}: MutationContext, mutation: Mutation): 
 
 /** An expired team can still upload what was captured before the expiry, and finish a route that was under way. */
 function requireWritableTeam(context: MutationContext, mutation: Mutation): void {
-  const {trialExpiredAt} = context;
-  if (trialExpiredAt === null || mutation.createdAt <= trialExpiredAt) return;
-  if (!isFinishingActiveRoute(context, mutation))
+  const {trialExpiredAt, isBacklogClosed} = context;
+  if (trialExpiredAt === null) return;
+  const isCapturedInTrial = !isBacklogClosed && mutation.createdAt <= trialExpiredAt;
+  if (!isCapturedInTrial && !isFinishingActiveRoute(context, mutation))
     throw new MutationError('trial_expired', `The team is read-only since trialEndsAt ${trialExpiredAt}`);
 }
 

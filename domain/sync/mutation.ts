@@ -37,6 +37,8 @@ export interface MutationContext {
   actor: Actor;
   /** Null unless the team is read-only. */
   trialExpiredAt: Instant | null;
+  /** The server knows that the phone holds no more work from before `trialExpiredAt`, whatever its clock says. */
+  isBacklogClosed?: boolean;
   orders: OrdersById;
   /** `updatedAt` is the time of the deletion. Only the server keeps deleted orders. */
   deletedOrders: OrdersById;

@@ -1,4 +1,4 @@
-import {HOUR_MS, MINUTE_MS} from '@domain/time';
+import {DAY_MS, HOUR_MS, MINUTE_MS} from '@domain/time';
 import {deleteExpiredRateLimits} from './http/rateLimit';
 import type {Job} from './jobScheduler';
 import {deleteExpiredEmailCodes} from './modules/auth/emailCodes';
@@ -7,6 +7,9 @@ import {fuelPollingJob} from './modules/fuel/prices/pollFuelFeeds';
 import {compactOldPlans} from './modules/routes/compactPlans';
 import {PLAN_RETRY_DELAY_MS, processDuePlanRequests} from './modules/routes/planRequests';
 import {deleteExpiredScans} from './modules/scans/service';
+import {archiveOldRoutes} from './modules/sync/archive';
+import {pruneMutationResults} from './modules/sync/mutationResults';
+import {pruneTombstones} from './modules/sync/pruneTombstones';
 import {trafficPollingJob} from './modules/traffic/pollTrafficFeeds';
 
 export const jobs: Job[] = [
@@ -16,6 +19,9 @@ export const jobs: Job[] = [
   {name: 'deleteExpiredScans', intervalMs: HOUR_MS, run: deleteExpiredScans},
   {name: 'processDuePlanRequests', intervalMs: PLAN_RETRY_DELAY_MS, run: processDuePlanRequests},
   {name: 'compactOldPlans', intervalMs: MINUTE_MS, run: compactOldPlans},
+  {name: 'archiveOldRoutes', intervalMs: 15 * MINUTE_MS, run: archiveOldRoutes},
+  {name: 'pruneTombstones', intervalMs: DAY_MS, run: pruneTombstones},
+  {name: 'pruneMutationResults', intervalMs: DAY_MS, run: pruneMutationResults},
   trafficPollingJob,
   fuelPollingJob,
 ];

@@ -1,7 +1,9 @@
-import {render, screen, within} from '@testing-library/react-native';
+import {act, render, screen, waitFor, within} from '@testing-library/react-native';
 import {Text} from 'react-native';
+import {createErrorResponse} from '@test/fakes/network';
 import {createFakeServices} from '@test/fakes/services';
-import {pressButton} from '@test/renderApp';
+import {pressButton, renderApp} from '@test/renderApp';
+import {listStoredUserIds} from '@/shared/storage/memberStorage';
 import {Button} from '@/shared/ui/Button';
 import {FullScreenModal} from '@/shared/ui/FullScreenModal';
 import {useToast} from '@/shared/ui/ToastProvider';
@@ -46,6 +48,33 @@ describe('after an exception', () => {
     await pressButton('Try again');
 
     expect(screen.getByText('Recovered')).toBeOnTheScreen();
+  });
+});
+
+describe('after the token has been rejected', () => {
+  async function restartWithRejectedToken({isDeleted}) {
+    const {services, network} = await renderApp();
+    screen.unmount();
+    const responses = {
+      'POST /sync': createErrorResponse(401, 'unauthorized'),
+      'GET /account/deletion': {isDeleted},
+    };
+    await renderApp({services, session: null, responses});
+    await waitFor(() => expect(network.getRequests('GET /account/deletion')).toHaveLength(1));
+    await act(async () => undefined);
+    return services;
+  }
+
+  it('erases the data of a deleted account', async () => {
+    const {storage} = await restartWithRejectedToken({isDeleted: true});
+
+    expect(await listStoredUserIds(storage)).toEqual([]);
+  });
+
+  it('keeps the data of an account that still exists', async () => {
+    const {storage} = await restartWithRejectedToken({isDeleted: false});
+
+    expect(await listStoredUserIds(storage)).toHaveLength(1);
   });
 });
 

@@ -37,6 +37,7 @@ import {useTheme} from '@/shared/theme/theme';
 import {ACCOUNT_SCREENS, SIGN_IN_SCREENS, TEAM_SETUP_SCREENS} from './accountScreens';
 import {RootScreenLayout} from './RootScreenLayout';
 import {Stack} from './Stack';
+import {useDeletedAccountCleanup} from './useDeletedAccountCleanup';
 import {useFormerTeamCleanup} from './useFormerTeamCleanup';
 
 export function AppNavigator({initialState}: {initialState?: InitialState}) {
@@ -47,6 +48,7 @@ export function AppNavigator({initialState}: {initialState?: InitialState}) {
   useAccountRefresh();
   useLocaleUpload();
   useFormerTeamCleanup();
+  useDeletedAccountCleanup();
   useEmailCodeLinks(navigationRef);
 
   const theme = useMemo(

@@ -31,6 +31,7 @@ export async function seedAccounts({db, clock}: Dependencies): Promise<void> {
     const {id, displayName} = SEED_USERS[role as Role];
     // A test login may have been deleted and signed up again under another ID.
     await db.execute('DELETE FROM users WHERE email = $1 AND id <> $2', [email, id]);
+    await db.execute('DELETE FROM deleted_users WHERE id = $1', [id]);
     await db.execute(
       `INSERT INTO users (id, email, password_hash, display_name, locale, team_id, role, created_at)
        VALUES ($1, $2, $3, $4, 'en', $5, $6, $7)

@@ -52,6 +52,7 @@ export const OPERATION_TABLE = {
   setLocale: ['account', SUCCESS, SUCCESS, () => ({body: {locale: 'pl'}})],
   changePassword: ['account', SUCCESS, SUCCESS, () => ({body: {...CURRENT_PASSWORD, ...PASSWORD}})],
   deleteAccount: ['account', SUCCESS, '409 last_owner', () => ({body: CURRENT_PASSWORD})],
+  getAccountDeletion: ['public', SUCCESS, SUCCESS, fixture => ({query: getColleagueId(fixture)})],
 
   createTeam: ['withoutTeam', SUCCESS, '409 already_member', () => ({body: NAME})],
   joinTeam: ['withoutTeam', EXPIRED, '409 already_member', ({inviteCode}) => ({body: {inviteCode}})],
@@ -74,6 +75,7 @@ export const OPERATION_TABLE = {
   setDefaultVehicle: ['driver', EXPIRED, NOT_FOUND, fixture => ({body: getVehicleId(fixture)})],
 
   synchronize: ['driver', SUCCESS, SUCCESS, () => buildSyncInput([])],
+  restoreArchivedRoutes: ['driver', SUCCESS, SUCCESS, ({order}) => ({body: {query: order.customer}})],
   uploadPodPhoto: ['driver', SUCCESS, NOT_FOUND, ({pendingPhoto}) => ({params: pendingPhoto, ...IMAGE})],
   getPodPhoto: ['driver', SUCCESS, NOT_FOUND, ({photo}) => ({params: photo})],
   getPodPdf: ['driver', SUCCESS, NOT_FOUND, ({photo}) => ({params: photo, query: {}})],

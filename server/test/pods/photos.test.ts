@@ -10,7 +10,8 @@ import {createImage, createTeamWithPod, fetchPods, JPEG, uploadPhoto} from './po
 
 const server = setUpTestServer();
 
-const fetchMetadata = async (member, photoPath) => sharp((await member.client.get(photoPath).expect(200)).body).metadata();
+const fetchMetadata = async (member, photoPath) =>
+  sharp((await member.client.get(photoPath).expect(200)).body).metadata();
 
 describe('upload', () => {
   it("tells the dispatcher's phone when the last photo has arrived", async () => {
@@ -25,7 +26,11 @@ describe('upload', () => {
   it('re-encodes a photo upright, smaller and without its metadata', async () => {
     const {driver, photoPath} = await createTeamWithPod(server);
 
-    await uploadPhoto(driver, photoPath, await createImage(4000, 3000).withMetadata({orientation: 6}).jpeg().toBuffer());
+    await uploadPhoto(
+      driver,
+      photoPath,
+      await createImage(4000, 3000).withMetadata({orientation: 6}).jpeg().toBuffer(),
+    );
 
     const {width, height, exif} = await fetchMetadata(driver, photoPath);
     expect({width, height, exif}).toEqual({width: 1440, height: 1920, exif: undefined});
@@ -43,7 +48,11 @@ describe('upload', () => {
   it.each([
     ['a file above the size limit', () => Buffer.alloc(MAX_PHOTO_BYTE_COUNT + 1), 'payload_too_large'],
     ['an image above the pixel limit', () => createImage(5001, 5000).jpeg().toBuffer(), 'payload_too_large'],
-    ['an SVG file', () => Buffer.from('<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>'), 'photo_unreadable'],
+    [
+      'an SVG file',
+      () => Buffer.from('<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>'),
+      'photo_unreadable',
+    ],
     ['a truncated JPEG', () => JPEG.subarray(0, -12), 'photo_unreadable'],
     ['an empty file', () => Buffer.alloc(0), 'photo_unreadable'],
   ])('refuses %s', async (_name, createFile, expectedCode) => {
@@ -69,7 +78,10 @@ describe('upload', () => {
   it('accepts proof that was captured before the trial expired', async () => {
     const {team, driver, order, route} = await createTeamWithRoute(server);
     const mutation = buildRecordPod(route, order, {photoIds: [randomUUID()]});
-    await server.dependencies.db.execute('UPDATE teams SET trial_ends_at = $2 WHERE id = $1', [team.id, TEST_NOW]);
+    await server.dependencies.db.execute('UPDATE teams SET trial_ends_at = $2 WHERE id = $1', [
+      team.id,
+      TEST_NOW,
+    ]);
     server.clock.advanceBy(60_000);
 
     await driver.applyMutations({...mutation, createdAt: TEST_NOW});

@@ -12,7 +12,8 @@ export const JPEG = await createImage().jpeg().toBuffer();
 
 export const fetchPods = async member => (await member.postSync()).changes.pods.updated;
 
-export const uploadPhoto = (member, photoPath, image = JPEG) => member.client.put(photoPath).attach('image', image, 'image.jpg');
+export const uploadPhoto = (member, photoPath, image = JPEG) =>
+  member.client.put(photoPath).attach('image', image, 'image.jpg');
 
 /** Creates a team whose driver has sent a POD, but not yet its photos. */
 export async function createTeamWithPod(server, {order, fields} = {}) {

@@ -2,7 +2,13 @@ import {randomUUID} from 'node:crypto';
 import {inflateSync} from 'node:zlib';
 import {describe, expect, it} from 'vitest';
 import {MAX_ADDRESS_LENGTH} from '@domain/place';
-import {buildCreateRoute, buildDeleteOrder, buildMutation, buildSaveOrder, buildUpdateRoute} from '../../../test/factories/mutation';
+import {
+  buildCreateRoute,
+  buildDeleteOrder,
+  buildMutation,
+  buildSaveOrder,
+  buildUpdateRoute,
+} from '../../../test/factories/mutation';
 import {buildOrder} from '../../../test/factories/order';
 import {buildPodFields, buildRecordPod, buildRecordScan} from '../../../test/factories/pod';
 import {buildRoute} from '../../../test/factories/route';
@@ -24,14 +30,19 @@ describe('recordPod', () => {
   it('stores two offline PODs that are sent twice once each, with their stops and capture times', async () => {
     const {dispatcher, driver, orders, route} = await createTeamWithTwoOrders();
     const mutations = orders.map((order, index) =>
-      buildMutation({...buildRecordPod(route, order, {signerName: `Signer ${index}`}), createdAt: `2027-01-11T1${index}:00:00.000Z`}),
+      buildMutation({
+        ...buildRecordPod(route, order, {signerName: `Signer ${index}`}),
+        createdAt: `2027-01-11T1${index}:00:00.000Z`,
+      }),
     );
 
     await driver.applyMutations(...mutations);
     await driver.applyMutations(...mutations);
 
     const pods = (await fetchPods(dispatcher)).map(pod => [pod.signerName, pod.stopId, pod.capturedAt]);
-    expect(pods.sort()).toEqual(mutations.map(({fields, stopId, createdAt}) => [fields.signerName, stopId, createdAt]));
+    expect(pods.sort()).toEqual(
+      mutations.map(({fields, stopId, createdAt}) => [fields.signerName, stopId, createdAt]),
+    );
   });
 
   it('ignores new content for a known podId', async () => {
@@ -95,7 +106,10 @@ describe('recordScan', () => {
   it('stores two spellings of a code as one scan', async () => {
     const {driver, order, route} = await createTeamWithRoute(server);
 
-    const {changes} = await driver.applyMutations(buildRecordScan(route, order.pickup, '050000463916'), buildRecordScan(route, order.pickup, '0050000463916'));
+    const {changes} = await driver.applyMutations(
+      buildRecordScan(route, order.pickup, '050000463916'),
+      buildRecordScan(route, order.pickup, '0050000463916'),
+    );
 
     expect(changes.scanLists.updated).toMatchObject([{scans: [{barcode: '050000463916'}]}]);
   });
@@ -103,7 +117,10 @@ describe('recordScan', () => {
   it('gives the scans and PODs of a route to its next driver', async () => {
     const {team, dispatcher, driver, orders, route} = await createTeamWithTwoOrders();
     const nextDriver = await createSyncMember(server, {role: 'driver', team});
-    await driver.applyMutations(buildRecordPod(route, orders[0]), buildRecordScan(route, orders[1].pickup, 'SL-48211'));
+    await driver.applyMutations(
+      buildRecordPod(route, orders[0]),
+      buildRecordScan(route, orders[1].pickup, 'SL-48211'),
+    );
 
     await dispatcher.applyMutations(buildUpdateRoute(route, {driverId: nextDriver.user.id}));
 
@@ -116,18 +133,26 @@ describe('GET /pods/{podId}/pdf', () => {
   /** Returns the characters for which the PDF embeds a glyph. */
   function readEmbeddedCharacters(pdf) {
     const streams = [...pdf.toString('latin1').matchAll(/\/FlateDecode\n>>\nstream\n(.*?)\nendstream/gs)];
-    const characterMaps = streams.map(([, data]) => inflateSync(Buffer.from(data, 'latin1')).toString()).filter(text => text.includes('beginbfrange'));
-    const glyphLists = characterMaps.join().match(/\[.*?\]/g).join();
+    const characterMaps = streams
+      .map(([, data]) => inflateSync(Buffer.from(data, 'latin1')).toString())
+      .filter(text => text.includes('beginbfrange'));
+    const glyphLists = characterMaps
+      .join()
+      .match(/\[.*?\]/g)
+      .join();
     return glyphLists.match(/[\da-f]{4}/g).map(hex => String.fromCharCode(parseInt(hex, 16)));
   }
 
-  it.each(['Michał Żółtowski-Gęś', 'Γιώργος Παπαδόπουλος', 'Ґалина Їжакевич-Єва'])('embeds every letter of %s', async signerName => {
-    const {dispatcher, pdfPath} = await createTeamWithPod(server, {fields: {signerName}});
+  it.each(['Michał Żółtowski-Gęś', 'Γιώργος Παπαδόπουλος', 'Ґалина Їжакевич-Єва'])(
+    'embeds every letter of %s',
+    async signerName => {
+      const {dispatcher, pdfPath} = await createTeamWithPod(server, {fields: {signerName}});
 
-    const {body} = await dispatcher.client.get(pdfPath).expect('content-type', 'application/pdf');
+      const {body} = await dispatcher.client.get(pdfPath).expect('content-type', 'application/pdf');
 
-    expect(readEmbeddedCharacters(body)).toEqual(expect.arrayContaining([...signerName]));
-  });
+      expect(readEmbeddedCharacters(body)).toEqual(expect.arrayContaining([...signerName]));
+    },
+  );
 
   it('has one page with every field at its limit', async () => {
     const createText = length => 'Wide words\n'.repeat(length).slice(0, length);
@@ -138,7 +163,9 @@ describe('GET /pods/{podId}/pdf', () => {
       items: Array.from({length: 800}, () => ({barcode: createText(200), scannedAt: null, isExpected: true})),
     };
     const photoIds = Array.from({length: 5}, () => randomUUID());
-    const {driver, pdfPath, photoPaths} = await createTeamWithPod(server, {fields: {consignment, photoIds, signerName: createText(120), remarks: createText(500)}});
+    const {driver, pdfPath, photoPaths} = await createTeamWithPod(server, {
+      fields: {consignment, photoIds, signerName: createText(120), remarks: createText(500)},
+    });
     await Promise.all(photoPaths.map(photoPath => uploadPhoto(driver, photoPath)));
 
     const {body} = await driver.client.get(pdfPath).expect(200);

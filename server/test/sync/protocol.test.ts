@@ -7,11 +7,10 @@ import {
 } from '../../../test/factories/mutation';
 import {buildOrder} from '../../../test/factories/order';
 import {TEST_NOW} from '../../../test/factories/time';
-import {recordChanges, runTeamTransaction} from '../../src/modules/sync/changeLog';
-import {MAX_PAGE_SIZE_KB} from '../../src/modules/sync/pullChanges';
-import {upsertOrders} from '../../src/modules/orders/repository';
+import {runTeamTransaction} from '../../src/modules/sync/changeLog';
 import {createSyncMember, createSyncTeam, createTeamWithRoute} from '../support/syncTeam';
 import {setUpTestServer} from '../support/testServer';
+import {insertTwoPagesOfOrders} from './syncSupport';
 
 const server = setUpTestServer();
 const getOrderIds = response => response.changes.orders.updated.map(order => order.id);
@@ -113,18 +112,7 @@ describe('changes', () => {
 
   it('splits a large download into pages', async () => {
     const owner = await createSyncMember(server);
-    const orders = Array.from({length: MAX_PAGE_SIZE_KB + 1}, () => buildOrder());
-    await runTeamTransaction(server.dependencies, owner.team.id, async transaction => {
-      await upsertOrders(
-        transaction.db,
-        owner.team.id,
-        orders.map(order => ({order, isDeleted: false})),
-      );
-      await recordChanges(
-        transaction,
-        orders.map(({id}) => ({entityType: 'orders', entityId: id, viewerIds: []})),
-      );
-    });
+    const orders = await insertTwoPagesOfOrders(server, owner.team);
 
     const pages = [await owner.synchronize(), await owner.synchronize()];
 

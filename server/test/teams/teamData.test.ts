@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import {buffer as readBuffer} from 'node:stream/consumers';
 import {strFromU8, unzipSync} from 'fflate';
 import sharp from 'sharp';
@@ -149,6 +150,23 @@ describe('POST /account/delete', () => {
 
   it('refuses the last owner', async () => {
     expect((await deleteAccount(await server.createMember())).body.code).toBe('last_owner');
+  });
+});
+
+describe('GET /account/deletion', () => {
+  const fetchDeletion = async userId =>
+    (await server.createClient().get('/account/deletion').query({userId})).body;
+
+  it('confirms the deletion of an account', async () => {
+    const member = await server.createMember({team: null});
+
+    await deleteAccount(member);
+
+    expect(await fetchDeletion(member.user.id)).toEqual({isDeleted: true});
+  });
+
+  it('does not report an unknown user as deleted', async () => {
+    expect(await fetchDeletion(randomUUID())).toEqual({isDeleted: false});
   });
 });
 

@@ -1,6 +1,8 @@
 import {createRequiredContext} from '@/shared/lib/createRequiredContext';
 import type {KeyValueStorage} from '@/shared/services/storage';
 
+const USER_PREFIX = 'user/';
+
 function mapKeys<Value>(
   record: Record<string, Value>,
   mapKey: (key: string) => string,
@@ -10,14 +12,21 @@ function mapKeys<Value>(
 
 /** The prefix of a member's storage keys, and the directory of their files in `files.documents`. */
 export function getMemberDirectory(userId: string, teamId: string): string {
-  return `user/${userId}/team/${teamId}`;
+  return `${USER_PREFIX}${userId}/team/${teamId}`;
+}
+
+async function listIdsAfterPrefix(storage: KeyValueStorage, prefix: string): Promise<string[]> {
+  const keys = (await storage.getAllKeys()).filter(key => key.startsWith(prefix));
+  return [...new Set(keys.map(key => key.slice(prefix.length, key.indexOf('/', prefix.length))))];
+}
+
+export function listStoredUserIds(storage: KeyValueStorage): Promise<string[]> {
+  return listIdsAfterPrefix(storage, USER_PREFIX);
 }
 
 /** Returns the teams, current and former, for which `storage` holds data of the user. */
-export async function listStoredTeamIds(storage: KeyValueStorage, userId: string): Promise<string[]> {
-  const prefix = getMemberDirectory(userId, '');
-  const keys = (await storage.getAllKeys()).filter(key => key.startsWith(prefix));
-  return [...new Set(keys.map(key => key.slice(prefix.length, key.indexOf('/', prefix.length))))];
+export function listStoredTeamIds(storage: KeyValueStorage, userId: string): Promise<string[]> {
+  return listIdsAfterPrefix(storage, getMemberDirectory(userId, ''));
 }
 
 /** Returns the part of `storage` that belongs to one user in one team. */

@@ -2,7 +2,8 @@ import {z} from 'zod';
 import {validatePassword} from '@domain/accountRules';
 import {createRefinement} from '@domain/validation';
 import {defineOperation} from '../../http/operation';
-import {updateDisplayName, updateLocale} from '../users/repository';
+import {idSchema} from '../../http/schemas';
+import {isUserDeleted, updateDisplayName, updateLocale} from '../users/repository';
 import {localeSchema, nameBodySchema, passwordSchema, userSchema} from '../users/schemas';
 import {changePassword, deleteAccount, requirePassword} from './service';
 
@@ -63,5 +64,16 @@ export const accountOperations = [
       await requirePassword(dependencies, caller, body.currentPassword, request.ip ?? '');
       await deleteAccount(dependencies, caller);
     },
+  }),
+
+  defineOperation({
+    operationId: 'getAccountDeletion',
+    summary: 'Tells a phone whether to erase the data that it holds for a user who is not signed in',
+    method: 'get',
+    path: '/account/deletion',
+    access: 'public',
+    query: z.object({userId: idSchema}),
+    response: z.object({isDeleted: z.boolean().describe('False for an unknown userId')}),
+    handleRequest: async ({db}, {query}) => ({isDeleted: await isUserDeleted(db, query.userId)}),
   }),
 ];

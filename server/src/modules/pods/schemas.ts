@@ -2,7 +2,13 @@ import {z} from 'zod';
 import {MAX_SCAN_COUNT, type ScanList} from '@domain/checklist';
 import {MAX_BARCODE_COUNT, MAX_BARCODE_LENGTH, MAX_CUSTOMER_LENGTH, MAX_ORDER_WEIGHT_KG} from '@domain/order';
 import {MAX_ADDRESS_LENGTH} from '@domain/place';
-import {MAX_POD_PHOTO_COUNT, MAX_POD_REMARKS_LENGTH, MAX_SIGNER_NAME_LENGTH, type Pod, type PodFields} from '@domain/pod';
+import {
+  MAX_POD_PHOTO_COUNT,
+  MAX_POD_REMARKS_LENGTH,
+  MAX_SIGNER_NAME_LENGTH,
+  type Pod,
+  type PodFields,
+} from '@domain/pod';
 import {MAX_SIGNATURE_LENGTH, SIGNATURE_HEIGHT, SIGNATURE_WIDTH} from '@domain/signature';
 import {createTextSchema, idSchema, instantSchema, latLonSchema, timeZoneSchema} from '../../http/schemas';
 
@@ -19,7 +25,9 @@ const consignmentSchema = z.object({
   deliveryAddress: createTextSchema(MAX_ADDRESS_LENGTH),
   timeZone: timeZoneSchema,
   weightKg: z.number().min(0).max(MAX_ORDER_WEIGHT_KG),
-  items: z.array(z.object({barcode: barcodeSchema, scannedAt: instantSchema.nullable(), isExpected: z.boolean()})).max(MAX_ITEM_COUNT),
+  items: z
+    .array(z.object({barcode: barcodeSchema, scannedAt: instantSchema.nullable(), isExpected: z.boolean()}))
+    .max(MAX_ITEM_COUNT),
 });
 
 export const podFieldsSchema = z.object({
@@ -28,7 +36,9 @@ export const podFieldsSchema = z.object({
     .string()
     .max(MAX_SIGNATURE_LENGTH)
     .nullable()
-    .meta({description: `SVG path data with absolute M, L and Q commands, in a ${SIGNATURE_WIDTH} × ${SIGNATURE_HEIGHT} box`}),
+    .meta({
+      description: `SVG path data with absolute M, L and Q commands, in a ${SIGNATURE_WIDTH} × ${SIGNATURE_HEIGHT} box`,
+    }),
   photoIds: z.array(idSchema).max(MAX_POD_PHOTO_COUNT),
   remarks: createTextSchema(MAX_POD_REMARKS_LENGTH),
   location: latLonSchema.extend({accuracyM: z.number().min(0).max(MAX_ACCURACY_M)}).nullable(),

@@ -30,6 +30,8 @@ export interface LoggedChange extends Omit<Change, 'viewerIds'> {
 export interface LogPosition {
   epoch: string;
   version: number;
+  /** The highest version that has been deleted from the log. */
+  prunedVersion: number;
 }
 
 function createTeamDeletedError(teamId: string): ApiError {
@@ -57,21 +59,25 @@ export function createRouteChange(entityType: 'routes' | 'plans', route: RouteRe
 
 /** Gives each entity the next version. Call it when an entity is written or deleted, or its viewers change. */
 export async function recordChanges(
-  {db, teamId}: TeamTransaction,
+  {db, teamId, now}: TeamTransaction,
   changes: readonly Change[],
+  {isArchived = false} = {},
 ): Promise<void> {
   if (changes.length === 0) return;
   await db.execute(
     `WITH team AS (UPDATE teams SET sync_version = sync_version + $3 WHERE id = $1 RETURNING sync_version)
-     INSERT INTO sync_changes AS stored (team_id, entity_type, entity_id, version, viewer_ids, recipient_ids)
-     SELECT $1, "entityType", "entityId", sync_version - $3 + ordinality, "viewerIds", "viewerIds"
+     INSERT INTO sync_changes AS stored
+       (team_id, entity_type, entity_id, version, viewer_ids, recipient_ids, changed_at, is_archived)
+     SELECT $1, "entityType", "entityId", sync_version - $3 + ordinality, "viewerIds", "viewerIds", $4, $5
      FROM team, ROWS FROM (jsonb_to_recordset($2) AS ("entityType" text, "entityId" uuid, "viewerIds" uuid[]))
        WITH ORDINALITY
      ON CONFLICT (team_id, entity_type, entity_id) DO UPDATE SET
        version = excluded.version,
+       changed_at = $4,
+       is_archived = $5,
        viewer_ids = excluded.viewer_ids,
        recipient_ids = ARRAY(SELECT DISTINCT unnest(stored.recipient_ids || excluded.viewer_ids))`,
-    [teamId, JSON.stringify(changes), changes.length],
+    [teamId, JSON.stringify(changes), changes.length, now, isArchived],
   );
 }
 
@@ -90,7 +96,8 @@ export async function getViewerIds(
 
 export async function getLogPosition(db: Database, teamId: string): Promise<LogPosition> {
   const position = await db.queryOptionalRow<LogPosition>(
-    'SELECT sync_epoch AS epoch, sync_version AS version FROM teams WHERE id = $1',
+    `SELECT sync_epoch AS epoch, sync_version AS version, sync_pruned_version AS "prunedVersion"
+     FROM teams WHERE id = $1`,
     [teamId],
   );
   if (!position) throw createTeamDeletedError(teamId);
@@ -105,7 +112,7 @@ export function listChanges(
 ): Promise<LoggedChange[]> {
   return db.queryRows<LoggedChange>(
     `SELECT entity_type AS "entityType", entity_id AS "entityId", version,
-       ($2::uuid IS NULL OR $2 = ANY(viewer_ids)) AS "isVisible",
+       NOT is_archived AND ($2::uuid IS NULL OR $2 = ANY(viewer_ids)) AS "isVisible",
        COALESCE((SELECT pg_column_size(plan) FROM route_plans
          WHERE entity_type = 'plans' AND route_plans.team_id = $1 AND route_id = entity_id), 0) AS "planByteCount"
      FROM sync_changes

@@ -1,14 +1,15 @@
-import type {RouteRecord} from '@domain/route';
+import {isRouteLive, type RouteRecord} from '@domain/route';
 import {applyMutation} from '@domain/sync/applyMutation';
 import {MutationError, type Mutation, type MutationContext} from '@domain/sync/mutation';
 import {getEarlierInstant, type Instant} from '@domain/time';
 import {insertStopEvent} from '../routes/repository';
 import {isTeamMember} from '../teams/members';
+import {restoreRoutes} from './archive';
 import type {TeamTransaction} from './changeLog';
 import {loadMutationEntities, type LoadedEntities} from './loadEntities';
 import {storeEffect, storeEtas} from './storeEffect';
 
-export interface Author extends Pick<MutationContext, 'actor' | 'trialExpiredAt'> {
+export interface Author extends Pick<MutationContext, 'actor' | 'trialExpiredAt' | 'isBacklogClosed'> {
   /** Set for a former member. */
   removedAt?: Instant;
 }
@@ -59,6 +60,9 @@ export async function executeMutation(
     for (const route of effect.routes ?? []) await requireReferences(transaction, entities, route);
   }
 
+  // A phone that has been offline for months can change an archived route.
+  const closedRouteIds = [...entities.routes.values()].filter(route => !isRouteLive(route)).map(({id}) => id);
+  await restoreRoutes(transaction, closedRouteIds);
   if (mutation.type === 'recordStopEvent') await insertStopEvent(db, teamId, author.actor.id, mutation);
   return storeEffect(transaction, entities, effect);
 }

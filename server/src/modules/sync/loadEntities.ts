@@ -9,7 +9,7 @@ import {listRoutes} from '../routes/repository';
 import {findVehicle} from '../vehicles/repository';
 import type {TeamTransaction} from './changeLog';
 
-export type LoadedEntities = Omit<MutationContext, 'actor' | 'trialExpiredAt'>;
+export type LoadedEntities = Omit<MutationContext, 'actor' | 'trialExpiredAt' | 'isBacklogClosed'>;
 
 const NO_ENTITIES: LoadedEntities = {
   routes: new Map(),

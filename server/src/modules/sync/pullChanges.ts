@@ -15,10 +15,11 @@ type Page = Omit<SyncResponse, 'results'>;
 /** Estimated compressed sizes, to which a plan adds its own. They keep a page small enough for a poor connection. */
 const ENTITY_SIZES_KB: Record<EntityType, number> = {orders: 1, routes: 2, plans: 1, scanLists: 1, pods: 3};
 export const MAX_PAGE_SIZE_KB = 500;
+const MAX_PAGE_CHANGE_COUNT = 500;
 
 /** A cursor is valid for one epoch and one visibility, so a change of role causes a full download. */
-function formatCursor({epoch, version}: LogPosition, viewerId: string | null): string {
-  return `${epoch}:${viewerId ?? 'team'}:${version}`;
+function formatCursor({epoch, prunedVersion, version}: LogPosition, viewerId: string | null): string {
+  return `${epoch}:${viewerId ?? 'team'}:${prunedVersion}:${version}`;
 }
 
 /** Returns null for a cursor that the client cannot continue from. */
@@ -27,16 +28,22 @@ function parseCursorVersion(
   position: LogPosition,
   viewerId: string | null,
 ): number | null {
-  const version = Number(cursor?.match(/:(\d+)$/)?.[1]);
-  const isValid = version <= position.version && cursor === formatCursor({...position, version}, viewerId);
-  return isValid ? version : null;
+  const match = cursor?.match(/:(\d+):(\d+)$/);
+  if (!match) return null;
+  const prunedVersion = Number(match[1]);
+  const version = Number(match[2]);
+  // A download that began after the last pruning passes through pruned versions, but needs none of their tombstones.
+  const hasMissedTombstones = version < position.prunedVersion && prunedVersion !== position.prunedVersion;
+  const isIssued =
+    version <= position.version && cursor === formatCursor({...position, prunedVersion, version}, viewerId);
+  return isIssued && !hasMissedTombstones ? version : null;
 }
 
 function takePage(loggedChanges: LoggedChange[]): LoggedChange[] {
   let sizeKb = 0;
-  const overflowIndex = loggedChanges.findIndex(change => {
-    sizeKb += ENTITY_SIZES_KB[change.entityType] + change.planByteCount / 1000;
-    return sizeKb > MAX_PAGE_SIZE_KB;
+  const overflowIndex = loggedChanges.findIndex((change, index) => {
+    if (change.isVisible) sizeKb += ENTITY_SIZES_KB[change.entityType] + change.planByteCount / 1000;
+    return sizeKb > MAX_PAGE_SIZE_KB || index === MAX_PAGE_CHANGE_COUNT;
   });
   return overflowIndex === -1 ? loggedChanges : loggedChanges.slice(0, Math.max(1, overflowIndex));
 }
@@ -74,7 +81,7 @@ async function readPage(
 ): Promise<Page> {
   const position = await getLogPosition(db, teamId);
   const cursorVersion = parseCursorVersion(cursor, position, viewerId);
-  const query = {viewerId, afterVersion: cursorVersion ?? 0, limit: MAX_PAGE_SIZE_KB + 1};
+  const query = {viewerId, afterVersion: cursorVersion ?? 0, limit: MAX_PAGE_CHANGE_COUNT + 1};
   const loggedChanges = await listChanges(db, teamId, query);
   const pageChanges = takePage(loggedChanges);
   const hasMore = pageChanges.length < loggedChanges.length;

@@ -3,19 +3,31 @@ import {MutationError, type Mutation} from '@domain/sync/mutation';
 import type {MutationResult, Rejection} from '@domain/sync/protocol';
 import {DatabaseUnavailableError} from '../../db/unavailableError';
 import type {Dependencies} from '../../dependencies';
+import {hashText} from '../../hash';
 import type {Member} from '../../http/authentication';
 import {createValidationError} from '../../http/errorHandler';
 import {idSchema} from '../../http/schemas';
 import type {Logger} from '../../logger';
 import {processPlanRequests} from '../routes/planRequests';
+import {addToBacklog, isBacklogClosed} from './backlog';
 import {runTeamTransaction, type TeamTransaction} from './changeLog';
 import {executeMutation, type Author} from './executeMutation';
+import {findMutationResult, insertMutationResult} from './mutationResults';
 import {getRejectionStatus} from './rejectionStatus';
-import {findMutationResult, insertMutationResult} from './repository';
 import {mutationSchema, type ResponseResult} from './schemas';
 
 interface Outcome extends MutationResult {
   unplannedRouteIds?: string[];
+}
+
+interface Batch {
+  deviceId: string;
+  mutations: readonly unknown[];
+}
+
+interface Sender extends Author {
+  /** Identifies the queue of one user on one phone. */
+  senderHash: Buffer;
 }
 
 const identifiedSchema = z.object({id: idSchema});
@@ -26,30 +38,29 @@ function getRejection({code, message, details}: Rejection): Rejection {
 
 async function executeOnce(
   transaction: TeamTransaction,
-  author: Author,
+  sender: Sender,
   mutation: Mutation,
 ): Promise<Outcome> {
-  const {db, teamId} = transaction;
   // Repeating an ETA report is harmless, and every moving vehicle sends one per minute.
   const isResultStored = mutation.type !== 'reportEtas';
-  const storedResult = isResultStored && (await findMutationResult(db, teamId, mutation.id));
+  const storedResult = isResultStored && (await findMutationResult(transaction, mutation.id));
   if (storedResult) return storedResult;
 
   const outcome: Outcome = {id: mutation.id, error: null};
   try {
-    outcome.unplannedRouteIds = await executeMutation(transaction, author, mutation);
+    outcome.unplannedRouteIds = await executeMutation(transaction, sender, mutation);
   } catch (error) {
     if (!(error instanceof MutationError)) throw error;
     outcome.error = getRejection(error);
   }
-  if (isResultStored) await insertMutationResult(db, teamId, outcome);
+  if (isResultStored) await insertMutationResult(transaction, sender.senderHash, outcome);
   return outcome;
 }
 
 /** A transient error fails the request, so that the app retries. Any other affects only its own mutation. */
 async function executeInIsolation(
   transaction: TeamTransaction,
-  author: Author,
+  sender: Sender,
   input: unknown,
   logger: Logger,
 ): Promise<Outcome> {
@@ -59,7 +70,7 @@ async function executeInIsolation(
     return {id, error: getRejection(createValidationError(parseError))};
   }
   try {
-    return await transaction.db.runTransaction(db => executeOnce({...transaction, db}, author, mutation));
+    return await transaction.db.runTransaction(db => executeOnce({...transaction, db}, sender, mutation));
   } catch (error) {
     if (error instanceof DatabaseUnavailableError) throw error;
     logger.error({err: error, mutationId: mutation.id, type: mutation.type}, 'Mutation failed');
@@ -67,24 +78,36 @@ async function executeInIsolation(
   }
 }
 
-/** Applies `mutations` in order under the team's lock, then calculates the plans that they have made necessary. */
+/** Returns the sender of `batch`. After the trial, the batch counts towards their backlog while that is open. */
+async function admitBatch(
+  {db}: TeamTransaction,
+  member: Member,
+  {deviceId, mutations}: Batch,
+): Promise<Sender> {
+  const {team, user, removedAt} = member;
+  const sender = {actor: user, removedAt, senderHash: hashText(`${user.id}:${deviceId}`)};
+  if (team.subscriptionState !== 'expired') return {...sender, trialExpiredAt: null};
+
+  const isClosed = await isBacklogClosed(db, member, deviceId);
+  if (!isClosed) await addToBacklog(db, member, deviceId, mutations.length);
+  return {...sender, trialExpiredAt: team.trialEndsAt, isBacklogClosed: isClosed};
+}
+
+/** Applies the mutations in order under the team's lock, then calculates the plans that they have made necessary. */
 export async function pushMutations(
   dependencies: Dependencies,
-  {team, user, removedAt}: Member,
-  {deviceId, mutations}: {deviceId: string; mutations: readonly unknown[]},
+  member: Member,
+  batch: Batch,
 ): Promise<ResponseResult[]> {
-  if (mutations.length === 0) return [];
-  const author = {
-    actor: user,
-    removedAt,
-    trialExpiredAt: team.subscriptionState === 'expired' ? team.trialEndsAt : null,
-  };
-  const logger = dependencies.logger.child({deviceId});
+  if (batch.mutations.length === 0) return [];
+  const {team} = member;
+  const logger = dependencies.logger.child({deviceId: batch.deviceId});
 
   const outcomes: Outcome[] = [];
   await runTeamTransaction(dependencies, team.id, async transaction => {
-    for (const input of mutations)
-      outcomes.push(await executeInIsolation(transaction, author, input, logger));
+    const sender = await admitBatch(transaction, member, batch);
+    for (const input of batch.mutations)
+      outcomes.push(await executeInIsolation(transaction, sender, input, logger));
   });
   await processPlanRequests(
     dependencies,

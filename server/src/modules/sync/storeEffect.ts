@@ -23,7 +23,7 @@ function getOrderIdsWithNewViewers(route: RouteRecord, previousRoute: RouteRecor
   return allOrderIds.filter(id => orderIds.includes(id) !== previousOrderIds.includes(id));
 }
 
-async function createOrderChanges({db, teamId}: TeamTransaction, orders: Order[]): Promise<Change[]> {
+export async function createOrderChanges({db, teamId}: TeamTransaction, orders: Order[]): Promise<Change[]> {
   const routes = await listOrderRoutes(
     db,
     teamId,

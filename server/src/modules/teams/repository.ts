@@ -27,14 +27,17 @@ export function findTeamRowByInviteCode(db: Database, inviteCode: string): Promi
   ]);
 }
 
-export type TeamChanges = Partial<Pick<TeamRow, 'name' | 'inviteCode' | 'isSubscribed' | 'fuelPrices'>>;
+export type TeamChanges = Partial<
+  Pick<TeamRow, 'name' | 'inviteCode' | 'isSubscribed' | 'trialEndsAt' | 'fuelPrices'>
+>;
 
 export function updateTeamRow(db: Database, teamId: string, changes: TeamChanges): Promise<TeamRow | null> {
   return db.queryOptionalRow<TeamRow>(
     `UPDATE teams SET name = COALESCE($2, name), invite_code = COALESCE($3, invite_code),
-       is_subscribed = COALESCE($4, is_subscribed), fuel_prices = COALESCE($5, fuel_prices)
+       is_subscribed = COALESCE($4, is_subscribed), fuel_prices = COALESCE($5, fuel_prices),
+       trial_ends_at = COALESCE($6, trial_ends_at)
      WHERE id = $1 RETURNING ${TEAM_COLUMNS}`,
-    [teamId, changes.name, changes.inviteCode, changes.isSubscribed, changes.fuelPrices],
+    [teamId, changes.name, changes.inviteCode, changes.isSubscribed, changes.fuelPrices, changes.trialEndsAt],
   );
 }
 

@@ -46,5 +46,14 @@ export async function updateLocale(db: Database, userId: string, locale: Locale)
 
 /** Returns false if the user has a team. */
 export async function deleteUserWithoutTeam(db: Database, userId: string): Promise<boolean> {
-  return (await db.execute('DELETE FROM users WHERE id = $1 AND team_id IS NULL', [userId])) > 0;
+  const rowCount = await db.execute(
+    `WITH deleted AS (DELETE FROM users WHERE id = $1 AND team_id IS NULL RETURNING id)
+     INSERT INTO deleted_users SELECT id FROM deleted`,
+    [userId],
+  );
+  return rowCount > 0;
+}
+
+export async function isUserDeleted(db: Database, userId: string): Promise<boolean> {
+  return (await db.execute('SELECT FROM deleted_users WHERE id = $1', [userId])) > 0;
 }

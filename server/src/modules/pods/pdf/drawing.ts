@@ -18,7 +18,14 @@ interface TextStyle {
 export const REGULAR_FONT = getAppAssetPath('fonts', 'Roboto-Regular.ttf');
 const BOLD_FONT = getAppAssetPath('fonts', 'Roboto-Bold.ttf');
 
-export const COLORS = {navy: '#0F2A5C', text: '#14213A', secondary: '#586780', surface: '#F3F6FA', border: '#DCE3EC', success: '#0F7339'};
+export const COLORS = {
+  navy: '#0F2A5C',
+  text: '#14213A',
+  secondary: '#586780',
+  surface: '#F3F6FA',
+  border: '#DCE3EC',
+  success: '#0F7339',
+};
 
 export const TEXT_STYLES = {
   title: {font: BOLD_FONT, size: 24, color: 'white'},
@@ -34,11 +41,17 @@ const MIN_FONT_SIZE = 6;
 const LABEL_HEIGHT = 14;
 
 /** Shrinks the text until it fits `box`, so that no text adds a page. */
-export function drawText(document: PDFKit.PDFDocument, text: string, {x, y, width, height}: Box, style: TextStyle): void {
+export function drawText(
+  document: PDFKit.PDFDocument,
+  text: string,
+  {x, y, width, height}: Box,
+  style: TextStyle,
+): void {
   const paragraph = text.normalize('NFC').replace(/\s+/g, ' ');
   let {size} = style;
   document.font(style.font, size).fillColor(style.color);
-  while (size > MIN_FONT_SIZE && document.heightOfString(paragraph, {width}) > height) document.fontSize(--size);
+  while (size > MIN_FONT_SIZE && document.heightOfString(paragraph, {width}) > height)
+    document.fontSize(--size);
   document.text(paragraph, x, y, {width, height, ellipsis: true});
 }
 

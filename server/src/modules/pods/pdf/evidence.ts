@@ -11,15 +11,33 @@ const PHOTO_GAP = 8;
 
 function drawPlaceholder(document: PDFKit.PDFDocument, text: string, box: Box): void {
   drawPanel(document, box);
-  drawText(document, text, {x: box.x + 10, y: box.y + 10, width: box.width - 20, height: box.height - 20}, TEXT_STYLES.note);
+  drawText(
+    document,
+    text,
+    {x: box.x + 10, y: box.y + 10, width: box.width - 20, height: box.height - 20},
+    TEXT_STYLES.note,
+  );
 }
 
-export function drawSignature(document: PDFKit.PDFDocument, signaturePath: string | null, box: Box, translate: Translate): void {
+export function drawSignature(
+  document: PDFKit.PDFDocument,
+  signaturePath: string | null,
+  box: Box,
+  translate: Translate,
+): void {
   if (signaturePath === null) return drawPlaceholder(document, translate('pod.noSignature'), box);
   drawPanel(document, box);
-  document.save().translate(box.x, box.y).scale(Math.min(box.width / SIGNATURE_WIDTH, box.height / SIGNATURE_HEIGHT));
+  document
+    .save()
+    .translate(box.x, box.y)
+    .scale(Math.min(box.width / SIGNATURE_WIDTH, box.height / SIGNATURE_HEIGHT));
   document.rect(0, 0, SIGNATURE_WIDTH, SIGNATURE_HEIGHT).clip();
-  document.lineWidth(SIGNATURE_STROKE_WIDTH).lineCap('round').lineJoin('round').path(signaturePath).stroke(COLORS.text);
+  document
+    .lineWidth(SIGNATURE_STROKE_WIDTH)
+    .lineCap('round')
+    .lineJoin('round')
+    .path(signaturePath)
+    .stroke(COLORS.text);
   document.restore();
 }
 
@@ -32,11 +50,21 @@ function drawItem(document: PDFKit.PDFDocument, item: ChecklistItem, box: Box): 
   if (item.scannedAt) document.fill(COLORS.success).path('M2.8 5.6L4.4 7.2L7.2 4').stroke('white');
   else document.stroke(COLORS.secondary);
   document.restore();
-  drawText(document, formatBarcode(item.barcode), {...box, x: box.x + 15, width: box.width - 15}, TEXT_STYLES.small);
+  drawText(
+    document,
+    formatBarcode(item.barcode),
+    {...box, x: box.x + 15, width: box.width - 15},
+    TEXT_STYLES.small,
+  );
 }
 
 /** Unscanned items come first, because a long list is cut off. */
-export function drawItems(document: PDFKit.PDFDocument, items: readonly ChecklistItem[], box: Box, translate: Translate): void {
+export function drawItems(
+  document: PDFKit.PDFDocument,
+  items: readonly ChecklistItem[],
+  box: Box,
+  translate: Translate,
+): void {
   const getCell = (index: number): Box => ({
     ...getColumn(box, index % ITEM_COLUMN_COUNT, ITEM_COLUMN_COUNT, 8),
     y: box.y + Math.floor(index / ITEM_COLUMN_COUNT) * ITEM_ROW_HEIGHT,
@@ -50,11 +78,21 @@ export function drawItems(document: PDFKit.PDFDocument, items: readonly Checklis
     .slice(0, shownCount)
     .forEach((item, index) => drawItem(document, item, getCell(index)));
   if (shownCount < items.length)
-    drawText(document, translate('pod.pdf.moreItems', {number: items.length - shownCount}), getCell(shownCount), TEXT_STYLES.small);
+    drawText(
+      document,
+      translate('pod.pdf.moreItems', {number: items.length - shownCount}),
+      getCell(shownCount),
+      TEXT_STYLES.small,
+    );
 }
 
 /** A null photo has not been uploaded yet. */
-export function drawPhotos(document: PDFKit.PDFDocument, photos: readonly (Buffer | null)[], box: Box, translate: Translate): void {
+export function drawPhotos(
+  document: PDFKit.PDFDocument,
+  photos: readonly (Buffer | null)[],
+  box: Box,
+  translate: Translate,
+): void {
   photos.forEach((photo, index) => {
     const column = getColumn(box, index, Math.max(photos.length, 3), PHOTO_GAP);
     const height = Math.min(column.height, (column.width * 4) / 3);

@@ -45,11 +45,21 @@ function formatLocation({location, hasLocationWarning}: Pod, translate: Translat
   return hasLocationWarning ? `${position} · ${translate('pod.location.imprecise')}` : position;
 }
 
-function drawConsignment(document: PDFKit.PDFDocument, {pod, driverName, locale}: PodPdfContent, translate: Translate): void {
+function drawConsignment(
+  document: PDFKit.PDFDocument,
+  {pod, driverName, locale}: PodPdfContent,
+  translate: Translate,
+): void {
   const {customer, pickupAddress, deliveryAddress, timeZone, weightKg} = pod.consignment;
   const languageTag = getLanguageTag(locale);
   const deliveryTime = new Date(pod.capturedAt).toLocaleString(languageTag, {
-    day: 'numeric', month: 'long', year: 'numeric', hour: 'numeric', minute: '2-digit', timeZoneName: 'short', timeZone,
+    day: 'numeric',
+    month: 'long',
+    year: 'numeric',
+    hour: 'numeric',
+    minute: '2-digit',
+    timeZoneName: 'short',
+    timeZone,
   });
   const fields: [labelKey: string, value: string][] = [
     ['pod.pdf.customer', customer],
@@ -61,7 +71,11 @@ function drawConsignment(document: PDFKit.PDFDocument, {pod, driverName, locale}
   ];
   fields.forEach(([labelKey, value], index) => {
     const rowIndex = Math.floor(index / 2);
-    const box = drawLabel(document, translate(labelKey), getHalfRow(index % 2, HEADER_HEIGHT + 26 + rowIndex * 56, 52));
+    const box = drawLabel(
+      document,
+      translate(labelKey),
+      getHalfRow(index % 2, HEADER_HEIGHT + 26 + rowIndex * 56, 52),
+    );
     drawText(document, value, box, rowIndex === 0 ? TEXT_STYLES.heading : TEXT_STYLES.body);
   });
 }
@@ -71,13 +85,23 @@ function drawHandover(document: PDFKit.PDFDocument, pod: Pod, translate: Transla
   const signatureBox = drawLabel(document, translate('pod.signature'), getHalfRow(0, HANDOVER_Y + 4, 135));
   drawSignature(document, pod.signaturePath, signatureBox, translate);
   const signerLabel = translate(pod.signaturePath ? 'pod.signedBy' : 'pod.receivedBy');
-  drawText(document, pod.signerName || '–', drawLabel(document, signerLabel, getHalfRow(1, HANDOVER_Y + 4, 52)), TEXT_STYLES.heading);
+  drawText(
+    document,
+    pod.signerName || '–',
+    drawLabel(document, signerLabel, getHalfRow(1, HANDOVER_Y + 4, 52)),
+    TEXT_STYLES.heading,
+  );
   const locationBox = drawLabel(document, translate('pod.pdf.location'), getHalfRow(1, HANDOVER_Y + 60, 52));
   drawText(document, formatLocation(pod, translate), locationBox, TEXT_STYLES.body);
 }
 
 /** Remarks, items and photos are optional, so each starts where the previous one ends. */
-function drawAttachments(document: PDFKit.PDFDocument, pod: Pod, photos: PodPdfContent['photos'], translate: Translate): void {
+function drawAttachments(
+  document: PDFKit.PDFDocument,
+  pod: Pod,
+  photos: PodPdfContent['photos'],
+  translate: Translate,
+): void {
   const {items} = pod.consignment;
   let y = ATTACHMENTS_Y;
   function addSection(label: string, height: number): Box {
@@ -86,16 +110,29 @@ function drawAttachments(document: PDFKit.PDFDocument, pod: Pod, photos: PodPdfC
     return box;
   }
 
-  if (pod.remarks) drawText(document, pod.remarks, addSection(translate('pod.remarks'), 44), TEXT_STYLES.body);
+  if (pod.remarks)
+    drawText(document, pod.remarks, addSection(translate('pod.remarks'), 44), TEXT_STYLES.body);
   if (items.length > 0) {
-    const progress = translate('checklist.progress', {scanned: countScannedItems(items), total: items.length});
-    drawItems(document, items, addSection(`${translate('checklist.title')} · ${progress}`, getItemsHeight(items.length)), translate);
+    const progress = translate('checklist.progress', {
+      scanned: countScannedItems(items),
+      total: items.length,
+    });
+    drawItems(
+      document,
+      items,
+      addSection(`${translate('checklist.title')} · ${progress}`, getItemsHeight(items.length)),
+      translate,
+    );
   }
-  if (photos.length > 0) drawPhotos(document, photos, addSection(translate('pod.photos'), FOOTER_Y - y - 26), translate);
+  if (photos.length > 0)
+    drawPhotos(document, photos, addSection(translate('pod.photos'), FOOTER_Y - y - 26), translate);
 }
 
 async function shrinkPhoto(photo: Buffer | null): Promise<Buffer | null> {
-  return photo && sharp(photo).resize(PHOTO_SIDE_PX, PHOTO_SIDE_PX, {fit: 'inside', withoutEnlargement: true}).toBuffer();
+  return (
+    photo &&
+    sharp(photo).resize(PHOTO_SIDE_PX, PHOTO_SIDE_PX, {fit: 'inside', withoutEnlargement: true}).toBuffer()
+  );
 }
 
 export async function renderPodPdf(content: PodPdfContent): Promise<Buffer> {
@@ -103,7 +140,13 @@ export async function renderPodPdf(content: PodPdfContent): Promise<Buffer> {
   const translate = createTranslator(locale);
   const photos = await Promise.all(content.photos.map(shrinkPhoto));
   const title = translate('pod.title');
-  const document = new PdfDocument({size: 'A4', margin: 0, font: REGULAR_FONT, lang: locale, info: {Title: title, Author: carrierName}});
+  const document = new PdfDocument({
+    size: 'A4',
+    margin: 0,
+    font: REGULAR_FONT,
+    lang: locale,
+    info: {Title: title, Author: carrierName},
+  });
 
   document.rect(0, 0, PAGE_WIDTH, HEADER_HEIGHT).fill(COLORS.navy);
   drawText(document, title, getRow(26, 30), TEXT_STYLES.title);
@@ -111,7 +154,12 @@ export async function renderPodPdf(content: PodPdfContent): Promise<Buffer> {
   drawConsignment(document, content, translate);
   drawHandover(document, pod, translate);
   drawAttachments(document, pod, photos, translate);
-  drawText(document, translate('pod.pdf.footer', {reference: pod.id}), getRow(FOOTER_Y, 12), TEXT_STYLES.note);
+  drawText(
+    document,
+    translate('pod.pdf.footer', {reference: pod.id}),
+    getRow(FOOTER_Y, 12),
+    TEXT_STYLES.note,
+  );
 
   document.end();
   return buffer(document);

@@ -8,7 +8,7 @@ export interface TeamTable {
 }
 
 /** Bookkeeping of the sync. `users` is exported as members.json, without credentials. */
-const EXCLUDED_TABLES = ['sync_changes', 'mutation_results', 'users'];
+const EXCLUDED_TABLES = ['sync_changes', 'mutation_results', 'archived_routes', 'users'];
 
 /**
  * Reads the exported tables from the schema, so that a new one cannot be forgotten: every table with a team_id
