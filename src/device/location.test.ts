@@ -4,13 +4,20 @@ import {createLocationService} from './location';
 
 jest.mock('@react-native-community/geolocation', () => ({
   setRNConfiguration: jest.fn(),
+  getCurrentPosition: jest.fn(),
   watchPosition: jest.fn(),
   clearWatch: jest.fn(),
 }));
 
-function emitPosition() {
+function emitPosition({speed = 20, heading = 90} = {}) {
   const [onPosition] = Geolocation.watchPosition.mock.lastCall;
-  const coords = {latitude: 52.5, longitude: 13.4, accuracy: 5, speed: 20, heading: 90};
+  const coords = {latitude: 52.5, longitude: 13.4, accuracy: 5, speed, heading};
+  onPosition({coords, timestamp: Date.now()});
+}
+
+function emitNetworkPosition() {
+  const [onPosition] = Geolocation.getCurrentPosition.mock.lastCall;
+  const coords = {latitude: 52.5, longitude: 13.4, accuracy: 40, speed: 0, heading: 0};
   onPosition({coords, timestamp: Date.now()});
 }
 
@@ -56,6 +63,35 @@ it('clears the native watch when the last listener unsubscribes', () => {
 describe('on Android', () => {
   beforeEach(() => {
     jest.replaceProperty(Platform, 'OS', 'android');
+  });
+
+  it('answers getCurrentFix from the network when GPS has no fix', async () => {
+    const currentFix = createLocationService().getCurrentFix();
+
+    jest.advanceTimersToNextTimer();
+    emitNetworkPosition();
+
+    expect(await currentFix).toMatchObject({accuracyM: 40, speedMps: null});
+  });
+
+  it('does not report a network position to a watch', () => {
+    const location = createLocationService();
+    const onFix = jest.fn();
+    location.watchFixes(onFix);
+    void location.getCurrentFix();
+
+    jest.advanceTimersToNextTimer();
+    emitNetworkPosition();
+
+    expect(onFix).not.toHaveBeenCalled();
+  });
+
+  it('reports no heading at a standstill', async () => {
+    const currentFix = createLocationService().getCurrentFix();
+
+    emitPosition({speed: 0, heading: 0});
+
+    expect((await currentFix).headingDeg).toBeNull();
   });
 
   it('restarts a watch that has failed', () => {

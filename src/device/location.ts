@@ -7,18 +7,20 @@ type FixListener = (fix: LocationFix) => void;
 
 const CURRENT_FIX_TIMEOUT_MS = 10_000;
 const MAX_FIX_AGE_MS = 10_000;
+const NETWORK_FALLBACK_DELAY_MS = 3000;
+const NETWORK_OPTIONS = {enableHighAccuracy: false, maximumAge: 30_000, timeout: CURRENT_FIX_TIMEOUT_MS};
 const RESTART_DELAY_MS = 3000;
 // The default distanceFilter of 100 m is indistinguishable from GPS loss below 72 km/h.
 const WATCH_OPTIONS = {enableHighAccuracy: true, distanceFilter: 0, interval: 1000, fastestInterval: 1000};
 
-/** iOS reports an unknown speed or heading as -1. */
+/** iOS reports an unknown speed or heading as -1. Android reports the heading at a standstill as 0. */
 function convertPosition({coords, timestamp}: GeolocationResponse): LocationFix {
   return {
     lat: coords.latitude,
     lon: coords.longitude,
     accuracyM: coords.accuracy,
     speedMps: coords.speed !== null && coords.speed >= 0 ? coords.speed : null,
-    headingDeg: coords.heading !== null && coords.heading >= 0 ? coords.heading : null,
+    headingDeg: coords.heading !== null && coords.heading >= 0 && coords.speed !== 0 ? coords.heading : null,
     timestampMs: timestamp,
   };
 }
@@ -52,6 +54,17 @@ function startNativeWatch(onFix: FixListener): () => void {
   };
 }
 
+/** The Android watch uses only GPS, which has no signal indoors. iOS also uses Wi-Fi and cell towers by itself. */
+function requestNetworkFix(onFix: FixListener): void {
+  if (Platform.OS !== 'android') return;
+  Geolocation.getCurrentPosition(
+    position => onFix({...convertPosition(position), speedMps: null}),
+    // A GPS fix can still arrive.
+    () => undefined,
+    NETWORK_OPTIONS,
+  );
+}
+
 export function createLocationService(): LocationService {
   Geolocation.setRNConfiguration({skipPermissionRequests: true, enableBackgroundLocationUpdates: true});
   // All listeners share one watch. The library derives a watch ID from the number of running watches, so
@@ -74,10 +87,12 @@ export function createLocationService(): LocationService {
   function getCurrentFix(): Promise<LocationFix | null> {
     return new Promise(resolve => {
       const timer = setTimeout(() => finishRequest(null), CURRENT_FIX_TIMEOUT_MS);
+      const fallbackTimer = setTimeout(() => requestNetworkFix(finishRequest), NETWORK_FALLBACK_DELAY_MS);
       const unsubscribe = watchFixes(finishRequest);
 
       function finishRequest(fix: LocationFix | null): void {
         clearTimeout(timer);
+        clearTimeout(fallbackTimer);
         unsubscribe();
         resolve(fix);
       }

@@ -7,37 +7,51 @@ const SILENCE_TIMEOUT_MS = 1500;
 export const speechRecognition: SpeechRecognition = {
   startListening(locale, {onTranscript, onEnd}) {
     let isActive = true;
+    let silenceTimer: ReturnType<typeof setTimeout> | undefined;
 
     function removeListeners(): void {
       isActive = false;
-      VoiceKit.removeListener(VoiceEvent.PartialResult, onTranscript);
+      clearTimeout(silenceTimer);
+      VoiceKit.removeListener(VoiceEvent.PartialResult, handleTranscript);
       VoiceKit.removeListener(VoiceEvent.ListeningStateChange, handleStateChange);
-      VoiceKit.removeListener(VoiceEvent.Error, handleEnd);
+      VoiceKit.removeListener(VoiceEvent.Error, endListening);
     }
 
-    function handleEnd(): void {
-      if (!isActive) return;
-      removeListeners();
-      onEnd();
-    }
-
-    function handleStateChange(isListening: boolean): void {
-      if (!isListening) handleEnd();
-    }
-
-    VoiceKit.addListener(VoiceEvent.PartialResult, onTranscript);
-    VoiceKit.addListener(VoiceEvent.ListeningStateChange, handleStateChange);
-    VoiceKit.addListener(VoiceEvent.Error, handleEnd);
-    // In single mode, Android ends at the first short pause.
-    const options = {locale, mode: VoiceMode.ContinuousAndStop, silenceTimeoutMs: SILENCE_TIMEOUT_MS};
-    VoiceKit.startListening(options).catch(handleEnd);
-
-    return () => {
+    function stopRecognizer(): void {
       if (!isActive) return;
       removeListeners();
       VoiceKit.stopListening().catch((error: unknown) =>
         console.warn('Speech recognition failed to stop', error),
       );
-    };
+    }
+
+    /** After unrecognised speech, Android reports an error but refuses every further start until it is stopped. */
+    function endListening(): void {
+      if (!isActive) return;
+      stopRecognizer();
+      onEnd();
+    }
+
+    /** On Android, a final result cancels the library's own silence timer without ending the listening. */
+    function handleTranscript(text: string): void {
+      clearTimeout(silenceTimer);
+      silenceTimer = setTimeout(endListening, SILENCE_TIMEOUT_MS);
+      onTranscript(text);
+    }
+
+    function handleStateChange(isListening: boolean): void {
+      if (isListening) return;
+      removeListeners();
+      onEnd();
+    }
+
+    VoiceKit.addListener(VoiceEvent.PartialResult, handleTranscript);
+    VoiceKit.addListener(VoiceEvent.ListeningStateChange, handleStateChange);
+    VoiceKit.addListener(VoiceEvent.Error, endListening);
+    // In single mode, Android ends at the first short pause.
+    const options = {locale, mode: VoiceMode.ContinuousAndStop, silenceTimeoutMs: SILENCE_TIMEOUT_MS};
+    VoiceKit.startListening(options).catch(endListening);
+
+    return stopRecognizer;
   },
 };
