@@ -1,5 +1,7 @@
+import {buildRoad, buildTimedBan} from '@test/factories/drive';
+import {buildGuidedRoute} from '@test/factories/guidedRoute';
 import {buildRoute, buildRouteStop} from '@test/factories/route';
-import {projectStopEtas} from './etaProjection';
+import {projectBanConflicts, projectStopEtas} from './etaProjection';
 import {HOUR_MS} from './time';
 
 const parseTime = time => `2027-01-12T${time}:00.000Z`;
@@ -35,4 +37,31 @@ it('subtracts planned waiting from the delay of later stops', () => {
   );
 
   expect(projectEtas(route, '08:30')[1]).toBe(parseTime('09:10'));
+});
+
+describe('projectBanConflicts', () => {
+  const ban = buildTimedBan({offsetM: 10_000, startsAt: parseTime('09:00')});
+  const road = {...buildRoad([[[90, 30_000]]]), timedBans: [ban]};
+  const projectConflicts = (routeFields, time) =>
+    projectBanConflicts(
+      buildGuidedRoute(road, {startAt: parseTime('08:00'), ...routeFields}),
+      new Date(parseTime(time)),
+    );
+
+  it('returns null before startAt', () => {
+    expect(projectConflicts({}, '07:00')).toBeNull();
+  });
+
+  it('returns a ban that a late start meets', () => {
+    expect(projectConflicts({}, '08:55')).toMatchObject([{reachedAt: parseTime('09:05')}]);
+  });
+
+  it.each([
+    ['returns a ban ahead of', '09:35', 1],
+    ['omits a ban behind', '09:20', 0],
+  ])('%s the position that the ETA of an active route implies', (_name, eta, expectedCount) => {
+    expect(projectConflicts({status: 'active', stops: [{eta: parseTime(eta)}]}, '09:10')).toHaveLength(
+      expectedCount,
+    );
+  });
 });

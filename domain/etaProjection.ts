@@ -1,6 +1,10 @@
+import type {BanConflict} from './banConflicts';
+import type {Leg} from './directions';
+import {calculateForecast} from './guidance/etas';
+import {getPlanItinerary} from './guidance/itinerary';
 import {getDriverHours, isRouteLive, type Route} from './route';
 import {calculateSchedule} from './schedule';
-import type {RouteStop} from './stop';
+import {isStopOpen, type RouteStop} from './stop';
 import {formatInstant, MINUTE_MS} from './time';
 
 function scheduleFromNow(route: Route, now: Date): RouteStop[] {
@@ -41,4 +45,30 @@ export function projectStopEtas(route: Route, now: Date): RouteStop[] {
   if (!isRouteLive(route)) return route.stops;
   if (route.status === 'active') return postponeOverdueEtas(route.stops, now);
   return now.getTime() > Date.parse(route.startAt) ? scheduleFromNow(route, now) : route.stops;
+}
+
+/** Derives the position on `leg` from the time that remains until the ETA of its stop. */
+function estimateOffsetM(leg: Leg, {status, eta}: RouteStop, now: Date): number {
+  const remainingMin = eta ? (Date.parse(eta) - now.getTime()) / MINUTE_MS : Infinity;
+  if (status === 'arrived' || remainingMin <= 0) return leg.endOffsetM;
+  return leg.endOffsetM - Math.min(1, remainingMin / leg.durationMin) * leg.distanceKm * 1000;
+}
+
+/** Returns the bans that the rest of the plan meets from `now`, or null while the planned times still hold. */
+export function projectBanConflicts(route: Route, now: Date): BanConflict[] | null {
+  const {plan} = route;
+  const isActive = route.status === 'active';
+  if (!plan || (!isActive && now.getTime() <= Date.parse(route.startAt))) return null;
+
+  const openStops = route.stops.filter(isStopOpen);
+  const [nextStop] = openStops;
+  const legIndex = plan.stopIds.findIndex(stopId => stopId === nextStop?.id);
+  const leg = plan.directions.legs[legIndex];
+  if (!nextStop || !leg) return [];
+
+  const offsetM = isActive ? estimateOffsetM(leg, nextStop, now) : 0;
+  return calculateForecast(
+    {itinerary: getPlanItinerary(plan), legIndex},
+    {offsetM, openStops, hours: getDriverHours(route.drivenMin), nowMs: now.getTime()},
+  ).banConflicts;
 }

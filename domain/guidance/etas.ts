@@ -1,4 +1,5 @@
 import {getItem, sumBy} from '../arrays';
+import {findBanConflicts, type BanConflict} from '../banConflicts';
 import {calculateSchedule, type DriverHours, type ScheduledBreak} from '../schedule';
 import type {RouteStop, StopEta} from '../stop';
 import {formatInstant, MINUTE_MS, type Instant} from '../time';
@@ -8,7 +9,10 @@ import {isSameStop, type ActiveLeg} from './itinerary';
 export interface Forecast {
   etas: StopEta[];
   breaks: ScheduledBreak[];
+  banConflicts: BanConflict[];
 }
+
+type ItineraryLeg = Pick<ActiveLeg, 'itinerary' | 'legIndex'>;
 
 interface ForecastInput {
   offsetM: number;
@@ -17,7 +21,7 @@ interface ForecastInput {
   nowMs: number;
 }
 
-function getRemainingDrivingMin({itinerary: {directions}, legIndex}: ActiveLeg, offsetM: number): number {
+function getRemainingDrivingMin({itinerary: {directions}, legIndex}: ItineraryLeg, offsetM: number): number {
   const legDurationsMin = directions.legs.slice(0, legIndex + 1).map((leg, index) => {
     const remainingKm = (leg.endOffsetM - Math.max(offsetM, getLegStartOffsetM(directions, index))) / 1000;
     return remainingKm > 0 ? leg.durationMin * Math.min(1, remainingKm / leg.distanceKm) : 0;
@@ -38,20 +42,20 @@ function roundUpToMinute(instant: Instant): Instant {
 
 /** Schedules the open stops as far as the itinerary connects them in their present order. */
 export function calculateForecast(
-  leg: ActiveLeg,
+  leg: ItineraryLeg,
   {offsetM, openStops, hours, nowMs}: ForecastInput,
 ): Forecast {
   const {itinerary, legIndex} = leg;
+  const {legs, timedBans = []} = itinerary.directions;
   const unroutedIndex = openStops.findIndex(
     (stop, index) => !isSameStop(itinerary.stops[legIndex + index], stop),
   );
   const stops = (unroutedIndex === -1 ? openStops : openStops.slice(0, unroutedIndex)).map((stop, index) => ({
     ...stop,
     serviceMin: getRemainingServiceMin(stop, nowMs),
+    endOffsetM: getItem(legs, legIndex + index).endOffsetM,
     legDurationMin:
-      index === 0
-        ? getRemainingDrivingMin(leg, offsetM)
-        : getItem(itinerary.directions.legs, legIndex + index).durationMin,
+      index === 0 ? getRemainingDrivingMin(leg, offsetM) : getItem(legs, legIndex + index).durationMin,
   }));
 
   const schedule = calculateSchedule(formatInstant(nowMs), stops, hours);
@@ -59,5 +63,6 @@ export function calculateForecast(
     stopId: getItem(stops, index).id,
     eta: roundUpToMinute(eta),
   }));
-  return {etas, breaks: schedule.breaks};
+  const banConflicts = findBanConflicts(timedBans, {start: {offsetM, timeMs: nowMs}, legs: stops, schedule});
+  return {etas, breaks: schedule.breaks, banConflicts};
 }

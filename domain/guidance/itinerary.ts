@@ -40,7 +40,7 @@ export function getProfileKey(vehicle: Vehicle, hazmat: HazmatProfile): string {
   return serializeRoutingInput({vehicle, hazmat, stopIds: [], points: []});
 }
 
-function getPlanItinerary({directions, stopIds, points, vehicle, hazmat}: RoutePlan): Itinerary {
+export function getPlanItinerary({directions, stopIds, points, vehicle, hazmat}: RoutePlan): Itinerary {
   const stops = stopIds.map((id, index) => ({id, ...getItem(points, index + 1)}));
   return {directions, stops, profileKey: getProfileKey(vehicle, hazmat)};
 }
@@ -112,8 +112,8 @@ export function isRestOfRoad(road: Road, rest: Road): boolean {
 }
 
 /**
- * Copies the times, traffic, speed limits and tolls of `refreshed` onto the geometry of `leg`, so that neither the map
- * nor the prompts start again. Returns null when the stops or the roads differ.
+ * Copies the times, traffic, speed limits, bans and tolls of `refreshed` onto the geometry of `leg`, so that neither the
+ * map nor the prompts start again. Returns null when the stops or the roads differ.
  */
 export function mergeRefreshedLeg(leg: ActiveLeg, refreshed: ActiveLeg): ActiveLeg | null {
   const {itinerary, legIndex, course} = leg;
@@ -154,5 +154,6 @@ function mergeDirections(
     ...limit,
     offsetM: limit.offsetM === 0 ? 0 : limit.offsetM + shiftM,
   }));
-  return {...refreshed, polyline: current.polyline, speedLimits, legs, hazards};
+  const timedBans = refreshed.timedBans?.map(ban => ({...ban, offsetM: ban.offsetM + shiftM}));
+  return {...refreshed, polyline: current.polyline, speedLimits, legs, hazards, timedBans};
 }

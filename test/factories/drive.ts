@@ -1,5 +1,5 @@
 import {getLastItem} from '@domain/arrays';
-import type {Directions, Maneuver, ManeuverType} from '@domain/directions';
+import type {Directions, Maneuver, ManeuverType, TimedBan} from '@domain/directions';
 import {getDistanceM, getTurnAngleDeg, translatePoint, type LatLon} from '@domain/geometry';
 import {createCourse, type Course} from '@domain/guidance/course';
 import {updateGuidance} from '@domain/guidance/engine';
@@ -23,6 +23,17 @@ export function buildManeuver(
   const names = {roadName: null, roadRefs: [], exitNumber: null, signDestinations: []};
   const junction = {roundaboutExit: null, isLeftHandTraffic: false, turnAngleDeg: 0, lanes: []};
   return {type, offsetM, ...names, ...junction, ...overrides};
+}
+
+/** Returns a signposted ban of 500 m that lasts until the evening of the day of `TEST_NOW`. */
+export function buildTimedBan(fields: Pick<TimedBan, 'offsetM' | 'startsAt'>): TimedBan {
+  return {
+    lengthM: 500,
+    endsAt: '2027-01-12T17:00:00.000Z',
+    timeZone: 'Europe/Berlin',
+    nationalRule: null,
+    ...fields,
+  };
 }
 
 /** Returns directions at 60 km/h, with a turn wherever the bearing of a leg changes by 45° or more. */

@@ -1,9 +1,11 @@
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import {useTranslation} from 'react-i18next';
+import type {BanConflict} from '@domain/banConflicts';
 import type {Directions} from '@domain/directions';
 import {DrivingBanBanner} from '@/entities/toll/ui/DrivingBanBanner';
 import {useFormatters} from '@/shared/i18n/useFormatters';
 import {Banner} from '@/shared/ui/Banner';
+import {BanConflictBanner} from './BanConflictBanner';
 
 // A smaller distance is the normal one between a building and its street.
 const MIN_REPORTED_SHORTFALL_M = 100;
@@ -16,17 +18,24 @@ interface DirectionsNoticesProps {
   stopNames: readonly (string | undefined)[];
   /** The vehicle has left the start, which then needs no notice any more. */
   hasDeparted?: boolean;
+  /** Replaces `directions.drivingBans` when the times differ from those that `directions` was calculated for. */
+  banConflicts?: readonly BanConflict[] | null;
 }
 
 /** Warns of truck bans, and of a start or stops that the legal road does not reach. */
-export function DirectionsNotices({directions, stopNames, hasDeparted}: DirectionsNoticesProps) {
+export function DirectionsNotices({
+  directions,
+  stopNames,
+  hasDeparted,
+  banConflicts,
+}: DirectionsNoticesProps) {
   const {t} = useTranslation();
   const {formatDistance} = useFormatters();
   return (
     <>
-      {directions.drivingBans.map(ban => (
-        <DrivingBanBanner key={ban.country + ban.startsAt} ban={ban} />
-      ))}
+      {banConflicts
+        ? banConflicts.map((conflict, index) => <BanConflictBanner key={index} conflict={conflict} />)
+        : directions.drivingBans.map((ban, index) => <DrivingBanBanner key={index} ban={ban} />)}
       {!hasDeparted && directions.startGapM >= MIN_REPORTED_START_GAP_M && (
         <Banner
           tone="warning"

@@ -1,8 +1,10 @@
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import {useTranslation} from 'react-i18next';
+import {projectBanConflicts} from '@domain/etaProjection';
 import type {Route} from '@domain/route';
 import {isStopOpen} from '@domain/stop';
 import {useCodeText} from '@/shared/i18n/useCodeText';
+import {useNow} from '@/shared/lib/useNow';
 import {useIsOnline} from '@/shared/services/useIsOnline';
 import {Banner} from '@/shared/ui/Banner';
 import {useIsPlanStale, useRouteVehicle} from '../model/useRoutes';
@@ -15,6 +17,7 @@ export function RouteNotices({route}: {route: Route}) {
   const isOnline = useIsOnline();
   const isPlanStale = useIsPlanStale(route);
   const vehicle = useRouteVehicle(route);
+  const now = useNow();
   const {plan, planError} = route;
 
   const findOpenStopName = (stopId: string | null) =>
@@ -41,6 +44,7 @@ export function RouteNotices({route}: {route: Route}) {
       directions={plan.directions}
       stopNames={plan.stopIds.map(findOpenStopName)}
       hasDeparted={route.startedAt !== null}
+      banConflicts={projectBanConflicts(route, now)}
     />
   );
 }

@@ -1,3 +1,4 @@
+import {getBanPrompt, type BanPrompt} from '@domain/guidance/banPrompts';
 import {updateGuidance} from '@domain/guidance/engine';
 import {calculateForecast} from '@domain/guidance/etas';
 import {
@@ -22,6 +23,7 @@ import type {GuidanceSession} from './guidanceStorage';
 import type {Announcement, GuidanceStore, Notice} from './guidanceStore';
 import {HoursTracker, isWorkingAtStop} from './HoursTracker';
 import {getRefreshNotice, getRequestOrigin, isResponseOutdated, type RouteRequest} from './routeUpdates';
+import {selectBanConflict} from './selectors';
 
 export interface GuidanceDependencies {
   services: Pick<Services, 'clock' | 'connectivity' | 'location' | 'motionSensors'>;
@@ -48,6 +50,7 @@ export class GuidanceController {
   private refusedStopId: string | null;
   private pendingRequest: (RouteRequest & {abortController: AbortController}) | null = null;
   private forecastTimeMs = 0;
+  private lastBanPrompt: BanPrompt | null = null;
   private noticeTimer: ReturnType<typeof setTimeout> | undefined;
 
   /** Starts guidance. `session` is the last stored one, which can belong to another route. */
@@ -125,6 +128,16 @@ export class GuidanceController {
     const isForecastDue = !this.pendingRequest && nowMs - this.forecastTimeMs >= MAX_FORECAST_AGE_MS;
     if (isFirstFix || isForecastDue) this.updateForecast();
     else this.dependencies.store.setState({state, nowMs, hours: this.hoursTracker.hours});
+    // The response to a pending request can avoid the ban.
+    if (state.lastFix && !this.pendingRequest) this.announceBan();
+  }
+
+  private announceBan(): void {
+    const conflict = selectBanConflict(this.dependencies.store.getState());
+    const prompt = conflict && getBanPrompt(conflict, this.state, this.lastBanPrompt);
+    if (!prompt) return;
+    this.lastBanPrompt = prompt;
+    this.dependencies.speakAnnouncement(prompt);
   }
 
   private async requestRoute(request: RouteRequest): Promise<void> {

@@ -30,6 +30,8 @@ it.each([
     'In 800 metres: Height limit 4.2 metres',
     {type: 'hazard', hazard: {type: 'clearance', limitKind: 'height', limit: 4.2}, distanceM: 790},
   ],
+  ['In 2 kilometres: Driving ban for your vehicle', {type: 'ban', distanceM: 1990}],
+  ['Driving ban for your vehicle', {type: 'ban', distanceM: 0}],
   ['Your break is due in 15 minutes.', {type: 'break', kind: 'break', remainingMin: 15}],
   ['Faster route found. You save 1 minute.', {type: 'time_saved', timeSavedMin: 1}],
 ])('words "%s"', async (expectedText, announcement) => {

@@ -4,6 +4,8 @@ import type {Formatters} from '@/shared/i18n/formatters';
 import type {Announcement} from './guidanceStore';
 import {getManeuverText} from './maneuverText';
 
+const MIN_SPOKEN_BAN_DISTANCE_M = 50;
+
 /** Rounds to a whole count, for which every language has a plural form. */
 function addDistance(t: TFunction, instruction: string, distanceM: number): string {
   const stepM = distanceM < 300 ? 50 : 100;
@@ -47,6 +49,10 @@ export function getAnnouncementText(
     }
     case 'hazard':
       return addDistance(t, getSpokenHazard(t, formatters, announcement.hazard), announcement.distanceM);
+    case 'ban':
+      return announcement.distanceM < MIN_SPOKEN_BAN_DISTANCE_M
+        ? t('timedBan.title')
+        : addDistance(t, t('timedBan.title'), announcement.distanceM);
     case 'break':
       return announcement.remainingMin === 0
         ? t(`navigation.voice.breakNow.${announcement.kind}`)

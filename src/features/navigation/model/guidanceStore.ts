@@ -1,4 +1,5 @@
 import {createStore, type StoreApi} from 'zustand';
+import type {BanPrompt} from '@domain/guidance/banPrompts';
 import type {BreakPrompt} from '@domain/guidance/driverHours';
 import type {Forecast} from '@domain/guidance/etas';
 import type {ActiveLeg} from '@domain/guidance/itinerary';
@@ -9,7 +10,7 @@ import type {DriverHours} from '@domain/schedule';
 export type Notice =
   {type: 'time_saved'; timeSavedMin: number} | {type: 'road_changed' | 'stops_changed' | 'profile_changed'};
 
-export type Announcement = Prompt | BreakPrompt | Notice | {type: 'refused'};
+export type Announcement = Prompt | BanPrompt | BreakPrompt | Notice | {type: 'refused'};
 
 export interface RoutingFailure {
   error: unknown;

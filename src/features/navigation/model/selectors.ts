@@ -1,5 +1,6 @@
 // Each selector returns primitives or stable references, rounded as they are displayed, so that a fix renders only
 // the components whose text changes.
+import type {BanConflict} from '@domain/banConflicts';
 import {findHazardsAhead, findNextManeuverIndex, findSpeedLimitKmh} from '@domain/guidance/course';
 import {findFollowingManeuver} from '@domain/guidance/prompts';
 import {getDistanceToCourseM} from '@domain/guidance/snapping';
@@ -17,6 +18,7 @@ const MAX_DETAIL_DISTANCE_M = 1200;
 const MAX_AT_STOP_DISTANCE_M = 15;
 const MAX_FOLLOWING_GAP_M = 1000;
 const MIN_DISPLAYED_GAP_M = 10;
+const SIGNPOSTED_BAN_PRIORITY_DISTANCE_M = 30_000;
 
 function roundDistanceM(distanceM: number): number {
   const stepM = distanceM < 300 ? 10 : 50;
@@ -79,6 +81,13 @@ export function selectHazards(snapshot: GuidanceSnapshot, maxCount: number) {
   return leg && selectStatus(snapshot) === 'guiding'
     ? findHazardsAhead(leg.course, state.offsetM, maxCount)
     : [];
+}
+
+/** A national ban, from which the driver may be exempt, lasts for hours and must not hide a signposted one. */
+export function selectBanConflict({forecast, state}: GuidanceSnapshot): BanConflict | undefined {
+  const maxOffsetM = state.offsetM + SIGNPOSTED_BAN_PRIORITY_DISTANCE_M;
+  const conflicts = forecast?.banConflicts ?? [];
+  return conflicts.find(({nationalRule, offsetM}) => !nationalRule && offsetM <= maxOffsetM) ?? conflicts[0];
 }
 
 /** Returns null when the route ends before a break is due. */

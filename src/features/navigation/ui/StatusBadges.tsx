@@ -1,4 +1,5 @@
 import type {LucideIcon} from 'lucide-react-native';
+import Ban from 'lucide-react-native/icons/ban';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Info from 'lucide-react-native/icons/info';
 import LocateOff from 'lucide-react-native/icons/locate-off';
@@ -7,33 +8,46 @@ import RouteOff from 'lucide-react-native/icons/route-off';
 import Zap from 'lucide-react-native/icons/zap';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
+import type {BanConflict} from '@domain/banConflicts';
+import {useStopText} from '@/entities/stop/model/useStopText';
+import {useCountryName} from '@/entities/toll/model/useCountryName';
 import {useFormatters} from '@/shared/i18n/useFormatters';
 import {useIsOnline} from '@/shared/services/useIsOnline';
 import {TONES, type ColorName} from '@/shared/theme/palette';
 import {useTheme} from '@/shared/theme/theme';
 import {FLOATING_SHADOW} from '@/shared/theme/tokens';
 import {Icon} from '@/shared/ui/Icon';
-import {Row} from '@/shared/ui/Layout';
+import {Column, Row} from '@/shared/ui/Layout';
 import type {Notice} from '../model/guidanceStore';
+import {selectBanConflict, selectDistanceM} from '../model/selectors';
 import {useGuidanceSelector} from '../model/useGuidanceSelector';
 import {DrivingText} from './DrivingText';
 
 const ESTIMATE_TONE = {foreground: 'hazmatText', background: 'accent'} as const;
+const PROHIBITION_TONE = {foreground: 'cardBackground', background: 'danger'} as const;
 
 interface BadgeProps {
   icon: LucideIcon;
   label: string;
+  detail?: string | null;
   tone: {foreground: ColorName; background: ColorName};
 }
 
-function Badge({icon, label, tone}: BadgeProps) {
+function Badge({icon, label, detail, tone}: BadgeProps) {
   const {colors} = useTheme();
   return (
     <Row role="status" style={[styles.badge, {backgroundColor: colors[tone.background]}]}>
       <Icon icon={icon} color={tone.foreground} size={20} strokeWidth={2.25} />
-      <DrivingText weight="bold" color={tone.foreground}>
-        {label}
-      </DrivingText>
+      <Column style={styles.text}>
+        <DrivingText weight="bold" color={tone.foreground}>
+          {label}
+        </DrivingText>
+        {detail ? (
+          <DrivingText variant="secondary" weight="medium" color={tone.foreground}>
+            {detail}
+          </DrivingText>
+        ) : null}
+      </Column>
     </Row>
   );
 }
@@ -47,15 +61,36 @@ function NoticeBadge({notice}: {notice: Notice}) {
   return <Badge icon={Zap} tone={TONES.success} label={t('navigation.notices.time_saved', {duration})} />;
 }
 
+function BanBadge({conflict: {nationalRule, offsetM, startsAt, endsAt, timeZone}}: {conflict: BanConflict}) {
+  const {t} = useTranslation();
+  const {formatDistance} = useFormatters();
+  const getCountryName = useCountryName();
+  const distanceM = useGuidanceSelector(snapshot => selectDistanceM(snapshot, offsetM));
+  const period = useStopText().formatWindow({windowStart: startsAt, windowEnd: endsAt, timeZone});
+
+  if (nationalRule) {
+    const title = t(`drivingBan.titles.${nationalRule.reason}`, {
+      country: getCountryName(nationalRule.country),
+    });
+    return <Badge icon={Ban} tone={TONES.warning} label={title} detail={period} />;
+  }
+  const hazard = t('timedBan.label');
+  const label =
+    distanceM > 0 ? t('navigation.hazardIn', {hazard, distance: formatDistance(distanceM / 1000)}) : hazard;
+  return <Badge icon={Ban} tone={PROHIBITION_TONE} label={label} detail={period} />;
+}
+
 export function StatusBadges() {
   const {t} = useTranslation();
   const isOnline = useIsOnline();
   const positionSource = useGuidanceSelector(({state}) => state.positionSource);
   const notice = useGuidanceSelector(snapshot => snapshot.notice);
   const unreachableStopName = useGuidanceSelector(({failure}) => failure?.stopName);
+  const banConflict = useGuidanceSelector(selectBanConflict);
 
   return (
     <>
+      {banConflict && <BanBadge conflict={banConflict} />}
       {positionSource === 'estimate' && (
         <Badge icon={Radar} tone={ESTIMATE_TONE} label={t('navigation.sensorEstimate')} />
       )}
@@ -84,4 +119,5 @@ const styles = StyleSheet.create({
     boxShadow: FLOATING_SHADOW,
     pointerEvents: 'none',
   },
+  text: {flexShrink: 1},
 });

@@ -20,6 +20,7 @@ export function TripDetails({assignment, onManualArrival}: TripDetailsProps) {
   const {t} = useTranslation();
   const etas = useGuidanceSelector(({forecast}) => forecast?.etas ?? []);
   const itinerary = useGuidanceSelector(({leg}) => leg?.itinerary);
+  const banConflicts = useGuidanceSelector(({forecast}) => forecast?.banConflicts);
 
   return (
     <Column gap={12}>
@@ -34,6 +35,7 @@ export function TripDetails({assignment, onManualArrival}: TripDetailsProps) {
       {itinerary && (
         <DirectionsNotices
           hasDeparted
+          banConflicts={banConflicts}
           directions={itinerary.directions}
           stopNames={itinerary.stops.map(({id}) => assignment.openStops.find(stop => stop.id === id)?.name)}
         />
