@@ -34,14 +34,14 @@ export type ScreenParams = {
   OrderEditor: {orderId?: string; templateOrderId?: string};
   InvoiceScan: undefined;
 
-  /** `defaultStart` applies until the user has chosen a start point on this phone. */
-  RoutePlanner: {routeId?: string; orderIds?: string[]; defaultStart?: Place};
+  /** `orderIds` are added to the route. `candidateOrderIds` are offered for selection first. */
+  RoutePlanner: {routeId?: string; orderIds?: string[]; candidateOrderIds?: string[]; defaultStart?: Place};
   RouteDetail: {routeId: string};
   /** A route that is not saved yet passes its plan. */
   CostSummary: {routeId: string} | {plan: RoutePlan; stops: RouteStop[]};
 
   Vehicles: undefined;
-  VehicleEditor: {vehicleId?: string};
+  VehicleEditor: {vehicleId?: string; templateVehicleId?: string};
   Team: undefined;
   TeamName: undefined;
   DeleteTeam: undefined;

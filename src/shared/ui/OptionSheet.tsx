@@ -44,7 +44,9 @@ export function OptionSheet<Value extends string | number>({
           <ListRow
             title={option.label}
             subtitle={option.description}
-            leading={option.icon && <IconTile icon={option.icon} />}
+            caption={option.warning}
+            captionColor="warning"
+            leading={option.leading ?? (option.icon && <IconTile icon={option.icon} />)}
             trailing={option.value === value && <Icon icon={Check} color="brandText" strokeWidth={2.5} />}
           />
         </Touchable>

@@ -33,6 +33,8 @@ interface OrderFormOptions {
   highlightedFields?: readonly OrderFieldName[];
   /** Asks before leaving even if the user has changed nothing. */
   isDraftUnsaved?: boolean;
+  /** What the pickers of the windows open on while the form has no window. */
+  suggestedWindowStart?: Instant | null;
 }
 
 export type OrderForm = ReturnType<typeof useOrderForm>;
@@ -105,6 +107,7 @@ export function useOrderForm(options: OrderFormOptions) {
     lockedStops,
     scrollTarget,
     saveError,
+    suggestedWindowStart: options.suggestedWindowStart ?? null,
     highlightedFields: highlightedFields.filter(name => !hiddenFields.includes(name)),
     isSaving: formState.isSubmitting,
     clearHighlight,

@@ -1,14 +1,12 @@
-import UserRound from 'lucide-react-native/icons/user-round';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import {useTranslation} from 'react-i18next';
-import {isRouteLive} from '@domain/route';
 import {useTeamMembers} from '@/entities/user/model/useTeamMembers';
-import {joinParts} from '@/shared/i18n/joinParts';
+import {Avatar} from '@/entities/user/ui/Avatar';
 import {ErrorBanner} from '@/shared/ui/ErrorState';
 import type {Option} from '@/shared/ui/option';
 import {OptionSheet} from '@/shared/ui/OptionSheet';
 import {SkeletonList} from '@/shared/ui/Skeleton';
-import {useRoutes} from '../model/useRoutes';
+import {useBookings} from '../model/useRoutePeriods';
 
 const NO_DRIVER = 'none';
 
@@ -21,17 +19,15 @@ interface DriverSheetProps {
 export function DriverSheet({driverId, onSelect, onClose}: DriverSheetProps) {
   const {t} = useTranslation();
   const {members, error, reload} = useTeamMembers();
-  const liveRoutes = useRoutes().filter(isRouteLive);
+  const {describeBookings} = useBookings();
 
-  const options = (members ?? []).map(({id, displayName, role}): Option<string> => {
-    const count = liveRoutes.filter(route => route.driverId === id).length;
-    return {
-      value: id,
-      icon: UserRound,
-      label: displayName,
-      description: joinParts(t(`user.roles.${role}`), count > 0 && t('route.openRouteCount', {count})),
-    };
-  });
+  const options = (members ?? []).map(({id, displayName, role}): Option<string> => ({
+    value: id,
+    leading: <Avatar name={displayName} />,
+    label: displayName,
+    description: t(`user.roles.${role}`),
+    warning: describeBookings(route => route.driverId === id),
+  }));
   if (driverId !== null) options.push({value: NO_DRIVER, icon: UserRoundX, label: t('route.noDriver')});
 
   return (

@@ -1,4 +1,3 @@
-import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {getWindowStatus} from '@domain/schedule';
@@ -23,37 +22,43 @@ function StatusText({tone, label}: {tone: Tone; label: string}) {
   );
 }
 
-function StopProgress({stop}: {stop: RouteStop}) {
+function StopStatus({stop}: {stop: RouteStop}) {
   const {t} = useTranslation();
-  const {formatStopTime, formatWindowStatus} = useStopText();
+  const {formatWindowStatus} = useStopText();
   if (stop.status !== 'pending')
     return <StatusText tone={STATUS_TONES[stop.status]} label={t(`stop.statuses.${stop.status}`)} />;
-  if (!stop.eta) return null;
-
+  if (!stop.eta || !(stop.windowStart ?? stop.windowEnd)) return null;
   return (
-    <>
-      <Text weight="bold" align="right">
-        {formatStopTime(stop.eta, stop.timeZone)}
-      </Text>
-      {(stop.windowStart ?? stop.windowEnd) !== null && (
-        <StatusText
-          tone={WINDOW_STATUS_STYLES[getWindowStatus(stop.eta, stop)].tone}
-          label={formatWindowStatus(stop.eta, stop)}
-        />
+    <StatusText
+      tone={WINDOW_STATUS_STYLES[getWindowStatus(stop.eta, stop)].tone}
+      label={formatWindowStatus(stop.eta, stop)}
+    />
+  );
+}
+
+/** The ETA of a pending stop, or else the time of its last event, above its status. */
+export function StopProgress({stop}: {stop: RouteStop}) {
+  const {formatStopTime} = useStopText();
+  const instant = stop.status === 'pending' ? stop.eta : (stop.finishedAt ?? stop.arrivedAt);
+  return (
+    <Column style={styles.progress}>
+      {instant !== null && (
+        <Text weight="bold" align="right">
+          {formatStopTime(instant, stop.timeZone)}
+        </Text>
       )}
-    </>
+      <StopStatus stop={stop} />
+    </Column>
   );
 }
 
 interface StopRowProps {
   stop: RouteStop;
   stopNumber: number;
-  /** Shown after the ETA, such as a drag handle. */
-  accessory?: ReactNode;
   onPress?: () => void;
 }
 
-export function StopRow({stop, stopNumber, accessory, onPress}: StopRowProps) {
+export function StopRow({stop, stopNumber, onPress}: StopRowProps) {
   const {t} = useTranslation();
   const {formatWindow} = useStopText();
   return (
@@ -63,14 +68,7 @@ export function StopRow({stop, stopNumber, accessory, onPress}: StopRowProps) {
       subtitle={shortenAddress(stop.address, stop.name)}
       caption={joinParts(t(`stop.kinds.${stop.kind}`), formatWindow(stop))}
       leading={<StopMarker kind={stop.kind} stopNumber={stopNumber} status={stop.status} />}
-      trailing={
-        <>
-          <Column style={styles.progress}>
-            <StopProgress stop={stop} />
-          </Column>
-          {accessory}
-        </>
-      }
+      trailing={<StopProgress stop={stop} />}
       onPress={onPress}
     />
   );

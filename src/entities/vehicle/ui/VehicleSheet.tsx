@@ -1,8 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
 import {useTranslation} from 'react-i18next';
-import {isRouteLive} from '@domain/route';
 import type {Vehicle} from '@domain/vehicle';
-import {useRoutes} from '@/entities/route/model/useRoutes';
+import {useBookings} from '@/entities/route/model/useRoutePeriods';
 import {useMember} from '@/entities/user/model/member';
 import {joinParts} from '@/shared/i18n/joinParts';
 import {useAppNavigation} from '@/shared/navigation/screenParams';
@@ -23,17 +22,13 @@ export function VehicleSheet({vehicles, selectedVehicleId, onSelect, onClose}: V
   const navigation = useAppNavigation();
   const {canDispatch, isReadOnly} = useMember();
   const getVehicleSummary = useVehicleSummary();
-  const liveRoutes = useRoutes().filter(isRouteLive);
-
-  function describeVehicle(vehicle: Vehicle): string {
-    const count = liveRoutes.filter(route => route.vehicleId === vehicle.id).length;
-    return joinParts(getVehicleSummary(vehicle), count > 0 && t('route.openRouteCount', {count}));
-  }
+  const {describeBookings} = useBookings();
 
   const options = vehicles.map(vehicle => ({
     value: vehicle.id,
     label: vehicle.name,
-    description: describeVehicle(vehicle),
+    description: joinParts(getVehicleSummary(vehicle), vehicle.hazmatCapable && t('vehicle.adr')),
+    warning: describeBookings(route => route.vehicleId === vehicle.id),
     icon: VEHICLE_ICONS[vehicle.type],
   }));
 

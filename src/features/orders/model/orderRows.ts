@@ -2,20 +2,17 @@ import {ORDER_STATUSES, type Order} from '@domain/order';
 import {createOrderMatcher} from '@domain/orderSearch';
 import type {RouteRecord} from '@domain/route';
 import {MAX_ROUTE_STOP_COUNT} from '@domain/routeRules';
-import {getCachedDayIndex} from './cachedDayIndex';
+import {getOrderDate, type OrderDate} from '@/entities/order/model/orderDate';
 
 export const ORDER_FILTERS = ['all', ...ORDER_STATUSES] as const;
 export type OrderFilter = (typeof ORDER_FILTERS)[number];
 
 const MAX_ROUTE_ORDER_COUNT = MAX_ROUTE_STOP_COUNT / 2;
 
-/** `dayIndex` is the result of `getLocalDayIndex`. Both dates are null for an order without a window or a route. */
-export interface OrderRow {
+export interface OrderRow extends OrderDate {
   type: 'order';
   key: string;
   order: Order;
-  epochMs: number | null;
-  dayIndex: number | null;
 }
 
 export interface DayRow {
@@ -29,11 +26,7 @@ export interface DayRow {
 export type OrderListRow = OrderRow | DayRow;
 
 function createOrderRow(order: Order, route: RouteRecord | undefined): OrderRow {
-  const stop = [order.pickup, order.delivery].find(({windowStart, windowEnd}) => windowStart ?? windowEnd);
-  const instant = stop?.windowStart ?? stop?.windowEnd ?? route?.startAt;
-  const epochMs = instant ? Date.parse(instant) : null;
-  const dayIndex = epochMs === null ? null : getCachedDayIndex(epochMs, (stop ?? order.pickup).timeZone);
-  return {type: 'order', key: order.id, order, epochMs, dayIndex};
+  return {type: 'order', key: order.id, order, ...getOrderDate(order, route?.startAt)};
 }
 
 /** Undated first, then today and later days ascending, then past days descending. */

@@ -38,7 +38,8 @@ export function useOrderCommands(order: Order) {
     openOrder: () => navigation.navigate('OrderDetail', {orderId}),
     editOrder: () => navigation.navigate('OrderEditor', {orderId}),
     duplicateOrder: () => navigation.navigate('OrderEditor', {templateOrderId: orderId}),
-    planOrder: () => navigation.navigate('RoutePlanner', {orderIds: [orderId]}),
+    /** Without `routeId`, plans a new route. */
+    planOrder: (routeId?: string) => navigation.navigate('RoutePlanner', {routeId, orderIds: [orderId]}),
     deleteOrder,
   };
 }

@@ -1,38 +1,38 @@
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {Order} from '@domain/order';
-import type {Stop} from '@domain/stop';
-import type {OrderDraft} from '@/entities/order/model/orderForm';
 import {useOrderForm} from '@/entities/order/model/useOrderForm';
-import {useOrder} from '@/entities/order/model/useOrders';
+import {useOrder, useOrders} from '@/entities/order/model/useOrders';
+import {useMember} from '@/entities/user/model/member';
 import {useAppNavigation, type ScreenParams} from '@/shared/navigation/screenParams';
+import {useServices} from '@/shared/services/services';
 import {useToast} from '@/shared/ui/ToastProvider';
-
-/** Omits what belongs to one consignment only: stop IDs, windows, barcodes and the scan. */
-function createDuplicateDraft(order: Order): OrderDraft {
-  const copyStop = ({id, windowStart, windowEnd, ...stop}: Stop) => stop;
-  return {
-    ...order,
-    pickup: copyStop(order.pickup),
-    delivery: copyStop(order.delivery),
-    barcodes: [],
-    sourceScanId: null,
-  };
-}
+import {createDuplicateDraft, createNewDraft, listRecentOrders, suggestWindowStart} from './orderDefaults';
 
 export function useOrderEditor({orderId, templateOrderId}: ScreenParams['OrderEditor']) {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
+  const {clock} = useServices();
   const {showToast} = useToast();
+  const {user} = useMember();
+  const orders = useOrders();
   const order = useOrder(orderId);
   const templateOrder = useOrder(templateOrderId);
+  const [recentOrders] = useState(() => (orderId ? [] : listRecentOrders(orders, user.id)));
   const form = useOrderForm({
     orderId,
-    draft: templateOrder ? createDuplicateDraft(templateOrder) : (order ?? {}),
+    draft: templateOrder ? createDuplicateDraft(templateOrder) : (order ?? createNewDraft(recentOrders)),
+    suggestedWindowStart: suggestWindowStart(recentOrders, clock.getNow()),
   });
 
   function closeEditor(savedOrderId: string) {
-    showToast({message: t('orders.saved')});
-    if (templateOrderId) navigation.popTo('OrderDetail', {orderId: savedOrderId});
+    const detailParams = {orderId: savedOrderId};
+    // A new order can be far down in the list.
+    const openAction = {
+      label: t('planner.stop.openOrder'),
+      onPress: () => navigation.navigate('OrderDetail', detailParams),
+    };
+    showToast({message: t('orders.saved'), action: orderId || templateOrderId ? undefined : openAction});
+    if (templateOrderId) navigation.popTo('OrderDetail', detailParams);
     else navigation.goBack();
   }
 

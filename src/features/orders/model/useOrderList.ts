@@ -2,6 +2,7 @@ import {useDeferredValue, useMemo, useState} from 'react';
 import {getLocalDayIndex} from '@domain/timeZone';
 import {useOrders} from '@/entities/order/model/useOrders';
 import {useMember} from '@/entities/user/model/member';
+import {useFleet} from '@/entities/vehicle/model/useFleet';
 import {useNow} from '@/shared/lib/useNow';
 import {useAppNavigation} from '@/shared/navigation/screenParams';
 import {useServices} from '@/shared/services/services';
@@ -21,6 +22,7 @@ export function useOrderList() {
   const navigation = useAppNavigation();
   const {system} = useServices();
   const {isReadOnly} = useMember();
+  const {vehicles = []} = useFleet();
   const initialSync = useInitialSync();
   const orders = useOrders();
   const routesById = useSyncState(state => state.entities.routes);
@@ -56,6 +58,12 @@ export function useOrderList() {
     else navigation.navigate('OrderEditor', {});
   }
 
+  /** A fleet splits a day's orders over several routes, so the user first picks those of one. */
+  function planOrders(orderIds: string[]) {
+    const isSplittable = vehicles.length > 1 && orderIds.length > 1;
+    navigation.navigate('RoutePlanner', isSplittable ? {candidateOrderIds: orderIds} : {orderIds});
+  }
+
   return {
     rows,
     now,
@@ -72,6 +80,6 @@ export function useOrderList() {
     showAllOrders,
     addOrder: () => createOrder('form'),
     scanOrder: () => createOrder('scan'),
-    planOrders: (orderIds: string[]) => navigation.navigate('RoutePlanner', {orderIds}),
+    planOrders,
   };
 }

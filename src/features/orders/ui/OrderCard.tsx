@@ -8,6 +8,7 @@ import type {Order} from '@domain/order';
 import {getWindowStatus} from '@domain/schedule';
 import {HazmatPlate} from '@/entities/order/ui/HazmatPlate';
 import {OrderStatusChip} from '@/entities/order/ui/OrderStatusChip';
+import {OrderStopLines} from '@/entities/order/ui/OrderStopLines';
 import {useOrderPods} from '@/entities/pod/model/usePods';
 import {WindowStatusChip} from '@/entities/stop/ui/WindowStatusChip';
 import {useFormatters} from '@/shared/i18n/useFormatters';
@@ -17,7 +18,6 @@ import {Column, Row} from '@/shared/ui/Layout';
 import {Text} from '@/shared/ui/Text';
 import {useOrderCommands} from '../model/useOrderCommands';
 import {useOrderProgress} from '../model/useOrderProgress';
-import {OrderStopLines} from './OrderStopLines';
 import {SwipeToDelete} from './SwipeToDelete';
 
 interface OrderCardProps {

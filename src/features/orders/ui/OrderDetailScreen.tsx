@@ -1,11 +1,12 @@
+import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import Copy from 'lucide-react-native/icons/copy';
 import PackageX from 'lucide-react-native/icons/package-x';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Route from 'lucide-react-native/icons/route';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
 import Trash from 'lucide-react-native/icons/trash';
 import {useTranslation} from 'react-i18next';
 import type {Order} from '@domain/order';
+import {getWindowStatus} from '@domain/schedule';
 import type {RouteStop} from '@domain/stop';
 import {useOrder} from '@/entities/order/model/useOrders';
 import {HazmatPlate} from '@/entities/order/ui/HazmatPlate';
@@ -28,6 +29,7 @@ import {useOrderCommands} from '../model/useOrderCommands';
 import {useOrderProgress} from '../model/useOrderProgress';
 import {LoadCard} from './LoadCard';
 import {OrderRouteCard} from './OrderRouteCard';
+import {PlanOrderButtons} from './PlanOrderButtons';
 import {StopDetailsCard} from './StopDetailsCard';
 
 const MAX_LARGE_TITLE_LENGTH = 32;
@@ -43,7 +45,11 @@ function OrderDetail({order}: {order: Order}) {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const commands = useOrderCommands(order);
-  const {route, pickup, delivery} = useOrderProgress(order, useNow());
+  const now = useNow();
+  const {route, pickup, delivery} = useOrderProgress(order, now);
+  const hasPassedWindow = [pickup, delivery].some(
+    stop => getWindowStatus(now.toISOString(), stop) === 'late',
+  );
   const isFailed = order.status === 'failed';
 
   function closeAndDeleteOrder() {
@@ -73,16 +79,16 @@ function OrderDetail({order}: {order: Order}) {
         </>
       }
       banner={commands.isReadOnly && <TrialBanner />}
-      footer={
-        commands.canPlan && (
-          <Button
-            icon={Route}
-            label={isFailed ? t('orders.detail.planAgain') : t('orders.detail.plan')}
-            onPress={commands.planOrder}
-          />
-        )
-      }>
+      footer={commands.canPlan && <PlanOrderButtons isFailed={isFailed} onPlan={commands.planOrder} />}>
       {route && isFailed && <FailureBanner stops={[pickup, delivery]} />}
+      {commands.canPlan && hasPassedWindow && (
+        <Banner
+          tone="warning"
+          icon={ClockAlert}
+          message={t('orders.detail.windowPassed')}
+          action={{label: t('orders.editTitle'), onPress: commands.editOrder}}
+        />
+      )}
       <OrderPodCards orderId={order.id} />
       {route && <OrderRouteCard route={route} />}
       <StopDetailsCard kind="pickup" stop={pickup} />

@@ -78,6 +78,14 @@ it('saves hazmat fields typed in their printed forms', async () => {
   expect(await saveFields(syncServer)).toMatchObject(PAINT_HAZMAT);
 });
 
+it('explains that a split tunnel code is saved as its first letter', async () => {
+  await editOrder(buildOrder());
+
+  await enterPaintHazmat();
+
+  expect(screen.getByText('(D/E) is saved as D, to be safe')).toBeOnTheScreen();
+});
+
 it('keeps the wall-clock window when the address moves to another time zone', async () => {
   const syncServer = await editOrder(buildOrder({pickup: buildStop(WINDOW)}), {
     responses: {'GET /geocode': {results: [KAUNAS_RESULT]}},

@@ -76,6 +76,14 @@ describe('list', () => {
     expect(await screen.findByText('4 stops')).toBeOnTheScreen();
   });
 
+  it("offers a day's drafts for selection when the team has several vehicles", async () => {
+    await renderOrders([draft, buildOrder()], {vehicles: [vehicle, buildVehicle()]});
+
+    await pressButton('Plan 2 drafts');
+
+    expect(await screen.findByRole('checkbox', {name: /Oder Papier/})).not.toBeChecked();
+  });
+
   it('deletes a draft through its accessibility action', async () => {
     const {syncServer} = await renderOrders([draft]);
     const card = await screen.findByTestId('order-card');
@@ -117,6 +125,26 @@ describe('detail', () => {
 
     expect(screen.getByText('Goods refused')).toBeOnTheScreen();
     expect(screen.getByText('Wrong colour')).toBeOnTheScreen();
+  });
+
+  it('adds the order to a live route', async () => {
+    await renderOrders([draft], {routes: [buildRoute({vehicle})]});
+    await pressButton(/Oder Papier/);
+
+    await pressButton('Add to a route');
+    await selectOption(/No driver/);
+
+    expect(await screen.findByText('3 stops')).toBeOnTheScreen();
+  });
+
+  it('warns that the window of a failed order has passed', async () => {
+    await renderOrders([
+      buildOrder({status: 'failed', delivery: buildStop({windowEnd: '2027-01-11T12:00:00.000Z'})}),
+    ]);
+
+    await pressButton(/Spree Lacke/);
+
+    expect(screen.getByText('A time window of this order has passed.')).toBeOnTheScreen();
   });
 
   it('restores a deleted order on Undo', async () => {

@@ -1,9 +1,8 @@
 // Pure edits of the stop list of a route that is being planned.
 import {getItem} from '@domain/arrays';
 import {findReturnStop} from '@domain/optimization';
-import {createOrderStop, type Order, type OrdersById} from '@domain/order';
+import {createOrderStop, type OrdersById} from '@domain/order';
 import type {Place} from '@domain/place';
-import {getRouteOrderIds} from '@domain/route';
 import {isOrderStopKind, isStopOpen, type RouteStop} from '@domain/stop';
 import type {StopEdit} from '@domain/sync/stopEdits';
 
@@ -19,16 +18,6 @@ export function getReturnStop({start, stops}: Tour): RouteStop | null {
 export function omitReturnStop(tour: Tour): RouteStop[] {
   const returnStop = getReturnStop(tour);
   return tour.stops.filter(stop => stop !== returnStop);
-}
-
-/** Appends each order's pickup and delivery. A return to the start stays last. */
-export function appendOrders(tour: Tour, orders: readonly Order[]): RouteStop[] {
-  const presentOrderIds = getRouteOrderIds(tour);
-  const addedStops = orders
-    .filter(order => !presentOrderIds.includes(order.id))
-    .flatMap(order => [createOrderStop(order, 'pickup'), createOrderStop(order, 'delivery')]);
-  const index = omitReturnStop(tour).length;
-  return [...tour.stops.slice(0, index), ...addedStops, ...tour.stops.slice(index)];
 }
 
 /** Returns the stop with `stopId` and the other stop of its order. */

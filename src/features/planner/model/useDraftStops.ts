@@ -3,20 +3,16 @@ import type {Route} from '@domain/route';
 import type {RouteStop} from '@domain/stop';
 import {applyStopEdit, getStopEdits} from '@domain/sync/stopEdits';
 import {useOrdersById} from '@/entities/order/model/useOrders';
-import {appendOrders, rebaseStopEdits, type Tour} from './stopSequence';
+import {rebaseStopEdits} from './stopSequence';
 
-const EMPTY_TOUR: Tour = {start: null, stops: []};
+const NO_STOPS: RouteStop[] = [];
 
 /** Holds edits instead of a copy of the stops, so that the driver's concurrent changes show and survive. */
-export function useDraftStops(route: Route | undefined, initialOrderIds: readonly string[]) {
+export function useDraftStops(route: Route | undefined, createInitialStops: () => RouteStop[]) {
   const ordersById = useOrdersById();
-  const savedTour = route ?? EMPTY_TOUR;
-  const savedStops = savedTour.stops;
+  const savedStops = route?.stops ?? NO_STOPS;
 
-  const [edits, setEdits] = useState(() => {
-    const orders = initialOrderIds.flatMap(orderId => ordersById.get(orderId) ?? []);
-    return getStopEdits(savedStops, appendOrders(savedTour, orders));
-  });
+  const [edits, setEdits] = useState(() => getStopEdits(savedStops, createInitialStops()));
   const stopEdits = useMemo(
     () => rebaseStopEdits(edits, savedStops, ordersById),
     [edits, savedStops, ordersById],

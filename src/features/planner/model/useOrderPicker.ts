@@ -1,43 +1,58 @@
 import {useMemo, useState} from 'react';
+import {sumBy} from '@domain/arrays';
 import {isOrderPlannable, type Order} from '@domain/order';
 import {createOrderMatcher} from '@domain/orderSearch';
-import {getRouteOrderIds} from '@domain/route';
-import type {RouteStop} from '@domain/stop';
-import {useOrders} from '@/entities/order/model/useOrders';
+import {getRouteOrderIds, getRouteOrders} from '@domain/route';
+import {MAX_ROUTE_STOP_COUNT} from '@domain/routeRules';
+import {isStopOpen, type RouteStop} from '@domain/stop';
+import {useOrdersById} from '@/entities/order/model/useOrders';
+import {createCandidateRows, insertGroupRows} from './pickerRows';
 
-/** An order without a window sorts last. */
-function getDueMs({pickup, delivery}: Order): number {
-  const dueAt = pickup.windowStart ?? pickup.windowEnd ?? delivery.windowStart ?? delivery.windowEnd;
-  return dueAt ? Date.parse(dueAt) : Number.MAX_SAFE_INTEGER;
-}
-
-/** Lists the orders that can be added to `stops`, earliest first. The selection outlives a change of the search. */
-export function useOrderPicker(stops: RouteStop[]) {
-  const orders = useOrders();
+/**
+ * Lists the orders that can be added to `stops`, limited to `orderIds` if they are given. The selection outlives a
+ * change of the search.
+ */
+export function useOrderPicker(stops: RouteStop[], orderIds: readonly string[] | undefined) {
+  const ordersById = useOrdersById();
   const [query, setQuery] = useState('');
-  const [selectedIds, setSelectedIds] = useState<string[]>([]);
+  const [selectedIds, setSelectedIds] = useState<ReadonlySet<string>>(new Set());
 
-  const candidates = useMemo(() => {
+  const candidateRows = useMemo(() => {
     const presentOrderIds = new Set(getRouteOrderIds({stops}));
-    return orders
-      .filter(order => isOrderPlannable(order) && !presentOrderIds.has(order.id))
-      .map(order => ({order, dueMs: getDueMs(order)}))
-      .sort((first, second) => first.dueMs - second.dueMs)
-      .map(({order}) => order);
-  }, [orders, stops]);
+    const orders = orderIds?.flatMap(orderId => ordersById.get(orderId) ?? []) ?? [...ordersById.values()];
+    return createCandidateRows(
+      orders.filter(order => isOrderPlannable(order) && !presentOrderIds.has(order.id)),
+    );
+  }, [orderIds, ordersById, stops]);
 
-  const matchingOrders = useMemo(() => candidates.filter(createOrderMatcher(query)), [candidates, query]);
+  const rows = useMemo(() => {
+    const matchesQuery = createOrderMatcher(query);
+    return insertGroupRows(candidateRows.filter(({order}) => matchesQuery(order)));
+  }, [candidateRows, query]);
 
-  function toggleOrder(orderId: string) {
-    setSelectedIds(ids => (ids.includes(orderId) ? ids.filter(id => id !== orderId) : [...ids, orderId]));
+  const selectedOrders = candidateRows.map(row => row.order).filter(order => selectedIds.has(order.id));
+  const openOrders = getRouteOrders({stops: stops.filter(isStopOpen)}, ordersById);
+  const areSelected = (orders: readonly Order[]) => orders.every(order => selectedIds.has(order.id));
+
+  /** Deselects `orders` if all of them are selected, and otherwise selects them. */
+  function toggleOrders(orders: readonly Order[]) {
+    const ids = new Set(selectedIds);
+    if (areSelected(orders)) orders.forEach(order => ids.delete(order.id));
+    else orders.forEach(order => ids.add(order.id));
+    setSelectedIds(ids);
   }
 
   return {
     query,
-    matchingOrders,
-    hasCandidates: candidates.length > 0,
-    selectedOrders: candidates.filter(order => selectedIds.includes(order.id)),
+    rows,
+    selectedOrders,
+    hasCandidates: candidateRows.length > 0,
+    totalWeightKg: sumBy([...openOrders, ...selectedOrders], order => order.weightKg),
+    exceedsStopLimit: stops.length + 2 * selectedOrders.length > MAX_ROUTE_STOP_COUNT,
     setQuery,
-    toggleOrder,
+    areSelected,
+    toggleOrders,
   };
 }
+
+export type OrderPickerModel = ReturnType<typeof useOrderPicker>;

@@ -21,7 +21,7 @@ export function usePlanPreview(
 
   const savedPlan = draft.hasChanges ? null : draft.route?.plan;
   // The stored ETAs belong to the saved sequence.
-  const stopsWithoutEtas = draft.stops.map(stop => ({...stop, eta: null}));
+  const stopsWithoutEtas = draft.hasStops ? draft.stops.map(stop => ({...stop, eta: null})) : [];
   return {
     plan: data?.plan ?? savedPlan ?? null,
     /** `plan` has not been calculated for the current draft. */

@@ -1,19 +1,21 @@
 import {useState} from 'react';
-import {v4 as generateUuid} from 'uuid';
 import {NO_HAZMAT} from '@domain/hazmat';
+import type {Order} from '@domain/order';
 import type {Place} from '@domain/place';
 import {getInitialDrivenMin, type Route, type RouteFields} from '@domain/route';
 import {validateRoute} from '@domain/routeRules';
-import {createPlaceStop, type RouteStop} from '@domain/stop';
 import {useOrdersById} from '@/entities/order/model/useOrders';
+import {useRoutes} from '@/entities/route/model/useRoutes';
+import {getVehicleChange, requiresBreaks} from '@/entities/route/model/vehicleChange';
 import {useMember} from '@/entities/user/model/member';
 import {useTeamMembers} from '@/entities/user/model/useTeamMembers';
 import {useFleet} from '@/entities/vehicle/model/useFleet';
 import {useServices} from '@/shared/services/services';
+import {addOrderStops} from './addOrderStops';
+import {createDefaultTour, createReturnStop, findSharedPickup} from './routeDefaults';
 import {suggestStartTime} from './startTime';
 import {getReturnStop, omitReturnStop, type Tour} from './stopSequence';
 import {useDraftStops} from './useDraftStops';
-import {useLastStart} from './useLastStart';
 
 type DraftFields = Omit<RouteFields, 'vehicleId' | 'start'> & {vehicleId: string | null; start: Place | null};
 
@@ -28,31 +30,30 @@ function omitUnchangedFields(fields: Partial<RouteFields>, route: Route | undefi
   );
 }
 
-function createReturnStop(start: Place): RouteStop {
-  const [name = start.address] = start.address.split(',');
-  return createPlaceStop(generateUuid(), 'waypoint', {...start, name});
-}
-
 /** Merges the user's unsaved changes with `route`, or with the defaults of a new route. */
-export function useRouteDraft(
-  route: Route | undefined,
-  initialOrderIds: readonly string[],
-  defaultStart: Place | null,
-) {
+export function useRouteDraft(route: Route | undefined, initialOrderIds: readonly string[]) {
   const {clock} = useServices();
   const {user, canDispatch} = useMember();
   const isOnlyMember = useTeamMembers().members?.length === 1;
-  const {vehicles, defaultVehicle} = useFleet();
+  const {vehicles = [], defaultVehicle} = useFleet();
   const ordersById = useOrdersById();
-  const {lastStart, storeLastStart} = useLastStart();
-  const {stops, stopEdits, setStops} = useDraftStops(route, initialOrderIds);
+  const routes = useRoutes();
   const [openedAt] = useState(() => clock.getNow().toISOString());
+  const [initialTour] = useState(() => route ?? createDefaultTour(routes, user.id));
   const [editedFields, setEditedFields] = useState<Partial<RouteFields>>({});
 
+  const initialOrders = initialOrderIds.flatMap(orderId => ordersById.get(orderId) ?? []);
+  const vehicleId = editedFields.vehicleId ?? route?.vehicleId ?? defaultVehicle?.id ?? null;
+  const vehicle = vehicles.find(({id}) => id === vehicleId);
+  const payloadKg = vehicle?.payloadKg ?? Math.max(...vehicles.map(candidate => candidate.payloadKg));
+  const {stops, stopEdits, setStops} = useDraftStops(route, () =>
+    addOrderStops(initialTour, initialOrders, {payloadKg, ordersById}),
+  );
+
   const defaultFields: DraftFields = {
-    vehicleId: defaultVehicle?.id ?? null,
+    vehicleId,
     driverId: canDispatch && !isOnlyMember ? null : user.id,
-    start: lastStart ?? defaultStart,
+    start: initialTour.start ?? findSharedPickup(initialOrders),
     startAt: suggestStartTime(stops, openedAt),
     preference: 'fastest',
     declaredHazmat: NO_HAZMAT,
@@ -62,23 +63,24 @@ export function useRouteDraft(
   const changedFields = omitUnchangedFields(editedFields, route);
   const {start} = fields;
   const tour: Tour = {start, stops};
-  const findVehicle = (vehicleId: string | null) => vehicles?.find(({id}) => id === vehicleId);
-  const vehicle = findVehicle(fields.vehicleId);
   const hasStops = omitReturnStop(tour).length > 0;
+  const hasStopChanges = route ? stopEdits.length > 0 : hasStops;
   const returnsToStart = getReturnStop(tour) !== null;
 
   function updateFields(changes: Partial<RouteFields>) {
     setEditedFields(previousFields => ({...previousFields, ...changes}));
   }
 
-  function requiresBreaks(vehicleId: string | null): boolean {
-    const candidate = findVehicle(vehicleId);
-    return candidate !== undefined && getInitialDrivenMin(candidate) !== null;
+  function selectVehicle(selectedId: string) {
+    const selectedVehicle = vehicles.find(({id}) => id === selectedId);
+    if (selectedVehicle)
+      updateFields(getVehicleChange({vehicle, drivenMin: fields.drivenMin}, selectedVehicle));
   }
 
-  function selectVehicle(vehicleId: string) {
-    if (requiresBreaks(vehicleId)) updateFields({vehicleId, drivenMin: fields.drivenMin ?? 0});
-    else updateFields({vehicleId, drivenMin: requiresBreaks(fields.vehicleId) ? null : fields.drivenMin});
+  function addOrders(orders: readonly Order[]) {
+    setStops(addOrderStops(tour, orders, {payloadKg, ordersById}));
+    const sharedPickup = findSharedPickup(orders);
+    if (!start && sharedPickup) updateFields({start: sharedPickup});
   }
 
   function setReturnPlace(place: Place | null) {
@@ -89,7 +91,6 @@ export function useRouteDraft(
   function selectStart({lat, lon, address, timeZone}: Place) {
     const place = {lat, lon, address, timeZone};
     updateFields({start: place});
-    storeLastStart(place);
     if (returnsToStart) setReturnPlace(place);
   }
 
@@ -106,12 +107,13 @@ export function useRouteDraft(
     hasStops,
     returnsToStart,
     isUnderWay: route?.status === 'active',
-    areBreaksRequired: requiresBreaks(fields.vehicleId),
-    hasChanges: stopEdits.length > 0 || Object.keys(changedFields).length > 0,
+    areBreaksRequired: requiresBreaks(vehicle),
+    hasChanges: hasStopChanges || Object.keys(changedFields).length > 0,
     issues: hasStops ? validateRoute({...fields, id: route?.id, stops}, ordersById, vehicle) : [],
     updateFields,
     selectVehicle,
     selectStart,
+    addOrders,
     setStops,
     setReturnsToStart: (isEnabled: boolean) => setReturnPlace(isEnabled ? start : null),
   };

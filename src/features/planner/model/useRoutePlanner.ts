@@ -1,16 +1,16 @@
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {getItem} from '@domain/arrays';
 import type {Order} from '@domain/order';
-import type {Place} from '@domain/place';
 import {isRouteLive, type Route} from '@domain/route';
 import {canManageRoute} from '@domain/sync/permissions';
 import {useOrdersById} from '@/entities/order/model/useOrders';
 import {useMember} from '@/entities/user/model/member';
 import {useDisclosure} from '@/shared/lib/useDisclosure';
-import {useAppNavigation} from '@/shared/navigation/screenParams';
+import {useAppNavigation, type ScreenParams} from '@/shared/navigation/screenParams';
 import {useToast} from '@/shared/ui/ToastProvider';
 import {createPlanRequest} from './planRequest';
-import {appendOrders, moveStop, removeStop} from './stopSequence';
+import {moveStop, removeStop} from './stopSequence';
 import {useOptimization} from './useOptimization';
 import {usePlanPreview} from './usePlanPreview';
 import {useRouteDraft} from './useRouteDraft';
@@ -19,19 +19,22 @@ import {useSaveRoute} from './useSaveRoute';
 /** `route` is undefined for a new route. */
 export function useRoutePlanner(
   route: Route | undefined,
-  initialOrderIds: readonly string[],
-  defaultStart: Place | null,
+  {orderIds = [], candidateOrderIds}: ScreenParams['RoutePlanner'],
 ) {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const {user, canDispatch, isReadOnly} = useMember();
   const {showToast} = useToast();
-  const draft = useRouteDraft(route, initialOrderIds, defaultStart);
+  const draft = useRouteDraft(route, orderIds);
   const request = createPlanRequest(draft, useOrdersById());
   const optimization = useOptimization(draft, request);
   const preview = usePlanPreview(draft, request, optimization.result);
   const saving = useSaveRoute(draft);
-  const orderPicker = useDisclosure();
+  // Null while the picker is closed. Without `orderIds` it lists every order that can be planned.
+  const [pickerScope, setPickerScope] = useState<{orderIds?: string[]} | null>(
+    candidateOrderIds ? {orderIds: candidateOrderIds} : null,
+  );
+  const orderPicker = {scope: pickerScope, open: () => setPickerScope({}), close: () => setPickerScope(null)};
   const startSearch = useDisclosure();
   const isClosed = route !== undefined && !isRouteLive(route);
 
@@ -45,7 +48,7 @@ export function useRoutePlanner(
   }
 
   function addOrders(orders: Order[]) {
-    draft.setStops(appendOrders(draft, orders));
+    draft.addOrders(orders);
     orderPicker.close();
   }
 

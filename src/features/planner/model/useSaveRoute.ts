@@ -2,6 +2,7 @@ import {useMutation} from '@tanstack/react-query';
 import type {RouteFields} from '@domain/route';
 import {useRouteActions} from '@/entities/route/model/useRouteActions';
 import {useRouteSavedToast} from '@/entities/route/model/useRouteSavedToast';
+import {useMember} from '@/entities/user/model/member';
 import {useDiscardGuard} from '@/shared/forms/useDiscardGuard';
 import {useAppNavigation} from '@/shared/navigation/screenParams';
 import {useToast} from '@/shared/ui/ToastProvider';
@@ -13,6 +14,7 @@ type Assignment = Partial<Pick<RouteFields, 'driverId'>>;
 export function useSaveRoute(draft: RouteDraft) {
   const {route, completeFields, changedFields, stops, stopEdits, hasChanges} = draft;
   const navigation = useAppNavigation();
+  const {user} = useMember();
   const {createRoute, updateRoute} = useRouteActions();
   const {showError} = useToast();
   const showSavedToast = useRouteSavedToast();
@@ -27,7 +29,9 @@ export function useSaveRoute(draft: RouteDraft) {
     } else if (completeFields) {
       const routeId = await createRoute({...completeFields, ...assignment}, stops);
       disableGuard();
-      navigation.replace('RouteDetail', {routeId});
+      // After assigning a route to someone else, a dispatcher goes on with the next one.
+      if (assignment.driverId && assignment.driverId !== user.id) navigation.goBack();
+      else navigation.replace('RouteDetail', {routeId});
     }
   }
 

@@ -1,6 +1,8 @@
 import Clock from 'lucide-react-native/icons/clock';
 import {useTranslation} from 'react-i18next';
 import type {ValidationIssue} from '@domain/validation';
+import {getRoutePeriod} from '@/entities/route/model/routePeriod';
+import {OverlapNotices} from '@/entities/route/ui/OverlapNotices';
 import {useFleet} from '@/entities/vehicle/model/useFleet';
 import {useCodeText} from '@/shared/i18n/useCodeText';
 import {Banner} from '@/shared/ui/Banner';
@@ -43,7 +45,7 @@ function MissingInputBanner({planner: {draft, canAssign}}: {planner: RoutePlanne
 /** Reports what the phone can check without the server. */
 export function DraftNotices({planner}: {planner: RoutePlanner}) {
   const {t} = useTranslation();
-  const {issues, fields, openedAt, isUnderWay} = planner.draft;
+  const {route, vehicle, issues, fields, openedAt, isUnderWay} = planner.draft;
   if (planner.isReadOnly) return <Banner tone="warning" message={t('errors.trial_expired')} />;
   if (planner.isClosed) return <Banner tone="warning" message={t('errors.route_closed')} />;
 
@@ -54,6 +56,12 @@ export function DraftNotices({planner}: {planner: RoutePlanner}) {
       {firstIssuePerCode.map(issue => (
         <IssueBanner key={issue.code} issue={issue} planner={planner} />
       ))}
+      <OverlapNotices
+        routeId={route?.id}
+        period={getRoutePeriod(route?.startedAt ?? fields.startAt, planner.preview.stops)}
+        vehicle={vehicle}
+        driverId={fields.driverId}
+      />
       {!isUnderWay && fields.startAt < openedAt && (
         <Banner tone="warning" icon={Clock} message={t('planner.startTimePassed')} />
       )}

@@ -10,13 +10,13 @@ import {List} from '@/shared/ui/List';
 import {Screen} from '@/shared/ui/Screen';
 import {useOrderPicker} from '../model/useOrderPicker';
 import type {RoutePlanner} from '../model/useRoutePlanner';
-import {OrderOption} from './OrderOption';
+import {OrderPickerFooter} from './OrderPickerFooter';
+import {OrderPickerRow} from './OrderPickerRow';
 
 export function OrderPicker({planner}: {planner: RoutePlanner}) {
   const {t} = useTranslation();
-  const picker = useOrderPicker(planner.draft.stops);
-  const {selectedOrders} = picker;
-  const {close} = planner.orderPicker;
+  const {scope, close} = planner.orderPicker;
+  const picker = useOrderPicker(planner.draft.stops, scope?.orderIds);
 
   const emptyState = picker.hasCandidates ? (
     <EmptyState
@@ -51,25 +51,11 @@ export function OrderPicker({planner}: {planner: RoutePlanner}) {
             onChangeText={picker.setQuery}
           />
         }
-        footer={
-          selectedOrders.length > 0 && (
-            <Button
-              label={t('planner.orders.add', {count: selectedOrders.length})}
-              onPress={() => planner.addOrders(selectedOrders)}
-            />
-          )
-        }>
+        footer={picker.selectedOrders.length > 0 && <OrderPickerFooter picker={picker} planner={planner} />}>
         <List
-          data={picker.matchingOrders}
-          keyExtractor={order => order.id}
+          data={picker.rows}
           ListEmptyComponent={emptyState}
-          renderItem={({item: order}) => (
-            <OrderOption
-              order={order}
-              isSelected={selectedOrders.includes(order)}
-              onPress={() => picker.toggleOrder(order.id)}
-            />
-          )}
+          renderItem={({item}) => <OrderPickerRow row={item} picker={picker} />}
         />
       </Screen>
     </FullScreenModal>

@@ -1,5 +1,6 @@
 import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Hourglass from 'lucide-react-native/icons/hourglass';
 import {useTranslation} from 'react-i18next';
 import {getLatenessMin} from '@domain/schedule';
 import {isStopOpen, type RouteStop} from '@domain/stop';
@@ -67,12 +68,14 @@ function PreviewError({planner: {draft, preview}}: {planner: RoutePlanner}) {
 
 /** Reports what the server's calculation has found. */
 export function PreviewNotices({planner}: {planner: RoutePlanner}) {
+  const {t} = useTranslation();
   const {plan, stops, error, isStale} = planner.preview;
-  const {result, undoOptimization} = planner.optimization;
+  const {result, isSlow, undoOptimization} = planner.optimization;
   const openStops = stops.filter(isStopOpen);
   return (
     <>
       {error && <PreviewError planner={planner} />}
+      {isSlow && <Banner tone="brand" icon={Hourglass} message={t('errors.optimization_running')} />}
       {result && <OptimizationBanner result={result} onUndo={undoOptimization} />}
       <WindowConflicts stops={stops} />
       {plan && !isStale && (

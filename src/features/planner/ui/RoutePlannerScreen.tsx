@@ -6,7 +6,7 @@ import {AddressSearch} from '@/entities/place/ui/AddressSearch';
 import {useRoute} from '@/entities/route/model/useRoutes';
 import {MissingRouteScreen} from '@/entities/route/ui/MissingRouteScreen';
 import {RouteMap} from '@/entities/route/ui/RouteMap';
-import type {ScreenProps} from '@/shared/navigation/screenParams';
+import type {ScreenParams, ScreenProps} from '@/shared/navigation/screenParams';
 import {MapScreen} from '@/shared/ui/MapScreen';
 import {useRoutePlanner} from '../model/useRoutePlanner';
 import {OrderPicker} from './OrderPicker';
@@ -14,15 +14,9 @@ import {PlannerFooter} from './PlannerFooter';
 import {StopList} from './StopList';
 import {StopSheet} from './StopSheet';
 
-interface RoutePlannerViewProps {
-  route: Route | undefined;
-  orderIds: string[];
-  defaultStart: Place | null;
-}
-
-function RoutePlannerView({route, orderIds, defaultStart}: RoutePlannerViewProps) {
+function RoutePlannerView({route, params}: {route: Route | undefined; params: ScreenParams['RoutePlanner']}) {
   const {t} = useTranslation();
-  const planner = useRoutePlanner(route, orderIds, defaultStart);
+  const planner = useRoutePlanner(route, params);
   const [selectedStopId, selectStop] = useState<string | null>(null);
   const {draft, preview, orderPicker, startSearch} = planner;
   const selectedStop = draft.stops.find(stop => stop.id === selectedStopId);
@@ -40,7 +34,7 @@ function RoutePlannerView({route, orderIds, defaultStart}: RoutePlannerViewProps
         hasContentGestures
         renderMap={padding => (
           <RouteMap
-            route={{start: draft.start, stops: draft.stops, plan: preview.plan}}
+            route={{start: draft.start, stops: preview.stops, plan: preview.plan}}
             padding={padding}
             onMarkerPress={selectStop}
           />
@@ -49,7 +43,7 @@ function RoutePlannerView({route, orderIds, defaultStart}: RoutePlannerViewProps
         <StopList planner={planner} onSelectStop={selectStop} />
       </MapScreen>
       {selectedStop && <StopSheet planner={planner} stop={selectedStop} onClose={() => selectStop(null)} />}
-      {orderPicker.isOpen && <OrderPicker planner={planner} />}
+      {orderPicker.scope && <OrderPicker planner={planner} />}
       {startSearch.isOpen && (
         <AddressSearch
           title={t('routePreview.searchTitles.start')}
@@ -65,11 +59,5 @@ export function RoutePlannerScreen({route: {params}}: ScreenProps<'RoutePlanner'
   const {t} = useTranslation();
   const route = useRoute(params.routeId);
   if (params.routeId && !route) return <MissingRouteScreen title={t('planner.title')} />;
-  return (
-    <RoutePlannerView
-      route={route}
-      orderIds={params.orderIds ?? []}
-      defaultStart={params.defaultStart ?? null}
-    />
-  );
+  return <RoutePlannerView route={route} params={params} />;
 }

@@ -1,11 +1,14 @@
 import {useTranslation} from 'react-i18next';
 import {projectStopEtas} from '@domain/etaProjection';
 import {isRouteLive, type Route} from '@domain/route';
+import type {RouteStop} from '@domain/stop';
 import {canManageRoute} from '@domain/sync/permissions';
 import {useRouteActions} from '@/entities/route/model/useRouteActions';
-import {useIsPlanStale} from '@/entities/route/model/useRoutes';
+import {useIsPlanStale, useRouteVehicle} from '@/entities/route/model/useRoutes';
 import {useRouteSavedToast} from '@/entities/route/model/useRouteSavedToast';
+import {getVehicleChange} from '@/entities/route/model/vehicleChange';
 import {useMember} from '@/entities/user/model/member';
+import {useFleet} from '@/entities/vehicle/model/useFleet';
 import {useNow} from '@/shared/lib/useNow';
 import {useAppNavigation} from '@/shared/navigation/screenParams';
 import {useConfirm} from '@/shared/ui/ConfirmProvider';
@@ -21,6 +24,8 @@ export function useRouteDetail(route: Route) {
   const showSavedToast = useRouteSavedToast();
   const now = useNow();
   const isPlanStale = useIsPlanStale(route);
+  const vehicle = useRouteVehicle(route);
+  const {vehicles = []} = useFleet();
 
   const routeId = route.id;
   const isLive = isRouteLive(route);
@@ -47,8 +52,24 @@ export function useRouteDetail(route: Route) {
     routeActions.assignRoute(routeId, driverId).then(() => showSavedToast(driverId), showError);
   }
 
+  function assignVehicle(vehicleId: string) {
+    const newVehicle = vehicles.find(({id}) => id === vehicleId);
+    if (!newVehicle || vehicleId === route.vehicleId) return;
+    const fields = getVehicleChange({vehicle, drivenMin: route.drivenMin}, newVehicle);
+    routeActions.updateRoute(routeId, fields).then(() => showSavedToast(), showError);
+  }
+
+  /** For a dispatcher, a failed stop opens its order, where it can be planned again. */
+  function openStop({id: stopId, orderId, status}: RouteStop) {
+    if (orderId && status === 'failed' && canDispatch && !isDriver)
+      navigation.navigate('OrderDetail', {orderId});
+    else navigation.navigate('StopDetail', {routeId, stopId});
+  }
+
   return {
     route,
+    vehicle,
+    vehicles,
     now,
     stops: hasValidEtas ? projectStopEtas(route, now) : route.stops.map(stop => ({...stop, eta: null})),
     isLive,
@@ -60,11 +81,12 @@ export function useRouteDetail(route: Route) {
     canCancel: isEditable && canManage,
     canNavigate: isDriver && (isEditable || isActive),
     assignDriver,
+    assignVehicle,
     cancelRoute: () => void confirmAndCancel().catch(showError),
     editRoute: () => navigation.navigate('RoutePlanner', {routeId}),
     startNavigation: () => navigation.navigate('Navigation', {routeId}),
     openCostSummary: () => navigation.navigate('CostSummary', {routeId}),
-    openStop: (stopId: string) => navigation.navigate('StopDetail', {routeId, stopId}),
+    openStop,
   };
 }
 

@@ -1,16 +1,21 @@
 import {useTranslation} from 'react-i18next';
-import type {Route, RoutePlan} from '@domain/route';
+import {projectStopEtas} from '@domain/etaProjection';
+import {getNextOpenStop, type Route, type RoutePlan} from '@domain/route';
 import {hasUnknownToll} from '@domain/toll';
+import {shortenAddress} from '@/entities/place/model/addressText';
 import {useDriverName} from '@/entities/route/model/useDriverName';
+import {useRoutePeriodText} from '@/entities/route/model/useRoutePeriods';
 import {useRouteVehicle} from '@/entities/route/model/useRoutes';
+import {DriverAvatar} from '@/entities/route/ui/DriverAvatar';
+import {StopProgress} from '@/entities/stop/ui/StopRow';
 import {VEHICLE_ICONS} from '@/entities/vehicle/ui/vehicleIcons';
 import {joinParts} from '@/shared/i18n/joinParts';
 import {useFormatters} from '@/shared/i18n/useFormatters';
 import {Card} from '@/shared/ui/Card';
 import {Chip} from '@/shared/ui/Chip';
 import {Column, Row} from '@/shared/ui/Layout';
+import {ListRow} from '@/shared/ui/ListRow';
 import {Text} from '@/shared/ui/Text';
-import {DriverAvatar} from './DriverAvatar';
 import {RouteAlertChips} from './RouteAlertChips';
 import {RouteProgress} from './RouteProgress';
 import {RouteStatusChip} from './RouteStatusChip';
@@ -31,10 +36,13 @@ function CostChip({plan}: {plan: RoutePlan}) {
 
 export function RouteCard({route, now, onPress}: {route: Route; now: Date; onPress: () => void}) {
   const {t} = useTranslation();
-  const {formatDistance, formatTime} = useFormatters();
+  const {formatDistance} = useFormatters();
+  const getPeriodText = useRoutePeriodText(now, new Date(route.startAt));
   const getDriverName = useDriverName();
   const vehicle = useRouteVehicle(route);
   const {plan, stops} = route;
+  const nextStop =
+    route.status === 'active' ? getNextOpenStop({stops: projectStopEtas(route, now)}) : undefined;
 
   return (
     <Card variant="list" onPress={onPress}>
@@ -47,15 +55,25 @@ export function RouteCard({route, now, onPress}: {route: Route; now: Date; onPre
           </Row>
           <Text variant="secondary">
             {joinParts(
-              formatTime(route.startAt, route.start.timeZone),
+              getPeriodText(route),
               t('routeFigures.stopCount', {count: stops.length}),
               plan && formatDistance(plan.directions.distanceKm),
             )}
           </Text>
         </Column>
       </Row>
-      {stops.length > 0 && <Text numberOfLines={2}>{joinParts(...getDistinctNames(route))}</Text>}
-      {route.status === 'active' && <RouteProgress stops={stops} />}
+      {nextStop ? (
+        <>
+          <ListRow
+            title={t('routes.nextStop', {name: nextStop.name})}
+            subtitle={shortenAddress(nextStop.address, nextStop.name)}
+            trailing={<StopProgress stop={nextStop} />}
+          />
+          <RouteProgress stops={stops} />
+        </>
+      ) : (
+        stops.length > 0 && <Text numberOfLines={2}>{joinParts(...getDistinctNames(route))}</Text>
+      )}
       <Row wrap>
         {vehicle && <Chip icon={VEHICLE_ICONS[vehicle.type]} label={vehicle.name} />}
         {plan && <CostChip plan={plan} />}

@@ -3,8 +3,10 @@ import Navigation from 'lucide-react-native/icons/navigation';
 import Pencil from 'lucide-react-native/icons/pencil';
 import {useTranslation} from 'react-i18next';
 import type {Route} from '@domain/route';
+import {getRoutePeriod} from '@/entities/route/model/routePeriod';
 import {useRoute} from '@/entities/route/model/useRoutes';
 import {MissingRouteScreen} from '@/entities/route/ui/MissingRouteScreen';
+import {OverlapNotices} from '@/entities/route/ui/OverlapNotices';
 import {RouteNotices} from '@/entities/route/ui/RouteNotices';
 import type {ScreenProps} from '@/shared/navigation/screenParams';
 import {SyncBadge} from '@/shared/sync/SyncBadge';
@@ -52,6 +54,14 @@ function RouteDetailView({route}: {route: Route}) {
       {detail.isLive && <RouteNotices route={route} />}
       <RouteOverviewCard detail={detail} />
       <AssignmentCard detail={detail} />
+      {detail.canAssign && (
+        <OverlapNotices
+          routeId={route.id}
+          period={getRoutePeriod(route.startedAt ?? route.startAt, detail.stops)}
+          vehicle={detail.vehicle}
+          driverId={route.driverId}
+        />
+      )}
       <RouteStopsCard detail={detail} />
       {detail.canCancel && (
         <Button

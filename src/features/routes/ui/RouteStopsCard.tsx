@@ -36,7 +36,7 @@ export function RouteStopsCard({
           <StopRow
             stop={stop}
             stopNumber={index + 1}
-            onPress={stop.orderId ? () => openStop(stop.id) : undefined}
+            onPress={stop.orderId ? () => openStop(stop) : undefined}
           />
         </Fragment>
       ))}

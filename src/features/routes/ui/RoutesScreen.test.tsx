@@ -10,6 +10,7 @@ const ACTION_NAMES = ['Start navigation', 'Continue navigation', 'Edit route', '
 const EXPIRED_TEAM = {subscriptionState: 'expired'};
 
 const vehicle = buildVehicle();
+const van = buildVehicle({name: 'Sprinter', payloadKg: 1200}, 'van');
 const order = buildOrder({delivery: buildStop({lat: 52.53, windowEnd: TEST_NOW})});
 const driver = buildSession({user: {role: 'driver', displayName: 'Marek Nowak'}}).user;
 const dispatcher = buildSession({user: {role: 'dispatcher', displayName: 'Lukas Hofer'}}).user;
@@ -24,7 +25,7 @@ function renderRoutes(routes, {user = dispatcher, team} = {}) {
     screens: ['Routes'],
     routes,
     orders: [order],
-    vehicles: [vehicle],
+    vehicles: [vehicle, van],
     responses: {'GET /team/members': {members: [dispatcher, driver]}},
   });
 }
@@ -60,6 +61,12 @@ describe('Routes', () => {
     expect(screen.queryByText('Marek Nowak')).toBeNull();
   });
 
+  it('names the next stop of a route that is under way', async () => {
+    await renderRoutes([buildDriverRoute({status: 'active'})]);
+
+    expect(await screen.findByText('Next: Spree Lacke GmbH')).toBeOnTheScreen();
+  });
+
   it('counts the late stops of a route', async () => {
     await renderRoutes([buildDriverRoute()]);
 
@@ -89,6 +96,28 @@ describe('Route Detail', () => {
     await selectOption(/Lukas Hofer/);
 
     await waitFor(() => expect(syncServer.getRoute(route.id).driverId).toBe(dispatcher.id));
+  });
+
+  it('moves the route from a truck to a van, without breaks', async () => {
+    const route = buildDriverRoute({drivenMin: 0});
+    const {syncServer} = await openRoute(route);
+
+    await pressButton('Change vehicle');
+    await selectOption(/Sprinter/);
+
+    await waitFor(() =>
+      expect(syncServer.getRoute(route.id)).toMatchObject({vehicleId: van.id, drivenMin: null}),
+    );
+  });
+
+  it('opens the order of a failed stop for a dispatcher', async () => {
+    const route = buildDriverRoute({status: 'active'});
+    route.stops[1].status = 'failed';
+    await openRoute(route);
+
+    await pressButton(/Delivery/);
+
+    expect(screen.getByRole('heading', {name: 'Order'})).toBeOnTheScreen();
   });
 
   it('cancels the route after a confirmation', async () => {

@@ -36,8 +36,8 @@ function sortPresetIds(fleet: readonly Vehicle[]): VehiclePresetId[] {
   return [...new Set([INITIAL_PRESET_ID, ...fleetPresetIds, ...VEHICLE_PRESET_IDS])];
 }
 
-/** Edits `vehicle`, or creates a vehicle when it is null. */
-export function useVehicleEditor(vehicle: Vehicle | null) {
+/** Edits `vehicle`, or creates a vehicle when it is null. A new vehicle starts from `template` or a preset. */
+export function useVehicleEditor(vehicle: Vehicle | null, template: Vehicle | null) {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const requestConfirmation = useConfirm();
@@ -48,7 +48,12 @@ export function useVehicleEditor(vehicle: Vehicle | null) {
 
   const [vehicleId] = useState(() => vehicle?.id ?? generateUuid());
   const [presetId, setPresetId] = useState(INITIAL_PRESET_ID);
-  const initialFields = vehicle ?? {...getVehiclePreset(INITIAL_PRESET_ID), name: '', hazmatCapable: false};
+  const initialFields = vehicle ?? {
+    ...getVehiclePreset(INITIAL_PRESET_ID),
+    hazmatCapable: false,
+    ...template,
+    name: '',
+  };
   const form = useValidatedForm(vehicleFormSchema, createVehicleFormValues(initialFields, formatInputNumber));
   const {isDirty, touchedFields} = form.formState;
   const {disableGuard} = useDiscardGuard(isDirty);
@@ -77,10 +82,10 @@ export function useVehicleEditor(vehicle: Vehicle | null) {
     else form.setValue('type', type, {shouldDirty: true, shouldValidate: true});
   }
 
-  /** On a new vehicle, axle count and payload follow the weight until the user sets them. */
+  /** On a vehicle from a preset, axle count and payload follow the weight until the user sets them. */
   function applyWeightDefaults() {
     const grossWeightT = parseDecimal(form.getValues('grossWeightT'));
-    if (vehicle || grossWeightT === null) return;
+    if (vehicle || template || grossWeightT === null) return;
     if (!touchedFields.axleCount) form.setValue('axleCount', getDefaultAxleCount(grossWeightT));
     if (!touchedFields.payloadKg) {
       form.setValue(

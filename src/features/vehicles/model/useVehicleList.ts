@@ -26,6 +26,8 @@ export function useVehicleList() {
     expandedVehicleId: expandedVehicle?.id,
     expandVehicle,
     setDefaultVehicle: (vehicleId: string) => defaultMutation.mutate(vehicleId, {onError: showError}),
+    duplicateVehicle: (templateVehicleId: string) =>
+      navigation.navigate('VehicleEditor', {templateVehicleId}),
     openEditor: (vehicleId?: string) => navigation.navigate('VehicleEditor', {vehicleId}),
   };
 }

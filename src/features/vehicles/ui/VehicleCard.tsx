@@ -1,3 +1,4 @@
+import Copy from 'lucide-react-native/icons/copy';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Star from 'lucide-react-native/icons/star';
 import {useTranslation} from 'react-i18next';
@@ -18,12 +19,18 @@ interface VehicleCardProps {
   vehicle: Vehicle;
   isDefault: boolean;
   onEdit?: () => void;
+  onDuplicate?: () => void;
   onSetDefault?: () => void;
 }
 
-export function VehicleCard({vehicle, isDefault, onEdit, onSetDefault}: VehicleCardProps) {
+export function VehicleCard({vehicle, isDefault, onEdit, onDuplicate, onSetDefault}: VehicleCardProps) {
   const {t} = useTranslation();
   const {formatMeters, formatTonnes} = useFormatters();
+  const actions = [
+    onEdit && {icon: Pencil, label: t('common.edit'), onPress: onEdit},
+    onDuplicate && {icon: Copy, label: t('vehicles.duplicate'), onPress: onDuplicate},
+    onSetDefault && {icon: Star, label: t('vehicles.makeDefault'), onPress: onSetDefault},
+  ].filter(action => action !== undefined);
 
   return (
     <Card>
@@ -48,28 +55,11 @@ export function VehicleCard({vehicle, isDefault, onEdit, onSetDefault}: VehicleC
         <Stat value={formatMeters(vehicle.widthM)} label={t('vehicles.fields.width')} />
         {vehicle.hazmatCapable && <Chip tone="hazmat" label={t('vehicle.adr')} />}
       </Row>
-      {(onEdit || onSetDefault) && (
+      {actions.length > 0 && (
         <Row wrap>
-          {onEdit && (
-            <Button
-              isCompact
-              variant="secondary"
-              icon={Pencil}
-              label={t('common.edit')}
-              onPress={onEdit}
-              style={styles.action}
-            />
-          )}
-          {onSetDefault && (
-            <Button
-              isCompact
-              variant="secondary"
-              icon={Star}
-              label={t('vehicles.makeDefault')}
-              onPress={onSetDefault}
-              style={styles.action}
-            />
-          )}
+          {actions.map(action => (
+            <Button key={action.label} {...action} isCompact variant="secondary" style={styles.action} />
+          ))}
         </Row>
       )}
     </Card>

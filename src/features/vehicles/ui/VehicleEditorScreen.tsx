@@ -7,5 +7,6 @@ export function VehicleEditorScreen({route: {params}}: ScreenProps<'VehicleEdito
   const {vehicles} = useFleet();
   // Read once, so that a refresh of the fleet does not change the open form.
   const [vehicle] = useState(vehicles?.find(({id}) => id === params.vehicleId) ?? null);
-  return <VehicleForm vehicle={vehicle} />;
+  const [template] = useState(vehicles?.find(({id}) => id === params.templateVehicleId) ?? null);
+  return <VehicleForm vehicle={vehicle} template={template} />;
 }

@@ -17,9 +17,9 @@ import {useVehicleEditor} from '../model/useVehicleEditor';
 import {DimensionSections} from './DimensionSections';
 import {FuelSection} from './FuelSection';
 
-export function VehicleForm({vehicle}: {vehicle: Vehicle | null}) {
+export function VehicleForm({vehicle, template}: {vehicle: Vehicle | null; template: Vehicle | null}) {
   const {t} = useTranslation();
-  const editor = useVehicleEditor(vehicle);
+  const editor = useVehicleEditor(vehicle, template);
   const presetOptions = editor.presetIds.map(value => ({value, label: t(`vehicles.presets.${value}`)}));
   const typeOptions = VEHICLE_TYPES.map(value => ({
     value,
@@ -36,7 +36,7 @@ export function VehicleForm({vehicle}: {vehicle: Vehicle | null}) {
           <Button label={t('common.save')} isLoading={editor.isSaving} onPress={editor.saveVehicle} />
         </>
       }>
-      {!vehicle && (
+      {!vehicle && !template && (
         <>
           <Text variant="label">{t('vehicles.sections.presets')}</Text>
           <ChoiceChips
@@ -49,6 +49,7 @@ export function VehicleForm({vehicle}: {vehicle: Vehicle | null}) {
       )}
       <Card>
         <FormTextField
+          autoFocus={template !== null}
           control={editor.control}
           name="name"
           label={t('vehicles.fields.name')}

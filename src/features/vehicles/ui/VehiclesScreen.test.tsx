@@ -70,6 +70,19 @@ describe('editor', () => {
     expect(await screen.findByText('Atego')).toBeOnTheScreen();
   });
 
+  it('saves a duplicate as a new vehicle with the same figures', async () => {
+    const {id, ...fields} = buildVehicle({heightM: 2.85, hazmatCapable: true}, 'van');
+    const {network} = await renderVehicles([{id, ...fields}]);
+    await pressButton('Duplicate');
+    await fillField('Name', 'Sprinter 2');
+
+    await pressButton('Save');
+
+    const [request] = network.getRequests(SAVE_PATTERN);
+    expect(request.body).toEqual({...fields, name: 'Sprinter 2'});
+    expect(request.url).not.toContain(id);
+  });
+
   it('accepts a decimal comma', async () => {
     const {network} = await openEditor();
 

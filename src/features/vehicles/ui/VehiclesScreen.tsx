@@ -29,6 +29,7 @@ export function VehiclesScreen() {
         vehicle={vehicle}
         isDefault={isDefault}
         onEdit={list.canEdit ? () => list.openEditor(vehicle.id) : undefined}
+        onDuplicate={list.canEdit ? () => list.duplicateVehicle(vehicle.id) : undefined}
         onSetDefault={isDefault || list.isReadOnly ? undefined : () => list.setDefaultVehicle(vehicle.id)}
       />
     );

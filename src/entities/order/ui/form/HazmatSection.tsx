@@ -12,12 +12,27 @@ import {useOrderFormContext} from '../../model/useOrderForm';
 import {HazardClassField} from './HazardClassField';
 import {OrderField, OrderTextField} from './OrderField';
 
-function HazmatFields() {
+function TunnelCodeNotice() {
   const {t} = useTranslation();
   const {control} = useOrderFormContext();
   const {describeTunnelCode} = useHazmatText();
-  const tunnelCode = parseTunnelCode(useWatch({control, name: 'tunnelCode'}));
+  const printedCode = useWatch({control, name: 'tunnelCode'}).trim().toUpperCase();
+  const code = parseTunnelCode(printedCode);
+  if (!code) return null;
 
+  const isSingleLetter = printedCode.replace(/[\s()]/g, '') === code;
+  return (
+    <Banner
+      tone="brand"
+      icon={Route}
+      title={isSingleLetter ? undefined : t('orderForm.tunnelCodeSavedAs', {printedCode, code})}
+      message={describeTunnelCode(code)}
+    />
+  );
+}
+
+function HazmatFields() {
+  const {t} = useTranslation();
   return (
     <>
       <OrderField name="hazardClass">{binding => <HazardClassField {...binding} />}</OrderField>
@@ -36,7 +51,7 @@ function HazmatFields() {
           autoCorrect={false}
         />
       </FieldRow>
-      {tunnelCode && <Banner tone="brand" icon={Route} message={describeTunnelCode(tunnelCode)} />}
+      <TunnelCodeNotice />
     </>
   );
 }

@@ -41,12 +41,13 @@ function TimeZoneNotice({timeZone}: {timeZone: string}) {
 
 function WindowFields({kind}: {kind: OrderStopKind}) {
   const {t} = useTranslation();
-  const {control} = useOrderFormContext();
+  const {control, suggestedWindowStart} = useOrderFormContext();
   const [timeZone, windowStart, pickupStart, pickupEnd] = useWatch({
     control,
     name: [`${kind}.timeZone`, `${kind}.windowStart`, 'pickup.windowStart', 'pickup.windowEnd'],
   });
-  const suggestedStart = windowStart ?? (kind === 'delivery' ? (pickupEnd ?? pickupStart) : null);
+  const pickupTime = kind === 'delivery' ? (pickupEnd ?? pickupStart) : null;
+  const suggestedStart = windowStart ?? pickupTime ?? suggestedWindowStart;
   const suggestedValues = {
     windowStart: suggestedStart,
     windowEnd: suggestedStart && formatInstant(Date.parse(suggestedStart) + SUGGESTED_WINDOW_MS),
