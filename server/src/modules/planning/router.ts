@@ -1,4 +1,5 @@
 import {MINUTE_MS} from '@domain/time';
+import {hashText} from '../../hash';
 import {defineOperation} from '../../http/operation';
 import {consumeRateLimit} from '../../http/rateLimit';
 import {optimizePlan} from './optimizePlan';
@@ -22,7 +23,7 @@ export const planningOperations = [
   }),
   defineOperation({
     operationId: 'optimizePlan',
-    summary: 'Returns the cheapest feasible order found for the stops of an unsaved route, with its plan',
+    summary: 'Returns the cheapest feasible order found for the stops of an unsaved route, with its plan. Repeat the request after 409 optimization_running',
     method: 'post',
     path: '/plans/optimize',
     access: 'driver',
@@ -30,7 +31,9 @@ export const planningOperations = [
     response: optimizedPlanSchema,
     async handleRequest(dependencies, {caller, body}) {
       await consumeRateLimit(dependencies, OPTIMIZATION_LIMIT, caller.user.id);
-      return optimizePlan(dependencies, await resolveDraft(dependencies.db, caller.team, body));
+      const input = await resolveDraft(dependencies.db, caller.team, body);
+      const key = hashText(JSON.stringify([caller.team, input.vehicle, body])).toString('base64');
+      return dependencies.optimizationRuns.joinRun(key, () => optimizePlan(dependencies, input));
     },
   }),
 ];
