@@ -7,6 +7,7 @@ import {createLogger, type Logger} from './logger';
 import {createSmtpMailer, type Mailer} from './mail/mailer';
 import {createLanguageModel, type LanguageModel} from './modules/assistant/model/languageModel';
 import {createGeocoder, type Geocoder} from './modules/geocode/geocoder';
+import {createOptimizationRuns, type OptimizationRuns} from './modules/planning/optimizationRuns';
 import {createSolverPool, type SolverPool} from './modules/planning/solverPool';
 import {createEmbeddedEngine} from './modules/routing/engine/embeddedEngine';
 import {createHttpEngine} from './modules/routing/engine/httpEngine';
@@ -29,6 +30,7 @@ export interface Dependencies {
   routingEngine: RoutingEngine;
   pathCache: PathCache;
   solverPool: SolverPool;
+  optimizationRuns: OptimizationRuns;
   tariffs: Tariffs;
   tileStore: TileStore;
   ocrEngine: OcrEngine;
@@ -70,6 +72,7 @@ export async function openDependencies(
     routingEngine,
     pathCache: overrides.pathCache ?? createPathCache(),
     solverPool,
+    optimizationRuns: overrides.optimizationRuns ?? createOptimizationRuns(),
     tariffs: overrides.tariffs ?? loadTariffs(),
     tileStore,
     ocrEngine,

@@ -18,7 +18,11 @@ const DEFAULT_MAX_WAIT_MS = 10 * SECOND_MS;
 const MAX_RUN_COUNT = 100;
 
 export function createOptimizationRuns(maxWaitMs = DEFAULT_MAX_WAIT_MS): OptimizationRuns {
-  const runs = new LRUCache<string, Promise<OptimizedPlan>>({max: MAX_RUN_COUNT, ttl: MINUTE_MS, ttlAutopurge: true});
+  const runs = new LRUCache<string, Promise<OptimizedPlan>>({
+    max: MAX_RUN_COUNT,
+    ttl: MINUTE_MS,
+    ttlAutopurge: true,
+  });
 
   return {
     async joinRun(key, startRun) {
@@ -28,7 +32,11 @@ export function createOptimizationRuns(maxWaitMs = DEFAULT_MAX_WAIT_MS): Optimiz
       if (plan) return plan;
 
       runs.set(key, run);
-      throw new ApiError(409, 'optimization_running', `No result within maxWaitMs ${maxWaitMs}; repeat the request`);
+      throw new ApiError(
+        409,
+        'optimization_running',
+        `No result within maxWaitMs ${maxWaitMs}; repeat the request`,
+      );
     },
   };
 }

@@ -23,7 +23,8 @@ export const planningOperations = [
   }),
   defineOperation({
     operationId: 'optimizePlan',
-    summary: 'Returns the cheapest feasible order found for the stops of an unsaved route, with its plan. Repeat the request after 409 optimization_running',
+    summary:
+      'Returns the cheapest feasible order found for the stops of an unsaved route, with its plan. Repeat the request after 409 optimization_running',
     method: 'post',
     path: '/plans/optimize',
     access: 'driver',
