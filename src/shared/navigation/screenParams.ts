@@ -31,11 +31,18 @@ export type ScreenParams = {
   DaySummary: {routeId: string};
 
   OrderDetail: {orderId: string};
-  OrderEditor: {orderId?: string; templateOrderId?: string};
+  /** With `returnsToPlanner`, the saved order becomes the planner's `createdOrderId`. */
+  OrderEditor: {orderId?: string; templateOrderId?: string; returnsToPlanner?: boolean};
   InvoiceScan: undefined;
 
-  /** `orderIds` are added to the route. `candidateOrderIds` are offered for selection first. */
-  RoutePlanner: {routeId?: string; orderIds?: string[]; candidateOrderIds?: string[]; defaultStart?: Place};
+  /** `orderIds` and `createdOrderId` are added to the route. `candidateOrderIds` are offered for selection first. */
+  RoutePlanner: {
+    routeId?: string;
+    orderIds?: string[];
+    candidateOrderIds?: string[];
+    createdOrderId?: string;
+    defaultStart?: Place;
+  };
   RouteDetail: {routeId: string};
   /** A route that is not saved yet passes its plan. */
   CostSummary: {routeId: string} | {plan: RoutePlan; stops: RouteStop[]};

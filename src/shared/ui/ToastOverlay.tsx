@@ -14,10 +14,17 @@ export interface Toast {
 // Clears a screen's footer and the bottom bar.
 const BOTTOM_OFFSET = 92;
 
+interface ToastOverlayProps {
+  toast: Toast | null;
+  /** Additional space to leave free below the toast. */
+  clearance?: number;
+  onHide: () => void;
+}
+
 /** Stays mounted without a toast, because `KeyboardAvoidingView` ignores a keyboard that is already open. */
-export function ToastOverlay({toast, onHide}: {toast: Toast | null; onHide: () => void}) {
+export function ToastOverlay({toast, clearance = 0, onHide}: ToastOverlayProps) {
   const styles = useStyles();
-  const marginBottom = useSafeAreaInsets().bottom + BOTTOM_OFFSET;
+  const marginBottom = useSafeAreaInsets().bottom + BOTTOM_OFFSET + clearance;
 
   function runAction() {
     onHide();

@@ -7,6 +7,8 @@ import {ToastOverlay, type Toast} from './ToastOverlay';
 interface Toaster {
   showToast: (toast: Toast) => void;
   showError: (error: unknown) => void;
+  /** Moves toasts up by `height` until the returned function is called. */
+  raiseToasts: (height: number) => () => void;
 }
 
 interface ToastState {
@@ -26,11 +28,21 @@ export function ToastProvider({children}: PropsWithChildren) {
   const getErrorMessage = useErrorMessage();
   const [toast, setToast] = useState<Toast | null>(null);
   const [modalCount, setModalCount] = useState(0);
+  const [clearance, setClearance] = useState(0);
   const hideToast = () => setToast(null);
 
+  const raiseToasts = useCallback((height: number) => {
+    setClearance(total => total + height);
+    return () => setClearance(total => total - height);
+  }, []);
+
   const toaster = useMemo<Toaster>(
-    () => ({showToast: setToast, showError: error => setToast({message: getErrorMessage(error)})}),
-    [getErrorMessage],
+    () => ({
+      showToast: setToast,
+      showError: error => setToast({message: getErrorMessage(error)}),
+      raiseToasts,
+    }),
+    [getErrorMessage, raiseToasts],
   );
 
   const registerModal = useCallback(() => {
@@ -48,7 +60,7 @@ export function ToastProvider({children}: PropsWithChildren) {
   return (
     <ToasterProvider value={toaster}>
       <ToastStateProvider value={{toast, hideToast, registerModal}}>{children}</ToastStateProvider>
-      <ToastOverlay toast={modalCount === 0 ? toast : null} onHide={hideToast} />
+      <ToastOverlay toast={modalCount === 0 ? toast : null} clearance={clearance} onHide={hideToast} />
     </ToasterProvider>
   );
 }

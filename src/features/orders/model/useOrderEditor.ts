@@ -8,7 +8,7 @@ import {useServices} from '@/shared/services/services';
 import {useToast} from '@/shared/ui/ToastProvider';
 import {createDuplicateDraft, createNewDraft, listRecentOrders, suggestWindowStart} from './orderDefaults';
 
-export function useOrderEditor({orderId, templateOrderId}: ScreenParams['OrderEditor']) {
+export function useOrderEditor({orderId, templateOrderId, returnsToPlanner}: ScreenParams['OrderEditor']) {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const {clock} = useServices();
@@ -25,6 +25,9 @@ export function useOrderEditor({orderId, templateOrderId}: ScreenParams['OrderEd
   });
 
   function closeEditor(savedOrderId: string) {
+    if (returnsToPlanner)
+      return navigation.popTo('RoutePlanner', {createdOrderId: savedOrderId}, {merge: true});
+
     const detailParams = {orderId: savedOrderId};
     // A new order can be far down in the list.
     const openAction = {

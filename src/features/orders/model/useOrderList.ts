@@ -21,7 +21,7 @@ export type OrderList = ReturnType<typeof useOrderList>;
 export function useOrderList() {
   const navigation = useAppNavigation();
   const {system} = useServices();
-  const {isReadOnly} = useMember();
+  const {team, isReadOnly} = useMember();
   const {vehicles = []} = useFleet();
   const initialSync = useInitialSync();
   const orders = useOrders();
@@ -75,6 +75,8 @@ export function useOrderList() {
     initialSync,
     isReadOnly,
     hasOrders: orders.length > 0,
+    // A trial ends before its first orders are archived.
+    hasArchive: team.subscriptionState !== 'trial',
     setFilter,
     setQuery,
     showAllOrders,

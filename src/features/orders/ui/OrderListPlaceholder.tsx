@@ -13,7 +13,7 @@ export function OrderListPlaceholder({list}: {list: OrderList}) {
   const {t} = useTranslation();
   const {initialSync} = list;
 
-  if (list.hasOrders) {
+  if (list.hasOrders || list.appliedQuery) {
     return (
       <EmptyState
         icon={SearchX}

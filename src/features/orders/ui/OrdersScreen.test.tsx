@@ -60,6 +60,16 @@ describe('list', () => {
     expect(screen.getAllByRole('radio', {name: /^(All 1|Draft 0|Delivered 1)$/})).toHaveLength(3);
   });
 
+  it('searches the archive when the phone has no orders', async () => {
+    const session = buildSession({team: {subscriptionState: 'active'}});
+    const {network} = await renderOrders([], {session, responses: {'POST /sync/restore': {routeCount: 0}}});
+    await searchOrders('nowak');
+
+    await pressButton('Search older orders');
+
+    expect(network.getRequests('POST /sync/restore')).toMatchObject([{body: {query: 'nowak'}}]);
+  });
+
   it('marks an order whose ETA is after its window', async () => {
     const delivery = buildStop({windowEnd: '2027-01-12T09:00:00.000Z'});
 

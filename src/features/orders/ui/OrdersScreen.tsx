@@ -3,6 +3,7 @@ import ScanText from 'lucide-react-native/icons/scan-text';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import {useTranslation} from 'react-i18next';
+import {ArchiveSearchButton} from '@/entities/archive/ui/ArchiveSearchButton';
 import {SearchField} from '@/shared/forms/SearchField';
 import {useFormatters} from '@/shared/i18n/useFormatters';
 import {SyncBadge} from '@/shared/sync/SyncBadge';
@@ -10,8 +11,8 @@ import {createThemedStyles} from '@/shared/theme/theme';
 import {FLOATING_SHADOW, SIZES} from '@/shared/theme/tokens';
 import {Button} from '@/shared/ui/Button';
 import {ChoiceChips} from '@/shared/ui/ChoiceChips';
+import {FloatingButtons} from '@/shared/ui/FloatingButtons';
 import {IconButton} from '@/shared/ui/IconButton';
-import {Row} from '@/shared/ui/Layout';
 import {List} from '@/shared/ui/List';
 import {Screen} from '@/shared/ui/Screen';
 import type {OrderListRow} from '../model/orderRows';
@@ -96,10 +97,10 @@ export function OrdersScreen() {
       actions={
         <>
           <SyncBadge />
-          {list.hasOrders && <SearchToggle list={list} />}
+          {(list.hasOrders || list.hasArchive) && <SearchToggle list={list} />}
         </>
       }
-      headerContent={list.hasOrders && <ListControls list={list} />}>
+      headerContent={(list.hasOrders || list.query !== null) && <ListControls list={list} />}>
       <List
         // A new result starts at the top, and renders only its initial rows.
         key={`${list.filter} ${list.appliedQuery}`}
@@ -109,10 +110,15 @@ export function OrdersScreen() {
         windowSize={MOUNTED_VIEWPORT_COUNT}
         keyboardDismissMode="on-drag"
         contentContainerStyle={hasFloatingButtons && styles.contentAboveButtons}
+        ListFooterComponent={
+          list.hasArchive && list.appliedQuery.trim() ? (
+            <ArchiveSearchButton query={list.appliedQuery} />
+          ) : null
+        }
         ListEmptyComponent={<OrderListPlaceholder list={list} />}
       />
       {hasFloatingButtons && (
-        <Row gap={10} style={styles.floatingButtons}>
+        <FloatingButtons>
           <Button
             variant="surface"
             icon={ScanText}
@@ -121,7 +127,7 @@ export function OrdersScreen() {
             onPress={list.scanOrder}
           />
           <Button icon={Plus} label={t('orders.add')} style={styles.floating} onPress={list.addOrder} />
-        </Row>
+        </FloatingButtons>
       )}
     </Screen>
   );
@@ -129,7 +135,6 @@ export function OrdersScreen() {
 
 const useStyles = createThemedStyles(colors => ({
   contentAboveButtons: {paddingBottom: SIZES.button + 32},
-  floatingButtons: {position: 'absolute', right: 16, bottom: 16},
   floating: {boxShadow: FLOATING_SHADOW},
   outlined: {borderWidth: 1, borderColor: colors.inputBorder},
 }));

@@ -1,8 +1,8 @@
 import {createOrderStop, type Order, type OrdersById} from '@domain/order';
 import {getRouteOrderIds} from '@domain/route';
-import {getLegLoads, MAX_ROUTE_STOP_COUNT} from '@domain/routeRules';
+import {getLegLoads} from '@domain/routeRules';
 import type {RouteStop} from '@domain/stop';
-import {omitReturnStop, type Tour} from './stopSequence';
+import {isSameSite, omitReturnStop, type Tour} from './stopSequence';
 
 interface LoadLimit {
   payloadKg: number;
@@ -10,16 +10,14 @@ interface LoadLimit {
 }
 
 function canLoadTogether(stop: RouteStop, pickup: RouteStop): boolean {
-  const sharedFields = ['kind', 'status', 'lat', 'lon', 'windowStart', 'windowEnd'] as const;
-  return sharedFields.every(field => stop[field] === pickup[field]);
+  const hasSameWindow = stop.windowStart === pickup.windowStart && stop.windowEnd === pickup.windowEnd;
+  return stop.kind === 'pickup' && stop.status === 'pending' && hasSameWindow && isSameSite(stop, pickup);
 }
 
 function addOrder(stops: RouteStop[], order: Order, {payloadKg, ordersById}: LoadLimit): RouteStop[] {
   const pickup = createOrderStop(order, 'pickup');
   const delivery = createOrderStop(order, 'delivery');
   const appendedStops = [...stops, pickup, delivery];
-  if (appendedStops.length > MAX_ROUTE_STOP_COUNT) return appendedStops;
-
   const sharedIndex = stops.map(stop => canLoadTogether(stop, pickup)).lastIndexOf(true);
   if (sharedIndex === -1) return appendedStops;
   const groupedStops = [
@@ -33,7 +31,7 @@ function addOrder(stops: RouteStop[], order: Order, {payloadKg, ordersById}: Loa
 }
 
 /**
- * Appends each order's pickup and delivery. A pickup joins a pending one with the same location and window instead,
+ * Appends each order's pickup and delivery. A pickup joins a pending one with the same site and window instead,
  * if the payload permits. A return to the start stays last.
  */
 export function addOrderStops(tour: Tour, orders: readonly Order[], limit: LoadLimit): RouteStop[] {

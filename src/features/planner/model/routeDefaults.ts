@@ -3,7 +3,7 @@ import type {Order} from '@domain/order';
 import type {Place} from '@domain/place';
 import type {Route} from '@domain/route';
 import {createPlaceStop, type RouteStop} from '@domain/stop';
-import {getReturnStop, type Tour} from './stopSequence';
+import {getReturnStop, isSameSite, type Tour} from './stopSequence';
 
 export function createReturnStop(start: Place): RouteStop {
   const [name = start.address] = start.address.split(',');
@@ -20,9 +20,9 @@ export function createDefaultTour(routes: readonly Route[], userId: string): Tou
   return {start, stops: getReturnStop(latestRoute) ? [createReturnStop(start)] : []};
 }
 
-/** Returns null unless all `orders` are picked up at one address. */
+/** Returns null unless all `orders` are picked up at one site. */
 export function findSharedPickup([order, ...otherOrders]: readonly Order[]): Place | null {
-  if (!order || otherOrders.some(other => other.pickup.address !== order.pickup.address)) return null;
+  if (!order || otherOrders.some(other => !isSameSite(other.pickup, order.pickup))) return null;
   const {lat, lon, address, timeZone} = order.pickup;
   return {lat, lon, address, timeZone};
 }

@@ -1,5 +1,6 @@
 // Pure edits of the stop list of a route that is being planned.
 import {getItem} from '@domain/arrays';
+import {getDistanceM, type LatLon} from '@domain/geometry';
 import {findReturnStop} from '@domain/optimization';
 import {createOrderStop, type OrdersById} from '@domain/order';
 import type {Place} from '@domain/place';
@@ -9,6 +10,13 @@ import type {StopEdit} from '@domain/sync/stopEdits';
 export interface Tour {
   start: Place | null;
   stops: RouteStop[];
+}
+
+// A company, its street address and its gate have different coordinates.
+const MAX_SITE_DISTANCE_M = 150;
+
+export function isSameSite(first: LatLon, second: LatLon): boolean {
+  return getDistanceM(first, second) <= MAX_SITE_DISTANCE_M;
 }
 
 export function getReturnStop({start, stops}: Tour): RouteStop | null {

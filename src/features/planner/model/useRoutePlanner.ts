@@ -4,7 +4,7 @@ import {getItem} from '@domain/arrays';
 import type {Order} from '@domain/order';
 import {isRouteLive, type Route} from '@domain/route';
 import {canManageRoute} from '@domain/sync/permissions';
-import {useOrdersById} from '@/entities/order/model/useOrders';
+import {useOrder, useOrdersById} from '@/entities/order/model/useOrders';
 import {useMember} from '@/entities/user/model/member';
 import {useDisclosure} from '@/shared/lib/useDisclosure';
 import {useAppNavigation, type ScreenParams} from '@/shared/navigation/screenParams';
@@ -13,19 +13,30 @@ import {createPlanRequest} from './planRequest';
 import {moveStop, removeStop} from './stopSequence';
 import {useOptimization} from './useOptimization';
 import {usePlanPreview} from './usePlanPreview';
-import {useRouteDraft} from './useRouteDraft';
+import {useRouteDraft, type RouteDraft} from './useRouteDraft';
 import {useSaveRoute} from './useSaveRoute';
+
+/** Adds the order that the editor has returned to `draft`, once. */
+function useCreatedOrder(draft: RouteDraft, createdOrderId: string | undefined): void {
+  const order = useOrder(createdOrderId);
+  const [addedOrderId, setAddedOrderId] = useState<string | null>(null);
+  if (order && order.id !== addedOrderId) {
+    setAddedOrderId(order.id);
+    draft.addOrders([order]);
+  }
+}
 
 /** `route` is undefined for a new route. */
 export function useRoutePlanner(
   route: Route | undefined,
-  {orderIds = [], candidateOrderIds}: ScreenParams['RoutePlanner'],
+  {orderIds = [], candidateOrderIds, createdOrderId}: ScreenParams['RoutePlanner'],
 ) {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const {user, canDispatch, isReadOnly} = useMember();
   const {showToast} = useToast();
   const draft = useRouteDraft(route, orderIds);
+  useCreatedOrder(draft, createdOrderId);
   const request = createPlanRequest(draft, useOrdersById());
   const optimization = useOptimization(draft, request);
   const preview = usePlanPreview(draft, request, optimization.result);
@@ -54,7 +65,7 @@ export function useRoutePlanner(
 
   function createOrder() {
     orderPicker.close();
-    navigation.navigate('OrderEditor', {});
+    navigation.navigate('OrderEditor', {returnsToPlanner: true});
   }
 
   function openCostSummary() {

@@ -8,6 +8,7 @@ import {Button} from '@/shared/ui/Button';
 import {ChoiceChips} from '@/shared/ui/ChoiceChips';
 import {EmptyState} from '@/shared/ui/EmptyState';
 import {ErrorState} from '@/shared/ui/ErrorState';
+import {FloatingButtons} from '@/shared/ui/FloatingButtons';
 import {Column} from '@/shared/ui/Layout';
 import {List} from '@/shared/ui/List';
 import {Screen} from '@/shared/ui/Screen';
@@ -83,7 +84,9 @@ export function RoutesScreen() {
         )}
       />
       {list.hasRoutes && list.canPlan && (
-        <Button icon={Plus} label={t('routes.plan')} onPress={list.planRoute} style={styles.planButton} />
+        <FloatingButtons>
+          <Button icon={Plus} label={t('routes.plan')} onPress={list.planRoute} style={styles.planButton} />
+        </FloatingButtons>
       )}
     </Screen>
   );
@@ -91,5 +94,5 @@ export function RoutesScreen() {
 
 const styles = StyleSheet.create({
   content: {paddingBottom: SIZES.button + 32},
-  planButton: {position: 'absolute', right: 16, bottom: 16, boxShadow: FLOATING_SHADOW},
+  planButton: {boxShadow: FLOATING_SHADOW},
 });
