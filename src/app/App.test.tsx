@@ -5,6 +5,7 @@ import {createFakeServices} from '@test/fakes/services';
 import {pressButton, renderApp} from '@test/renderApp';
 import {listStoredUserIds} from '@/shared/storage/memberStorage';
 import {Button} from '@/shared/ui/Button';
+import {useConfirm} from '@/shared/ui/ConfirmProvider';
 import {FullScreenModal} from '@/shared/ui/FullScreenModal';
 import {useToast} from '@/shared/ui/ToastProvider';
 import {App} from './App';
@@ -92,4 +93,19 @@ it('shows a toast inside an open modal', async () => {
   await pressButton('Save');
 
   expect(within(screen.UNSAFE_getByType(FullScreenModal)).getByText('Saved')).toBeOnTheScreen();
+});
+
+it('declines a confirmation that another one replaces', async () => {
+  const onResult = jest.fn();
+  function DeleteButton() {
+    const requestConfirmation = useConfirm();
+    const confirmation = {title: 'Delete it?', message: 'This cannot be undone.', confirmLabel: 'Yes'};
+    return <Button label="Delete" onPress={() => void requestConfirmation(confirmation).then(onResult)} />;
+  }
+  await renderInProviders(<DeleteButton />);
+  await pressButton('Delete');
+
+  await pressButton('Delete');
+
+  expect(onResult.mock.calls).toEqual([[false]]);
 });

@@ -1,17 +1,18 @@
 import CameraOff from 'lucide-react-native/icons/camera-off';
 import Flashlight from 'lucide-react-native/icons/flashlight';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import X from 'lucide-react-native/icons/x';
-import type {ReactNode} from 'react';
+import type {PropsWithChildren, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {useServices} from '@/shared/services/services';
-import {createThemedStyles} from '@/shared/theme/theme';
+import {createThemedStyles, DarkThemeProvider} from '@/shared/theme/theme';
 import {Button} from '@/shared/ui/Button';
+import {EmptyState} from '@/shared/ui/EmptyState';
 import {FullScreenModal} from '@/shared/ui/FullScreenModal';
-import {Icon} from '@/shared/ui/Icon';
 import {IconButton} from '@/shared/ui/IconButton';
-import {Column, Row} from '@/shared/ui/Layout';
+import {Row} from '@/shared/ui/Layout';
+import {PermissionDeniedState} from '@/shared/ui/PermissionDeniedState';
 import {Text} from '@/shared/ui/Text';
 import type {CameraState} from './useCameraState';
 
@@ -31,37 +32,21 @@ interface CameraModalProps {
 function CameraProblem({
   camera,
   message,
-  actions,
-}: {
-  camera: CameraState;
-  message: string;
-  actions: ReactNode;
-}) {
+  children,
+}: PropsWithChildren<{camera: CameraState; message: string}>) {
   const {t} = useTranslation();
-  const {permissions} = useServices();
-  const styles = useStyles();
+  if (camera.isDenied) {
+    return (
+      <PermissionDeniedState icon={CameraOff} title={t('camera.denied')} message={message}>
+        {children}
+      </PermissionDeniedState>
+    );
+  }
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.problem}>
-      <Icon icon={CameraOff} color="accent" size={48} />
-      <Text role="heading" variant="title" color="onBrand" align="center">
-        {camera.isDenied ? t('camera.denied') : t('camera.failed')}
-      </Text>
-      <Text color="onHeaderSecondary" align="center">
-        {message}
-      </Text>
-      <Column gap={12}>
-        {actions}
-        {camera.isDenied ? (
-          <Button
-            isCompact
-            label={t('common.openSettings')}
-            onPress={() => void permissions.openSettings()}
-          />
-        ) : (
-          <Button isCompact label={t('common.retry')} onPress={camera.retry} />
-        )}
-      </Column>
-    </ScrollView>
+    <EmptyState isWarning icon={CameraOff} title={t('camera.failed')} message={message}>
+      <Button icon={RotateCw} label={t('common.retry')} onPress={camera.retry} />
+      {children}
+    </EmptyState>
   );
 }
 
@@ -100,7 +85,13 @@ export function CameraModal({
         <View style={styles.preview}>
           {camera.isAvailable && children}
           {(camera.isDenied || camera.hasFailed) && (
-            <CameraProblem camera={camera} message={fallbackMessage} actions={fallbackActions} />
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.problem}>
+              <DarkThemeProvider>
+                <CameraProblem camera={camera} message={fallbackMessage}>
+                  {fallbackActions}
+                </CameraProblem>
+              </DarkThemeProvider>
+            </ScrollView>
           )}
         </View>
         {controls}
@@ -114,12 +105,5 @@ const useStyles = createThemedStyles(colors => ({
   titleRow: {minHeight: 60, paddingLeft: 6, paddingRight: 12},
   title: {flex: 1},
   preview: {flex: 1, overflow: 'hidden'},
-  problem: {
-    flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: 12,
-    paddingHorizontal: 24,
-    paddingBottom: 40,
-  },
+  problem: {flexGrow: 1, paddingHorizontal: 16, paddingBottom: 40},
 }));

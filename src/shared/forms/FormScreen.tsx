@@ -21,7 +21,7 @@ export function FormScreen({form, submitLabel, isDestructive, ...screenProps}: F
         <>
           {form.error && <ErrorBanner error={form.error} />}
           <Button
-            variant={isDestructive ? 'danger' : 'primary'}
+            variant={isDestructive ? 'destructive' : 'primary'}
             label={submitLabel}
             isLoading={form.isSubmitting}
             onPress={form.submitForm}

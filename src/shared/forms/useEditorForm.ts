@@ -11,7 +11,7 @@ export function useEditorForm<Values extends FieldValues, Output extends FieldVa
   saveValues: (output: NoInfer<Output>) => Promise<unknown>,
 ) {
   const navigation = useAppNavigation();
-  const form = useRequestForm(schema, defaultValues, output => saveValues(output));
+  const form = useRequestForm<Values, Output>(schema, defaultValues, saveValues);
   const {disableGuard} = useDiscardGuard(form.isDirty);
 
   function closeEditor() {

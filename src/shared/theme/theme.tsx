@@ -20,6 +20,11 @@ export function ThemeProvider({children}: PropsWithChildren) {
   return <ThemeContext value={scheme === 'dark' ? DARK_THEME : LIGHT_THEME}>{children}</ThemeContext>;
 }
 
+/** For content on a surface that is dark in both themes. */
+export function DarkThemeProvider({children}: PropsWithChildren) {
+  return <ThemeContext value={DARK_THEME}>{children}</ThemeContext>;
+}
+
 export function useTheme(): Theme {
   return useContext(ThemeContext);
 }

@@ -1,5 +1,6 @@
 import type {LucideIcon} from 'lucide-react-native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Info from 'lucide-react-native/icons/info';
 import {StyleSheet, useWindowDimensions} from 'react-native';
 import {TONES, type Tone} from '@/shared/theme/palette';
 import {useTheme} from '@/shared/theme/theme';
@@ -22,16 +23,17 @@ interface BannerProps {
   isFullWidth?: boolean;
 }
 
-export function Banner({tone, message, title, icon = CircleAlert, action, isFullWidth}: BannerProps) {
+export function Banner({tone, message, title, icon, action, isFullWidth}: BannerProps) {
   const {colors} = useTheme();
   const {fontScale} = useWindowDimensions();
   const {foreground, background} = TONES[tone];
+  const defaultIcon = tone === 'brand' ? Info : CircleAlert;
   return (
     <Row
       role="alert"
       gap={12}
       style={[styles.banner, !isFullWidth && styles.rounded, {backgroundColor: colors[background]}]}>
-      <Icon icon={icon} color={foreground} size={20} />
+      <Icon icon={icon ?? defaultIcon} color={foreground} size={20} />
       <Row grow wrap style={styles.content}>
         <Column style={[styles.text, {flexBasis: MIN_TEXT_WIDTH * fontScale}]}>
           {title ? (

@@ -11,6 +11,8 @@ const VARIANTS = {
   primary: {foreground: 'onBrand', background: 'brand'},
   secondary: TONES.brand,
   danger: TONES.danger,
+  /** The last step of an action that cannot be undone. */
+  destructive: {foreground: 'cardBackground', background: 'danger'},
   surface: {foreground: 'brandText', background: 'cardBackground'},
   link: {foreground: 'brandText', background: null},
 } as const;
@@ -48,6 +50,7 @@ export function Button({
         styles.button,
         isCompact && styles.compact,
         background ? {backgroundColor: colors[background]} : styles.link,
+        isLoading && styles.loading,
         style,
       ]}>
       {isLoading && <ActivityIndicator color={colors[foreground]} />}
@@ -76,6 +79,8 @@ const styles = StyleSheet.create({
   },
   compact: {minHeight: SIZES.touchTarget, minWidth: SIZES.touchTarget, borderRadius: RADII.input},
   link: {paddingHorizontal: 0},
+  // Overrides the dimming of a disabled control, which would hide the spinner.
+  loading: {opacity: 1},
   label: {fontSize: 17},
   compactLabel: {fontSize: 15},
 });

@@ -1,4 +1,4 @@
-import {useCallback, useState, type PropsWithChildren} from 'react';
+import {useCallback, useEffect, useState, type PropsWithChildren, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {createRequiredContext} from '@/shared/lib/createRequiredContext';
 import {Button} from './Button';
@@ -7,6 +7,8 @@ import {Text} from './Text';
 
 interface Confirmation {
   title: string;
+  /** Shown between the title and the message. */
+  details?: ReactNode;
   message: string;
   confirmLabel: string;
   cancelLabel?: string;
@@ -28,6 +30,9 @@ export function ConfirmProvider({children}: PropsWithChildren) {
     [],
   );
 
+  // A confirmation that another one replaces counts as declined.
+  useEffect(() => () => pending?.resolve(false), [pending]);
+
   function resolveConfirmation(isConfirmed: boolean) {
     pending?.resolve(isConfirmed);
     setPending(null);
@@ -38,9 +43,10 @@ export function ConfirmProvider({children}: PropsWithChildren) {
       {children}
       {pending && (
         <Sheet title={pending.title} onClose={() => resolveConfirmation(false)}>
+          {pending.details}
           <Text color="textSecondary">{pending.message}</Text>
           <Button
-            variant={pending.isDestructive ? 'danger' : 'primary'}
+            variant={pending.isDestructive ? 'destructive' : 'primary'}
             label={pending.confirmLabel}
             onPress={() => resolveConfirmation(true)}
           />

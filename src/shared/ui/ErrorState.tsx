@@ -18,7 +18,7 @@ export function ErrorState({error, onRetry}: {error: unknown; onRetry: () => voi
 
   return (
     <EmptyState {...content} isWarning>
-      <Button variant="secondary" icon={RotateCw} label={t('common.retry')} onPress={onRetry} />
+      <Button icon={RotateCw} label={t('common.retry')} onPress={onRetry} />
     </EmptyState>
   );
 }

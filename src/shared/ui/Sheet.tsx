@@ -70,4 +70,4 @@ export function Sheet({title, onClose, children}: SheetProps) {
   );
 }
 
-const styles = StyleSheet.create({content: {gap: 12, paddingHorizontal: 16}});
+const styles = StyleSheet.create({content: {gap: 12, paddingTop: 8, paddingHorizontal: 16}});
