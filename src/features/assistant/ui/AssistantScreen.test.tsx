@@ -104,6 +104,14 @@ describe('conversation', () => {
     expect(await screen.findByText('How can I help?')).toBeOnTheScreen();
   });
 
+  it('stays readable when the topics fail to load', async () => {
+    const topicsResponse = createErrorResponse(500, 'internal_error');
+
+    await renderAssistant({responses: {'GET /chat/messages': HISTORY, 'GET /chat/topics': topicsResponse}});
+
+    expect(await screen.findByText('Take 45 minutes.')).toBeOnTheScreen();
+  });
+
   it('is read-only after the trial', async () => {
     const session = buildSession({team: {subscriptionState: 'expired'}});
 

@@ -17,10 +17,12 @@ import {Welcome} from './Welcome';
 export function AssistantScreen() {
   const {t} = useTranslation();
   const model = useAssistantScreen();
-  const {exchanges, topics, loadError, openCategory, isAnswering, isReadOnly} = model;
+  const {exchanges, topics = [], loadError, openCategory, isAnswering, isReadOnly} = model;
   const title = t('bottomBar.Assistant');
+  const hasExchanges = Boolean(exchanges?.length);
+  const hasTopics = model.topics !== undefined;
 
-  if (!exchanges || !topics) {
+  if (!exchanges || (!hasExchanges && !hasTopics)) {
     return (
       <Screen isRoot title={title}>
         {loadError ? <ErrorState error={loadError} onRetry={model.reload} /> : <SkeletonList rowCount={4} />}
@@ -28,7 +30,6 @@ export function AssistantScreen() {
     );
   }
 
-  const hasExchanges = exchanges.length > 0;
   const clearButton = (
     <IconButton
       icon={Trash}
@@ -65,7 +66,7 @@ export function AssistantScreen() {
       isScrollable={false}
       title={title}
       actions={hasExchanges && clearButton}
-      headerContent={!isReadOnly && categoryChips}
+      headerContent={hasTopics && !isReadOnly && categoryChips}
       banner={!model.isOnline && !model.answerError && offlineBanner}
       footer={!isReadOnly && composer}>
       {hasExchanges ? (

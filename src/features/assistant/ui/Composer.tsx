@@ -1,8 +1,8 @@
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import AudioLines from 'lucide-react-native/icons/audio-lines';
+import CircleStop from 'lucide-react-native/icons/circle-stop';
 import Mic from 'lucide-react-native/icons/mic';
 import MicOff from 'lucide-react-native/icons/mic-off';
-import Square from 'lucide-react-native/icons/square';
 import {useTranslation} from 'react-i18next';
 import {TextInput} from 'react-native';
 import {MAX_QUESTION_LENGTH} from '@domain/chat';
@@ -87,9 +87,9 @@ export function Composer({draft, isAnswering, onSend, onStop}: ComposerProps) {
         </Row>
         {isAnswering ? (
           <IconButton
-            variant="filled"
+            variant="primary"
             size={SIZES.input}
-            icon={Square}
+            icon={CircleStop}
             label={t('assistant.stop')}
             onPress={onStop}
           />

@@ -15,13 +15,21 @@ import {RetakeAdvice, ScanIntro} from './ScanAdvice';
 import {ScanProgress} from './ScanProgress';
 import {ScanReview} from './ScanReview';
 
-function CaptureBanner({isReadOnly, isOnline}: InvoiceScan) {
+function CaptureBanner({isReadOnly, isOnline, openOrderEditor}: InvoiceScan) {
   const {t} = useTranslation();
   if (isReadOnly)
     return <Banner isFullWidth tone="warning" icon={Lock} message={t('errors.trial_expired')} />;
-  if (!isOnline)
-    return <Banner isFullWidth tone="warning" icon={CloudOff} message={t('errors.needs_connection')} />;
-  return null;
+  if (isOnline) return null;
+  const action = {label: t('invoiceScan.typeOrder'), onPress: openOrderEditor};
+  return (
+    <Banner
+      isFullWidth
+      tone="warning"
+      icon={CloudOff}
+      message={t('errors.needs_connection')}
+      action={action}
+    />
+  );
 }
 
 function ScanCapture(invoiceScan: InvoiceScan) {

@@ -3,41 +3,34 @@ import Settings from 'lucide-react-native/icons/settings';
 import Truck from 'lucide-react-native/icons/truck';
 import Users from 'lucide-react-native/icons/users';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {useMember} from '@/entities/user/model/member';
 import {useSignOut} from '@/entities/user/model/useSignOut';
-import {Avatar} from '@/entities/user/ui/Avatar';
 import {useFleet} from '@/entities/vehicle/model/useFleet';
 import {joinParts} from '@/shared/i18n/joinParts';
 import type {ScreenProps} from '@/shared/navigation/screenParams';
+import {useServices} from '@/shared/services/services';
 import {useSyncSummary} from '@/shared/sync/useSyncSummary';
-import {Button} from '@/shared/ui/Button';
 import {Card} from '@/shared/ui/Card';
 import {Divider} from '@/shared/ui/Divider';
 import {IconTile} from '@/shared/ui/IconTile';
-import {Column, Row} from '@/shared/ui/Layout';
+import {Column} from '@/shared/ui/Layout';
 import {ListRow} from '@/shared/ui/ListRow';
+import {Logo} from '@/shared/ui/Logo';
 import {Screen} from '@/shared/ui/Screen';
 import {Text} from '@/shared/ui/Text';
+import {MemberProfile} from './MemberProfile';
 
 export function MoreScreen({navigation}: ScreenProps<'More'>) {
   const {t} = useTranslation();
-  const {user, team} = useMember();
+  const {system} = useServices();
+  const {team} = useMember();
   const {defaultVehicle} = useFleet();
   const syncSummary = useSyncSummary();
   const signOut = useSignOut();
 
   return (
-    <Screen isRoot title={t('bottomBar.More')}>
-      <Card>
-        <Row gap={16}>
-          <Avatar name={user.displayName} size={56} />
-          <Column grow>
-            <Text variant="heading">{user.displayName}</Text>
-            <Text variant="secondary">{joinParts(t(`user.roles.${user.role}`), team.name)}</Text>
-            <Text variant="secondary">{user.email}</Text>
-          </Column>
-        </Row>
-      </Card>
+    <Screen isRoot title={t('bottomBar.More')} headerContent={<MemberProfile />}>
       <Card>
         <ListRow
           title={t('vehicles.title')}
@@ -67,12 +60,22 @@ export function MoreScreen({navigation}: ScreenProps<'More'>) {
           onPress={() => navigation.navigate('SyncStatus')}
         />
       </Card>
-      <Button
-        variant="danger"
-        icon={LogOut}
-        label={t('user.signOut.action')}
-        onPress={() => void signOut()}
-      />
+      <Card>
+        <ListRow
+          title={t('user.signOut.action')}
+          leading={<IconTile icon={LogOut} tone="danger" />}
+          trailing={null}
+          onPress={() => void signOut()}
+        />
+      </Card>
+      <Column gap={4} align="center" justify="center" style={styles.brand}>
+        <Logo size={40} />
+        <Text variant="caption">
+          {joinParts(t('common.appName'), t('about.version', {version: system.appVersion}))}
+        </Text>
+      </Column>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({brand: {flexGrow: 1}});
