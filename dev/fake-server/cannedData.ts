@@ -1,15 +1,18 @@
 import type {Role} from '@domain/account';
+import {formatAnswerLine} from '@domain/chat';
 import {encodePolyline} from '@domain/polyline';
 import {deriveOrderFromRoute} from '@domain/routeStatus';
+import {createRouteStop} from '@domain/stop';
 import {createEmptyPage} from '@domain/sync/protocol';
 import type {Schemas} from '@/shared/api/types';
 import {buildOrder, buildStop} from '@test/factories/order';
-import {buildRoute} from '@test/factories/route';
+import {buildPlan, buildRoute} from '@test/factories/route';
 import {buildVehicle} from '@test/factories/vehicle';
 import {COMPANIES, DEPOT, FUEL_STATIONS} from '../../server/dev/sample-region/landmarks';
 import testLogins from '../test-logins.json' with {type: 'json'};
 
 const NOW = new Date().toISOString();
+const ROUTE_ID = crypto.randomUUID();
 const DISPLAY_NAMES = {owner: 'Anna Berger', dispatcher: 'Jonas Keller', driver: 'Marek Nowak'};
 
 export const TEAM: Schemas['Team'] = {
@@ -29,11 +32,12 @@ const ORDER: Schemas['Order'] = buildOrder({
 });
 
 /** Returns one assigned route with its order. */
-function createChanges(userId: string): Schemas['SyncResponse']['changes'] {
+export function createChanges(userId: string): Schemas['SyncResponse']['changes'] {
   const authorship = {createdBy: userId, updatedAt: NOW};
   const order = {...ORDER, ...authorship};
   const {plan, ...route} = buildRoute({
     ...authorship,
+    id: ROUTE_ID,
     orders: [order],
     vehicle: VEHICLE,
     driverId: userId,
@@ -48,19 +52,17 @@ function createChanges(userId: string): Schemas['SyncResponse']['changes'] {
   };
 }
 
-export const ACCOUNTS = testLogins.map(({email, password, ...login}) => {
-  const role = login.role as Role;
-  const user: Schemas['User'] = {
-    id: crypto.randomUUID(),
-    email,
-    displayName: DISPLAY_NAMES[role],
-    locale: 'en',
-    teamId: TEAM.id,
-    role,
-    createdAt: NOW,
-  };
-  return {user, password, token: crypto.randomUUID(), changes: createChanges(user.id)};
-});
+export function createUser(email: string, displayName: string, role: Role): Schemas['User'] {
+  return {id: crypto.randomUUID(), email, displayName, locale: 'en', teamId: TEAM.id, role, createdAt: NOW};
+}
+
+export const TEST_USERS = testLogins.map(({email, role}) =>
+  createUser(email, DISPLAY_NAMES[role as Role], role as Role),
+);
+
+export const CHAT_ANSWER =
+  formatAnswerLine('paragraph', 'This answer comes from the fake server.') +
+  formatAnswerLine('note', 'Always verify legal driving-time limits yourself.');
 
 export const CHAT_TOPICS: Schemas['ChatTopic'][] = [
   {id: 'nextStop', category: 'route', title: 'Next stop', question: 'What is my next stop?'},
@@ -85,4 +87,12 @@ export const FUEL_SEARCH: Schemas['FuelSearch'] = {
 
 export function createGeocodeResult({name, address, ...location}: typeof DEPOT): Schemas['GeocodeResult'] {
   return {...location, name, label: address, detail: address, precision: 'company', isExactMatch: false};
+}
+
+export function createPlanPreview({fields, stops}: Schemas['PlanDraft']): Schemas['PlanPreview'] {
+  const route = buildRoute({...fields, vehicle: VEHICLE, stops: stops.map(stop => createRouteStop(stop))});
+  return {
+    plan: buildPlan(route, {vehicle: VEHICLE}),
+    etas: route.stops.flatMap(({id, eta}) => (eta ? [{stopId: id, eta}] : [])),
+  };
 }

@@ -1,12 +1,24 @@
+import type {Role} from '@domain/account';
 import {createEmptyPage} from '@domain/sync/protocol';
-import type {HttpMethod, PathFor, RequestInput, ResponseBody} from '@/shared/api/types';
+import type {HttpMethod, PathFor, RequestInput, ResponseBody, Schemas} from '@/shared/api/types';
 import {buildStraightDirections} from '@test/factories/route';
 import {buildScan} from '@test/factories/scan';
 import {COMPANIES, DEPOT} from '../../server/dev/sample-region/landmarks';
 import {SAMPLE_TILES_PATH} from '../../server/dev/sample-region/paths';
 import {createTileStore} from '../../server/src/modules/tiles/tileStore';
 import type {DevState} from '../simulator/devState';
-import {ACCOUNTS, CHAT_TOPICS, createGeocodeResult, FUEL_SEARCH, TEAM, VEHICLE} from './cannedData';
+import {
+  CHAT_ANSWER,
+  CHAT_TOPICS,
+  createChanges,
+  createGeocodeResult,
+  createPlanPreview,
+  createUser,
+  FUEL_SEARCH,
+  TEAM,
+  TEST_USERS,
+  VEHICLE,
+} from './cannedData';
 
 interface FakeRequest<Body> {
   body: Body;
@@ -32,52 +44,71 @@ export class RefusalError extends Error {
 }
 
 const CURSOR = 'canned';
+const usersByEmail = new Map(TEST_USERS.map(user => [user.email, user]));
 const tileStore = createTileStore(SAMPLE_TILES_PATH);
 
 function createUnsupportedError(subject: string): RefusalError {
   return new RefusalError(503, 'service_unavailable', `The fake server does not support ${subject}`);
 }
 
-function getAccount(token: string) {
-  const account = ACCOUNTS.find(candidate => candidate.token === token);
-  if (!account) throw new RefusalError(401, 'unauthorized', 'Bearer token is unknown');
-  return account;
+function getUser(email: string, errorCode = 'unauthorized'): Schemas['User'] {
+  const user = usersByEmail.get(email);
+  if (!user) throw new RefusalError(401, errorCode, `No user has the email ${email}`);
+  return user;
 }
 
-const API_HANDLERS: ApiHandlers<'get'> & ApiHandlers<'post'> & ApiHandlers<'put'> = {
-  'POST /auth/sign-in': ({body}) => {
-    const account = ACCOUNTS.find(
-      ({user, password}) => user.email === body.email && password === body.password,
-    );
-    if (!account) throw new RefusalError(401, 'invalid_credentials', 'email or password is incorrect');
-    return {token: account.token, user: account.user, team: TEAM};
+function createSession(user: Schemas['User']): Schemas['NewSession'] {
+  return {token: user.email, user, team: user.teamId ? TEAM : null};
+}
+
+function joinTeam(email: string, role: Role): Schemas['Session'] {
+  return createSession(Object.assign(getUser(email), {teamId: TEAM.id, role}));
+}
+
+// Every password and code is accepted, and a user's token is their e-mail address.
+const API_HANDLERS: ApiHandlers<'get'> & ApiHandlers<'post'> & ApiHandlers<'put'> & ApiHandlers<'delete'> = {
+  'POST /auth/sign-in': ({body}) => createSession(getUser(body.email, 'invalid_credentials')),
+  'POST /auth/email-code': () => undefined,
+  'POST /auth/email-code/verify': ({body}) => ({isRegistered: usersByEmail.has(body.email)}),
+  'POST /auth/sign-up': ({body: {email, name, locale}}) => {
+    usersByEmail.set(email, {...createUser(email, name, 'driver'), locale, teamId: null});
+    return createSession(getUser(email));
   },
+  'POST /auth/password-reset': ({body}) => createSession(getUser(body.email)),
   'POST /auth/sign-out': () => undefined,
-  'GET /auth/session': ({token}) => ({user: getAccount(token).user, team: TEAM}),
-  'PUT /account/locale': ({body, token}) => Object.assign(getAccount(token).user, {locale: body.locale}),
-  'GET /team/members': () => ({members: ACCOUNTS.map(({user}) => user)}),
+  'GET /auth/session': ({token}) => createSession(getUser(token)),
+  'PUT /account/locale': ({body, token}) => Object.assign(getUser(token), {locale: body.locale}),
+  'POST /team': ({token}) => joinTeam(token, 'owner'),
+  'POST /team/join': ({token}) => joinTeam(token, 'driver'),
+  'GET /team/members': () => ({members: [...usersByEmail.values()].filter(user => user.teamId)}),
   'GET /team/invite-code': () => ({inviteCode: 'FAKE2345'}),
   'GET /vehicles': () => ({vehicles: [VEHICLE], defaultVehicleId: VEHICLE.id}),
   'POST /sync': ({body, token}) => {
     // Nothing is stored. After this refusal, the app keeps its changes queued and visible.
     if (body.mutations.length > 0) throw createUnsupportedError('mutations');
     const page = {...createEmptyPage(CURSOR), results: []};
-    return body.cursor === CURSOR ? page : {...page, changes: getAccount(token).changes, isReset: true};
+    return body.cursor === CURSOR
+      ? page
+      : {...page, changes: createChanges(getUser(token).id), isReset: true};
   },
   'GET /geocode': () => ({results: Object.values(COMPANIES).map(createGeocodeResult)}),
   'GET /geocode/reverse': () => createGeocodeResult(DEPOT),
   'POST /route': ({body}) => ({...buildStraightDirections(body.stops), alternatives: [], timeSavedMin: null}),
+  'POST /plans/preview': ({body}) => createPlanPreview(body),
   'GET /fuel': () => FUEL_SEARCH,
   'POST /scans': () => buildScan(),
-  'POST /chat': () => 'This answer comes from the fake server.',
+  'POST /chat': () => CHAT_ANSWER,
   'GET /chat/messages': () => ({messages: []}),
+  'DELETE /chat/messages': () => undefined,
   'GET /chat/topics': () => ({topics: CHAT_TOPICS}),
   'GET /tiles/metadata': () => tileStore.getTileSet().metadata,
 };
 
 const DEV_HANDLERS = {
   'GET /dev/state': (): DevState => ({now: new Date().toISOString(), depot: DEPOT}),
-  'GET /dev/mails': () => [],
+  'GET /dev/mails': () => [
+    {to: 'any address', subject: 'The fake server accepts every code', text: '1234 5678'},
+  ],
 };
 
 /** Returns the response body for `endpoint`, such as `GET /vehicles`, or undefined for status 204. */
