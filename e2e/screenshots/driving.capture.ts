@@ -1,0 +1,73 @@
+import {COMPANIES, DEPOT} from '../../server/dev/sample-region/landmarks';
+import {test} from './fixtures';
+import {createErrorResponse, editResponses, overrideSyncedData, suspendRequests} from './interception';
+import {startNavigation, visitLandscape, visitMissingState, visitRequestStates, visitWithText} from './steps';
+
+const {brewery} = COMPANIES;
+
+test('address search and route preview', async ({app, page, tour}) => {
+  await editResponses(page, '**/api/route', ({alternatives}) => {
+    for (const directions of alternatives) directions.startGapM = 420;
+  });
+  await app.open('owner');
+  await tour.waitForText('today.startNavigation');
+  await app.setSimulatorState({deniedPermissions: ['location']});
+  await tour.pressButton('today.createRoute');
+  await visitWithText(tour, 'place.empty.title', 'RoutePreview', 'search-empty');
+  await tour.pressButton('place.chooseOnMap');
+  await visitWithText(tour, 'place.pin.confirm', 'RoutePreview', 'map-pin');
+  await tour.goBack();
+  await visitRequestStates(tour, 'RoutePreview', {
+    path: '/geocode',
+    prefix: 'search-',
+    sendRequest: () => tour.fillField('place.searchLabel', 'Xyzzy'),
+  });
+  await visitWithText(tour, 'place.noResults.title', 'RoutePreview', 'search-no-matches');
+
+  await tour.fillField('place.searchLabel', brewery.name);
+  await app.pressButton(new RegExp(`^${brewery.name}`));
+  await visitWithText(tour, 'place.location.denied', 'RoutePreview', 'permission-denied');
+  await tour.pressButton('routePreview.changeStart');
+  await tour.fillField('place.searchLabel', DEPOT.name);
+  await visitRequestStates(tour, 'RoutePreview', {
+    path: '/route',
+    sendRequest: () => app.pressButton(new RegExp(`^${DEPOT.name}`)),
+  });
+  await visitWithText(tour, 'routeNotices.startGap', 'RoutePreview', 'start-gap');
+});
+
+test('navigation without a stored plan', async ({app, page, tour}) => {
+  await overrideSyncedData(page, ({plans}) => (plans.updated = []));
+  const releaseRequests = await suspendRequests(page, '**/api/route');
+  await app.open('owner');
+  await startNavigation(tour);
+  await visitWithText(tour, 'navigation.statuses.routing.title', 'Navigation', 'loading');
+  releaseRequests(createErrorResponse('no_legal_route', 422));
+  await visitWithText(tour, 'errors.no_legal_route', 'Navigation', 'error');
+  await app.setSimulatorState({isOffline: true});
+  await visitWithText(tour, 'navigation.staleRoute', 'Navigation', 'plan-offline');
+  await app.setSimulatorState({isOffline: false, deniedPermissions: ['location']});
+  await visitWithText(tour, 'navigation.locationDenied.title', 'Navigation', 'permission-denied');
+  await visitMissingState(tour, 'Navigation', 'routes', 'navigation.endings.reassigned.title');
+});
+
+test('navigation and fuel stations', async ({app, page, tour}) => {
+  await editResponses(page, '**/api/fuel?*', search => (search.stations = []));
+  await app.open('driver');
+  await startNavigation(tour);
+  await page.getByLabel(tour.getLabel('navigation.speedLimit')).waitFor();
+  await visitLandscape(tour, 'Navigation', 'landscape');
+  await app.setSimulatorState({isOffline: true});
+  await visitWithText(tour, 'navigation.offline', 'Navigation', 'offline');
+  await app.setSimulatorState({isOffline: false});
+
+  await visitRequestStates(tour, 'FuelStations', {
+    path: '/fuel',
+    sendRequest: () => tour.pressButton('navigation.fuel'),
+  });
+  await visitWithText(tour, 'fuel.empty.title', 'FuelStations', 'empty');
+  await visitMissingState(tour, 'FuelStations', 'routes', 'routes.detail.missing.title');
+  await tour.goBack();
+  await page.getByRole('button', {expanded: false}).click();
+  await tour.visitScreen('Navigation', 'trip-sheet');
+});
