@@ -93,7 +93,10 @@ const API_HANDLERS: ApiHandlers<'get'> & ApiHandlers<'post'> & ApiHandlers<'put'
   },
   'GET /geocode': () => ({results: Object.values(COMPANIES).map(createGeocodeResult)}),
   'GET /geocode/reverse': () => createGeocodeResult(DEPOT),
-  'POST /route': ({body}) => ({...buildStraightDirections(body.stops), alternatives: [], timeSavedMin: null}),
+  'POST /route': ({body}) => {
+    const directions = buildStraightDirections(body.stops);
+    return {...directions, alternatives: [{...directions, preferences: ['fastest']}], timeSavedMin: null};
+  },
   'POST /plans/preview': ({body}) => createPlanPreview(body),
   'GET /fuel': () => FUEL_SEARCH,
   'POST /scans': () => buildScan(),

@@ -1,8 +1,8 @@
 import {findTextDefects} from './findTextDefects';
 import {OPTIONS} from './options';
 
-/** The tour is faster than a user, so a toast would cover the screens that follow its own. */
-const HIDDEN_TOAST_STYLE = '[role=status]:not(:has(svg)) {visibility: hidden}';
+/** Hides toasts, which would cover the screens that follow their own, and the simulated camera's controls. */
+const SCREENSHOT_STYLE = '[role=status]:not(:has(svg)), .image-choices {visibility: hidden}';
 
 /** A browser has no system text size, so this enlarges every Text and TextInput. */
 function scaleText(textScale) {
@@ -26,7 +26,7 @@ export async function createCapture({app, page}) {
       await page.screenshot({
         path: `${OPTIONS.outputDirectory}/${name}-${theme}.png`,
         animations: 'disabled',
-        style: HIDDEN_TOAST_STYLE,
+        style: SCREENSHOT_STYLE,
       });
     }
     // The next screen starts in the current theme, which halves the number of theme changes.

@@ -2,7 +2,7 @@ import {COMPANIES} from '../../server/dev/sample-region/landmarks';
 import {visitFromRow} from '../tour/accountScreens';
 import {test} from './fixtures';
 import {createErrorResponse, expireTrial} from './interception';
-import {openOrder, openRoute, visitLists, visitWithText} from './steps';
+import {openOrder, openRoute, visitLists} from './steps';
 
 const DATA_URL = /\/api\/(sync|vehicles|team|chat)/;
 const {beverageWholesaler} = COMPANIES;
@@ -40,5 +40,5 @@ test('lists and details after the trial', async ({app, page, tour}) => {
   await openRoute(tour, beverageWholesaler.name);
   await tour.visitScreen('RouteDetail', 'trial-expired');
   await app.pressButton(new RegExp(beverageWholesaler.name));
-  await visitWithText(tour, 'errors.trial_expired', 'StopDetail', 'trial-expired');
+  await tour.visitScreen('StopDetail', 'trial-expired');
 });

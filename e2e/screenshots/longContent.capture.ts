@@ -18,6 +18,14 @@ const BREWERY = 'Privatbrauerei und Mälzerei der Benediktinerabtei Sankt Florac
 const PERSON = 'Anna-Katharina Berger-Wiśniewska von Hohenstein';
 const NOTES = 'Report to the gate house, wear a safety vest, and wait for the shift leader. '.repeat(3);
 const BARCODES = Array.from({length: 12}, (_value, index) => `HM-2027-0113-PALLET-${1000 + index}`);
+const CHAT_MESSAGES = [
+  {exchangeId: 'long', role: 'user', text: NOTES},
+  {
+    exchangeId: 'long',
+    role: 'assistant',
+    text: `# ${WHOLESALER}\n- ${NOTES}\n[§] ${FACTORY}\n[!] ${BREWERY}\n`,
+  },
+];
 
 const LONG_TEXTS = {
   [COMPANIES.beverageWholesaler.name]: WHOLESALER,
@@ -26,6 +34,7 @@ const LONG_TEXTS = {
   'Actros 1845': 'Mercedes-Benz Actros 1845 LS ERL-BT 1845',
   'Berger Transporte': 'Berger & Töchter Internationale Spedition und Logistik GmbH',
   'Anna Berger': PERSON,
+  '"messages":[]': `"messages":${JSON.stringify(CHAT_MESSAGES)}`,
   Autohof: 'Euro-Rastpark und Truckcenter an der Autobahn',
   'Spare gearbox.': NOTES,
   '["HM-2027-0113"]': JSON.stringify(BARCODES),
@@ -33,7 +42,7 @@ const LONG_TEXTS = {
 };
 
 test.beforeEach(({page}) =>
-  rewriteResponses(page, /\/api\/(auth|sync|vehicles|team|geocode|fuel|route)/, LONG_TEXTS),
+  rewriteResponses(page, /\/api\/(auth|sync|vehicles|team|geocode|fuel|route|chat)/, LONG_TEXTS),
 );
 
 test('long content in the office', async ({app, tour}) => {

@@ -53,7 +53,9 @@ export async function visitTrialExpiry(tour, screenName) {
   await expireTrial(tour.page);
   // The account is refreshed once a minute.
   await tour.page.clock.fastForward(MINUTE_MS);
-  await visitWithText(tour, 'errors.trial_expired', screenName, 'trial-expired');
+  const [readOnlyText, refusalText] = ['trial.readOnly', 'errors.trial_expired'].map(tour.getLabel);
+  await tour.app.getText(readOnlyText).or(tour.app.getText(refusalText)).waitFor();
+  await tour.visitScreen(screenName, 'trial-expired');
 }
 
 /** Signs in as the owner. Without a route, the app draws no map and downloads no tiles, which saves seconds. */

@@ -1,7 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import type {NativeStackNavigationProp, NativeStackScreenProps} from '@react-navigation/native-stack';
 import type {EmailCodeLink, EmailCodePurpose} from '@domain/emailCode';
-import type {Place} from '@domain/place';
 import type {RoutePlan} from '@domain/route';
 import type {RouteStop} from '@domain/stop';
 
@@ -41,7 +40,6 @@ export type ScreenParams = {
     orderIds?: string[];
     candidateOrderIds?: string[];
     createdOrderId?: string;
-    defaultStart?: Place;
   };
   RouteDetail: {routeId: string};
   /** A route that is not saved yet passes its plan. */

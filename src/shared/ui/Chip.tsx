@@ -30,6 +30,6 @@ export function Chip({label, tone = 'neutral', icon}: ChipProps) {
 }
 
 const styles = StyleSheet.create({
-  chip: {maxWidth: '100%', paddingHorizontal: 10, paddingVertical: 4, borderRadius: RADII.pill},
+  chip: {maxWidth: '100%', paddingHorizontal: 10, paddingVertical: 4, borderRadius: RADII.button},
   plate: {borderRadius: 6},
 });

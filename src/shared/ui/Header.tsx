@@ -59,7 +59,7 @@ export function Header({title, isRoot, onBack, actions, headerContent}: HeaderPr
 
 const useStyles = createThemedStyles(colors => ({
   header: {backgroundColor: colors.headerBackground},
-  titleRow: {minHeight: 60, paddingHorizontal: 6, paddingVertical: 4},
+  titleRow: {minHeight: 60, paddingHorizontal: 6, paddingVertical: 8},
   title: {flex: 1},
   rootTitle: {marginLeft: 10},
   content: {gap: 12, paddingHorizontal: 16, paddingBottom: 16},

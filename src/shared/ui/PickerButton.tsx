@@ -44,6 +44,7 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     minHeight: SIZES.touchTarget,
     paddingHorizontal: 10,
+    paddingVertical: 8,
     borderRadius: RADII.input,
   },
   value: {flexGrow: 1},

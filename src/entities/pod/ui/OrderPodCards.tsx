@@ -4,7 +4,6 @@ import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {Pod} from '@domain/pod';
-import {joinParts} from '@/shared/i18n/joinParts';
 import {useFormatters} from '@/shared/i18n/useFormatters';
 import {useAppNavigation} from '@/shared/navigation/screenParams';
 import {createThemedStyles} from '@/shared/theme/theme';
@@ -28,7 +27,8 @@ function PodCard({pod}: {pod: Pod}) {
     <Card onPress={() => navigation.navigate('PodDetail', {podId: pod.id})}>
       <ListRow
         title={t('pod.title')}
-        subtitle={joinParts(pod.signerName, formatDateTime(pod.capturedAt, pod.consignment.timeZone))}
+        subtitle={pod.signerName}
+        caption={formatDateTime(pod.capturedAt, pod.consignment.timeZone)}
         leading={
           pod.signaturePath ? (
             <View aria-hidden style={styles.signature}>

@@ -1,4 +1,3 @@
-import {useWatch} from 'react-hook-form';
 import {useOrderForm} from '@/entities/order/model/useOrderForm';
 import {useDisclosure} from '@/shared/lib/useDisclosure';
 import {useAppNavigation} from '@/shared/navigation/screenParams';
@@ -14,14 +13,11 @@ export function useScanReview(scan: Scan) {
     highlightedFields: listHighlightedFields(scan),
     isDraftUnsaved: true,
   });
-  // A route without a start has no cost.
-  const defaultStart = useWatch({control: form.control, name: 'pickup.address'}) ?? undefined;
 
   return {
     form,
     viewer,
     confirmOrder: () => form.saveOrder(orderId => navigation.replace('OrderDetail', {orderId})),
-    planRoute: () =>
-      form.saveOrder(orderId => navigation.replace('RoutePlanner', {orderIds: [orderId], defaultStart})),
+    planRoute: () => form.saveOrder(orderId => navigation.replace('RoutePlanner', {orderIds: [orderId]})),
   };
 }

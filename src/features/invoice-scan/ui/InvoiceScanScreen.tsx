@@ -2,8 +2,8 @@ import Camera from 'lucide-react-native/icons/camera';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Images from 'lucide-react-native/icons/images';
 import Keyboard from 'lucide-react-native/icons/keyboard';
-import Lock from 'lucide-react-native/icons/lock';
 import {useTranslation} from 'react-i18next';
+import {TrialBanner} from '@/entities/user/ui/TrialBanner';
 import {PhotoCameraModal} from '@/shared/camera/PhotoCameraModal';
 import {Banner} from '@/shared/ui/Banner';
 import {Button} from '@/shared/ui/Button';
@@ -17,8 +17,7 @@ import {ScanReview} from './ScanReview';
 
 function CaptureBanner({isReadOnly, isOnline, openOrderEditor}: InvoiceScan) {
   const {t} = useTranslation();
-  if (isReadOnly)
-    return <Banner isFullWidth tone="warning" icon={Lock} message={t('errors.trial_expired')} />;
+  if (isReadOnly) return <TrialBanner />;
   if (isOnline) return null;
   const action = {label: t('invoiceScan.typeOrder'), onPress: openOrderEditor};
   return (
