@@ -29,16 +29,21 @@ const tunnels = Object.fromEntries(
 const restrictor = addRow({});
 restrictor.addNode(2500, {barrier: 'height_restrictor', maxheight: '3'});
 
+const busTrap = addRow({});
+busTrap.addNode(2500, {barrier: 'bus_trap'});
+
+const truckOneWay = addRow({'oneway:hgv': '-1'});
+const nightOneWay = addRow({'oneway:conditional': '-1 @ (22:00-06:00)'});
+
 const splitTurnBan = addRow({});
 splitTurnBan.addNode(500, {maxheight: '4.5'});
-network.addRelation(
-  [
-    {type: 'way', id: splitTurnBan.westWayId, role: 'from'},
-    {type: 'node', id: splitTurnBan.addNode(1000), role: 'via'},
-    {type: 'way', id: splitTurnBan.approachWayId, role: 'to'},
-  ],
-  {type: 'restriction', restriction: 'no_straight_on'},
-);
+splitTurnBan.addTurnRestriction({restriction: 'no_straight_on'});
+
+const nightTurnBan = addRow({});
+nightTurnBan.addTurnRestriction({'restriction:conditional': 'no_straight_on @ (22:00-06:00)'});
+
+const lengthTurnBan = addRow({});
+lengthTurnBan.addTurnRestriction({'restriction:conditional': 'no_straight_on @ (length>10)'});
 
 const exemptShortcut = addRow({maxweight: '7.5', 'maxweight:conditional': 'none @ destination'});
 exemptShortcut.addWay('gate', [[5000], [5500]], {access: 'private'});
@@ -96,8 +101,19 @@ describe('limits and bans', () => {
     expect(legs[0].shortfallM).toBe(0);
   });
 
-  it('obeys a turn restriction from a way that the import has split', async () => {
-    expect(await getWayNames(splitTurnBan.stops)).toContain('detour');
+  it.each([
+    ['a bus trap', busTrap],
+    ['a one-way street for trucks', truckOneWay],
+    ['a one-way street at night', nightOneWay],
+    ['a turn restriction from a way that the import has split', splitTurnBan],
+    ['a turn restriction at night', nightTurnBan],
+    ['a turn restriction for long vehicles', lengthTurnBan],
+  ])('routes a truck around %s', async (_description, {stops}) => {
+    expect(await getWayNames(stops, {departAt: NIGHT})).toContain('detour');
+  });
+
+  it('routes a van through a turn restriction for long vehicles', async () => {
+    expect(await getWayNames(lengthTurnBan.stops, {vehicle: VAN})).toContain('direct');
   });
 });
 

@@ -15,6 +15,20 @@ describe('parseRestrictions', () => {
     [{maxheight: '3,8 m'}, 'height', 3.8],
     [{maxheight: `12'6"`}, 'height', 3.81],
     [{maxheight: '380 cm'}, 'height', 3.8],
+    [{maxheight: '380'}, 'height', 3.8],
+    [{maxheight: '3m80'}, 'height', 3.8],
+    [{maxheight: '3,8 м'}, 'height', 3.8],
+    [{maxheight: '<3.8'}, 'height', 3.8],
+    [{maxheight: `12'-6"`}, 'height', 3.81],
+    [{maxheight: '3.8 (estimated)'}, 'height', 3.8],
+    [{'maxheight:right': '3.3'}, 'height', 3.3],
+    [{'maxwidth:lanes': '2.1|2.3'}, 'width', 2.3],
+    [{'maxwidth:physical:conditional': '2 @ motor_vehicle'}, 'width', 2],
+    [{maxweight: '7t5'}, 'weight', 7.5],
+    [{maxweight: '7,500 kg'}, 'weight', 7.5],
+    [{'hgv:conditional': 'no @ (weight>7,5)'}, 'weight', 7.5],
+    [{'hgv:conditional': 'no @ (axles>3)'}, 'axle_count', 3],
+    [{'hgv:conditional': 'no @ trailer'}, 'length', 12],
     [{maxheight: 'below_default'}, 'height', 3.5],
     [{'maxheight:lanes': 'default|3.9'}, 'height', 3.9],
     [{barrier: 'height_restrictor'}, 'height', 2],
@@ -28,7 +42,32 @@ describe('parseRestrictions', () => {
     expect(parseWay(tags)).toEqual([{kind, limit, isDestinationExempt: false, period: null}]);
   });
 
+  it('reads both ends of a range', () => {
+    expect(parseWay({maxheight: '3.8-4.2'})).toMatchObject([{limit: 3.8}, {limit: 4.2}]);
+  });
+
+  it('reads each alternative of a condition', () => {
+    expect(parseWay({'hgv:conditional': 'no @ (weight>7.5; length>10)'})).toMatchObject([
+      {kind: 'weight'},
+      {kind: 'length'},
+    ]);
+  });
+
   it.each([
+    [{'access:hgv': 'no'}, 'access'],
+    [{'hgv:lanes': 'no|no'}, 'access'],
+    [{'oneway:hgv': '-1'}, 'access'],
+    [{motor_vehicle: 'agricultural,forestry'}, 'access'],
+    [{'hazmat:explosive': 'no'}, 'hazmat'],
+  ])('reads %o as a permanent ban of the kind %s', (tags, kind) => {
+    expect(parseWay(tags)).toEqual([{kind, isDestinationExempt: false, period: null}]);
+  });
+
+  it.each([
+    {'hgv:lanes': 'no|'},
+    {'maxwidth:lanes': '2.1|none'},
+    {'width:lanes': '2.5|2.5'},
+    {'oneway:hgv': 'yes'},
     {maxheight: 'default'},
     {maxheight: '0'},
     {'maxheight:backward': '3'},
@@ -110,6 +149,11 @@ describe('isWithinPeriod', () => {
     ['2026 Nov 03 - 2027 Jan 31', '2027-01-11 12:00', true],
     ['2025 Nov 03 - 2026 Jan 31', '2027-01-11 12:00', false],
     ['Dez-Feb 18:00-07:00', '2027-01-11 20:00', true],
+    ['22-6', '2027-01-11 23:00', true],
+    ['Mo-Fr 22h-6h', '2027-01-11 12:00', false],
+    ['22h30-06h00', '2027-01-11 23:00', true],
+    ['2026-11-03 - 2027-01-31', '2027-01-11 12:00', true],
+    ['24/7', '2027-01-11 12:00', true],
     ['sunset-sunrise', '2027-01-11 20:00', true],
   ])('for "%s" at %s returns %s', (text, localTime, expected) => {
     const [year, month, day, hour, minute] = localTime.split(/\D/).map(Number);

@@ -21,6 +21,13 @@ export function createRowBuilder(network) {
 
     const getPoint = (x, offsetY = 0) => network.getPoint(x, y + offsetY);
     const addNode = (x, nodeTags) => network.addNode(x, y, nodeTags);
-    return {addWay, addNode, getPoint, westWayId, approachWayId, stops: [getPoint(100), getPoint(4900)]};
+    const turnMembers = [
+      {type: 'way', id: westWayId, role: 'from'},
+      {type: 'node', id: addNode(1000), role: 'via'},
+      {type: 'way', id: approachWayId, role: 'to'},
+    ];
+    const addTurnRestriction = relationTags =>
+      network.addRelation(turnMembers, {type: 'restriction', ...relationTags});
+    return {addWay, addNode, addTurnRestriction, getPoint, stops: [getPoint(100), getPoint(4900)]};
   };
 }

@@ -1,10 +1,9 @@
 import {getItem} from '@domain/arrays';
 import {getTollClass, getTollCo2Class} from '@domain/toll';
 import type {VehicleProfile} from '@domain/vehicle';
+import {MAX_RIGID_LENGTH_M} from '../routing/restrictions/restriction';
 import type {Range, Rate, Tariff} from './tariffSchema';
 
-/** Directive 96/53/EC. A longer vehicle is a combination. */
-const MAX_RIGID_LENGTH_M = 12;
 const TRACTOR_AXLE_COUNT = 2;
 
 export interface VehicleRate extends Rate {

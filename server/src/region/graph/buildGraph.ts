@@ -20,7 +20,7 @@ import {scanExtract} from './scanExtract';
 import {getGridCellBox, writeTimeZoneDatabase} from './timeZoneDatabase';
 
 // Increment when the normalization, the speeds or Valhalla's version change, so that stored graphs are built again.
-const GRAPH_FORMAT_VERSION = 4;
+const GRAPH_FORMAT_VERSION = 5;
 const GRAPH_ID_LENGTH = 16;
 
 export async function calculateGraphId(pbfPath: string): Promise<string> {

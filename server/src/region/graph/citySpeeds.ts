@@ -1,8 +1,8 @@
 // Valhalla times a road at its speed limit, which no vehicle averages between traffic lights. These tables replace
 // that speed where the road network is dense. They are part of the graph, so routes and matrices agree.
 //
-// The speeds are planning values in km/h. They lie slightly above the averages that OpenStreetMapSpeeds (2022) reports
-// for German, French and Polish cities, because Valhalla adds the time of each junction.
+// The speeds are in km/h. They follow the averages that OpenStreetMapSpeeds (2022) measured for Berlin and for German,
+// French and Polish cities. Those include the waiting at traffic lights, for which Valhalla adds almost no time.
 
 type Speed = number | null;
 type RoadSpeeds = [
@@ -35,8 +35,8 @@ function createSpeedTable(roadSpeeds: RoadSpeeds) {
 /** The content of Valhalla's `default_speeds_config`. An entry without a country applies everywhere. */
 export const CITY_SPEEDS_CONFIG = [
   {
-    urban: createSpeedTable([70, 45, 26, 24, 22, 18, 15, 10]),
-    suburban: createSpeedTable([null, 65, 32, 30, 28, 22, 18, 10]),
+    urban: createSpeedTable([70, 45, 23, 22, 21, 18, 15, 10]),
+    suburban: createSpeedTable([null, 65, 28, 27, 26, 22, 17, 10]),
     rural: createSpeedTable([null, null, null, null, null, null, null, null]),
   },
 ];

@@ -6,6 +6,7 @@ import type {OsmWay} from '../osm/types';
 import {writePbf, type PbfChunk} from '../osm/writePbf';
 import type {RoadPoint, WayRow} from '../repository';
 import {normalizeTags} from './normalizeTags';
+import {normalizeTurnRestriction} from './normalizeTurnRestriction';
 import {isRoutableWay, selectStoredTags} from './roadTags';
 import type {ExtractSummary} from './scanExtract';
 import {remapTurnRestriction, splitWays, type SplitResult, type WayPart} from './splitWays';
@@ -80,7 +81,7 @@ async function* rewriteExtract(job: Normalization, positions: Map<number, LatLon
   for await (const block of readPbf(job.pbfPath)) {
     const relations = block
       .readRelations()
-      .filter(relation => relation.tags.type?.startsWith('restriction'))
+      .flatMap(normalizeTurnRestriction)
       .map(relation => remapTurnRestriction(relation, splitResult.partsByWayId, restrictionWays));
     yield {relations};
   }

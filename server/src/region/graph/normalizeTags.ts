@@ -2,7 +2,6 @@
 // a limit at certain hours) is left out of the graph and enforced by verification alone.
 import {MAX_LIGHT_VEHICLE_WEIGHT_T} from '@domain/vehicle';
 import {MAX_AXLES_BY_HAZMAT_BAN} from '../../modules/routing/engine/hazmatEncoding';
-import {getAccessLevel} from '../../modules/routing/restrictions/parseAccess';
 import {parseRestrictions, RESTRICTION_KEY} from '../../modules/routing/restrictions/parseRestrictions';
 import {DIRECTIONS, type Direction, type Restriction} from '../../modules/routing/restrictions/restriction';
 import {
@@ -31,6 +30,12 @@ const RURAL_TRUCK_SPEED_KMH = 60;
 
 function getPermanentRestrictions(restrictions: Restriction[]): Restriction[] {
   return restrictions.filter(({period}) => period === null);
+}
+
+function isClosed(restrictions: Restriction[]): boolean {
+  return getPermanentRestrictions(restrictions).some(
+    ({kind, isDestinationExempt}) => kind === 'access' && !isDestinationExempt,
+  );
 }
 
 /** Valhalla stores one limit per kind, so a limit without exemption takes precedence. */
@@ -62,18 +67,15 @@ function createDirectionalTags(way: WayTags, direction: Direction): TagEntry[] {
       ? {...restriction, limit: Math.max(restriction.limit, MAX_LIGHT_VEHICLE_WEIGHT_T)}
       : restriction,
   );
-  const restrictions = getPermanentRestrictions([
-    ...truckRestrictions,
-    ...parseRestrictions(way, 'light', direction),
-  ]);
+  const lightRestrictions = parseRestrictions(way, 'light', direction);
+  const restrictions = getPermanentRestrictions([...truckRestrictions, ...lightRestrictions]);
 
   const entries = (['height', 'width', 'length', 'weight'] as const).flatMap(kind =>
     createLimitTags(restrictions, kind, `:${direction}`),
   );
   if (restrictions.some(({kind}) => kind === 'water')) entries.push([`hazmat:${direction}`, 'no']);
-  if (getAccessLevel(way.tags, 'light', direction) === 'no') entries.push([`motorcar:${direction}`, 'no']);
-  if ([way.tags, way.nodeTags].some(tags => getAccessLevel(tags, 'truck', direction) === 'no'))
-    entries.push([`hgv:${direction}`, 'no']);
+  if (isClosed(lightRestrictions)) entries.push([`motorcar:${direction}`, 'no']);
+  if (isClosed(truckRestrictions)) entries.push([`hgv:${direction}`, 'no']);
   return entries;
 }
 

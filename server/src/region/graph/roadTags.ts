@@ -8,6 +8,9 @@ const DESCRIPTIVE_KEY =
   /^(toll|ref$|tunnel|bridge|maxspeed|source:maxspeed$|zone:(traffic|maxspeed)$|motorroad$|oneway$)/;
 // Valhalla applies these to gates and bollards itself.
 const NODE_ACCESS_KEY = /^(access|vehicle|motor_vehicle|motorcar)$/;
+// Valhalla blocks a road at bollards, blocks, chains and fences, but not at these.
+const BLOCKING_BARRIER =
+  /^(bus_trap|log|fallen_tree|stone|rock|planter|ditch|tank_trap|guard_rail|handrail|(horse_|(full-height_)?turn)?stile)$/;
 
 function filterTags(tags: Tags, isRetained: (key: string) => boolean): Tags {
   return Object.fromEntries(Object.entries(tags).filter(([key]) => isRetained(key)));
@@ -31,8 +34,11 @@ export function selectStoredTags(tags: Tags): Tags {
 /** Returns the tags of a node that Valhalla would ignore, or null when they restrict nothing. */
 export function selectNodeRestrictionTags(tags: Tags): Tags | null {
   if (!Object.keys(tags).some(key => RESTRICTION_KEY.test(key))) return null;
-  const nodeTags = filterTags(tags, key =>
+  const hasAccessTag = Object.keys(tags).some(key => NODE_ACCESS_KEY.test(key));
+  const impliedTags = BLOCKING_BARRIER.test(tags.barrier ?? '') && !hasAccessTag && {motor_vehicle: 'no'};
+  const restrictionTags = filterTags(tags, key =>
     key === 'width' ? 'barrier' in tags : RESTRICTION_KEY.test(key) && !NODE_ACCESS_KEY.test(key),
   );
+  const nodeTags = {...restrictionTags, ...impliedTags};
   return parseRestrictions({tags: {}, nodeTags}, 'truck', 'forward').length > 0 ? nodeTags : null;
 }

@@ -1,11 +1,12 @@
 import {TUNNEL_CATEGORIES} from '@domain/hazmat';
 import type {Tags} from '../../../region/osm/types';
-import {parseConditionalRules} from './conditionalRules';
+import {parseTagRules} from './conditionalRules';
 import {parseAccessLevel} from './parseAccess';
 import type {Direction, Restriction, RestrictionSubject} from './restriction';
 
+// A request does not state the class of its load, so a ban on explosive or flammable goods is a general one.
 const HAZMAT_KEY =
-  /^hazmat(?::(water|[A-E]|adr_tunnel_cat|tunnel_cat))?(?::(forward|backward))?(?::conditional)?$/;
+  /^hazmat(?::(water|[A-E]|adr_tunnel_cat|tunnel_cat)|:explosives?|:flammable)?(?::(forward|backward))?(?::conditional)?$/;
 
 function createTunnelSubject(letter: string): RestrictionSubject | null {
   const category = TUNNEL_CATEGORIES.find(candidate => candidate === letter.trim().toUpperCase());
@@ -26,8 +27,7 @@ export function parseHazmat(tags: Tags, direction: Direction): Restriction[] {
     const [matchedKey, subkey, keyDirection = direction] = HAZMAT_KEY.exec(key) ?? [];
     if (!matchedKey || keyDirection !== direction) return [];
 
-    const rules = text.includes('@') ? parseConditionalRules(text) : [{value: text, period: null}];
-    return rules.flatMap(({value, period}) => {
+    return parseTagRules(text).flatMap(({value, period}) => {
       const subject = parseSubject(subkey, value);
       return subject ? {...subject, isDestinationExempt: false, period} : [];
     });

@@ -1,7 +1,13 @@
 import type {Tags} from '../../../region/osm/types';
-import {parseConditionalRules} from './conditionalRules';
-import {parseMeters, parseTonnes} from './quantities';
-import type {Direction, Limit, Restriction, VehicleClass} from './restriction';
+import {parseTagRules} from './conditionalRules';
+import {parseMeters, parseTonnes, splitQuantities} from './quantities';
+import {
+  MAX_RIGID_LENGTH_M,
+  type Direction,
+  type Limit,
+  type Restriction,
+  type VehicleClass,
+} from './restriction';
 
 interface LimitTag {
   kind: Limit['kind'];
@@ -11,10 +17,14 @@ interface LimitTag {
 
 const BELOW_DEFAULT_HEIGHT_M = 3.5;
 const UNSIGNED_RESTRICTOR_HEIGHT_M = 2;
-// Directive 96/53/EC: a longer vehicle is articulated or has a trailer.
-export const MAX_RIGID_LENGTH_M = 12;
+const MIN_UNITLESS_CENTIMETERS = 150;
 
-const parseHeight = (text: string) => (text === 'below_default' ? BELOW_DEFAULT_HEIGHT_M : parseMeters(text));
+function parseHeight(text: string): number | null {
+  if (text === 'below_default') return BELOW_DEFAULT_HEIGHT_M;
+  const value = parseMeters(text);
+  return value && value >= MIN_UNITLESS_CENTIMETERS ? value / 100 : value;
+}
+
 const parseCombinationBan = (text: string) => (text === 'no' ? MAX_RIGID_LENGTH_M : null);
 const parseBogieAxleLoad = (text: string) => (parseTonnes(text) ?? 0) / 2;
 
@@ -34,17 +44,21 @@ const LIMIT_TAGS = new Map<string, LimitTag>([
   ['maxaxles', {kind: 'axle_count', parseValue: Number, isTruckOnly: true}],
 ]);
 
+// prettier-ignore
 const COMMON_QUALIFIERS = [
-  'physical',
-  'legal',
-  'lanes',
-  'conditional',
-  'vehicle',
-  'motor_vehicle',
-  'motorcar',
+  'physical', 'legal', 'signed', 'both', 'lanes', 'conditional', 'vehicle', 'motor_vehicle', 'motorcar',
 ];
-const TRUCK_QUALIFIERS = ['hgv', 'goods'];
+const TRUCK_QUALIFIERS = ['hgv', 'hgv_articulated', 'goods'];
+// The parts of an arch.
+const HEIGHT_QUALIFIERS = ['left', 'right', 'middle', 'center'];
 const DESTINATION_EXEMPTION = /\b(none|no)\s*@[^@]*\b(destination|delivery)\b/;
+
+function parseLimitValues(key: string, text: string, limitTag: LimitTag): number[] {
+  const limits = splitQuantities(text).map(part => limitTag.parseValue(part) || Infinity);
+  // A narrow or weak lane, as in roadworks, leaves the other lanes open. A driver cannot see a low one.
+  const isLaneChoice = key.includes(':lanes') && limitTag.kind !== 'height';
+  return (isLaneChoice ? [Math.max(...limits)] : limits).filter(Number.isFinite);
+}
 
 function parseLimitTag(tags: Tags, key: string, limitTag: LimitTag): Restriction[] {
   const {kind} = limitTag;
@@ -55,29 +69,27 @@ function parseLimitTag(tags: Tags, key: string, limitTag: LimitTag): Restriction
     kind !== 'width' &&
     (DESTINATION_EXEMPTION.test(tags[`${key}:conditional`] ?? '') || tags[`${key}:destination`] === 'none');
 
-  const rules = text.includes('@') ? parseConditionalRules(text) : [{value: text, period: null}];
-  return rules.flatMap(({value, period}) =>
-    value.split(/[;|]/).flatMap(part => {
-      const limit = limitTag.parseValue(part.trim());
-      return limit ? {kind, limit, isDestinationExempt, period} : [];
-    }),
+  return parseTagRules(text).flatMap(({value, period}) =>
+    parseLimitValues(key, value, limitTag).map(limit => ({kind, limit, isDestinationExempt, period})),
   );
 }
 
-/** Returns the limits on dimensions and weights. Each value of a list or of a lane is a limit of its own. */
+/** Returns the limits on dimensions and weights. Each value of a list is a limit of its own. */
 export function parseLimits(tags: Tags, vehicleClass: VehicleClass, direction: Direction): Restriction[] {
   const isTruck = vehicleClass === 'truck';
-  const isApplicable = (qualifier: string) =>
+  const isApplicable = (qualifier: string, {kind}: LimitTag) =>
     qualifier === direction ||
     COMMON_QUALIFIERS.includes(qualifier) ||
-    (isTruck && TRUCK_QUALIFIERS.includes(qualifier));
+    (isTruck && TRUCK_QUALIFIERS.includes(qualifier)) ||
+    (kind === 'height' && HEIGHT_QUALIFIERS.includes(qualifier));
 
   const limits = Object.keys(tags).flatMap(key => {
     const [baseKey = '', ...qualifiers] = key.split(':');
     const limitTag = LIMIT_TAGS.get(baseKey);
-    if (!limitTag || (limitTag.isTruckOnly && !isTruck) || !qualifiers.every(isApplicable)) return [];
-    // A narrow or weak lane, as in roadworks, leaves the other lanes open. A driver cannot see a low one.
-    if (qualifiers.includes('lanes') && limitTag.kind !== 'height') return [];
+    if (!limitTag || (limitTag.isTruckOnly && !isTruck)) return [];
+    if (!qualifiers.every(qualifier => isApplicable(qualifier, limitTag))) return [];
+    // A vehicle may be wider than a painted lane.
+    if (key.startsWith('width:lanes')) return [];
     return parseLimitTag(tags, key, limitTag);
   });
 

@@ -5,7 +5,7 @@ import {parseLimits} from './parseLimits';
 import {DIRECTIONS, type Direction, type Restriction, type VehicleClass} from './restriction';
 
 export const RESTRICTION_KEY =
-  /^(max(height|width|length|(gc|bogie)?weight|axle)|hazmat|hgv|goods|trailer|motorcar|(motor_)?vehicle|access|width$|barrier$)/;
+  /^(max(height|width|length|(gc|bogie)?weight|axle)|hazmat|hgv|goods|trailer|motorcar|(motor_)?vehicle|access|oneway:(conditional|hgv|goods|motor|vehicle)|width$|barrier$)/;
 
 function parseTags(tags: Tags, vehicleClass: VehicleClass, direction: Direction): Restriction[] {
   if (!Object.keys(tags).some(key => RESTRICTION_KEY.test(key))) return [];

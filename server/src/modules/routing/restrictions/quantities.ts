@@ -3,12 +3,30 @@ const METERS_PER_INCH = 0.0254;
 const TONNES_PER_UNIT: Record<string, number> = {kg: 0.001, lbs: 0.00045359, st: 0.90718};
 const MIN_UNITLESS_KILOGRAMS = 1000;
 
-const IMPERIAL_LENGTH = /^(\d+)\s*(?:'|′|’|ft)\s*(?:(\d+(?:\.\d+)?)\s*(?:"|″|”|''|in)?)?$/;
-const METRIC_LENGTH = /^(\d+(?:\.\d+)?)\s*(m|meters?|metres?|cm)?\.?$/;
-const WEIGHT = /^(\d+(?:\.\d+)?)\s*(t|tons?|tonnes?|kg|lbs|st)?\.?$/;
+const IMPERIAL_LENGTH =
+  /^(\d+(?:\.\d+)?)\s*(?:'|′|’|ft|feet)[\s-]*(?:(\d+(?:\.\d+)?)\s*(?:"|″|”|''|in|inches)?)?$/;
+const METRIC_LENGTH = /^(\d+(?:\.\d+)?)\s*(m|mt|м|meters?|metres?|metri|metros|cm)?\.?$/;
+const WEIGHT = /^(\d+(?:\.\d+)?)\s*(t|to|tn|т|tons?|tonne[ns]?|kg|lbs|st)?\.?$/;
+// Separates the values of a list, of lanes and of a range, and a conversion in parentheses.
+const VALUE_SEPARATOR = /[;|/()]|,\s|(?<=[\dmt])\s*[-–]\s*(?=\d)/;
 
 function normalizeQuantity(text: string): string {
-  return text.trim().toLowerCase().replace(',', '.');
+  return (
+    text
+      .trim()
+      .toLowerCase()
+      .replace(/^(<=?|≤|~|ca\.?|max\.?)\s*/, '')
+      // "7,500 kg" and "7 500 kg".
+      .replace(/^(\d{1,3})[.,\s](\d{3}\s*(?:kg|lbs))/, '$1$2')
+      // "3m80" and "7t5".
+      .replace(/^(\d+)\s*([mt])\s*(\d{1,2})$/, '$1.$3$2')
+      .replace(',', '.')
+  );
+}
+
+/** `3.8;4.2` and `3.8-4.2` both give `3.8` and `4.2`. */
+export function splitQuantities(text: string): string[] {
+  return text.split(VALUE_SEPARATOR).map(part => part.trim());
 }
 
 /** Returns null for text without a length, such as `none` and `default`. */

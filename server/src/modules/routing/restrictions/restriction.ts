@@ -7,6 +7,9 @@ import type {TimeRule} from './timePeriod';
 export const DIRECTIONS = ['forward', 'backward'] as const;
 export type Direction = (typeof DIRECTIONS)[number];
 
+// Directive 96/53/EC: a longer vehicle is articulated or has a trailer.
+export const MAX_RIGID_LENGTH_M = 12;
+
 /** Rules that address trucks do not bind `light` vehicles, which are cars and vans. */
 export type VehicleClass = 'light' | 'truck';
 

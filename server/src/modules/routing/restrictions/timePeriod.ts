@@ -1,3 +1,4 @@
+import {getItem} from '@domain/arrays';
 import type {LocalDateTime} from '@domain/timeZone';
 
 interface Range {
@@ -27,16 +28,32 @@ const DAY = String.raw`(\d{1,2})(?!\d|:\d)`;
 const DATE = String.raw`(?:(\d{4})\s+)?\b(${MONTH_NAMES.join('|')})\b(?:\s+${DAY})?`;
 const DATE_RANGE = new RegExp(String.raw`(?<!-\s*)${DATE}(?:\s*-\s*(?:${DATE}|${DAY}))?(?![\s\d]*-)`, 'g');
 const WEEKDAY_RANGE = /\b(Su|Mo|Tu|We|Th|Fr|Sa)(?:\s*-\s*(Su|Mo|Tu|We|Th|Fr|Sa))?\b/g;
-const MINUTE_RANGE = /(\d{1,2})[:.](\d\d)\s*[-–]\s*(\d{1,2})[:.](\d\d)/g;
+const MINUTE_RANGE = /(\d{1,2})[:.h](\d\d)\s*h?\s*[-–]\s*(\d{1,2})[:.h](\d\d)/g;
+const ISO_DATE = /\b(\d{4})-(0[1-9]|1[0-2])-(\d\d)\b/g;
+// "22-6" and "22h-6h". After the name of a month, such a range means days.
+const HOUR_RANGE = /(?<=^\s*|\b(?:Su|Mo|Tu|We|Th|Fr|Sa|PH)\s+)(\d{1,2})h?\s*-\s*(\d{1,2})h?(?![\d:.])/g;
 const YEAR_FACTOR = 10_000;
 
 // The widest plausible reading of each word.
 const NAMED_PERIODS: [RegExp, string][] = [
   [/\b(sunset|dusk)\s*-/, '16:00-'],
   [/-\s*(sunrise|dawn)\b/, '-09:00'],
+  [/\bnight\b/, '20:00-07:00'],
+  [/\b24\/7\b/, '00:00-24:00'],
   [/\bwinter\b/, 'Nov-Apr'],
   [/\bsummer\b/, 'May-Oct'],
 ];
+
+/** Rewrites common departures from the `opening_hours` syntax. */
+function normalizePeriod(text: string): string {
+  return NAMED_PERIODS.reduce((result, [pattern, replacement]) => result.replace(pattern, replacement), text)
+    .replace(
+      ISO_DATE,
+      (_date, year: string, month: string, day: string) =>
+        `${year} ${getItem(MONTH_NAMES, Number(month) - 1)} ${day}`,
+    )
+    .replace(HOUR_RANGE, '$1:00-$2:00');
+}
 
 function encodeDate(year: string | undefined, monthName: string, day: string): number {
   return Number(year ?? 0) * YEAR_FACTOR + (MONTH_NAMES.indexOf(monthName) + 1) * 100 + Number(day);
@@ -73,7 +90,7 @@ function parseMinuteRanges(text: string): Range[] {
  * only lengthen the period. Returns an empty list for text that names no time.
  */
 export function parseTimePeriod(text: string): TimeRule[] {
-  return NAMED_PERIODS.reduce((result, [pattern, replacement]) => result.replace(pattern, replacement), text)
+  return normalizePeriod(text)
     .split(/;|(?<=:\d\d)\s*,\s*(?=[A-Z])/)
     .filter(ruleText => !/\boff\b/.test(ruleText) || /\d:\d/.test(ruleText))
     .map(ruleText => ({

@@ -1,7 +1,6 @@
 import {MAX_LIGHT_VEHICLE_WEIGHT_T, type VehicleProfile} from '@domain/vehicle';
 import {parseConditionalRules} from '../restrictions/conditionalRules';
-import {MAX_RIGID_LENGTH_M} from '../restrictions/parseLimits';
-import {appliesToVehicle, type Direction} from '../restrictions/restriction';
+import {appliesToVehicle, MAX_RIGID_LENGTH_M, type Direction} from '../restrictions/restriction';
 import type {TimeRule} from '../restrictions/timePeriod';
 import type {RoadSegment} from '../roadSegment';
 import type {RoutingProfile} from '../routingContext';
