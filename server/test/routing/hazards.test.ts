@@ -20,6 +20,7 @@ const ferry = addRow(
   {highway: '', route: 'ferry', motor_vehicle: 'yes', duration: '00:20'},
   {hasDetour: false},
 );
+const oneWayToll = addRow({'toll:forward': 'yes'}, {hasDetour: false});
 const tunnel = addRow({tunnel: 'yes', 'hazmat:adr_tunnel_cat': 'D'});
 
 const server = setUpTestServer({region: await network.writeExtract()});
@@ -67,6 +68,13 @@ describe('hazards', () => {
 
   it('does not report a night ban for trucks to a van', async () => {
     expect(await getHazardTypes(nightBan.stops, {vehicle: VAN})).toEqual([]);
+  });
+
+  it.each([
+    ['forward', oneWayToll.stops, ['toll_start']],
+    ['backward', oneWayToll.stops.toReversed(), []],
+  ])('evaluates toll:forward for the direction %s', async (_direction, stops, expectedTypes) => {
+    expect(await getHazardTypes(stops)).toEqual(expectedTypes);
   });
 
   it('reports a ferry', async () => {

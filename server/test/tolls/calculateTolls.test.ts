@@ -22,7 +22,12 @@ describe('unknown tolls', () => {
     ['a motorway in a country without tariffs', CAR, {country: 'NO'}],
     ['a ferry', TRUCK, {country: 'CH', isFerry: true}],
     ['a van in Lithuania', VAN, {country: 'LT'}],
-    ['a van above 3 t in Latvia', VAN, {country: 'LV'}],
+    [
+      'a 7.5 t truck in Sweden from 26 March 2027',
+      {...TRUCK, grossWeightT: 7.5},
+      {country: 'SE', at: '2027-03-26T12:00Z'},
+    ],
+    ['the Rio–Antirrio bridge', TRUCK, {country: 'GR', km: 3, from: [38.311, 21.78], to: [38.331, 21.766]}],
     ['a truck toll outside every scheme', TRUCK, {country: 'FR', tags: {'toll:hgv': 'yes'}}],
     ['a truck in Gipuzkoa', TRUCK, {country: 'ES', from: [43.13, -2.08], tags: {ref: 'N-I'}}],
   ])('has no amount for %s', (_title, vehicle, road) => {

@@ -153,3 +153,14 @@ describe('concession averages', () => {
     expect(getAmounts(TRUCK, {country: 'IT', tags: {ref: 'A35'}})).toEqual([52.95]);
   });
 });
+
+it.each([
+  ['A 5', [47.7, 7.52]],
+  ['A 6', [49.21, 7.0]],
+])('charges no German toll on the border section of the %s', (ref, from) => {
+  expect(getTolls(TRUCK, {country: 'DE', km: 5, from, tags: {ref}})).toEqual([]);
+});
+
+it('applies the rate of an Italian operator to a truck with two axles', () => {
+  expect(getAmounts(RIGID_TRUCK, {country: 'IT', tags: {ref: 'A35'}})).toEqual([roundToCents(27.7 / 1.22)]);
+});

@@ -36,8 +36,20 @@ describe('day rates', () => {
     expect(getAmounts(TRUCK, {country: 'LU'}, {country: 'SE'})).toEqual([13]);
   });
 
-  it('charges no Eurovignette below 12 t', () => {
-    expect(getTolls({...TRUCK, grossWeightT: 11.99}, {country: 'LU'})).toEqual([]);
+  it.each([
+    ['2027-03-25', []],
+    ['2027-03-26', [8]],
+  ])('prices the Eurovignette for 11.99 t on %s at %j', (date, expectedAmounts) => {
+    expect(getAmounts({...TRUCK, grossWeightT: 11.99}, {country: 'LU', at: `${date}T12:00Z`})).toEqual(
+      expectedAmounts,
+    );
+  });
+
+  it.each([
+    ['2027-06-30', 5],
+    ['2027-07-01', 7],
+  ])('charges a van above 3 t in Latvia on %s %i EUR', (date, expectedAmount) => {
+    expect(getAmounts(VAN, {country: 'LV', at: `${date}T12:00Z`})).toEqual([expectedAmount]);
   });
 });
 

@@ -93,6 +93,14 @@ describe('closures', () => {
     expect(await requestRoute({vehicle: {...TRUCK, heightM: 3.8}})).toMatchObject(MAIN_ROAD);
   });
 
+  it('avoids a closure that starts during a break of the driver', async () => {
+    const overallStartTime = formatInstant(Date.parse(TEST_NOW) + 40 * MINUTE_MS);
+    await publishRecords(createClosure(SECTION, createValidity({overallStartTime})));
+    const driverHours = {continuousDrivingMin: 269, dailyDrivingMin: 269, dutyMin: 269};
+
+    expect(await requestRoute({driverHours})).toMatchObject(BYPASS);
+  });
+
   it('keeps the junctions open that a closure slightly overshoots', async () => {
     await publishRecords(createClosure(createSection(1980, 8020)));
 
@@ -230,6 +238,18 @@ describe('matching', () => {
 
     expect(await listSectionStarts()).toEqual([expectPoint(getPoint(2000, -5015))]);
   });
+
+  it.each([
+    ['on one carriageway', -5012, 1],
+    ['in the central reservation', -5003, 2],
+  ])(
+    'matches a point without a bearing %s, at y = %d, to %d carriageways',
+    async (_name, y, expectedCount) => {
+      await publishRecords(createClosure(createPointLocation(getPoint(2000, y))));
+
+      expect(await listSectionStarts()).toHaveLength(expectedCount);
+    },
+  );
 
   it('limits the closure of an exit to the slip road', async () => {
     const location = {

@@ -73,10 +73,38 @@ describe('documents', () => {
 
 describe('effects', () => {
   const closure = {type: 'closure'};
+  const warning = {type: 'delay', delayS: 0};
   const slowdown = {type: 'slowdown', speedRatio: 0.7};
   const createMeasure = type => ({roadOrCarriagewayOrLaneManagementType: type});
 
+  const createLocation = carriageway => ({
+    locationReference: {...LINE, supplementaryPositionalDescription: {carriageway}},
+  });
+  const createLaneBan = laneUsage => ({
+    ...createMeasure('doNotUseSpecifiedLanesOrCarriageways'),
+    ...createLocation({lane: {laneUsage}}),
+  });
+
   it.each([
+    ['a ban on all lanes', MANAGEMENT, createLaneBan('allLanesCompleteCarriageway'), closure],
+    [
+      'a weight limit on one lane',
+      MANAGEMENT,
+      {...createLaneBan('leftLane'), forVehiclesWithCharacteristicsOf: ABOVE_20_T},
+      warning,
+    ],
+    [
+      'a weight restriction without a value',
+      MANAGEMENT,
+      createMeasure('weightRestrictionInOperation'),
+      warning,
+    ],
+    [
+      'a closed cycle track',
+      MANAGEMENT,
+      {...createMeasure('roadClosed'), ...createLocation({carriageway: 'cycleTrack'})},
+      undefined,
+    ],
     ['a closed carriageway', MANAGEMENT, createMeasure('carriagewayClosures'), closure],
     ['no remaining capacity', 'MaintenanceWorks', {impact: {capacityRemaining: '0.0'}}, closure],
     [
@@ -208,4 +236,10 @@ describe('vehicle filters', () => {
 
     expect(matchesVehicle(impact.vehicleFilters, vehicle, vehicle.hasHazmat)).toBe(expected);
   });
+});
+
+it('ignores the compass direction of a point that also has a direction by kilometre posts', async () => {
+  const location = {...createPointLocation(START), tpegDirection: 'eastBound', tpegDirectionRoad: 'positive'};
+
+  expect((await parseRecord(createClosure(location))).location.heading).toBeNull();
 });

@@ -3,7 +3,7 @@ import {describe, expect, it, vi} from 'vitest';
 import {translatePoint} from '@domain/geometry';
 import {measureLine, sliceLine} from '@domain/measuredLine';
 import {encodePolyline} from '@domain/polyline';
-import {DAY_MS, MINUTE_MS} from '@domain/time';
+import {DAY_MS, MINUTE_MS, SECOND_MS} from '@domain/time';
 import {getBounds} from '../../src/bounds';
 import {avoidTraffic} from '../../src/modules/traffic/avoidTraffic';
 import {findTrafficOnLeg} from '../../src/modules/traffic/findTrafficOnLeg';
@@ -14,7 +14,8 @@ const ORIGIN = {lat: 48, lon: 12};
 const CORNER = translatePoint(ORIGIN, 90, 5000);
 const DESTINATION = translatePoint(CORNER, 30, 5000);
 const LEG = {line: measureLine([ORIGIN, CORNER, DESTINATION]), durationS: 3600};
-const TRIP = {vehicle: {type: 'truck', heightM: 4}, hasHazmat: false, departureTimeMs: NOW_MS};
+const createDeparture = timeMs => ({getPassageTimeMs: drivingS => timeMs + drivingS * SECOND_MS});
+const TRIP = {vehicle: {type: 'truck', heightM: 4}, hasHazmat: false, ...createDeparture(NOW_MS)};
 const CLOSURE = {type: 'closure'};
 const JAM = {type: 'delay', delayS: 600};
 
@@ -92,7 +93,7 @@ describe('findTrafficOnLeg', () => {
 
   it("omits today's jam from a trip tomorrow", () => {
     expect(
-      findTraffic([createEvent(JAM, sliceLeg(1000, 2000))], {departureTimeMs: NOW_MS + DAY_MS}).delayS,
+      findTraffic([createEvent(JAM, sliceLeg(1000, 2000))], createDeparture(NOW_MS + DAY_MS)).delayS,
     ).toBe(0);
   });
 

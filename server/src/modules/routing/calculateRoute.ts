@@ -14,12 +14,10 @@ import {findOpenLeg} from './leg/findOpenLeg';
 import {getRoadSegments} from './leg/routeLeg';
 import {createLegClock, type Itinerary} from './leg/timeline';
 import {createEndpoint, createLegQuery, planLegs} from './planLegs';
+import {MAX_SEQUENTIAL_STOP_COUNT, prefetchLegs} from './prefetchLegs';
 import {assertNoPolarStop, assertStopCount, assertStopsInRegion, createNoLegalRouteError} from './refusals';
 import {getActiveRegion, type RoutingContext} from './routingContext';
 import type {RequestStop, RouteRequest, RouteResponse} from './schemas';
-
-const MAX_SEQUENTIAL_STOP_COUNT = 25;
-const PARALLEL_SECTION_COUNT = 4;
 
 /** Returns the index of the end of a failed leg that is cut off from the main roads of the region. */
 async function findIsolatedStopIndex(
@@ -36,22 +34,13 @@ async function findIsolatedStopIndex(
   return (await findLeg(mainRoadPoint, getItem(itinerary.stops, stopIndex))) ? stopIndex - 1 : stopIndex;
 }
 
-/** Legs depend on each other, so planning is sequential. Planning sections in parallel first fills the cache. */
-async function prefetchLegs(context: RoutingContext, itinerary: Itinerary): Promise<void> {
-  const legCount = Math.ceil(itinerary.stops.length / PARALLEL_SECTION_COUNT);
-  const sections = Array.from({length: PARALLEL_SECTION_COUNT}, (_value, index) =>
-    itinerary.stops.slice(index * legCount, (index + 1) * legCount + 1),
-  );
-  await Promise.all(sections.map(stops => planLegs(context, {...itinerary, stops})));
-}
-
 async function planFastestCandidate(context: RoutingContext, itinerary: Itinerary): Promise<Candidate> {
   const {stops} = itinerary;
-  if (stops.length > MAX_SEQUENTIAL_STOP_COUNT) {
+  // Refuses before the searches, which take seconds for many stops.
+  if (stops.length > MAX_SEQUENTIAL_STOP_COUNT)
     await assertStopsInRegion(context.dependencies.routingEngine, context.region, stops);
-    await prefetchLegs(context, itinerary);
-  }
 
+  await prefetchLegs(context, itinerary);
   const result = await planLegs(context, itinerary);
   if ('legs' in result)
     return {legs: result.legs, preferences: [], directions: createDirections(context, stops, result.legs)};

@@ -25,6 +25,6 @@ export interface RoadSegment {
   roadClass: RoadClass;
   isFerry: boolean;
   name: string | null;
-  /** The way's original restriction, `toll*`, `ref`, `tunnel*` and `bridge` tags. */
+  /** The way's original restriction, `toll*`, `ref`, `tunnel*` and `bridge` tags. `toll` is that of this direction. */
   tags: Readonly<Record<string, string>>;
 }

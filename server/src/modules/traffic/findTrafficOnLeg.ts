@@ -14,7 +14,8 @@ import {matchesVehicle} from './vehicleFilter';
 export interface Trip {
   vehicle: VehicleProfile;
   hasHazmat: boolean;
-  departureTimeMs: number;
+  /** Returns the time after `drivingS` of driving on a leg of `durationS`, which includes breaks and rests. */
+  getPassageTimeMs: (drivingS: number, durationS: number) => number;
 }
 
 export interface FreeFlowLeg {
@@ -77,7 +78,7 @@ function findAffectedSpans(
 
   const segments = indexSegments(line);
   const getPassageTimeMs = (offsetM: number) =>
-    trip.departureTimeMs + (offsetM / line.lengthM) * durationS * SECOND_MS;
+    trip.getPassageTimeMs((offsetM / line.lengthM) * durationS, durationS);
   return sections.flatMap(section =>
     findOverlaps(segments, section)
       .filter(({startM, endM}) =>

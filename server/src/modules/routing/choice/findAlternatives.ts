@@ -5,6 +5,7 @@ import {NO_PREFERENCES, type LegPreferences} from '../leg/legRequest';
 import {getRoadSegments, type RouteLeg} from '../leg/routeLeg';
 import type {Itinerary} from '../leg/timeline';
 import {planLegs} from '../planLegs';
+import {prefetchLegs} from '../prefetchLegs';
 import type {RoutingContext} from '../routingContext';
 import type {Candidate} from './candidate';
 
@@ -41,6 +42,7 @@ export async function findAlternatives(
   fastest: Candidate,
 ): Promise<Candidate[]> {
   async function planCandidate(preferences: LegPreferences[]): Promise<Candidate | null> {
+    await prefetchLegs(context, itinerary, preferences);
     const result = await planLegs(context, itinerary, {preferences});
     if (!('legs' in result)) return null;
     return {

@@ -11,8 +11,8 @@ export interface RouteLeg extends RoadPath, Verification {
   timeline: Timeline;
 }
 
-export function createTrip({vehicle, hazmat}: RoutingContext, {departureTimeMs}: LegClock): Trip {
-  return {vehicle, hasHazmat: hazmat.hasHazmat, departureTimeMs};
+export function createTrip({vehicle, hazmat}: RoutingContext, {getPassageTimeMs}: LegClock): Trip {
+  return {vehicle, hasHazmat: hazmat.hasHazmat, getPassageTimeMs};
 }
 
 export function createRouteLeg(context: RoutingContext, path: RoadPath, clock: LegClock): RouteLeg {

@@ -1,7 +1,8 @@
 import {getItem, sumBy} from '@domain/arrays';
 import {calculateSchedule, type DriverHours, type Schedule} from '@domain/schedule';
 import {MINUTE_MS, SECOND_MS, type Instant} from '@domain/time';
-import type {LegTraffic} from '../../traffic/findTrafficOnLeg';
+import {memoizeByKey} from '../../../memoizeByKey';
+import type {LegTraffic, Trip} from '../../traffic/findTrafficOnLeg';
 import type {PathEdge, RoadPath} from '../path/roadPath';
 import type {RequestStop} from '../schemas';
 
@@ -13,6 +14,7 @@ export interface Timeline {
 
 export interface LegClock {
   departureTimeMs: number;
+  getPassageTimeMs: Trip['getPassageTimeMs'];
   createTimeline(path: RoadPath, traffic: LegTraffic): Timeline;
 }
 
@@ -36,24 +38,25 @@ export function createLegClock(itinerary: Itinerary, previousDurationsS: readonl
   const previousStop = scheduleLegs(itinerary, previousDurationsS).stops.at(-1);
   const departureTimeMs = Date.parse(previousStop?.departureAt ?? itinerary.departAt);
 
-  function listBreaks(durationS: number): Schedule['breaks'] {
+  const listBreaks = memoizeByKey((durationS: number): Schedule['breaks'] => {
     if (!itinerary.driverHours) return [];
     const {breaks} = scheduleLegs(itinerary, [...previousDurationsS, durationS]);
     return breaks.filter(({stopIndex}) => stopIndex === previousDurationsS.length);
+  });
+
+  function getPassageTimeMs(drivingS: number, durationS: number): number {
+    const breakMin = sumBy(listBreaks(durationS), ({legDrivingMin, durationMin}) =>
+      legDrivingMin * 60 <= drivingS ? durationMin : 0,
+    );
+    return departureTimeMs + drivingS * SECOND_MS + breakMin * MINUTE_MS;
   }
 
   function createTimeline(path: RoadPath, traffic: LegTraffic): Timeline {
-    const breaks = listBreaks(path.durationS + traffic.delayS);
-
     function getTimeMs(offsetM: number, elapsedS: number): number {
       const delayMin = sumBy(traffic.hazards, hazard =>
         hazard.type === 'traffic' && hazard.offsetM < offsetM ? hazard.delayMin : 0,
       );
-      const drivingMs = elapsedS * SECOND_MS + delayMin * MINUTE_MS;
-      const breakMin = sumBy(breaks, ({legDrivingMin, durationMin}) =>
-        legDrivingMin * MINUTE_MS <= drivingMs ? durationMin : 0,
-      );
-      return departureTimeMs + drivingMs + breakMin * MINUTE_MS;
+      return getPassageTimeMs(elapsedS + delayMin * 60, path.durationS + traffic.delayS);
     }
 
     return {
@@ -62,5 +65,5 @@ export function createLegClock(itinerary: Itinerary, previousDurationsS: readonl
     };
   }
 
-  return {departureTimeMs, createTimeline};
+  return {departureTimeMs, getPassageTimeMs, createTimeline};
 }

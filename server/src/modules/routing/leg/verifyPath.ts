@@ -1,3 +1,4 @@
+import {getItem, getLastItem, sumBy} from '@domain/arrays';
 import {
   findEdgeRuns,
   MAX_ROUNDING_ERROR_M,
@@ -15,16 +16,34 @@ export interface Verification {
   prohibitedEdges: PathEdge[];
   /** Sections that the vehicle may use only to reach or leave a stop. */
   accessOnlyRuns: EdgeRun<true>[];
-  /** Those of `accessOnlyRuns` that touch neither end of the path. */
+  /** Those of `accessOnlyRuns` that lead to neither end of the path. */
   transitRuns: EdgeRun<true>[];
   /** Whether a restriction that applies only at certain times is in force on the path. */
   hasTimeBan: boolean;
 }
 
+const MAX_DRIVEWAY_LENGTH_M = 100;
+
 /** Rounding of coordinates can extend a path that begins or ends at a junction into the road beyond it. */
 function listDrivenEdges({edges}: RoadPath): PathEdge[] {
   return edges.filter(
     ({lengthM}, index) => lengthM > MAX_ROUNDING_ERROR_M || (index > 0 && index < edges.length - 1),
+  );
+}
+
+/** Also true for no edges. */
+function isDriveway(edges: PathEdge[]): boolean {
+  return (
+    edges.every(edge => edge.roadClass === 'service_other') &&
+    sumBy(edges, edge => edge.lengthM) <= MAX_DRIVEWAY_LENGTH_M
+  );
+}
+
+/** A stop on a driveway that branches off the run lies on it. */
+function leadsToStop(run: EdgeRun<true>, edges: PathEdge[]): boolean {
+  return (
+    isDriveway(edges.slice(0, edges.indexOf(getItem(run.edges, 0)))) ||
+    isDriveway(edges.slice(edges.indexOf(getLastItem(run.edges)) + 1))
   );
 }
 
@@ -58,8 +77,6 @@ export function verifyPath(path: RoadPath, profile: RoutingProfile, timeline: Ti
   }
 
   const accessOnlyRuns = findEdgeRuns(edges, edge => (accessOnlyEdges.has(edge) ? true : null));
-  const transitRuns = accessOnlyRuns.filter(
-    run => run.edges[0] !== edges[0] && run.edges.at(-1) !== edges.at(-1),
-  );
+  const transitRuns = accessOnlyRuns.filter(run => !leadsToStop(run, edges));
   return {prohibitedEdges, accessOnlyRuns, transitRuns, hasTimeBan};
 }

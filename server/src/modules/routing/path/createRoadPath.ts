@@ -18,7 +18,10 @@ function decodeLine(polyline: string): MeasuredLine {
   return measureLine(points.length > 1 ? points : [...points, ...points]);
 }
 
-/** Valhalla knows the country of junctions only. An edge between two countries takes that of its middle. */
+/**
+ * Valhalla knows the country of junctions only. An edge between two countries takes that of its middle, and a
+ * ferry across the open sea that of its destination.
+ */
 function findCountry(
   {edges, admins}: ValhallaTrace,
   edgeIndex: number,
@@ -26,10 +29,10 @@ function findCountry(
   middleOffsetM: number,
 ): string | null {
   const getEndCountry = (index: number) => admins?.[getItem(edges, index).end_node.admin_index]?.country_code;
-  const country = getEndCountry(edgeIndex);
+  const country = getEndCountry(edgeIndex) || null;
   if (country && edgeIndex > 0 && country === getEndCountry(edgeIndex - 1)) return country;
   const {lat, lon} = getPointAtOffset(line, middleOffsetM);
-  return iso1A2Code([lon, lat]);
+  return iso1A2Code([lon, lat]) ?? country;
 }
 
 function isFerry({use}: ValhallaEdge): boolean {

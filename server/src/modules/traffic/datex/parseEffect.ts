@@ -3,6 +3,7 @@ import {findChild, findNumber, findText, findTexts, removePrefix, type XmlElemen
 import {getTravelTimeS, TRUCK_SPEED_KMH} from '../delay';
 import type {TrafficEffect} from '../trafficEvent';
 import type {VehicleFilter} from '../vehicleFilter';
+import {affectsAllLanes, isBesideRoad} from './parseLocation';
 
 /** By record type or `causeType`. */
 const CAUSES = new Map<string, TrafficCause>([
@@ -25,11 +26,9 @@ const CLOSURE_TYPES = [
   'carriagewayBlocked',
 ];
 /** These close the road to the vehicles whose dimensions the record states. */
-const RESTRICTION_TYPES = [
-  'weightRestrictionInOperation',
-  'heightRestrictionInOperation',
-  'doNotUseSpecifiedLanesOrCarriageways',
-];
+const RESTRICTION_TYPES = ['weightRestrictionInOperation', 'heightRestrictionInOperation'];
+/** Closes the road only when it names no particular lane. */
+const LANE_BAN_TYPE = 'doNotUseSpecifiedLanesOrCarriageways';
 // prettier-ignore
 const REDUCED_CAPACITY_TYPES = [
   'laneClosures', 'narrowLanes', 'lanesDeviated', 'contraflow', 'singleAlternateLineTraffic',
@@ -95,8 +94,9 @@ export function parseEffect(
   const hasMeasure = (types: string[]) => measureTypes.some(type => types.includes(type));
 
   // The location of a diversion is where it begins, not the affected road.
-  if (recordType === 'ReroutingManagement') return null;
+  if (recordType === 'ReroutingManagement' || isBesideRoad(record)) return null;
   if (hasMeasure(CLOSURE_TYPES) || hasNoCapacity(impact)) return {type: 'closure'};
+  if (hasMeasure([LANE_BAN_TYPE]) && affectsAllLanes(record)) return {type: 'closure'};
   if (hasMeasure(RESTRICTION_TYPES) && vehicleFilters.some(filter => filter.conditions.length > 0))
     return {type: 'closure'};
 
@@ -110,6 +110,9 @@ export function parseEffect(
   if (hasMeasure(REDUCED_CAPACITY_TYPES) || hasRestrictedLanes(impact)) {
     return {type: 'slowdown', speedRatio: REDUCED_CAPACITY_SPEED_RATIO};
   }
-  const needsWarning = CAUSES.has(recordType) || recordType.endsWith('Obstruction');
+  const needsWarning =
+    CAUSES.has(recordType) ||
+    recordType.endsWith('Obstruction') ||
+    hasMeasure([...RESTRICTION_TYPES, LANE_BAN_TYPE]);
   return needsWarning ? {type: 'delay', delayS: 0} : null;
 }

@@ -27,7 +27,12 @@ const DIRECTION_ELEMENT_NAMES = [
   'directionBoundOnLinearSection', 'directionOnLinearSection', 'alertCDirectionCoded', 'alertCAffectedDirection',
 ];
 const BIDIRECTIONAL_VALUES = ['both', 'bothWays', 'allDirections'];
-const SLIP_ROAD_CARRIAGEWAYS = ['entrySlipRoad', 'exitSlipRoad', 'slipRoads', 'connectingCarriageway'];
+// prettier-ignore
+const SLIP_ROAD_CARRIAGEWAYS = [
+  'entrySlipRoad', 'exitSlipRoad', 'slipRoads', 'connectingCarriageway', 'serviceRoad',
+  'leftHandFeederRoad', 'rightHandFeederRoad',
+];
+const NON_MOTORIZED_CARRIAGEWAYS = ['cycleTrack', 'footpath'];
 
 /** EPSG:31370. */
 const belgianLambert72 = proj4(
@@ -81,20 +86,43 @@ function parseHeading(location: XmlElement | undefined): Heading | null {
   // Publishers send 0 for an unknown bearing.
   const bearingDeg = findNumber(location, 'bearing') ?? 0;
   if (bearingDeg > 0) return {bearingDeg, toleranceDeg: BEARING_TOLERANCE_DEG};
+  // Spain's DGT states the direction by kilometre posts, and sends one compass direction for both carriageways.
+  if (findText(location, 'tpegDirectionRoad')) return null;
   const compassIndex = COMPASS_DIRECTIONS.indexOf(findText(location, 'tpegDirection'));
   if (compassIndex < 0) return null;
   return {bearingDeg: (compassIndex * 360) / COMPASS_DIRECTIONS.length, toleranceDeg: COMPASS_TOLERANCE_DEG};
 }
 
+function findLocation(record: XmlElement): XmlElement | undefined {
+  return findChild(record, 'groupOfLocations', 'locationReference');
+}
+
+/** Version 3 wraps each carriageway and lane in another element of that name, which has no text. */
+function listLocationValues(record: XmlElement, ...elementNames: string[]): string[] {
+  return findTexts(findLocation(record), ...elementNames).filter(text => text !== '');
+}
+
+function isOnlyOnCarriageways(record: XmlElement, carriageways: string[]): boolean {
+  const values = listLocationValues(record, 'carriageway');
+  return values.length > 0 && values.every(value => carriageways.includes(value));
+}
+
+export function isBesideRoad(record: XmlElement): boolean {
+  return isOnlyOnCarriageways(record, NON_MOTORIZED_CARRIAGEWAYS);
+}
+
+export function affectsAllLanes(record: XmlElement): boolean {
+  const lanes = listLocationValues(record, 'lane', 'laneUsage');
+  return lanes.length === 0 || lanes.includes('allLanesCompleteCarriageway');
+}
+
 export function parseLocation(record: XmlElement): RecordLocation | null {
-  const location = findChild(record, 'groupOfLocations', 'locationReference');
-  // Version 3 wraps each value in another `carriageway` element, which has no text.
-  const carriageways = findTexts(location, 'carriageway').filter(text => text !== '');
+  const location = findLocation(record);
   const properties = {
     isBidirectional: findTexts(location, ...DIRECTION_ELEMENT_NAMES).some(text =>
       BIDIRECTIONAL_VALUES.includes(text),
     ),
-    isSlipRoad: carriageways.length > 0 && carriageways.every(text => SLIP_ROAD_CARRIAGEWAYS.includes(text)),
+    isSlipRoad: isOnlyOnCarriageways(record, SLIP_ROAD_CARRIAGEWAYS),
   };
 
   const lines = parseLines(location);

@@ -28,8 +28,8 @@ export async function matchPoint(
   );
   if (!oppositeEdge) return [createMatch(nearestEdge)];
 
-  // Without a heading, the position selects one side of a dual carriageway, but not of an undivided road.
-  const isDirectionUnknown = !heading && Math.abs(oppositeEdge.distanceM - nearestEdge.distanceM) < 1;
+  // Without a heading, the position selects a carriageway only when the other is more than twice as far away.
+  const isDirectionUnknown = !heading && oppositeEdge.distanceM < 2 * nearestEdge.distanceM + 1;
   return (isBidirectional || isDirectionUnknown ? [nearestEdge, oppositeEdge] : [nearestEdge]).map(
     createMatch,
   );

@@ -1,0 +1,28 @@
+import type {LegPreferences} from './leg/legRequest';
+import type {Itinerary} from './leg/timeline';
+import {planLegs} from './planLegs';
+import type {RoutingContext} from './routingContext';
+
+export const MAX_SEQUENTIAL_STOP_COUNT = 25;
+const PARALLEL_SECTION_COUNT = 4;
+
+/** Legs depend on each other, so planning is sequential. Planning sections in parallel first fills the cache. */
+export async function prefetchLegs(
+  context: RoutingContext,
+  itinerary: Itinerary,
+  preferences: readonly LegPreferences[] = [],
+): Promise<void> {
+  const {stops} = itinerary;
+  if (stops.length <= MAX_SEQUENTIAL_STOP_COUNT) return;
+
+  const legCount = Math.ceil(stops.length / PARALLEL_SECTION_COUNT);
+  const planSection = (startIndex: number) =>
+    planLegs(
+      context,
+      {...itinerary, stops: stops.slice(startIndex, startIndex + legCount + 1)},
+      {preferences: preferences.slice(startIndex)},
+    );
+  await Promise.all(
+    Array.from({length: PARALLEL_SECTION_COUNT}, (_value, index) => planSection(index * legCount)),
+  );
+}
