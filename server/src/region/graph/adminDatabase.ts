@@ -1,7 +1,7 @@
 // An extract cuts its own borders, and without them Valhalla knows neither country nor driving side.
 import {borders, feature} from '@rapideditor/country-coder';
 import type {MultiPolygon, Position} from 'geojson';
-import sqlite from 'node-sqlite3-wasm';
+import Database from 'libsql';
 import type {OsmData, OsmMember} from '../osm/types';
 import {writePbf} from '../osm/writePbf';
 import {runValhallaTool} from './runValhallaTool';
@@ -70,10 +70,10 @@ export async function buildAdminDatabase(
   await runValhallaTool('valhalla_build_admins', configPath, bordersPath);
 
   // Valhalla derives the driving side from a list of names that lacks Scotland, Wales and Cyprus.
-  const database = new sqlite.Database(outputPath);
+  const database = new Database(outputPath);
   try {
-    for (const {name, drivesOnRight} of territories)
-      database.run('UPDATE admins SET drive_on_right = ? WHERE name = ?', [drivesOnRight, name]);
+    const updateDrivingSide = database.prepare('UPDATE admins SET drive_on_right = ? WHERE name = ?');
+    for (const {name, drivesOnRight} of territories) updateDrivingSide.run(Number(drivesOnRight), name);
   } finally {
     database.close();
   }

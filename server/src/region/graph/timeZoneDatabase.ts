@@ -1,7 +1,7 @@
 // Without a time zone database, Valhalla ignores time bans. Its own script downloads one and needs
 // SpatiaLite, so this module writes the few tables that valhalla_build_tiles queries.
 import {find} from 'geo-tz';
-import sqlite from 'node-sqlite3-wasm';
+import Database from 'libsql';
 import {getItem} from '@domain/arrays';
 import type {LatLon} from '@domain/geometry';
 
@@ -59,22 +59,18 @@ function encodePolygon({west, south, east, north}: Box): Buffer {
 
 /** Writes one rectangle per grid cell, with the time zone of its centre. */
 export function writeTimeZoneDatabase(outputPath: string, gridCellIds: Iterable<number>): void {
-  const database = new sqlite.Database(outputPath);
+  const database = new Database(outputPath);
   try {
     database.exec(`${SCHEMA_SQL} BEGIN;`);
+    const insertZone = database.prepare('INSERT INTO tz_world VALUES (?, ?, ?)');
+    const insertBounds = database.prepare('INSERT INTO idx_tz_world_geom VALUES (?, ?, ?, ?, ?)');
     for (const cellId of gridCellIds) {
       const box = getGridCellBox(cellId);
       const {west, south, east, north} = box;
       // Unlike geo-tz/all, this data set has no aliases such as Europe/Vaduz, which abort the build.
       const timeZone = getItem(find((south + north) / 2, (west + east) / 2), 0);
-      database.run('INSERT INTO tz_world VALUES (?, ?, ?)', [cellId, timeZone, encodePolygon(box)]);
-      database.run('INSERT INTO idx_tz_world_geom VALUES (?, ?, ?, ?, ?)', [
-        cellId,
-        west,
-        east,
-        south,
-        north,
-      ]);
+      insertZone.run(cellId, timeZone, encodePolygon(box));
+      insertBounds.run(cellId, west, east, south, north);
     }
     database.exec(`COMMIT; ${SPATIAL_INDEX_SQL}`);
   } finally {
