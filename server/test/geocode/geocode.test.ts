@@ -153,6 +153,14 @@ describe('isExactMatch', () => {
     'ul. Mickiewicza 9, 01-517 Warszawa',
     'булевард Витоша 18, 1000 София',
     'Corso Garibaldi 17, 20121 Milano (MI)',
+    'C.so Garibaldi 17 int. 3, 20121 Milano MI',
+    'Müllerstr. 12, 2. OG, 13353 Berlin',
+    'ul. Młynarska 42 m. 5, 01-171 Warszawa',
+    'C/ Alcalá 21, 2º B, 28014 Madrid',
+    'Nørre Søgade 11, 2. th., 1370 København',
+    '1052 Budapest, Váci u. 10. 2. em. 3.',
+    '12 bis bd Saint-Michel, BP 123, 75006 Paris Cedex 06',
+    'Str. Știrbei Vodă nr. 4, bl. A, sc. 1, et. 2, ap. 3, Sector 1, București',
   ])('is true for %j', async text => {
     expect((await findFirstResult(text)).isExactMatch).toBe(true);
   });

@@ -27,7 +27,11 @@ describe('unknown tolls', () => {
       {...TRUCK, grossWeightT: 7.5},
       {country: 'SE', at: '2027-03-26T12:00Z'},
     ],
-    ['the Rio–Antirrio bridge', TRUCK, {country: 'GR', km: 3, from: [38.311, 21.78], to: [38.331, 21.766]}],
+    [
+      'a car on the Rio–Antirrio bridge',
+      CAR,
+      {country: 'GR', km: 3, from: [38.311, 21.78], to: [38.331, 21.766]},
+    ],
     ['a truck toll outside every scheme', TRUCK, {country: 'FR', tags: {'toll:hgv': 'yes'}}],
     ['a truck in Gipuzkoa', TRUCK, {country: 'ES', from: [43.13, -2.08], tags: {ref: 'N-I'}}],
   ])('has no amount for %s', (_title, vehicle, road) => {

@@ -1,5 +1,6 @@
 import {normalizeSearchText} from '@domain/searchText';
 import {removePostcodePrefixes, splitCompoundWord} from './nameKeys';
+import {simplifyAddress} from './simplifyAddress';
 import {HOUSE_NUMBER_SUFFIXES, isGenericWord, UNIT_WORDS} from './vocabulary';
 
 export interface QueryWord {
@@ -37,8 +38,6 @@ export interface ParsedQuery {
 }
 
 const MAX_SPAN_WORD_COUNT = 8;
-/** An Italian province code or a French business postcode's marker. Maps have neither. */
-const POSTAL_ADDITIONS = /\([a-z]{2}\)|\bcedex(?: \d\d?)?\b/gi;
 
 export function isSegmentStart(word: QueryWord): boolean {
   return /[,;\n|·•]/.test(word.separator);
@@ -98,7 +97,7 @@ function listHouseNumbers(words: QueryWord[]): QueryHouseNumber[] {
 }
 
 export function parseQuery(text: string): ParsedQuery {
-  const words = removeUnits(splitQueryWords(text.replace(POSTAL_ADDITIONS, ' ')));
+  const words = removeUnits(splitQueryWords(simplifyAddress(text)));
   return {
     words,
     spans: words.flatMap((_word, index) => listSpansFrom(words, index)),
