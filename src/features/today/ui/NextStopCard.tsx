@@ -1,5 +1,3 @@
-import Navigation from 'lucide-react-native/icons/navigation';
-import Package from 'lucide-react-native/icons/package';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import type {Route} from '@domain/route';
@@ -33,6 +31,7 @@ export function NextStopCard({route, stop, overview}: NextStopCardProps) {
   const order = stop.orderId === null ? undefined : ordersById.get(stop.orderId);
   const hasArrived = stop.status === 'arrived';
   const arrivalTime = hasArrived ? stop.arrivedAt : stop.eta;
+  const hasChips = Boolean(stop.windowStart ?? stop.windowEnd ?? order?.hazardClass);
 
   return (
     <Card style={styles.card}>
@@ -49,9 +48,7 @@ export function NextStopCard({route, stop, overview}: NextStopCardProps) {
                 total: overview.stops.length,
               })}
             </Text>
-            <Text variant={stop.name.length > MAX_LARGE_NAME_LENGTH ? 'heading' : 'title'} numberOfLines={3}>
-              {stop.name}
-            </Text>
+            <Text variant={stop.name.length > MAX_LARGE_NAME_LENGTH ? 'heading' : 'title'}>{stop.name}</Text>
             <Text variant="secondary">{stop.address}</Text>
           </Column>
           {arrivalTime && (
@@ -65,21 +62,11 @@ export function NextStopCard({route, stop, overview}: NextStopCardProps) {
             </Column>
           )}
         </Row>
-        {order && (
+        {order && hasChips && (
           <Row wrap>
             <WindowStatusChip stop={stop} eta={arrivalTime} />
             <HazmatPlate order={order} />
           </Row>
-        )}
-        {hasArrived && order ? (
-          <Button icon={Package} label={t('today.openStop')} onPress={() => overview.openStop(stop)} />
-        ) : (
-          <Button
-            icon={Navigation}
-            label={route.status === 'active' ? t('today.continueNavigation') : t('today.startNavigation')}
-            isDisabled={!overview.canNavigate}
-            onPress={overview.startNavigation}
-          />
         )}
         {overview.cancelOwnTrip && (
           <Button variant="link" label={t('today.endTrip')} onPress={overview.cancelOwnTrip} />

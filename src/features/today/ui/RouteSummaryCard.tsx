@@ -2,7 +2,7 @@ import {Fragment} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Route} from '@domain/route';
 import {OfflineMapStatus} from '@/entities/offline-map/ui/OfflineMapStatus';
-import {useRouteVehicle} from '@/entities/route/model/useRoutes';
+import {useOnBoardHazmatProfile, useRouteVehicle} from '@/entities/route/model/useRoutes';
 import {BreakRows} from '@/entities/route/ui/BreakRows';
 import {StopRow} from '@/entities/stop/ui/StopRow';
 import {useTollTotalText} from '@/entities/toll/model/useTollTotalText';
@@ -21,6 +21,7 @@ export function RouteSummaryCard({route, overview}: {route: Route; overview: Rou
   const {formatDistance, formatDuration, formatMeters} = useFormatters();
   const getTollTotalText = useTollTotalText();
   const vehicle = useRouteVehicle(route);
+  const {tunnelCode} = useOnBoardHazmatProfile(route);
   const {plan} = route;
 
   return (
@@ -39,6 +40,7 @@ export function RouteSummaryCard({route, overview}: {route: Route; overview: Rou
             label={joinParts(vehicle.name, formatMeters(vehicle.heightM))}
           />
         )}
+        {tunnelCode && <Chip tone="hazmat" label={t('hazmat.adrCode', {code: tunnelCode})} />}
         <OfflineMapStatus route={route} />
       </Row>
       <Divider />

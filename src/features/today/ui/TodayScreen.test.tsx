@@ -1,4 +1,6 @@
 import {screen} from '@testing-library/react-native';
+import {buildRoad, buildTimedBan} from '@test/factories/drive';
+import {buildGuidedRoute} from '@test/factories/guidedRoute';
 import {buildOrder, buildStop} from '@test/factories/order';
 import {buildRoute} from '@test/factories/route';
 import {buildSession} from '@test/factories/session';
@@ -56,4 +58,35 @@ it('disables Start after the trial', async () => {
   await renderAssignedRoute({team: {subscriptionState: 'expired'}});
 
   expect(await screen.findByRole('button', {name: 'Start navigation'})).toBeDisabled();
+});
+
+it('warns of a ban that the route meets because its start is overdue', async () => {
+  const session = buildSession();
+  const road = {
+    ...buildRoad([[[90, 20_000]]]),
+    timedBans: [buildTimedBan({offsetM: 10_500, startsAt: TEST_NOW})],
+  };
+  const route = buildGuidedRoute(road, {
+    vehicle,
+    driverId: session.user.id,
+    startAt: '2027-01-12T06:00:00.000Z',
+  });
+
+  await renderApp({session, routes: [route], vehicles: [vehicle]});
+
+  expect(
+    await screen.findByText(/closed from 8:00 to 18:00, and you would be there at 8:10/),
+  ).toBeOnTheScreen();
+});
+
+it.each([
+  ['Add vehicle', {vehicles: []}],
+  ['Create an order', {vehicles: [vehicle]}],
+  ['Plan 1 draft', {vehicles: [vehicle], orders: [buildOrder()]}],
+  ['Plan route', {vehicles: [vehicle, buildVehicle()], orders: [buildOrder()]}],
+  ['1 open route', {vehicles: [vehicle], routes: [buildRoute({vehicle})]}],
+])('offers "%s" to an owner without a route', async (expectedLabel, teamData) => {
+  await renderApp(teamData);
+
+  expect(await screen.findByRole('button', {name: expectedLabel})).toBeOnTheScreen();
 });

@@ -1,42 +1,18 @@
-import Navigation from 'lucide-react-native/icons/navigation';
-import Route from 'lucide-react-native/icons/route';
-import Search from 'lucide-react-native/icons/search';
-import Truck from 'lucide-react-native/icons/truck';
 import {useTranslation} from 'react-i18next';
 import {SyncBadge} from '@/shared/sync/SyncBadge';
-import {Button} from '@/shared/ui/Button';
-import {EmptyState} from '@/shared/ui/EmptyState';
 import {ErrorState} from '@/shared/ui/ErrorState';
 import {Screen} from '@/shared/ui/Screen';
 import {Skeleton, SkeletonList} from '@/shared/ui/Skeleton';
 import {Text} from '@/shared/ui/Text';
-import {useToday} from '../model/useToday';
+import {useToday, type Today} from '../model/useToday';
 import {CurrentRoute} from './CurrentRoute';
+import {NextStopButton} from './NextStopButton';
+import {NoRouteState} from './NoRouteState';
 import {OtherRouteRow} from './OtherRouteRow';
+import {OwnRouteButton} from './OwnRouteButton';
 
-function TodayContent() {
+function TodayContent({today: {route, otherRoutes, initialSync, selectRoute}}: {today: Today}) {
   const {t} = useTranslation();
-  const {
-    route,
-    otherRoutes,
-    initialSync,
-    canCreateRoute,
-    needsFirstVehicle,
-    canPlanRoute,
-    selectRoute,
-    planRoute,
-    createRoute,
-    addVehicle,
-  } = useToday();
-
-  const createButton = canCreateRoute && (
-    <Button
-      variant={route || needsFirstVehicle ? 'secondary' : 'primary'}
-      icon={Search}
-      label={t('today.createRoute')}
-      onPress={createRoute}
-    />
-  );
 
   if (route) {
     return (
@@ -50,7 +26,7 @@ function TodayContent() {
         {otherRoutes.map(otherRoute => (
           <OtherRouteRow key={otherRoute.id} route={otherRoute} onPress={() => selectRoute(otherRoute.id)} />
         ))}
-        {createButton}
+        <OwnRouteButton variant="secondary" />
       </>
     );
   }
@@ -64,26 +40,22 @@ function TodayContent() {
       </>
     );
   }
-
-  return (
-    <EmptyState
-      icon={Navigation}
-      title={t('today.empty.title')}
-      message={needsFirstVehicle ? t('today.empty.firstVehicleMessage') : t('today.empty.message')}>
-      {needsFirstVehicle && <Button icon={Truck} label={t('vehicle.add')} onPress={addVehicle} />}
-      {createButton}
-      {canPlanRoute && (
-        <Button variant="secondary" icon={Route} label={t('routes.plan')} onPress={planRoute} />
-      )}
-    </EmptyState>
-  );
+  return <NoRouteState />;
 }
 
 export function TodayScreen() {
   const {t} = useTranslation();
+  const today = useToday();
+  const {route} = today;
   return (
-    <Screen isRoot title={t('bottomBar.Today')} actions={<SyncBadge />}>
-      <TodayContent />
+    // The key scrolls back to the top when another route is selected at the end of the page.
+    <Screen
+      key={route?.id}
+      isRoot
+      title={t('bottomBar.Today')}
+      actions={<SyncBadge />}
+      footer={route && <NextStopButton route={route} />}>
+      <TodayContent today={today} />
     </Screen>
   );
 }
