@@ -46,6 +46,4 @@ export function observeGestures(map: MapLibreMap, camera: CameraController): voi
   map.on('touchcancel', () => camera.setTouched(false));
 
   map.on('click', reportLinePress);
-  // MapLibre fires this event for a long press.
-  map.on('contextmenu', event => postToApp({type: 'longPress', point: convertLngLat(event.lngLat)}));
 }

@@ -1,24 +1,25 @@
 import type {LayerSpecification} from 'maplibre-gl';
 import type {MapColors} from './colors';
-import {interpolateZoom, ROUND_LINE, selectTileLayer} from './expressions';
+import {interpolateZoom, matchClass, ROUND_LINE, selectTileLayer} from './expressions';
 
 /** Below this zoom, the bundled countries and cities are drawn. */
 export const MAX_EUROPE_ZOOM = 8;
 
+function selectEuropeFeature(className: 'sea' | 'countries') {
+  return {source: 'countries', maxzoom: MAX_EUROPE_ZOOM, filter: matchClass(className)};
+}
+
 export function createGroundLayers(colors: MapColors): LayerSpecification[] {
-  const countries = {source: 'countries', maxzoom: MAX_EUROPE_ZOOM};
   const {retail, residential, industrial, wood, allotments, farmland, grass} = colors;
   return [
-    {
-      id: 'background',
-      type: 'background',
-      paint: {'background-color': ['step', ['zoom'], colors.sea, MAX_EUROPE_ZOOM, colors.land]},
-    },
-    {id: 'country', type: 'fill', ...countries, paint: {'fill-color': colors.land}},
+    {id: 'background', type: 'background', paint: {'background-color': colors.land}},
+    // The sea comes from the countries' source, so that it is never drawn before the land that covers it.
+    {id: 'sea', type: 'fill', ...selectEuropeFeature('sea'), paint: {'fill-color': colors.sea}},
+    {id: 'country', type: 'fill', ...selectEuropeFeature('countries'), paint: {'fill-color': colors.land}},
     {
       id: 'country-outline',
       type: 'line',
-      ...countries,
+      ...selectEuropeFeature('countries'),
       paint: {'line-color': colors.border, 'line-width': 0.7},
     },
     {

@@ -30,7 +30,6 @@ interface MapCanvasProps {
   hasCenterPin?: boolean;
   onLinePress?: (lineId: string) => void;
   onMarkerPress?: (markerId: string) => void;
-  onLongPress?: (point: LatLon) => void;
   onUserMove?: () => void;
   onMoveEnd?: (center: LatLon) => void;
 }
@@ -76,8 +75,6 @@ export function MapCanvas({
         return handlers.onLinePress?.(message.lineId);
       case 'markerPress':
         return handlers.onMarkerPress?.(message.markerId);
-      case 'longPress':
-        return handlers.onLongPress?.(message.point);
       case 'userMove':
         return handlers.onUserMove?.();
       case 'moveEnd':

@@ -29,7 +29,6 @@ export type AppMessage =
 export type MapEvent =
   | {type: 'linePress'; lineId: string}
   | {type: 'markerPress'; markerId: string}
-  | {type: 'longPress'; point: LatLon}
   /** A gesture has started to move the camera. */
   | {type: 'userMove'}
   /** A gesture and its inertia have ended. */
