@@ -111,6 +111,13 @@ export function getRouteHazmatProfile(
   };
 }
 
+/** Returns the finished pickups whose goods `stops` have not delivered. */
+export function getUndeliveredPickups({stops}: Pick<Route, 'stops'>): RouteStop[] {
+  const doneStops = stops.filter(({status}) => status === 'done');
+  const deliveredOrderIds = doneStops.flatMap(({kind, orderId}) => (kind === 'delivery' ? [orderId] : []));
+  return doneStops.filter(({kind, orderId}) => kind === 'pickup' && !deliveredOrderIds.includes(orderId));
+}
+
 /** The goods of a failed delivery stay on board. */
 function isOrderOnBoard({orderId, kind, status}: RouteStop, orders: OrdersById): boolean {
   const orderStatus = orderId === null ? undefined : orders.get(orderId)?.status;

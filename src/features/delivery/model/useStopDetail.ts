@@ -49,11 +49,13 @@ export function useStopDetail(context: StopContext) {
 
   return {
     ...getStopActions(context, member),
+    canOpenOrder: member.canDispatch,
     isCompleting: completion.isPending,
     completeStop: () => void completeStop(),
     reportFailure: () => navigation.navigate('StopFailure', params),
     startNavigation: () => navigation.popTo('Navigation', {routeId: route.id}),
     openStop: (stopId: string) => navigation.replace('StopDetail', {...params, stopId}),
+    openOrder: (orderId: string) => navigation.navigate('OrderDetail', {orderId}),
     callContact,
   };
 }

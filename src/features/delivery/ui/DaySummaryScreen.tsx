@@ -23,6 +23,7 @@ import {SectionCard} from '@/shared/ui/SectionCard';
 import {Text} from '@/shared/ui/Text';
 import {ValueRow} from '@/shared/ui/ValueRow';
 import {getDaySummary} from '../model/daySummary';
+import {OnBoardCard} from './OnBoardCard';
 import {StopUnavailableScreen} from './StopUnavailableScreen';
 
 function CountTile({count, label, tone}: {count: number; label: string; tone: Tone}) {
@@ -84,6 +85,7 @@ export function DaySummaryScreen({route: {params}, navigation}: ScreenProps<'Day
           {hasUnsentWork ? t('pod.unsyncedHint') : t('daySummary.allSent')}
         </Text>
       </Column>
+      <OnBoardCard route={route} />
       <FiguresCard route={route} />
       <SectionCard title={t('daySummary.stops')}>
         {route.stops.map((stop, index) => (

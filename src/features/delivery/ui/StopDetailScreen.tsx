@@ -84,6 +84,13 @@ function StopDetailView({context}: {context: StopContext}) {
       </StopCard>
       {order && stop.kind === 'delivery' && stop.status === 'done' && <OrderPodCards orderId={order.id} />}
       {order && <StopChecklist context={context} canScan={detail.canComplete} />}
+      {order && detail.canOpenOrder && (
+        <Button
+          variant="link"
+          label={t('planner.stop.openOrder')}
+          onPress={() => detail.openOrder(order.id)}
+        />
+      )}
     </Screen>
   );
 }

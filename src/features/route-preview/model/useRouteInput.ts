@@ -1,11 +1,12 @@
 import {useEffect, useState} from 'react';
 import {NO_HAZMAT, type HazmatProfile} from '@domain/hazmat';
-import {getRouteHazmatProfile} from '@domain/route';
 import {useOrdersById} from '@/entities/order/model/useOrders';
 import type {NamedPlace} from '@/entities/place/model/namedPlace';
 import {useCurrentPlace} from '@/entities/place/model/useCurrentPlace';
-import {useAssignedRoutes} from '@/entities/route/model/useRoutes';
+import {useRoutes} from '@/entities/route/model/useRoutes';
+import {useMember} from '@/entities/user/model/member';
 import {useFleet} from '@/entities/vehicle/model/useFleet';
+import {getTripDefaults} from './tripDefaults';
 
 export type RouteEnd = 'start' | 'destination';
 
@@ -16,13 +17,9 @@ export function useRouteInput() {
   const [currentPlace, setCurrentPlace] = useState<NamedPlace | null>(null);
   const [selectedPlaces, setSelectedPlaces] = useState<Partial<Record<RouteEnd, NamedPlace>>>({});
 
-  // A side trip during an active route is made with that route's vehicle and dangerous goods.
-  const ordersById = useOrdersById();
-  const activeRoute = useAssignedRoutes().find(route => route.status === 'active');
-  const [vehicleId, selectVehicle] = useState(activeRoute?.vehicleId);
-  const [tunnelCode, selectTunnelCode] = useState(
-    activeRoute ? getRouteHazmatProfile(activeRoute, ordersById).tunnelCode : null,
-  );
+  const defaults = getTripDefaults(useRoutes(), useOrdersById(), useMember().user.id);
+  const [vehicleId, selectVehicle] = useState(defaults.vehicleId);
+  const [tunnelCode, selectTunnelCode] = useState(defaults.tunnelCode);
 
   useEffect(() => {
     void findCurrentPlace().then(setCurrentPlace);
