@@ -35,10 +35,11 @@ export function createGuidanceStorage(memberStorage: KeyValueStorage) {
         () => null,
       ),
 
-    saveSession: (session: GuidanceSession): void => {
+    saveSession: (session: GuidanceSession): Promise<void> => {
       lastWrite = lastWrite
         .then(() => records.write(new Map([[RECORD_KEY, serializeValue(SESSION_FORMAT, session)]])))
         .catch((error: unknown) => console.warn('Storing the guidance session failed', error));
+      return lastWrite;
     },
   };
 }

@@ -16,8 +16,11 @@ export function useResumeNavigation(navigation: NavigationContainerRef<ScreenPar
   async function resumeNavigation(): Promise<void> {
     if (!account?.team) return;
     const memberStorage = createMemberStorage(storage, account.user.id, account.team.id);
-    const session = await createGuidanceStorage(memberStorage).loadSession();
+    const {loadSession, saveSession} = createGuidanceStorage(memberStorage);
+    const session = await loadSession();
     if (!session?.isRunning || clock.getNow().getTime() - session.savedAtMs > MAX_INTERRUPTION_MS) return;
+    // Guidance does not start for a route that has ended meanwhile, so it would never clear the flag.
+    await saveSession({...session, isRunning: false});
     const isOnFirstScreen = navigation.isReady() && !navigation.canGoBack();
     if (isOnFirstScreen) navigation.navigate('Navigation', {routeId: session.routeId});
   }

@@ -11,12 +11,18 @@ import {Button} from '@/shared/ui/Button';
 import {EmptyState} from '@/shared/ui/EmptyState';
 import {ErrorState} from '@/shared/ui/ErrorState';
 import {Screen} from '@/shared/ui/Screen';
-import {createAssignment} from '../model/assignment';
+import {createAssignment, type Assignment} from '../model/assignment';
 import {useActiveNavigation} from '../model/useActiveNavigation';
 import {GuidanceStoreProvider} from '../model/useGuidanceSelector';
 import {DrivingView} from './DrivingView';
+import {RemoveFuelStopButton} from './RemoveFuelStopButton';
 
-function BlockedState({guidance}: {guidance: ReturnType<typeof useActiveNavigation>}) {
+interface BlockedStateProps {
+  assignment: Assignment;
+  guidance: ReturnType<typeof useActiveNavigation>;
+}
+
+function BlockedState({assignment, guidance}: BlockedStateProps) {
   const {t} = useTranslation();
   const getErrorMessage = useErrorMessage();
   const {needsConnection, blockingFailure, retryRouting, startError, retryStart} = guidance;
@@ -27,8 +33,9 @@ function BlockedState({guidance}: {guidance: ReturnType<typeof useActiveNavigati
         isWarning
         icon={CloudOff}
         title={t('errors.needs_connection')}
-        message={t('navigation.staleRoute')}
-      />
+        message={t('navigation.staleRoute')}>
+        <RemoveFuelStopButton assignment={assignment} />
+      </EmptyState>
     );
   if (!blockingFailure) return <ErrorState error={startError} onRetry={retryStart} />;
 
@@ -53,7 +60,7 @@ export function ActiveNavigation({route, vehicle}: {route: Route; vehicle: Vehic
   if (guidance.needsConnection || guidance.blockingFailure || guidance.startError) {
     return (
       <Screen title={t('navigation.title')}>
-        <BlockedState guidance={guidance} />
+        <BlockedState assignment={assignment} guidance={guidance} />
       </Screen>
     );
   }

@@ -2,7 +2,9 @@ import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
 import {StatusBar, StyleSheet, View} from 'react-native';
 import {getItem} from '@domain/arrays';
+import {isOrderStopKind, type RouteStop} from '@domain/stop';
 import {SECOND_MS} from '@domain/time';
+import {splitAddress} from '@/entities/place/model/addressText';
 import {useTheme} from '@/shared/theme/theme';
 import type {Assignment} from '../model/assignment';
 import {OVERLAY_MARGIN, useDrivingLayout} from '../model/useDrivingLayout';
@@ -18,6 +20,11 @@ import {TripSheet} from './TripSheet';
 const RECENTER_DELAY_MS = 20 * SECOND_MS;
 const MIN_RECENTER_SPEED_MPS = 3;
 const MAP_ATTRIBUTION_HEIGHT = 14;
+
+/** The customer of an order need not be the company at its pickup or delivery address. */
+function getSiteName({kind, name, address}: RouteStop): string {
+  return isOrderStopKind(kind) ? splitAddress(address).street || name : name;
+}
 
 /** While the vehicle moves, a panned map returns to it without a touch. */
 function useCameraMode(): [CameraMode, (mode: CameraMode) => void] {
@@ -70,7 +77,7 @@ export function DrivingView({assignment}: {assignment: Assignment}) {
       <View
         style={[styles.overlay, layout.bannerFrame]}
         onLayout={({nativeEvent}) => layout.setBannerHeight(nativeEvent.layout.height)}>
-        <ManeuverBanner stopName={nextStop.name} />
+        <ManeuverBanner siteName={getSiteName(nextStop)} />
       </View>
       <View style={[styles.overlay, styles.sheet, layout.sheetFrame]}>
         <TripSheet

@@ -55,12 +55,12 @@ function StatusMessage({status}: {status: WaitingStatus}) {
   );
 }
 
-export function ManeuverBanner({stopName}: {stopName: string}) {
+export function ManeuverBanner({siteName}: {siteName: string}) {
   const styles = useStyles();
   const status = useGuidanceSelector(selectStatus);
   return (
     <View style={styles.banner}>
-      {status === 'guiding' ? <ManeuverStep stopName={stopName} /> : <StatusMessage status={status} />}
+      {status === 'guiding' ? <ManeuverStep siteName={siteName} /> : <StatusMessage status={status} />}
     </View>
   );
 }

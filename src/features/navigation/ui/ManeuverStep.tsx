@@ -31,12 +31,12 @@ function ManeuverDistance({offsetM}: {offsetM: number}) {
   );
 }
 
-function RoadName({maneuver, stopName}: {maneuver: Maneuver; stopName: string}) {
+function RoadName({maneuver, siteName}: {maneuver: Maneuver; siteName: string}) {
   const {t} = useTranslation();
   const styles = useStyles();
   const isArrival = maneuver.type === 'arrive';
   const roadRef = isArrival ? undefined : maneuver.roadRefs[0];
-  const name = isArrival ? stopName : maneuver.signDestinations.join(', ') || maneuver.roadName;
+  const name = isArrival ? siteName : maneuver.signDestinations.join(', ') || maneuver.roadName;
 
   return (
     <Row>
@@ -56,7 +56,7 @@ function RoadName({maneuver, stopName}: {maneuver: Maneuver; stopName: string}) 
   );
 }
 
-export function ManeuverStep({stopName}: {stopName: string}) {
+export function ManeuverStep({siteName}: {siteName: string}) {
   const {t} = useTranslation();
   const styles = useStyles();
   const isShortWindow = useIsShortWindow();
@@ -86,7 +86,7 @@ export function ManeuverStep({stopName}: {stopName: string}) {
               </View>
             )}
           </Row>
-          <RoadName maneuver={maneuver} stopName={stopName} />
+          <RoadName maneuver={maneuver} siteName={siteName} />
         </Column>
       </Row>
       {(hasLanes || followingManeuver) && (

@@ -13,7 +13,7 @@ import {RouteEndScreen} from './RouteEndScreen';
 
 function LiveRoute({route}: {route: Route}) {
   const vehicle = useRouteVehicle(route);
-  if (!vehicle) return <RouteEndScreen ending="noVehicle" stops={route.stops} />;
+  if (!vehicle) return <RouteEndScreen ending="noVehicle" />;
   return <ActiveNavigation route={route} vehicle={vehicle} />;
 }
 
@@ -21,7 +21,7 @@ export function NavigationScreen({route: {params}}: ScreenProps<'Navigation'>) {
   const {t} = useTranslation();
   const {route, ending, locationPermission} = useNavigationScreen(params.routeId);
 
-  if (ending) return <RouteEndScreen ending={ending} stops={route?.stops ?? []} />;
+  if (ending) return <RouteEndScreen ending={ending} />;
   if (locationPermission === 'denied') {
     return (
       <Screen title={t('navigation.title')}>

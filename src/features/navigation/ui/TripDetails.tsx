@@ -4,11 +4,13 @@ import {useTranslation} from 'react-i18next';
 import {applyEtas} from '@domain/stop';
 import {DirectionsNotices} from '@/entities/route/ui/DirectionsNotices';
 import {StopRow} from '@/entities/stop/ui/StopRow';
+import {useAppNavigation} from '@/shared/navigation/screenParams';
 import {Button} from '@/shared/ui/Button';
 import {Divider} from '@/shared/ui/Divider';
 import {Column} from '@/shared/ui/Layout';
 import type {Assignment} from '../model/assignment';
 import {useGuidanceSelector} from '../model/useGuidanceSelector';
+import {RemoveFuelStopButton} from './RemoveFuelStopButton';
 
 interface TripDetailsProps {
   assignment: Assignment;
@@ -18,9 +20,12 @@ interface TripDetailsProps {
 
 export function TripDetails({assignment, onManualArrival}: TripDetailsProps) {
   const {t} = useTranslation();
+  const navigation = useAppNavigation();
   const etas = useGuidanceSelector(({forecast}) => forecast?.etas ?? []);
   const itinerary = useGuidanceSelector(({leg}) => leg?.itinerary);
   const banConflicts = useGuidanceSelector(({forecast}) => forecast?.banConflicts);
+  const openStop = (stopId: string) =>
+    navigation.navigate('StopDetail', {routeId: assignment.route.id, stopId});
 
   return (
     <Column gap={12}>
@@ -32,6 +37,7 @@ export function TripDetails({assignment, onManualArrival}: TripDetailsProps) {
           onPress={onManualArrival}
         />
       )}
+      <RemoveFuelStopButton assignment={assignment} />
       {itinerary && (
         <DirectionsNotices
           hasDeparted
@@ -43,7 +49,11 @@ export function TripDetails({assignment, onManualArrival}: TripDetailsProps) {
       {applyEtas(assignment.route.stops, etas).map((stop, index) => (
         <Fragment key={stop.id}>
           {index > 0 && <Divider />}
-          <StopRow stop={stop} stopNumber={index + 1} />
+          <StopRow
+            stop={stop}
+            stopNumber={index + 1}
+            onPress={stop.orderId ? () => openStop(stop.id) : undefined}
+          />
         </Fragment>
       ))}
     </Column>

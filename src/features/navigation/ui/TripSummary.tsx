@@ -26,7 +26,7 @@ function RemainingTrip({stopName, eta}: {stopName: string; eta: Instant | null})
       : null,
   );
   return (
-    <DrivingText color="textSecondary" numberOfLines={1}>
+    <DrivingText color="textSecondary" numberOfLines={remaining ? 2 : 3}>
       {joinParts(
         remaining && formatDuration(remaining.durationMin),
         remaining && formatDistance(remaining.distanceM / 1000),
