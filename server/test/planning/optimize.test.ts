@@ -62,7 +62,7 @@ describe('cost', () => {
     expect(plan.totalCost).toBe(Math.min(...previews.map(preview => preview.plan.totalCost)));
   });
 
-  it('keeps the submitted order when the matrix recommends dearer ones', async () => {
+  it('keeps the submitted order when the matrix recommends more expensive ones', async () => {
     const {routingEngine} = server.dependencies;
     const {runAction} = routingEngine;
     const spy = vi
@@ -242,6 +242,15 @@ describe('limits', () => {
     const {outcome, stopIds} = await optimizeRoute({stops});
 
     expect([outcome, stopIds.toSorted()]).toEqual(['cheaper', getIds(stops).toSorted()]);
+  });
+
+  it('joins the same run only for the same draft', async () => {
+    const spy = vi.spyOn(server.dependencies.optimizationRuns, 'joinRun');
+    onTestFinished(() => spy.mockRestore());
+
+    for (const stop of [near, near, far]) await optimizeRoute({stops: [stop]});
+
+    expect(new Set(spy.mock.calls.map(([key]) => key)).size).toBe(2);
   });
 
   it('refuses 101 stops and names the limit', async () => {

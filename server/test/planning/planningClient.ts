@@ -8,6 +8,7 @@ import {buildVehicle} from '../../../test/factories/vehicle';
 import {loadTariffs} from '../../src/modules/tolls/tariffs';
 import {activateFakeRegion, createFakeRoutingEngine} from '../support/fakeRoutingEngine';
 import {setUpTestServer} from '../support/testServer';
+import {requestOptimization} from './requestOptimization';
 
 const ORIGIN = {lat: 50, lon: 10};
 const FAKE_TARIFF = {
@@ -63,7 +64,7 @@ export function setUpPlanningClient(server, start) {
     buildDraft,
     postDraft,
     previewRoute: async overrides => (await postDraft('preview', overrides).expect(200)).body,
-    optimizeRoute: async overrides => (await postDraft('optimize', overrides).expect(200)).body,
+    optimizeRoute: overrides => requestOptimization(client, buildDraft(overrides)),
   };
 }
 

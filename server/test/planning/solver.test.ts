@@ -118,7 +118,7 @@ it('returns only feasible tours, with their true costs in rising order', () => {
   );
 });
 
-it('never returns a dearer tour than the feasible one that it refines', () => {
+it('never returns a more expensive tour than the feasible one that it refines', () => {
   const problem = convertToProblem({
     ...generateInstance({seed: 1, stopCount: 40, windowProbability: 0}),
     capacity: null,

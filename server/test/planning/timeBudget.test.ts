@@ -21,5 +21,11 @@ it('exceeds the budget for the first three rounds', () => {
 });
 
 it('searches longer while no feasible tour is known', () => {
-  expect(startRounds([2000, 4000, 6000, 8000, 11_000], false)).toEqual([true, true, true, true, false]);
+  expect(startRounds([12_000, 24_000, 36_000, 48_000, 59_000], false)).toEqual([
+    true,
+    true,
+    true,
+    true,
+    false,
+  ]);
 });

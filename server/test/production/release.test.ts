@@ -17,6 +17,7 @@ import {COMPANIES, DEPOT, FUEL_STATIONS} from '../../dev/sample-region/landmarks
 import {SAMPLE_PBF_PATH} from '../../dev/sample-region/paths';
 import {SERVER_DIRECTORY} from '../../src/paths';
 import testLogins from '../../../dev/test-logins.json';
+import {requestOptimization} from '../planning/requestOptimization';
 import {renderPage} from '../scans/renderPage';
 import {startProductionProcess} from '../support/productionProcess';
 import {buildRouteRequest} from '../support/routeRequest';
@@ -116,7 +117,7 @@ it('optimises a route', async () => {
   const stops = [COMPANIES.brewery, COMPANIES.paperMill, COMPANIES.chemicalPlant].map(buildRouteStop);
   const fields = buildRoute({vehicle, stops, start: DEPOT});
 
-  const {body} = await client.post('/plans/optimize').send({fields, stops, orders: []}).expect(200);
+  const body = await requestOptimization(client, {fields, stops, orders: []});
 
   expect(body.outcome).toBe('cheaper');
 });

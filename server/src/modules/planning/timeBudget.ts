@@ -7,9 +7,10 @@ export interface TimeBudget {
 
 const MIN_BUDGET_MS = 1.5 * SECOND_MS;
 const BUDGET_PER_STOP_MS = 100;
-/** For the first rounds, and while no feasible tour is known. The app's timeout is 15 s. */
-const MAX_BUDGET_MS = 12 * SECOND_MS;
-/** Long legs make a round slow, and their tolls make another round worthwhile. */
+const MAX_BUDGET_MS = 9 * SECOND_MS;
+/** Applies while no feasible tour is known, so that a slow server does not report a feasible route as infeasible. */
+const FEASIBILITY_BUDGET_MS = 60 * SECOND_MS;
+/** These rounds get `MAX_BUDGET_MS`: long legs make a round slow, and their tolls make another one worthwhile. */
 const MIN_ROUND_COUNT = 3;
 
 const MIN_SOLVER_CPU_TIME_MS = 50;
@@ -18,7 +19,7 @@ const REFINEMENT_CPU_TIME_FRACTION = 0.3;
 
 export function startTimeBudget(clock: Clock, stopCount: number): TimeBudget {
   const startTimeMs = clock.getNow().getTime();
-  const budgetMs = Math.max(MIN_BUDGET_MS, stopCount * BUDGET_PER_STOP_MS);
+  const budgetMs = Math.min(MAX_BUDGET_MS, Math.max(MIN_BUDGET_MS, stopCount * BUDGET_PER_STOP_MS));
   let roundCount = 0;
   let roundStartMs = 0;
 
@@ -26,7 +27,8 @@ export function startTimeBudget(clock: Clock, stopCount: number): TimeBudget {
     startRound(hasFeasibleTour) {
       const elapsedMs = clock.getNow().getTime() - startTimeMs;
       const previousRoundMs = elapsedMs - roundStartMs;
-      const limitMs = hasFeasibleTour && roundCount >= MIN_ROUND_COUNT ? budgetMs : MAX_BUDGET_MS;
+      const refinementLimitMs = roundCount < MIN_ROUND_COUNT ? MAX_BUDGET_MS : budgetMs;
+      const limitMs = hasFeasibleTour ? refinementLimitMs : FEASIBILITY_BUDGET_MS;
       if (roundCount > 0 && elapsedMs + previousRoundMs > limitMs) return false;
       roundCount++;
       roundStartMs = elapsedMs;

@@ -3,18 +3,15 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {partitionStops} from '@domain/optimization';
 import {useOrdersById} from '@/entities/order/model/useOrders';
-import {hasErrorCode} from '@/shared/api/apiError';
 import type {Schemas} from '@/shared/api/types';
 import {useApi} from '@/shared/api/useApi';
 import {useToast} from '@/shared/ui/ToastProvider';
 import {createPlanRequest, type PlanRequest} from './planRequest';
+import {requestOptimization} from './requestOptimization';
 import {sortOpenStops} from './stopSequence';
 import type {RouteDraft} from './useRouteDraft';
 
 export type OptimizedPlan = Schemas['OptimizedPlan'];
-
-/** The server holds each request for 10 s, so the app waits for up to three minutes. */
-const MAX_REPEAT_COUNT = 17;
 
 interface AppliedOptimization {
   result: OptimizedPlan;
@@ -29,6 +26,7 @@ export function useOptimization(draft: RouteDraft, request: PlanRequest | null) 
   const ordersById = useOrdersById();
   const {showToast, showError} = useToast();
   const [applied, setApplied] = useState<AppliedOptimization | null>(null);
+  const [isSlow, setIsSlow] = useState(false);
   const requestHash = hashKey([request]);
 
   function applyResult(result: OptimizedPlan, submittedRequest: PlanRequest) {
@@ -45,10 +43,8 @@ export function useOptimization(draft: RouteDraft, request: PlanRequest | null) 
   }
 
   const mutation = useMutation({
-    mutationFn: (body: PlanRequest) => api.post('/plans/optimize', {body}),
-    retry: (repeatCount, error) =>
-      hasErrorCode(error, 'optimization_running') && repeatCount < MAX_REPEAT_COUNT,
-    retryDelay: 0,
+    mutationFn: (body: PlanRequest) => requestOptimization(api, body, () => setIsSlow(true)),
+    onSettled: () => setIsSlow(false),
     onSuccess: applyResult,
     onError: showError,
   });
@@ -69,7 +65,7 @@ export function useOptimization(draft: RouteDraft, request: PlanRequest | null) 
       request !== null &&
       partitionStops({start: request.fields.start, stops: draft.stops}).movableStops.length > 1,
     isRunning: mutation.isPending,
-    isSlow: mutation.isPending && mutation.failureCount > 0,
+    isSlow,
     optimizeStops,
     undoOptimization,
   };
