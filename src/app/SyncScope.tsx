@@ -5,6 +5,7 @@ import {createStore, useStore} from 'zustand';
 import {indexById} from '@domain/sync/protocol';
 import {useMember} from '@/entities/user/model/member';
 import {ACCOUNT_QUERY_KEY} from '@/entities/user/model/useAccountRefresh';
+import {useTeamMembers} from '@/entities/user/model/useTeamMembers';
 import {FLEET_QUERY_KEY, useFleet} from '@/entities/vehicle/model/useFleet';
 import {hasErrorCode} from '@/shared/api/apiError';
 import {useApi} from '@/shared/api/useApi';
@@ -23,6 +24,8 @@ function useMemberSyncEngine(): SyncEngine {
   const api = useApi();
   const member = useMember();
   const {vehicles} = useFleet();
+  // Stores the members, so that routes name their drivers without a connection.
+  useTeamMembers();
   const [inputStore] = useState(() => createStore(() => ({api, member, vehicles})));
   useLayoutEffect(() => inputStore.setState({api, member, vehicles}), [api, inputStore, member, vehicles]);
 

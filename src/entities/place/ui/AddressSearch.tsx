@@ -52,7 +52,7 @@ export function AddressSearch({title, initialText = '', onSelect, onClose}: Addr
             onChangeText={search.setText}
           />
         }>
-        {!search.hasQuery && <SearchShortcuts search={search} />}
+        {(!search.hasQuery || search.error !== null) && <SearchShortcuts search={search} />}
         <RecentPlaces search={search} />
         {search.hasQuery && <SearchResults search={search} />}
         {!search.hasQuery && search.recentPlaces?.length === 0 && (

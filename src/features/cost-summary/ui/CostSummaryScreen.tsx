@@ -2,13 +2,15 @@ import Euro from 'lucide-react-native/icons/euro';
 import {useTranslation} from 'react-i18next';
 import {useRoute} from '@/entities/route/model/useRoutes';
 import {MissingRouteScreen} from '@/entities/route/ui/MissingRouteScreen';
-import type {ScreenProps} from '@/shared/navigation/screenParams';
+import {useAppNavigation, type ScreenProps} from '@/shared/navigation/screenParams';
+import {Button} from '@/shared/ui/Button';
 import {EmptyState} from '@/shared/ui/EmptyState';
 import {Screen} from '@/shared/ui/Screen';
 import {CostSummaryView} from './CostSummaryView';
 
 function SavedRouteCosts({routeId}: {routeId: string}) {
   const {t} = useTranslation();
+  const navigation = useAppNavigation();
   const route = useRoute(routeId);
   if (!route) return <MissingRouteScreen title={t('costSummary.title')} />;
   if (route.plan) return <CostSummaryView plan={route.plan} stops={route.stops} />;
@@ -17,8 +19,13 @@ function SavedRouteCosts({routeId}: {routeId: string}) {
       <EmptyState
         icon={Euro}
         title={t('costSummary.unavailable.title')}
-        message={t('costSummary.unavailable.message')}
-      />
+        message={t('costSummary.unavailable.message')}>
+        <Button
+          variant="secondary"
+          label={t('today.routeDetails')}
+          onPress={() => navigation.popTo('RouteDetail', {routeId})}
+        />
+      </EmptyState>
     </Screen>
   );
 }

@@ -79,7 +79,7 @@ function OrderDetail({order}: {order: Order}) {
         </>
       }
       banner={commands.isReadOnly && <TrialBanner />}
-      footer={commands.canPlan && <PlanOrderButtons isFailed={isFailed} onPlan={commands.planOrder} />}>
+      footer={commands.canPlan && <PlanOrderButtons order={order} onPlan={commands.planOrder} />}>
       {route && isFailed && <FailureBanner stops={[pickup, delivery]} />}
       {commands.canPlan && hasPassedWindow && (
         <Banner

@@ -2,7 +2,8 @@ import ListPlus from 'lucide-react-native/icons/list-plus';
 import RouteIcon from 'lucide-react-native/icons/route';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {isOwnTrip, isRouteLive, type Route} from '@domain/route';
+import type {Order} from '@domain/order';
+import {getRouteOrderIds, isOwnTrip, isRouteLive, type Route} from '@domain/route';
 import {isStopOpen} from '@domain/stop';
 import {canManageRoute} from '@domain/sync/permissions';
 import {splitAddress} from '@/entities/place/model/addressText';
@@ -52,18 +53,19 @@ function RouteSheet({routes, onSelect, onClose}: RouteSheetProps) {
 }
 
 interface PlanOrderButtonsProps {
-  isFailed: boolean;
+  order: Order;
   /** `routeId` is undefined for a new route. */
   onPlan: (routeId?: string) => void;
 }
 
-export function PlanOrderButtons({isFailed, onPlan}: PlanOrderButtonsProps) {
+export function PlanOrderButtons({order, onPlan}: PlanOrderButtonsProps) {
   const {t} = useTranslation();
   const {user} = useMember();
   const routeSheet = useDisclosure();
-  const routes = useRoutes().filter(
-    route => isRouteLive(route) && canManageRoute(user, route) && !isOwnTrip(route, route.createdBy),
-  );
+  const routes = useRoutes()
+    .filter(route => isRouteLive(route) && canManageRoute(user, route) && !isOwnTrip(route, route.createdBy))
+    // A failed order keeps its stops on the route on which it failed.
+    .filter(route => !getRouteOrderIds(route).includes(order.id));
 
   return (
     <Row wrap gap={12}>
@@ -78,7 +80,7 @@ export function PlanOrderButtons({isFailed, onPlan}: PlanOrderButtonsProps) {
       )}
       <Button
         icon={RouteIcon}
-        label={isFailed ? t('orders.detail.planAgain') : t('orders.detail.plan')}
+        label={order.status === 'failed' ? t('orders.detail.planAgain') : t('orders.detail.plan')}
         onPress={onPlan}
         style={styles.button}
       />

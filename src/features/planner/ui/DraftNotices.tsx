@@ -1,4 +1,5 @@
 import Clock from 'lucide-react-native/icons/clock';
+import Lock from 'lucide-react-native/icons/lock';
 import {useTranslation} from 'react-i18next';
 import type {ValidationIssue} from '@domain/validation';
 import {getRoutePeriod} from '@/entities/route/model/routePeriod';
@@ -38,15 +39,16 @@ function MissingInputBanner({planner: {draft, canAssign}}: {planner: RoutePlanne
   if (!vehicles) return error && <ErrorBanner error={error} onRetry={reload} />;
   if (vehicles.length === 0 && !canAssign)
     return <Banner tone="brand" message={t('vehicles.empty.driverMessage')} />;
+  if (!draft.hasStops) return null;
   if (!draft.vehicle) return <Banner tone="brand" message={t('routePreview.vehicleRequired')} />;
-  return draft.hasStops && !draft.start && <Banner tone="brand" message={t('planner.startRequired')} />;
+  return !draft.start && <Banner tone="brand" message={t('planner.startRequired')} />;
 }
 
 /** Reports what the phone can check without the server. */
 export function DraftNotices({planner}: {planner: RoutePlanner}) {
   const {t} = useTranslation();
   const {route, vehicle, issues, fields, openedAt, isUnderWay} = planner.draft;
-  if (planner.isReadOnly) return <Banner tone="warning" message={t('errors.trial_expired')} />;
+  if (planner.isReadOnly) return <Banner tone="danger" icon={Lock} message={t('trial.readOnly')} />;
   if (planner.isClosed) return <Banner tone="warning" message={t('errors.route_closed')} />;
 
   const firstIssuePerCode = issues.filter(issue => issue === issues.find(({code}) => code === issue.code));

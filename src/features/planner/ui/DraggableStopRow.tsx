@@ -28,37 +28,43 @@ export function DraggableStopRow({planner, stop, isDragged, onDragStart, onPress
   const name = stop === getReturnStop(tour) ? t('planner.options.returnToStart') : stop.name;
 
   return (
-    <Row
-      gap={0}
-      align="flex-end"
+    <Column
+      gap={10}
       testID={isDragged ? 'dragged-stop' : undefined}
       style={[styles.row, isDragged && styles.dragged]}>
-      <Column grow gap={10}>
-        {plan && !isStale && <BreakRows plan={plan} stop={stop} />}
-        <StopRow stop={{...stop, name}} stopNumber={stops.indexOf(stop) + 1} onPress={onPress} />
-      </Column>
-      {isStopMovable(tour, stop) ? (
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          testID="drag-handle"
-          onPressIn={onDragStart}
-          style={styles.handle}>
-          <Icon icon={GripVertical} size={20} />
-        </Pressable>
-      ) : (
-        <View style={styles.handle} />
-      )}
-    </Row>
+      {plan && !isStale && <BreakRows plan={plan} stop={stop} />}
+      <Row gap={0} align="stretch" style={styles.stop}>
+        <Column grow>
+          <StopRow stop={{...stop, name}} stopNumber={stops.indexOf(stop) + 1} onPress={onPress} />
+        </Column>
+        {isStopMovable(tour, stop) ? (
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            testID="drag-handle"
+            onPressIn={onDragStart}
+            style={styles.handle}>
+            <Icon icon={GripVertical} size={20} />
+          </Pressable>
+        ) : (
+          <View style={styles.handle} />
+        )}
+      </Row>
+    </Column>
   );
 }
 
 const useStyles = createThemedStyles(colors => ({
-  row: {paddingLeft: 16, paddingVertical: 5, backgroundColor: colors.cardBackground},
+  row: {
+    paddingLeft: 16,
+    paddingRight: SIZES.touchTarget,
+    paddingVertical: 5,
+    backgroundColor: colors.cardBackground,
+  },
+  stop: {marginRight: -SIZES.touchTarget},
   dragged: {boxShadow: FLOATING_SHADOW},
   handle: {
     width: SIZES.touchTarget,
-    height: 60,
     alignItems: 'center',
     justifyContent: 'center',
   },

@@ -1,3 +1,4 @@
+import Plus from 'lucide-react-native/icons/plus';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
@@ -10,6 +11,9 @@ import type {RoutePlanner} from '../model/useRoutePlanner';
 export function PlannerFooter({planner}: {planner: RoutePlanner}) {
   const {t} = useTranslation();
   const driverSheet = useDisclosure();
+  if (!planner.draft.hasStops && planner.canChangeOrders)
+    return <Button icon={Plus} label={t('planner.addOrders')} onPress={planner.orderPicker.open} />;
+
   return (
     <Row gap={12}>
       {planner.canAssign && (

@@ -1,12 +1,12 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
-import Plus from 'lucide-react-native/icons/plus';
+import Package from 'lucide-react-native/icons/package';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {shortenAddress} from '@/entities/place/model/addressText';
 import {IconMarker} from '@/entities/route/ui/IconMarker';
 import {PlanFigures} from '@/entities/route/ui/PlanFigures';
 import {VehiclePicker} from '@/entities/vehicle/ui/VehiclePicker';
-import {Button} from '@/shared/ui/Button';
+import {Illustration} from '@/shared/ui/Illustration';
 import {Column, Row} from '@/shared/ui/Layout';
 import {ListRow} from '@/shared/ui/ListRow';
 import {Skeleton} from '@/shared/ui/Skeleton';
@@ -49,17 +49,12 @@ export function PlannerHeader({planner}: {planner: RoutePlanner}) {
         onPress={draft.isUnderWay ? undefined : planner.startSearch.open}
       />
       {!draft.hasStops && planner.canChangeOrders && (
-        <>
-          <Button
-            variant="secondary"
-            icon={Plus}
-            label={t('planner.addOrders')}
-            onPress={planner.orderPicker.open}
-          />
-          <Text variant="secondary" align="center">
+        <Column gap={12} align="center">
+          <Illustration icon={Package} />
+          <Text color="textSecondary" align="center">
             {t('planner.noStops')}
           </Text>
-        </>
+        </Column>
       )}
     </Column>
   );

@@ -34,6 +34,7 @@ export function useRouteDetail(route: Route) {
   const isDriver = route.driverId === user.id;
   // Under way, the ETAs come from the driver's phone and do not depend on the plan.
   const hasValidEtas = isActive || (isLive && !isPlanStale);
+  const isUnroutable = route.plan === null && route.planError !== null;
   const canManage = canManageRoute(user, route);
 
   async function confirmAndCancel() {
@@ -79,7 +80,7 @@ export function useRouteDetail(route: Route) {
     canEdit: isEditable && (canManage || isDriver),
     canAssign: isEditable && canDispatch,
     canCancel: isEditable && canManage,
-    canNavigate: isDriver && (isEditable || isActive),
+    canNavigate: isDriver && (isActive || (isEditable && !isUnroutable)),
     assignDriver,
     assignVehicle,
     cancelRoute: () => void confirmAndCancel().catch(showError),

@@ -8,10 +8,10 @@ import {useRoute} from '@/entities/route/model/useRoutes';
 import {MissingRouteScreen} from '@/entities/route/ui/MissingRouteScreen';
 import {OverlapNotices} from '@/entities/route/ui/OverlapNotices';
 import {RouteNotices} from '@/entities/route/ui/RouteNotices';
+import {TrialBanner} from '@/entities/user/ui/TrialBanner';
 import type {ScreenProps} from '@/shared/navigation/screenParams';
 import {SyncBadge} from '@/shared/sync/SyncBadge';
 import {SIZES} from '@/shared/theme/tokens';
-import {Banner} from '@/shared/ui/Banner';
 import {Button} from '@/shared/ui/Button';
 import {IconButton} from '@/shared/ui/IconButton';
 import {Column, Row} from '@/shared/ui/Layout';
@@ -49,8 +49,8 @@ function RouteDetailView({route}: {route: Route}) {
     <Screen
       title={t('routes.detail.title')}
       actions={<SyncBadge />}
+      banner={detail.isReadOnly && <TrialBanner />}
       footer={(detail.canEdit || detail.canNavigate) && <RouteActions detail={detail} />}>
-      {detail.isLive && detail.isReadOnly && <Banner tone="warning" message={t('errors.trial_expired')} />}
       {detail.isLive && <RouteNotices route={route} />}
       <RouteOverviewCard detail={detail} />
       <AssignmentCard detail={detail} />

@@ -17,8 +17,10 @@ export function RouteOverviewCard({detail}: {detail: RouteDetail}) {
     <Card style={styles.card}>
       <RouteMap route={route} isInteractive={false} style={styles.map} />
       <Column gap={12} style={styles.summary}>
-        <Text variant="label">{getDayText(route)}</Text>
         <Row wrap>
+          <Text variant="label" style={styles.day}>
+            {getDayText(route)}
+          </Text>
           <RouteStatusChip status={route.status} />
           <RouteAlertChips route={route} now={now} />
         </Row>
@@ -39,4 +41,5 @@ const styles = StyleSheet.create({
   card: {gap: 0, padding: 0, overflow: 'hidden'},
   map: {height: 180},
   summary: {padding: 16},
+  day: {flexGrow: 1},
 });

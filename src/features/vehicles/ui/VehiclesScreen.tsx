@@ -2,6 +2,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Truck from 'lucide-react-native/icons/truck';
 import {useTranslation} from 'react-i18next';
 import type {Vehicle} from '@domain/vehicle';
+import {TrialBanner} from '@/entities/user/ui/TrialBanner';
 import {Button} from '@/shared/ui/Button';
 import {EmptyState} from '@/shared/ui/EmptyState';
 import {ErrorState} from '@/shared/ui/ErrorState';
@@ -52,6 +53,7 @@ export function VehiclesScreen() {
     <Screen
       title={t('vehicles.title')}
       isScrollable={false}
+      banner={list.isReadOnly && <TrialBanner />}
       actions={
         list.canEdit && (
           <IconButton icon={Plus} color="onBrand" label={t('vehicles.newTitle')} onPress={list.openEditor} />
