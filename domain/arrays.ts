@@ -17,3 +17,9 @@ export function sumBy<Item>(items: readonly Item[], getValue: (item: Item) => nu
 export function createIntegerRange({min, max}: {min: number; max: number}): number[] {
   return Array.from({length: max - min + 1}, (_value, index) => min + index);
 }
+
+export function splitIntoBatches<Item>(items: readonly Item[], batchSize: number): Item[][] {
+  return Array.from({length: Math.ceil(items.length / batchSize)}, (_value, index) =>
+    items.slice(index * batchSize, (index + 1) * batchSize),
+  );
+}

@@ -12,7 +12,8 @@ export interface ApiProcess {
 export async function startApiProcess(settings: Record<string, string> = {}): Promise<ApiProcess> {
   const child = fork('dev/main.ts', {
     cwd: SERVER_DIRECTORY,
-    execArgv: ['--import', 'tsx'],
+    // The heap grows as it does under `npm start`, so that benchmarks measure the same memory use.
+    execArgv: ['--import', 'tsx', '--heap-growing-percent=50'],
     env: {...process.env, ...settings},
   });
   const exited = once(child, 'exit');

@@ -1,8 +1,9 @@
-import {beforeEach, describe, expect, it} from 'vitest';
+import {beforeEach, describe, expect, it, vi} from 'vitest';
 import {HOUR_MS} from '@domain/time';
 import {buildCreateRoute} from '../../../test/factories/mutation';
 import {buildRoute, buildRouteStop} from '../../../test/factories/route';
 import {importPriceList} from '../../src/modules/fuel/price-list/importPriceList';
+import {BATCH_REPORT_COUNT, matchStations} from '../../src/modules/fuel/prices/matchStations';
 import {pollFuelFeeds} from '../../src/modules/fuel/prices/pollFuelFeeds';
 import {CAR} from '../support/routeRequest';
 import {createSyncTeam} from '../support/syncTeam';
@@ -184,6 +185,32 @@ async function fetchRoadsidePrice() {
   const trip = await startTrip();
   return (await trip.fetchStation('Roadside')).prices.diesel;
 }
+
+describe('matchStations', () => {
+  const matchReports = (reports, db = server.dependencies.db) => matchStations(db, 'fuel', reports);
+
+  it('pairs both sides of a motorway although both reports are nearer to one side', async () => {
+    const reports = [network.getPoint(11_000, -100), network.getPoint(11_000, 0)];
+
+    const matches = await matchReports(reports);
+
+    expect(reports.map(report => matches.get(report).lat)).toEqual(
+      [stations.south, stations.north].map(({lat}) => expect.closeTo(lat, 5)),
+    );
+  });
+
+  it('does not pair a report with a station 200 m away', async () => {
+    expect((await matchReports([network.getPoint(1140, -155)])).size).toBe(0);
+  });
+
+  it('processes a large feed in batches', async () => {
+    const queryRows = vi.fn(server.dependencies.db.queryRows);
+
+    await matchReports(Array(BATCH_REPORT_COUNT + 1).fill(stations.roadside), {queryRows});
+
+    expect(queryRows).toHaveBeenCalledTimes(2);
+  });
+});
 
 describe('pollFuelFeeds', () => {
   it('joins the two Italian files', async () => {

@@ -1,3 +1,4 @@
+import {splitIntoBatches} from '@domain/arrays';
 import type {KeyValueStorage} from '@/shared/services/storage';
 
 // Android cannot read a value above about 2 MB. A code point takes at most 4 bytes, so a chunk stays below 1 MB.
@@ -12,9 +13,7 @@ interface RecordStorage {
 }
 
 export function splitKeys(keys: string[]): string[][] {
-  return Array.from({length: Math.ceil(keys.length / MAX_KEYS_PER_CALL)}, (_value, index) =>
-    keys.slice(index * MAX_KEYS_PER_CALL, (index + 1) * MAX_KEYS_PER_CALL),
-  );
+  return splitIntoBatches(keys, MAX_KEYS_PER_CALL);
 }
 
 /** Stores texts of any length, each as one or more chunks under `keyPrefix`. */

@@ -6,7 +6,7 @@ import type {Database} from '../../db/database';
 import type {Tags} from '../../region/osm/types';
 import type {ReportedPrice} from './prices/priceReport';
 
-type StationKind = 'fuel' | 'charging';
+export type StationKind = 'fuel' | 'charging';
 
 export interface StationLocation extends LatLon {
   osmType: string;
@@ -29,11 +29,17 @@ export function getStationKind(fuelType: FuelType): StationKind {
   return fuelType === 'electric' ? 'charging' : 'fuel';
 }
 
-export function listStationLocations(db: Database, kind: StationKind): Promise<StationLocation[]> {
+/** Returns each station once for each of `areas` that contains it. */
+export function listStationLocations(
+  db: Database,
+  kind: StationKind,
+  areas: readonly Bounds[],
+): Promise<(StationLocation & {areaIndex: number})[]> {
   return db.queryRows(
-    `SELECT osm_type AS "osmType", osm_id AS "osmId", lat, lon FROM points_of_interest
-     WHERE kind = $1 AND ${IS_IN_ACTIVE_REGION}`,
-    [kind],
+    `SELECT ordinality - 1 AS "areaIndex", osm_type AS "osmType", osm_id AS "osmId", lat, lon
+     FROM unnest($1::text[]::box[]) WITH ORDINALITY AS area JOIN points_of_interest ON point(lon, lat) <@ area
+     WHERE kind = $2 AND ${IS_IN_ACTIVE_REGION}`,
+    [areas.map(bounds => bounds.join()), kind],
   );
 }
 

@@ -6,7 +6,7 @@ import {OperatorError} from '../../../operatorError';
 import {findActiveRegion} from '../../../region/repository';
 import {matchStations, MAX_MATCH_DISTANCE_M} from '../prices/matchStations';
 import {getMinUpdatedAt, MAX_PRICE_AGE_HOURS} from '../prices/priceReport';
-import {getStationKind, listStationLocations, upsertPrices, type StationLocation} from '../repository';
+import {getStationKind, upsertPrices, type StationLocation} from '../repository';
 import {parsePriceList, type ListedPrice} from './parsePriceList';
 
 export interface ImportResult {
@@ -23,7 +23,7 @@ async function matchPrices(db: Database, prices: readonly ListedPrice[]) {
   for (const [kind, kindPrices] of groupItems(prices, price => getStationKind(price.fuelType))) {
     const priceGroups = [...groupItems(kindPrices, ({lat, lon}) => `${lat},${lon}`).values()];
     const reports = priceGroups.map(group => ({...getItem(group, 0), group}));
-    for (const [{group}, station] of matchStations(reports, await listStationLocations(db, kind))) {
+    for (const [{group}, station] of await matchStations(db, kind, reports)) {
       for (const price of group) stationsByPrice.set(price, station);
     }
   }

@@ -2,6 +2,7 @@
 import {z} from 'zod';
 import type {FuelType} from '@domain/vehicle';
 import {findElements, readXmlElements, type XmlElement} from '../../../feeds/xml';
+import {flatMapInBatches} from './flatMapInBatches';
 import type {PriceReport, ReportedPrice} from './priceReport';
 import {parseTimestamp} from './timestamp';
 
@@ -13,7 +14,7 @@ const FUEL_TYPES_BY_GRADE = new Map<string, FuelType>([
   ['e10', 'petrol'],
 ]);
 
-const recordsSchema = z.array(z.looseObject({geom: z.object({lat: z.number(), lon: z.number()}).nullable()}));
+const recordSchema = z.looseObject({geom: z.object({lat: z.number(), lon: z.number()}).nullable()});
 
 function readXmlPrices(station: XmlElement): ReportedPrice[] {
   const soldOutGrades = findElements(station, 'rupture')
@@ -48,8 +49,9 @@ function readRecordPrices(record: Record<string, unknown>): ReportedPrice[] {
   });
 }
 
-export function parseFrenchRecords(records: unknown): PriceReport[] {
-  return recordsSchema
-    .parse(records)
-    .flatMap(record => (record.geom ? {...record.geom, prices: readRecordPrices(record)} : []));
+export function parseFrenchRecords(json: unknown): Promise<PriceReport[]> {
+  return flatMapInBatches(z.array(z.unknown()).parse(json), entry => {
+    const record = recordSchema.parse(entry);
+    return record.geom ? {...record.geom, prices: readRecordPrices(record)} : [];
+  });
 }

@@ -1,30 +1,23 @@
 // "Osservaprezzi carburanti" of MIMIT: one file of stations and one of prices.
-import {setImmediate} from 'node:timers/promises';
 import type {LatLon} from '@domain/geometry';
 import {parseDecimal} from '@domain/numberText';
 import type {FuelType} from '@domain/vehicle';
-import {addToGroup} from '../../../grouping';
+import {groupItems} from '../../../grouping';
+import {flatMapInBatches} from './flatMapInBatches';
 import type {PriceReport, ReportedPrice} from './priceReport';
 import {parseTimestamp} from './timestamp';
 
-const BATCH_ROW_COUNT = 1000;
 const FUEL_TYPES_BY_GRADE = new Map<string, FuelType>([
   ['Gasolio', 'diesel'],
   ['Benzina', 'petrol'],
   ['GNL', 'lng'],
 ]);
 
-/**
- * Returns to the event loop between batches. The files are not valid CSV: they escape neither quotation marks nor
- * separators.
- */
-async function visitRows(text: string, visitRow: (row: string[]) => void): Promise<void> {
+/** The files are not valid CSV: they escape neither quotation marks nor separators. */
+function splitRows(text: string): Promise<string[][]> {
   const [, header = '', ...lines] = text.split(/\r?\n/);
   const separator = header.includes('|') ? '|' : ';';
-  for (const [index, line] of lines.entries()) {
-    if (index % BATCH_ROW_COUNT === 0) await setImmediate();
-    visitRow(line.split(separator));
-  }
+  return flatMapInBatches(lines, line => [line.split(separator)]);
 }
 
 function readStationPrices(rows: readonly string[][]): ReportedPrice[] {
@@ -45,14 +38,9 @@ function readLocation(row: readonly string[]): LatLon | null {
 }
 
 export async function parseItalianFeed(stationText: string, priceText: string): Promise<PriceReport[]> {
-  const priceRowsByStationId = new Map<string | undefined, string[][]>();
-  await visitRows(priceText, row => addToGroup(priceRowsByStationId, row[0], row));
-
-  const reports: PriceReport[] = [];
-  await visitRows(stationText, row => {
+  const priceRowsByStationId = groupItems(await splitRows(priceText), row => row[0]);
+  return flatMapInBatches(await splitRows(stationText), row => {
     const location = readLocation(row);
-    if (location)
-      reports.push({...location, prices: readStationPrices(priceRowsByStationId.get(row[0]) ?? [])});
+    return location ? {...location, prices: readStationPrices(priceRowsByStationId.get(row[0]) ?? [])} : [];
   });
-  return reports;
 }

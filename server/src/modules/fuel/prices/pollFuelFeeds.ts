@@ -1,9 +1,10 @@
+import {splitIntoBatches} from '@domain/arrays';
 import {MINUTE_MS} from '@domain/time';
 import type {Dependencies} from '../../../dependencies';
 import {getFeedId, redactFeedUrl} from '../../../feeds/feedClient';
 import type {Job} from '../../../jobScheduler';
-import {deleteSourcePrices, listStationLocations, upsertPrices} from '../repository';
-import {matchStations} from './matchStations';
+import {deleteSourcePrices, upsertPrices} from '../repository';
+import {BATCH_REPORT_COUNT, matchStations} from './matchStations';
 import {isItalianStationFile, parseFeed} from './parseFeed';
 import {isFutureDated, isPlausiblePrice, type PriceReport} from './priceReport';
 
@@ -13,15 +14,17 @@ const ACCEPTED_MEDIA_TYPES = 'application/json, */*;q=0.5';
 async function storeReports({db, clock, logger}: Dependencies, url: string, reports: PriceReport[]) {
   if (reports.length === 0) throw new Error('The feed has no station with coordinates');
   const now = clock.getNow();
-  const matches = matchStations(reports, await listStationLocations(db, 'fuel'));
-  const prices = [...matches]
-    .flatMap(([report, {osmType, osmId}]) => report.prices.map(price => ({...price, osmType, osmId})))
-    .filter(price => isPlausiblePrice(price) && !isFutureDated(price.updatedAt, now));
+  const matches = await matchStations(db, 'fuel', reports);
 
   // A feed is a complete snapshot, so a price that is missing from it is withdrawn.
   await db.runTransaction(async transaction => {
     await deleteSourcePrices(transaction, getFeedId(url));
-    await upsertPrices(transaction, getFeedId(url), prices);
+    for (const batch of splitIntoBatches([...matches], BATCH_REPORT_COUNT)) {
+      const prices = batch
+        .flatMap(([report, {osmType, osmId}]) => report.prices.map(price => ({...price, osmType, osmId})))
+        .filter(price => isPlausiblePrice(price) && !isFutureDated(price.updatedAt, now));
+      await upsertPrices(transaction, getFeedId(url), prices);
+    }
   });
   logger.info(
     {feed: redactFeedUrl(url), stationCount: reports.length, matchedCount: matches.size},

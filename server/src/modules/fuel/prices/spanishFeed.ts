@@ -2,6 +2,7 @@
 import {z} from 'zod';
 import {parseDecimal} from '@domain/numberText';
 import type {FuelType} from '@domain/vehicle';
+import {flatMapInBatches} from './flatMapInBatches';
 import type {PriceReport} from './priceReport';
 import {parseTimestamp} from './timestamp';
 
@@ -13,17 +14,16 @@ const FUEL_TYPES_BY_FIELD: Record<string, FuelType> = {
 };
 const RESTRICTED_SALE = 'R';
 
-const feedSchema = z.object({
-  Fecha: z.string(),
-  ListaEESSPrecio: z.array(z.record(z.string(), z.string().nullable())),
-});
+const feedSchema = z.object({Fecha: z.string(), ListaEESSPrecio: z.array(z.unknown())});
+const stationSchema = z.record(z.string(), z.string().nullable());
 
-export function parseSpanishFeed(json: unknown): PriceReport[] {
-  const {Fecha: publishedAt, ListaEESSPrecio: stations} = feedSchema.parse(json);
+export async function parseSpanishFeed(json: unknown): Promise<PriceReport[]> {
+  const {Fecha: publishedAt, ListaEESSPrecio: entries} = feedSchema.parse(json);
   const updatedAt = parseTimestamp(publishedAt, 'Europe/Madrid');
   if (!updatedAt) throw new Error(`Fecha must be a date and time, got "${publishedAt}"`);
 
-  return stations.flatMap(station => {
+  return flatMapInBatches(entries, entry => {
+    const station = stationSchema.parse(entry);
     const readNumber = (field: string) => parseDecimal(station[field] ?? '');
     const lat = readNumber('Latitud');
     const lon = readNumber('Longitud (WGS84)');
