@@ -24,8 +24,6 @@ function useMemberSyncEngine(): SyncEngine {
   const api = useApi();
   const member = useMember();
   const {vehicles} = useFleet();
-  // Stores the members, so that routes name their drivers without a connection.
-  useTeamMembers();
   const [inputStore] = useState(() => createStore(() => ({api, member, vehicles})));
   useLayoutEffect(() => inputStore.setState({api, member, vehicles}), [api, inputStore, member, vehicles]);
 
@@ -64,6 +62,8 @@ export function SyncScope({children}: PropsWithChildren) {
   const engine = useMemberSyncEngine();
   const isLoaded = useStore(engine.store, state => state.isLoaded);
   const isRemoved = useStore(engine.store, state => hasErrorCode(state.error, 'team_required'));
+  // Stores the members, so that routes name their drivers without a connection.
+  useTeamMembers();
 
   useEffect(() => {
     if (isRemoved) void queryClient.invalidateQueries({queryKey: ACCOUNT_QUERY_KEY});

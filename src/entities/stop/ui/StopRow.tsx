@@ -36,9 +36,15 @@ function StopStatus({stop}: {stop: RouteStop}) {
   );
 }
 
+interface StopProgressProps {
+  stop: RouteStop;
+  /** Times on this day, by default today, are shown without a date. */
+  referenceDate?: Date;
+}
+
 /** The ETA of a pending stop, or else the time of its last event, above its status. */
-export function StopProgress({stop}: {stop: RouteStop}) {
-  const {formatStopTime} = useStopText();
+export function StopProgress({stop, referenceDate}: StopProgressProps) {
+  const {formatStopTime} = useStopText(referenceDate);
   const instant = stop.status === 'pending' ? stop.eta : (stop.finishedAt ?? stop.arrivedAt);
   return (
     <Column style={styles.progress}>
@@ -52,15 +58,14 @@ export function StopProgress({stop}: {stop: RouteStop}) {
   );
 }
 
-interface StopRowProps {
-  stop: RouteStop;
+interface StopRowProps extends StopProgressProps {
   stopNumber: number;
   onPress?: () => void;
 }
 
-export function StopRow({stop, stopNumber, onPress}: StopRowProps) {
+export function StopRow({stop, stopNumber, referenceDate, onPress}: StopRowProps) {
   const {t} = useTranslation();
-  const {formatWindow} = useStopText();
+  const {formatWindow} = useStopText(referenceDate);
   return (
     <ListRow
       title={stop.name}
@@ -68,7 +73,7 @@ export function StopRow({stop, stopNumber, onPress}: StopRowProps) {
       subtitle={shortenAddress(stop.address, stop.name)}
       caption={joinParts(t(`stop.kinds.${stop.kind}`), formatWindow(stop))}
       leading={<StopMarker kind={stop.kind} stopNumber={stopNumber} status={stop.status} />}
-      trailing={<StopProgress stop={stop} />}
+      trailing={<StopProgress stop={stop} referenceDate={referenceDate} />}
       onPress={onPress}
     />
   );

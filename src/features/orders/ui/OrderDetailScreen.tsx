@@ -4,6 +4,7 @@ import PackageX from 'lucide-react-native/icons/package-x';
 import Pencil from 'lucide-react-native/icons/pencil';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
 import Trash from 'lucide-react-native/icons/trash';
+import Truck from 'lucide-react-native/icons/truck';
 import {useTranslation} from 'react-i18next';
 import type {Order} from '@domain/order';
 import {getWindowStatus} from '@domain/schedule';
@@ -81,6 +82,9 @@ function OrderDetail({order}: {order: Order}) {
       banner={commands.isReadOnly && <TrialBanner />}
       footer={commands.canPlan && <PlanOrderButtons order={order} onPlan={commands.planOrder} />}>
       {route && isFailed && <FailureBanner stops={[pickup, delivery]} />}
+      {isFailed && route?.status === 'active' && pickup.status === 'done' && (
+        <Banner tone="warning" icon={Truck} message={t('orders.detail.stillOnBoard')} />
+      )}
       {commands.canPlan && hasPassedWindow && (
         <Banner
           tone="warning"

@@ -1,3 +1,4 @@
+import {sumBy} from '@domain/arrays';
 import {getDistanceM} from '@domain/geometry';
 import type {RouteStop} from '@domain/stop';
 import {formatInstant, HOUR_MS, MINUTE_MS, type Instant} from '@domain/time';
@@ -13,7 +14,8 @@ function getLoadingTimeMs(pickup: RouteStop, stops: readonly RouteStop[]): numbe
   const delivery = stops.find(({kind, orderId}) => kind === 'delivery' && orderId === pickup.orderId);
   if (pickup.windowEnd || !delivery?.windowStart) return -Infinity;
   const drivingMs = (getDistanceM(pickup, delivery) / 1000 / ASSUMED_SPEED_KMH) * HOUR_MS;
-  return Date.parse(delivery.windowStart) - drivingMs - pickup.serviceMin * MINUTE_MS;
+  const totalLoadingMin = sumBy(stops, stop => (stop.kind === 'pickup' ? stop.serviceMin : 0));
+  return Date.parse(delivery.windowStart) - drivingMs - totalLoadingMin * MINUTE_MS;
 }
 
 /** Returns `now` rounded up, or a later time if the windows of every order would make the vehicle wait. */

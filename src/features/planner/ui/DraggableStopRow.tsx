@@ -2,6 +2,7 @@ import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
 import type {RouteStop} from '@domain/stop';
+import {getLaterInstant} from '@domain/time';
 import {BreakRows} from '@/entities/route/ui/BreakRows';
 import {StopRow} from '@/entities/stop/ui/StopRow';
 import {createThemedStyles} from '@/shared/theme/theme';
@@ -24,7 +25,8 @@ export function DraggableStopRow({planner, stop, isDragged, onDragStart, onPress
   const {t} = useTranslation();
   const styles = useStyles();
   const {stops, plan, isStale} = planner.preview;
-  const tour = {start: planner.draft.start, stops};
+  const {start, fields, openedAt} = planner.draft;
+  const tour = {start, stops};
   const name = stop === getReturnStop(tour) ? t('planner.options.returnToStart') : stop.name;
 
   return (
@@ -35,7 +37,12 @@ export function DraggableStopRow({planner, stop, isDragged, onDragStart, onPress
       {plan && !isStale && <BreakRows plan={plan} stop={stop} />}
       <Row gap={0} align="stretch" style={styles.stop}>
         <Column grow>
-          <StopRow stop={{...stop, name}} stopNumber={stops.indexOf(stop) + 1} onPress={onPress} />
+          <StopRow
+            stop={{...stop, name}}
+            stopNumber={stops.indexOf(stop) + 1}
+            referenceDate={new Date(getLaterInstant(fields.startAt, openedAt))}
+            onPress={onPress}
+          />
         </Column>
         {isStopMovable(tour, stop) ? (
           <Pressable

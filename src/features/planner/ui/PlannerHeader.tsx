@@ -5,6 +5,7 @@ import {StyleSheet} from 'react-native';
 import {shortenAddress} from '@/entities/place/model/addressText';
 import {IconMarker} from '@/entities/route/ui/IconMarker';
 import {PlanFigures} from '@/entities/route/ui/PlanFigures';
+import {RouteProgress} from '@/entities/route/ui/RouteProgress';
 import {VehiclePicker} from '@/entities/vehicle/ui/VehiclePicker';
 import {Illustration} from '@/shared/ui/Illustration';
 import {Column, Row} from '@/shared/ui/Layout';
@@ -42,12 +43,16 @@ export function PlannerHeader({planner}: {planner: RoutePlanner}) {
       {!planner.isSaving && <DraftNotices planner={planner} />}
       <PreviewNotices planner={planner} />
       {draft.hasStops && <StopToolbar planner={planner} />}
-      <ListRow
-        leading={<IconMarker icon={MapPin} tone={draft.start ? 'neutral' : 'brand'} />}
-        title={draft.start ? t('route.start') : t('routePreview.changeStart')}
-        subtitle={draft.start ? shortenAddress(draft.start.address) : undefined}
-        onPress={draft.isUnderWay ? undefined : planner.startSearch.open}
-      />
+      {draft.isUnderWay ? (
+        <RouteProgress stops={draft.stops} />
+      ) : (
+        <ListRow
+          leading={<IconMarker icon={MapPin} tone={draft.start ? 'neutral' : 'brand'} />}
+          title={draft.start ? t('route.start') : t('routePreview.changeStart')}
+          subtitle={draft.start ? shortenAddress(draft.start.address) : undefined}
+          onPress={planner.startSearch.open}
+        />
+      )}
       {!draft.hasStops && planner.canChangeOrders && (
         <Column gap={12} align="center">
           <Illustration icon={Package} />

@@ -70,7 +70,7 @@ async function editRoute({orders = [alpha, beta], responses, ...routeFields} = {
 async function selectDepot(startLabel = 'Choose a start point') {
   await pressButton(startLabel);
   await fillField('Address, company or postcode', 'depot');
-  await pressButton(/Depotstraße 1/);
+  await pressButton(/^Depotstraße 1/);
 }
 
 async function addOrder(customer) {
@@ -212,6 +212,14 @@ it('keeps a fuel stop that the driver adds during the edit', async () => {
     fuelStop.id,
     ...INTERLEAVED_STOP_IDS,
   ]);
+});
+
+it('lists only the open stops of a route that is under way', async () => {
+  const [pickup, ...laterStops] = buildRoute({orders: [alpha, beta]}).stops;
+
+  await editRoute({status: 'active', stops: [{...pickup, status: 'done'}, ...laterStops]});
+
+  expect(listStopNames()).toEqual(['Alpha', 'Beta', 'Beta']);
 });
 
 it('moves the return stop with the start', async () => {

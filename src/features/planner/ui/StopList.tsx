@@ -1,7 +1,8 @@
 import {useRef, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import DraggableFlatList, {type DragEndParams} from 'react-native-draggable-flatlist';
-import type {RouteStop} from '@domain/stop';
+import {getItem} from '@domain/arrays';
+import {isStopOpen, type RouteStop} from '@domain/stop';
 import type {RoutePlanner} from '../model/useRoutePlanner';
 import {DraggableStopRow} from './DraggableStopRow';
 import {PlannerHeader} from './PlannerHeader';
@@ -15,11 +16,14 @@ interface StopListProps {
 }
 
 export function StopList({planner, onSelectStop}: StopListProps) {
+  const {stops} = planner.preview;
+  const openStops = stops.filter(isStopOpen);
   const scrollOffsetRef = useRef(0);
   const [mount, setMount] = useState({key: 0, contentOffset: {x: 0, y: 0}});
 
   function dropStop({from, to}: DragEndParams<RouteStop>) {
-    if (from === to || planner.tryMoveStop(from, to)) return;
+    const getRouteIndex = (listIndex: number) => stops.indexOf(getItem(openStops, listIndex));
+    if (from === to || planner.tryMoveStop(getRouteIndex(from), getRouteIndex(to))) return;
     // The list leaves a row where it was dropped until `data` changes, so a refused move needs a remount.
     setMount({key: mount.key + 1, contentOffset: {x: 0, y: scrollOffsetRef.current}});
   }
@@ -32,7 +36,7 @@ export function StopList({planner, onSelectStop}: StopListProps) {
     <DraggableFlatList
       key={mount.key}
       contentOffset={mount.contentOffset}
-      data={planner.preview.stops}
+      data={openStops}
       keyExtractor={stop => stop.id}
       ListHeaderComponent={<PlannerHeader planner={planner} />}
       renderItem={({item, drag, isActive}) => (

@@ -14,3 +14,13 @@ it('starts a new day at midnight in the zone of the start', () => {
 
   expect(createRouteListItems(routes).map(item => item.isFirstOfDay)).toEqual([true, false, true]);
 });
+
+it("lists a day's active routes first and its closed routes last", () => {
+  const routes = ['completed', 'assigned', 'active'].map(status => buildRoute({status}));
+
+  expect(createRouteListItems(routes).map(({route}) => route.status)).toEqual([
+    'active',
+    'assigned',
+    'completed',
+  ]);
+});

@@ -1,5 +1,7 @@
-import {isRouteLive, type Route} from '@domain/route';
+import {isRouteLive, type Route, type RouteStatus} from '@domain/route';
 import {getLocalDayIndex} from '@domain/timeZone';
+
+const STATUS_ORDER: RouteStatus[] = ['active', 'draft', 'assigned', 'completed', 'cancelled'];
 
 interface RouteListItem {
   route: Route;
@@ -11,8 +13,8 @@ export function getStartDayIndex({startAt, start}: Route): number {
 }
 
 /**
- * Groups `routes` by day and keeps their order within a day. The days with a live route come first, earliest
- * first; the other days follow, latest first.
+ * Groups `routes` by day. The days with a live route come first, earliest first; the other days follow, latest
+ * first. Within a day, routes are sorted by `STATUS_ORDER` and otherwise keep their order.
  */
 export function createRouteListItems(routes: readonly Route[]): RouteListItem[] {
   const routesByDay = new Map<number, Route[]>();
@@ -25,6 +27,8 @@ export function createRouteListItems(routes: readonly Route[]): RouteListItem[] 
   const liveDays = days.filter(dayRoutes => dayRoutes.some(isRouteLive));
   const closedDays = days.filter(dayRoutes => !dayRoutes.some(isRouteLive)).reverse();
   return [...liveDays, ...closedDays].flatMap(dayRoutes =>
-    dayRoutes.map((route, index) => ({route, isFirstOfDay: index === 0})),
+    dayRoutes
+      .sort((first, second) => STATUS_ORDER.indexOf(first.status) - STATUS_ORDER.indexOf(second.status))
+      .map((route, index) => ({route, isFirstOfDay: index === 0})),
   );
 }

@@ -7,6 +7,7 @@ import {useDriverName} from '@/entities/route/model/useDriverName';
 import {useRoutePeriodText} from '@/entities/route/model/useRoutePeriods';
 import {useRouteVehicle} from '@/entities/route/model/useRoutes';
 import {DriverAvatar} from '@/entities/route/ui/DriverAvatar';
+import {RouteProgress} from '@/entities/route/ui/RouteProgress';
 import {StopProgress} from '@/entities/stop/ui/StopRow';
 import {VEHICLE_ICONS} from '@/entities/vehicle/ui/vehicleIcons';
 import {joinParts} from '@/shared/i18n/joinParts';
@@ -17,7 +18,6 @@ import {Column, Row} from '@/shared/ui/Layout';
 import {ListRow} from '@/shared/ui/ListRow';
 import {Text} from '@/shared/ui/Text';
 import {RouteAlertChips} from './RouteAlertChips';
-import {RouteProgress} from './RouteProgress';
 import {RouteStatusChip} from './RouteStatusChip';
 
 /** Returns the customers, or the names of the stops of a route without orders. */

@@ -1,13 +1,13 @@
 import {StyleSheet} from 'react-native';
 import {PlanFigures} from '@/entities/route/ui/PlanFigures';
 import {RouteMap} from '@/entities/route/ui/RouteMap';
+import {RouteProgress} from '@/entities/route/ui/RouteProgress';
 import {Card} from '@/shared/ui/Card';
 import {Column, Row} from '@/shared/ui/Layout';
 import {Text} from '@/shared/ui/Text';
 import {useRouteDayText} from '../model/useRouteDayText';
 import type {RouteDetail} from '../model/useRouteDetail';
 import {RouteAlertChips} from './RouteAlertChips';
-import {RouteProgress} from './RouteProgress';
 import {RouteStatusChip} from './RouteStatusChip';
 
 export function RouteOverviewCard({detail}: {detail: RouteDetail}) {

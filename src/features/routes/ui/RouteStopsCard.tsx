@@ -1,6 +1,7 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
 import {Fragment} from 'react';
 import {useTranslation} from 'react-i18next';
+import {findReturnStop} from '@domain/optimization';
 import {shortenAddress} from '@/entities/place/model/addressText';
 import {BreakRows} from '@/entities/route/ui/BreakRows';
 import {IconMarker} from '@/entities/route/ui/IconMarker';
@@ -12,13 +13,16 @@ import {Text} from '@/shared/ui/Text';
 import type {RouteDetail} from '../model/useRouteDetail';
 
 export function RouteStopsCard({
-  detail: {route, stops, isLive, isPlanStale, openStop},
+  detail: {route, now, stops, isLive, isPlanStale, openStop},
 }: {
   detail: RouteDetail;
 }) {
   const {t} = useTranslation();
-  const {formatStopTime} = useStopText();
+  // The screen names the day of the route, so its times need no date until the route is under way.
+  const referenceDate = route.status === 'active' ? now : new Date(route.startAt);
+  const {formatStopTime} = useStopText(referenceDate);
   const {start, plan} = route;
+  const returnStop = findReturnStop({start, stops});
 
   return (
     <SectionCard title={t('routeFigures.stopCount', {count: stops.length})}>
@@ -34,7 +38,8 @@ export function RouteStopsCard({
         <Fragment key={stop.id}>
           {plan && isLive && !isPlanStale && <BreakRows plan={plan} stop={stop} />}
           <StopRow
-            stop={stop}
+            stop={stop === returnStop ? {...stop, name: t('planner.options.returnToStart')} : stop}
+            referenceDate={referenceDate}
             stopNumber={index + 1}
             onPress={stop.orderId ? () => openStop(stop) : undefined}
           />
