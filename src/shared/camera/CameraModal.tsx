@@ -6,6 +6,7 @@ import type {PropsWithChildren, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useIsShortWindow} from '@/shared/lib/useIsShortWindow';
 import {createThemedStyles, DarkThemeProvider} from '@/shared/theme/theme';
 import {Button} from '@/shared/ui/Button';
 import {EmptyState} from '@/shared/ui/EmptyState';
@@ -35,15 +36,16 @@ function CameraProblem({
   children,
 }: PropsWithChildren<{camera: CameraState; message: string}>) {
   const {t} = useTranslation();
+  const content = {icon: CameraOff, message, isCompact: useIsShortWindow()};
   if (camera.isDenied) {
     return (
-      <PermissionDeniedState icon={CameraOff} title={t('camera.denied')} message={message}>
+      <PermissionDeniedState {...content} title={t('camera.denied')}>
         {children}
       </PermissionDeniedState>
     );
   }
   return (
-    <EmptyState isWarning icon={CameraOff} title={t('camera.failed')} message={message}>
+    <EmptyState isWarning {...content} title={t('camera.failed')}>
       <Button icon={RotateCw} label={t('common.retry')} onPress={camera.retry} />
       {children}
     </EmptyState>
@@ -102,7 +104,7 @@ export function CameraModal({
 
 const useStyles = createThemedStyles(colors => ({
   screen: {flex: 1, backgroundColor: colors.backdrop},
-  titleRow: {minHeight: 60, paddingLeft: 6, paddingRight: 12},
+  titleRow: {minHeight: 60, paddingLeft: 6, paddingRight: 12, paddingVertical: 8},
   title: {flex: 1},
   preview: {flex: 1, overflow: 'hidden'},
   problem: {flexGrow: 1, paddingHorizontal: 16, paddingBottom: 40},

@@ -20,6 +20,8 @@ export const LIGHT_PALETTE = {
   cardBackground: '#FFFFFF',
   chipBackground: '#E8EDF4',
   border: '#DCE3EC',
+  /** The edge of a sheet or a control over a map. On a dark map, a shadow alone is invisible. */
+  floatingBorder: '#DCE3EC',
   inputBorder: '#8593A8',
   textPrimary: '#14213A',
   textSecondary: '#586780',
@@ -46,6 +48,7 @@ export const DARK_PALETTE: Palette = {
   cardBackground: '#151E2C',
   chipBackground: '#202B3D',
   border: '#273449',
+  floatingBorder: '#3D4E69',
   inputBorder: '#6B7C96',
   textPrimary: '#F1F5FA',
   textSecondary: '#9BAAC0',

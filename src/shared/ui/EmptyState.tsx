@@ -5,19 +5,21 @@ import {Illustration} from './Illustration';
 import {Column} from './Layout';
 import {Text} from './Text';
 
-interface EmptyStateProps {
+export interface EmptyStateProps {
   icon: LucideIcon;
   title: string;
   message: string;
   isWarning?: boolean;
+  /** Omits the illustration. */
+  isCompact?: boolean;
   /** The buttons for the next action. */
   children?: ReactNode;
 }
 
-export function EmptyState({icon, title, message, isWarning, children}: EmptyStateProps) {
+export function EmptyState({icon, title, message, isWarning, isCompact, children}: EmptyStateProps) {
   return (
     <Column gap={20} align="center" justify="center" style={styles.container}>
-      <Illustration icon={icon} isWarning={isWarning} />
+      {!isCompact && <Illustration icon={icon} isWarning={isWarning} />}
       <Column gap={8} style={styles.fullWidth}>
         <Text role="heading" variant="title" align="center">
           {title}

@@ -44,7 +44,7 @@ const useStyles = createThemedStyles(colors => ({
   floating: {
     backgroundColor: colors.cardBackground,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: colors.floatingBorder,
     boxShadow: FLOATING_SHADOW,
   },
   primary: {backgroundColor: colors.brand},

@@ -14,6 +14,11 @@ export function SheetHandle() {
 
 const useStyles = createThemedStyles(colors => ({
   background: {
+    // The side borders lie outside the screen.
+    marginHorizontal: -1,
+    borderWidth: 1,
+    borderBottomWidth: 0,
+    borderColor: colors.floatingBorder,
     borderTopLeftRadius: RADII.sheet,
     borderTopRightRadius: RADII.sheet,
     backgroundColor: colors.cardBackground,
@@ -26,6 +31,6 @@ const useStyles = createThemedStyles(colors => ({
     height: 5,
     marginVertical: 8,
     borderRadius: RADII.pill,
-    backgroundColor: colors.border,
+    backgroundColor: colors.floatingBorder,
   },
 }));

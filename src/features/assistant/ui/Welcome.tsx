@@ -24,7 +24,8 @@ interface WelcomeProps {
 
 export function Welcome({topics, onAsk}: WelcomeProps) {
   const {t} = useTranslation();
-  const hasIllustration = useWindowDimensions().height >= MIN_ILLUSTRATED_WINDOW_HEIGHT || !onAsk;
+  const {height, fontScale} = useWindowDimensions();
+  const hasIllustration = height / fontScale >= MIN_ILLUSTRATED_WINDOW_HEIGHT || !onAsk;
   const suggestedTopics = topics.filter(topic => SUGGESTED_TOPIC_IDS.includes(topic.id));
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>

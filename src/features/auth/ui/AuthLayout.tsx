@@ -1,14 +1,22 @@
 import type {PropsWithChildren} from 'react';
 import {useTranslation} from 'react-i18next';
-import {KeyboardAvoidingView, ScrollView, StatusBar, useWindowDimensions, View} from 'react-native';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  StatusBar,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Svg, {Path} from 'react-native-svg';
 import {createThemedStyles, useTheme} from '@/shared/theme/theme';
 import {RADII} from '@/shared/theme/tokens';
 import {Logo} from '@/shared/ui/Logo';
+import {SheetBackground} from '@/shared/ui/SheetParts';
 import {Text} from '@/shared/ui/Text';
 
-const ROAD_PATH = 'M130 70H68C36 70 24 88 24 120v16c0 32 16 44 40 46s40 12 40 46V1000';
+const ROAD_PATH = 'M130 26H68C36 26 24 44 24 76v16c0 32 16 44 40 46s40 12 40 46V1000';
 // Below this window height, the full brand would push the last buttons off the screen.
 const MIN_FULL_BRAND_HEIGHT = 760;
 
@@ -21,10 +29,10 @@ export function AuthLayout({children}: PropsWithChildren) {
   const isCompact = useWindowDimensions().height < MIN_FULL_BRAND_HEIGHT;
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <KeyboardAvoidingView behavior="padding" style={[styles.screen, {paddingTop: insets.top}]}>
       <StatusBar barStyle="light-content" />
       <ScrollView bounces={false} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-        <View style={[styles.brand, {paddingTop: insets.top + 24}]}>
+        <View style={styles.brand}>
           <View aria-hidden style={styles.road}>
             <Svg width={128} height={1000}>
               <Path d={ROAD_PATH} fill="none" stroke={colors.onBrand} strokeOpacity={0.08} strokeWidth={44} />
@@ -53,7 +61,10 @@ export function AuthLayout({children}: PropsWithChildren) {
             </Text>
           )}
         </View>
-        <View style={[styles.sheet, {paddingBottom: insets.bottom + 4}]}>{children}</View>
+        <View style={[styles.sheet, {paddingBottom: insets.bottom + 4}]}>
+          <SheetBackground style={StyleSheet.absoluteFill} />
+          {children}
+        </View>
       </ScrollView>
     </KeyboardAvoidingView>
   );
@@ -67,6 +78,7 @@ const useStyles = createThemedStyles(colors => ({
     justifyContent: 'center',
     overflow: 'hidden',
     marginBottom: -RADII.sheet,
+    paddingTop: 24,
     paddingLeft: 24,
     paddingRight: 104,
     paddingBottom: 24 + RADII.sheet,
@@ -74,11 +86,5 @@ const useStyles = createThemedStyles(colors => ({
   road: {position: 'absolute', top: 0, right: 0},
   identity: {gap: 16},
   compactIdentity: {flexDirection: 'row', alignItems: 'center'},
-  sheet: {
-    gap: 12,
-    padding: 24,
-    borderTopLeftRadius: RADII.sheet,
-    borderTopRightRadius: RADII.sheet,
-    backgroundColor: colors.cardBackground,
-  },
+  sheet: {gap: 12, padding: 24},
 }));

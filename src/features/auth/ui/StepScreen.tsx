@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {EmailCodePurpose} from '@domain/emailCode';
 import {FormScreen, type FormScreenProps} from '@/shared/forms/FormScreen';
+import {useIsShortWindow} from '@/shared/lib/useIsShortWindow';
 import {createThemedStyles} from '@/shared/theme/theme';
 import {RADII} from '@/shared/theme/tokens';
 import {Card} from '@/shared/ui/Card';
@@ -32,6 +33,8 @@ export function StepScreen({
 }: StepScreenProps) {
   const {t} = useTranslation();
   const styles = useStyles();
+  // The first field must stay above the keyboard.
+  const isCompact = useIsShortWindow();
   const progress = (
     <Row aria-hidden>
       {STEP_NUMBERS.map(number => (
@@ -44,15 +47,17 @@ export function StepScreen({
     <FormScreen {...formProps} title={t(`auth.titles.${purpose}`)} headerContent={progress}>
       <Card>
         <Row gap={12}>
-          <IconTile icon={icon} />
+          {!isCompact && <IconTile icon={icon} />}
           <Column grow>
             <Text variant="label">{t('auth.step', {number: stepNumber, total: STEP_NUMBERS.length})}</Text>
-            <Text role="heading" variant="title">
+            <Text role="heading" variant={isCompact ? 'heading' : 'title'}>
               {heading}
             </Text>
           </Column>
         </Row>
-        <Text color="textSecondary">{message}</Text>
+        <Text variant={isCompact ? 'secondary' : 'body'} color="textSecondary">
+          {message}
+        </Text>
         {children}
       </Card>
     </FormScreen>

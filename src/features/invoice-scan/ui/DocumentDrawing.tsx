@@ -1,14 +1,16 @@
 import {View} from 'react-native';
 import Svg, {Circle, G, Path, Rect} from 'react-native-svg';
+import {useIsShortWindow} from '@/shared/lib/useIsShortWindow';
 import {useTheme} from '@/shared/theme/theme';
 
 /** A page in a viewfinder, and the order card that results from it. */
 export function DocumentDrawing() {
   const {colors} = useTheme();
+  const scale = useIsShortWindow() ? 0.7 : 1;
   const card = {fill: colors.cardBackground, stroke: colors.border, strokeWidth: 1.5};
   return (
     <View aria-hidden>
-      <Svg width={240} height={160} viewBox="0 0 240 160" fill="none">
+      <Svg width={240 * scale} height={160 * scale} viewBox="0 0 240 160" fill="none">
         <Circle cx={116} cy={80} r={80} fill={colors.brandBackground} />
         <G strokeLinecap="round" strokeWidth={4}>
           <Rect {...card} x={44} y={18} width={92} height={124} rx={8} />
