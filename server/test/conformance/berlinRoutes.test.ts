@@ -71,3 +71,12 @@ it.each([
 
   expect(legs).toHaveLength(coordinates.length - 1);
 });
+
+it('bypasses a restriction in mid-leg on local roads', async () => {
+  const stops = [
+    {lat: 52.46793, lon: 13.70408},
+    {lat: 52.51024, lon: 13.5955},
+  ];
+
+  expect((await getRoute(stops)).distanceKm).toBeLessThan(30);
+});

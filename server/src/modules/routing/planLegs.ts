@@ -13,12 +13,20 @@ export interface PlanOptions {
   preferences?: readonly LegPreferences[];
   /** Replaces the search for the first leg. */
   firstLeg?: RouteLeg;
+  /** Defaults to the scope for the number of stops. */
+  scope?: LegQuery['scope'];
 }
 
 export type PlanResult = {legs: RouteLeg[]} | {unreachableStopIndex: number};
 
 // Without this, a second order at the same gate could send the vehicle around the block.
 const SAME_LOCATION_DISTANCE_M = 15;
+const MAX_MEDIUM_SCOPE_STOP_COUNT = 50;
+
+/** A narrow search saves a third of the time, and is over 10 % slower to drive on about one long leg in 200. */
+export function selectSearchScope({stops}: Itinerary): LegQuery['scope'] {
+  return stops.length > MAX_MEDIUM_SCOPE_STOP_COUNT ? 'narrow' : 'medium';
+}
 
 export function createEndpoint({lat, lon, headingDeg}: RequestStop): Endpoint {
   return {lat, lon, headingDeg, snapMode: 'nearest', radiusM: 0};
@@ -30,7 +38,15 @@ export function createLegQuery(
   clock: LegClock,
   preferences = NO_PREFERENCES,
 ): LegQuery {
-  return {origin, destination, clock, ...preferences, excludedLocations: [], isTimeDependent: false};
+  return {
+    origin,
+    destination,
+    clock,
+    ...preferences,
+    excludedLocations: [],
+    isTimeDependent: false,
+    scope: 'medium',
+  };
 }
 
 function getEndOfLeg({edges}: RouteLeg): Endpoint {
@@ -69,16 +85,17 @@ export async function planLegs(
 ): Promise<PlanResult> {
   const {stops} = itinerary;
   const endpoints = stops.map(createEndpoint);
+  const scope = options.scope ?? selectSearchScope(itinerary);
   const legs = options.firstLeg ? [options.firstLeg] : [];
 
   while (legs.length < stops.length - 1) {
     const stopIndex = legs.length + 1;
     const clock = createLegClock(itinerary, legs.map(getLegDurationS));
     const findLegFrom = (origin: Endpoint) =>
-      findOpenLeg(
-        context,
-        createLegQuery(origin, getItem(endpoints, stopIndex), clock, options.preferences?.[legs.length]),
-      );
+      findOpenLeg(context, {
+        ...createLegQuery(origin, getItem(endpoints, stopIndex), clock, options.preferences?.[legs.length]),
+        scope,
+      });
 
     const drivenLegIndex = legs.findLastIndex(leg => leg.edges.length > 0);
     const drivenLeg = legs[drivenLegIndex];

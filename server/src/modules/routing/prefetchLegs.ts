@@ -1,6 +1,6 @@
 import type {LegPreferences} from './leg/legRequest';
 import type {Itinerary} from './leg/timeline';
-import {planLegs} from './planLegs';
+import {planLegs, selectSearchScope} from './planLegs';
 import type {RoutingContext} from './routingContext';
 
 export const MAX_SEQUENTIAL_STOP_COUNT = 25;
@@ -20,7 +20,7 @@ export async function prefetchLegs(
     planLegs(
       context,
       {...itinerary, stops: stops.slice(startIndex, startIndex + legCount + 1)},
-      {preferences: preferences.slice(startIndex)},
+      {preferences: preferences.slice(startIndex), scope: selectSearchScope(itinerary)},
     );
   await Promise.all(
     Array.from({length: PARALLEL_SECTION_COUNT}, (_value, index) => planSection(index * legCount)),

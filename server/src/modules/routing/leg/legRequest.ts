@@ -29,6 +29,9 @@ export interface LegPreferences {
   costFactors: {shape: string; factor: number}[];
 }
 
+/** How far from the ends of a leg the search considers roads below the tertiary class. */
+export const LOCAL_ROAD_RANGES_M = {narrow: 3000, medium: 5000, wide: 20_000};
+
 export interface LegQuery extends LegPreferences {
   origin: Endpoint;
   destination: Endpoint;
@@ -36,6 +39,8 @@ export interface LegQuery extends LegPreferences {
   excludedLocations: object[];
   /** Without a time, the engine ignores time bans and its result can be reused at any hour. */
   isTimeDependent: boolean;
+  /** A wide search takes twice as long as a medium one, and eight times as long when it finds nothing. */
+  scope: keyof typeof LOCAL_ROAD_RANGES_M;
 }
 
 export const NO_PREFERENCES: LegPreferences = {costingOptions: {}, costFactors: []};
@@ -79,11 +84,22 @@ export function createExcludedLocations({line}: RoadPath, edges: readonly PathEd
   }));
 }
 
+/** The keys are Valhalla's road levels. All values but the range of local roads are its defaults. */
+function createHierarchyLimits({scope}: LegQuery) {
+  return {
+    1: {max_up_transitions: 400, expand_within_distance: 20_000},
+    2: {max_up_transitions: 100, expand_within_distance: LOCAL_ROAD_RANGES_M[scope]},
+  };
+}
+
 export function createLegRequest({vehicle, hazmat}: RoutingProfile, query: LegQuery): SearchRequest {
   const bucketTimeMs = (Math.floor(query.clock.departureTimeMs / TIME_BUCKET_MS) + 0.5) * TIME_BUCKET_MS;
   return {
     locations: [createLocation(query.origin), createLocation(query.destination)],
-    ...createCosting(vehicle, hazmat, query.costingOptions),
+    ...createCosting(vehicle, hazmat, {
+      ...query.costingOptions,
+      hierarchy_limits: createHierarchyLimits(query),
+    }),
     ...(query.costFactors.length > 0 && {linear_cost_factors: query.costFactors}),
     ...(query.excludedLocations.length > 0 && {exclude_locations: query.excludedLocations}),
     ...(query.isTimeDependent && {
