@@ -28,16 +28,12 @@ export interface TravelMatrix {
 type Cell = {time: number; distance: number} | {time: null; distance: null};
 
 /** Returns one row of cells per source. */
-export type CellRequester = (sources: object[], targets: object[]) => Promise<Cell[][]>;
+type CellRequester = (sources: object[], targets: object[]) => Promise<Cell[][]>;
 
 const WIDE_RADIUS_M = 500;
 const UNCONNECTED_REGIONS_CODE = 170;
 
-export function createCellRequester(
-  routingEngine: RoutingEngine,
-  region: Region,
-  costing: object,
-): CellRequester {
+function createCellRequester(routingEngine: RoutingEngine, region: Region, costing: object): CellRequester {
   return async (sources, targets) => {
     try {
       // With date_time, Valhalla searches the whole road network once per source, which is far slower.

@@ -23,7 +23,7 @@ export type PlanResult = {legs: RouteLeg[]} | {unreachableStopIndex: number};
 const SAME_LOCATION_DISTANCE_M = 15;
 const MAX_MEDIUM_SCOPE_STOP_COUNT = 50;
 
-/** A narrow search saves a third of the time, and is over 10 % slower to drive on about one long leg in 200. */
+/** A narrow search takes half the time, and occasionally misses the fastest road of a long leg. */
 export function selectSearchScope({stops}: Itinerary): LegQuery['scope'] {
   return stops.length > MAX_MEDIUM_SCOPE_STOP_COUNT ? 'narrow' : 'medium';
 }

@@ -1,4 +1,3 @@
-import type {LegPreferences} from './leg/legRequest';
 import type {Itinerary} from './leg/timeline';
 import {planLegs, selectSearchScope} from './planLegs';
 import type {RoutingContext} from './routingContext';
@@ -7,11 +6,7 @@ export const MAX_SEQUENTIAL_STOP_COUNT = 25;
 const PARALLEL_SECTION_COUNT = 4;
 
 /** Legs depend on each other, so planning is sequential. Planning sections in parallel first fills the cache. */
-export async function prefetchLegs(
-  context: RoutingContext,
-  itinerary: Itinerary,
-  preferences: readonly LegPreferences[] = [],
-): Promise<void> {
+export async function prefetchLegs(context: RoutingContext, itinerary: Itinerary): Promise<void> {
   const {stops} = itinerary;
   if (stops.length <= MAX_SEQUENTIAL_STOP_COUNT) return;
 
@@ -20,7 +15,7 @@ export async function prefetchLegs(
     planLegs(
       context,
       {...itinerary, stops: stops.slice(startIndex, startIndex + legCount + 1)},
-      {preferences: preferences.slice(startIndex), scope: selectSearchScope(itinerary)},
+      {scope: selectSearchScope(itinerary)},
     );
   await Promise.all(
     Array.from({length: PARALLEL_SECTION_COUNT}, (_value, index) => planSection(index * legCount)),

@@ -1,3 +1,4 @@
+import {getItem} from '@domain/arrays';
 import {encodePolyline} from '@domain/polyline';
 import {calculateTolls} from '../../tolls/calculateTolls';
 import {createDirections} from '../directions/createDirections';
@@ -5,7 +6,6 @@ import {NO_PREFERENCES, type LegPreferences} from '../leg/legRequest';
 import {getRoadSegments, type RouteLeg} from '../leg/routeLeg';
 import type {Itinerary} from '../leg/timeline';
 import {planLegs} from '../planLegs';
-import {prefetchLegs} from '../prefetchLegs';
 import type {RoutingContext} from '../routingContext';
 import type {Candidate} from './candidate';
 
@@ -19,6 +19,8 @@ const TOLL_ROUNDS = [
 ];
 // Every round searches every leg with a toll, so a route with more stops gets only the first two rounds.
 const MAX_STOP_COUNT_FOR_ALL_ROUNDS = 30;
+// Bounds the time of a request. The other legs keep their fastest road.
+const MAX_VARIED_LEG_COUNT = 30;
 // calculateTolls does not report a toll road that begins at offset 0.
 const LEG_OFFSET_M = 1;
 const OFFSET_TOLERANCE_M = 0.001;
@@ -35,14 +37,25 @@ function findTolledShapes({dependencies, vehicle}: RoutingContext, leg: RouteLeg
     );
 }
 
+/** Retains the preferences of the longest legs that have any. */
+function limitVariedLegs(preferences: LegPreferences[], {legs}: Candidate): LegPreferences[] {
+  const variedLegs = legs
+    .filter((_leg, legIndex) => preferences[legIndex] !== NO_PREFERENCES)
+    .sort((left, right) => right.line.lengthM - left.line.lengthM)
+    .slice(0, MAX_VARIED_LEG_COUNT);
+  return legs.map((leg, legIndex) =>
+    variedLegs.includes(leg) ? getItem(preferences, legIndex) : NO_PREFERENCES,
+  );
+}
+
 /** Returns candidates that may cost less than `fastest`. Each round penalizes the toll roads met so far. */
 export async function findAlternatives(
   context: RoutingContext,
   itinerary: Itinerary,
   fastest: Candidate,
 ): Promise<Candidate[]> {
-  async function planCandidate(preferences: LegPreferences[]): Promise<Candidate | null> {
-    await prefetchLegs(context, itinerary, preferences);
+  async function planCandidate(allPreferences: LegPreferences[]): Promise<Candidate | null> {
+    const preferences = limitVariedLegs(allPreferences, fastest);
     const result = await planLegs(context, itinerary, {preferences});
     if (!('legs' in result)) return null;
     return {

@@ -17,7 +17,6 @@ const MIN_TIME_SAVED_RATIO = 0.05;
 const MIN_COST_SAVED_EUR = 2;
 
 function connectsSameStops(points: LatLon[], {stops}: Itinerary, newLeg: RouteLeg): boolean {
-  if (points.length < 2) return false;
   const destination = getItem(stops, 1);
   const shortfallM = getDistanceM(getLastItem(newLeg.line.points), destination);
   return (
@@ -27,9 +26,7 @@ function connectsSameStops(points: LatLon[], {stops}: Itinerary, newLeg: RouteLe
 }
 
 function followsSameRoad(points: LatLon[], {line}: RouteLeg): boolean {
-  return (
-    points.length > 2 && encodePolyline(points.slice(1, -1)) === encodePolyline(line.points.slice(1, -1))
-  );
+  return encodePolyline(points.slice(1, -1)) === encodePolyline(line.points.slice(1, -1));
 }
 
 function isDrivable(leg: RouteLeg, newLeg: RouteLeg): boolean {
@@ -52,7 +49,8 @@ export async function planWithCurrentLeg(
   const points = decodePolyline(polyline).filter(
     (point, index, allPoints) => index === 0 || getDistanceM(point, getItem(allPoints, index - 1)) > 0,
   );
-  if (!connectsSameStops(points, itinerary, newLeg)) return null;
+  // Valhalla cannot trace the single segment that remains just before the stop.
+  if (points.length <= 2 || !connectsSameStops(points, itinerary, newLeg)) return null;
   if (followsSameRoad(points, newLeg)) return best.directions;
 
   const request = {

@@ -30,7 +30,7 @@ export interface LegPreferences {
 }
 
 /** How far from the ends of a leg the search considers roads below the tertiary class. */
-export const LOCAL_ROAD_RANGES_M = {narrow: 3000, medium: 5000, wide: 20_000};
+export const LOCAL_ROAD_RANGES_M = {narrow: 2000, medium: 5000, wide: 20_000};
 
 export interface LegQuery extends LegPreferences {
   origin: Endpoint;
