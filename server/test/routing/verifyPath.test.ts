@@ -24,3 +24,20 @@ it('rejects a path that ends 1 m inside a low passage', () => {
 it('rejects a path through a low passage of 10 cm', () => {
   expect(countProhibitedEdges([STREET, buildLowPassage(0.1), STREET])).toBe(1);
 });
+
+it.each([
+  ['service_other', 30, 0],
+  ['service_other', 300, 1],
+  ['residential', 30, 1],
+])(
+  'counts an access-only road before a final %s road of %d m as %d transit runs',
+  (roadClass, lengthM, expectedCount) => {
+    const accessOnlyRoad = {
+      ...STREET,
+      restrictions: [{kind: 'access', isDestinationExempt: true, period: null}],
+    };
+    const edges = [STREET, accessOnlyRoad, {...STREET, roadClass, lengthM}];
+
+    expect(verifyPath({edges}, {vehicle: TRUCK, hazmat: NO_HAZMAT}).transitRuns).toHaveLength(expectedCount);
+  },
+);
