@@ -29,6 +29,14 @@ describe('topic', () => {
     expect(interpretQuestion('how many fire extinguisers', 'en').topicId).toBe('adrEquipment');
   });
 
+  it('follows a synonym that no article contains', () => {
+    expect(interpretQuestion('The digitach is knackered', 'en').topicId).toBe('tachographFault');
+  });
+
+  it('ignores a term inside another known word', () => {
+    expect(interpretQuestion('Something is flashing', 'en').topicId).toBe('warningLights');
+  });
+
   it('is among the candidates for any text', () => {
     fc.assert(
       fc.property(fc.string({unit: 'grapheme'}), text => {
@@ -66,6 +74,8 @@ describe('driving time', () => {
     'I have driven 3.40 h',
     'I have driven 3 h 75',
     'I have driven 50 hours',
+    'I drove 20 minutes too long',
+    'I drove 20 minutes extra in a traffic jam, what goes on the printout?',
     'I have driven 2 hours and the oil light is on',
     'I have been driving all morning, how long is the 45 minute break?',
     'I drove to the ramp, can I drive for 2 hours more?',

@@ -16,9 +16,9 @@ const mapValues = (object, convert) =>
   Object.fromEntries(Object.entries(object).map(([key, value]) => [key, convert(value, key)]));
 const listMatches = (text, pattern) => [...new Set(text.match(pattern))].sort();
 
-/** A language may have any number of example questions. */
+/** A language may have any number of example questions and synonyms. */
 function getStructure(value, key) {
-  if (key === 'questions') return [...new Set(value.map(question => typeof question))];
+  if (key === 'questions' || key === 'synonyms') return [...new Set(value.map(entry => typeof entry))];
   return typeof value === 'object' ? mapValues(value, getStructure) : typeof value;
 }
 

@@ -6,7 +6,7 @@ import {readLanguageFile} from './languageFile';
 import {createLanguageScorer, splitLetterRuns} from './languageProfile';
 import {rankTopics, type RankedTopic} from './rankTopics';
 import {createTopicIndex} from './topicIndex';
-import {TOPICS, type TopicId} from './topics';
+import type {TopicId} from './topics';
 
 export interface Interpretation {
   /** The language of the question, and of the answer. */
@@ -20,13 +20,21 @@ export interface Interpretation {
 }
 
 /** The best score, less `RUNNER_UP_PENALTY` times the second best, must reach this. */
-const MIN_CONFIDENCE = 0.28;
-const RUNNER_UP_PENALTY = 0.4;
+const MIN_CONFIDENCE = 0.31;
+const RUNNER_UP_PENALTY = 0.5;
 const MIN_SCORE_RATIO = 1.05;
 const MIN_CANDIDATE_SCORE = 0.2;
 const MAX_CANDIDATE_COUNT = 3;
 /** In words. Another language must lead the user's by more than this. */
 const USER_LOCALE_BONUS = 0.6;
+/** On any other topic, a driving time is only background, as in "I drove 20 minutes too long". */
+const CALCULATION_TOPIC_IDS: TopicId[] = [
+  'breaks',
+  'splitBreak',
+  'dailyDriving',
+  'weeklyDriving',
+  'dailyRest',
+];
 
 // A language is read and indexed on first use, so the number of languages does not delay the start.
 export const getLanguageFile = memoizeByKey(readLanguageFile);
@@ -56,15 +64,15 @@ function selectTopic(ranking: RankedTopic[]): TopicId | null {
 }
 
 /** Ignores digits, because a driving time such as 3.5 also resembles a weight. */
-function isAboutOtherCategory(question: string, locale: Locale): boolean {
+function isAboutOtherTopic(question: string, locale: Locale): boolean {
   const topicId = selectTopic(rankTopics(getTopicIndex(locale), question.replace(/\d/g, ' ')));
-  return topicId !== null && TOPICS[topicId].category !== 'drivingTime';
+  return topicId !== null && !CALCULATION_TOPIC_IDS.includes(topicId);
 }
 
 export function interpretQuestion(question: string, userLocale: Locale): Interpretation {
   const locale = detectLocale(question, userLocale);
   const drivenMin = getDrivenTimeParser(locale)(question);
-  if (drivenMin !== null && !isAboutOtherCategory(question, locale))
+  if (drivenMin !== null && !isAboutOtherTopic(question, locale))
     return {locale, drivenMin, topicId: 'breaks', candidateIds: ['breaks', 'dailyDriving']};
 
   const ranking = rankTopics(getTopicIndex(locale), question);

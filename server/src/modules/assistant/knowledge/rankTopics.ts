@@ -1,25 +1,20 @@
-import {sumBy} from '@domain/arrays';
-import {
-  FIELD_WEIGHTS,
-  getMatchStrength,
-  type IndexedTopic,
-  type QueryWord,
-  type TopicIndex,
-} from './topicIndex';
+import {getItem, sumBy} from '@domain/arrays';
+import {getMatchStrength, type IndexedTopic, type QueryWord, type TopicIndex} from './topicIndex';
 import {TOPICS, type TopicId} from './topics';
 
 export interface RankedTopic {
   topicId: TopicId;
-  /** From 0 to 1. Unlike a BM25 score it is comparable between questions, so a threshold can decline one. */
+  /** About 1 for a perfect match. Unlike a BM25 score it is comparable between questions, so a threshold can decline one. */
   score: number;
 }
 
-const SCORE_SHARES = {coverage: 0.55, example: 0.15, term: 0.3};
+const SCORE_SHARES = {coverage: 0.65, example: 0.17, term: 0.18};
 const MIN_TERM_SIMILARITY = 0.7;
 /** By the number of distinct words in the matched terms. More words score 1. */
 const TERM_SCORES = [0, 0.75, 0.9];
 const ISOLATED_WORD_FACTOR = 0.5;
 const OTHER_SCOPE_FACTOR = 0.85;
+const OWN_COUNTRY_FACTOR = 1.4;
 
 function getBestSimilarity(word: string, query: QueryWord[]): number {
   return Math.max(...query.map(({matches}) => matches.get(word) ?? 0));
@@ -45,12 +40,26 @@ function getTermScore({terms}: IndexedTopic, query: QueryWord[]): number {
 /** One everyday word among unrelated ones, as in "lose weight", is no evidence for a topic. */
 function isIsolatedMatch(topic: IndexedTopic, query: QueryWord[]): boolean {
   const relevantWords = query.filter(
-    ({matches, isContextWord}) => isContextWord || getMatchStrength(topic, matches) > FIELD_WEIGHTS.body,
+    ({matches, isContextWord}) => isContextWord || getMatchStrength(topic, matches) > 0,
   );
   return relevantWords.length < 2 && query.length >= 2;
 }
 
-function scoreTopic(index: TopicIndex, topic: IndexedTopic, query: QueryWord[]): number {
+/** Returns 0 for a topic that says nothing about a named country, whose rules may differ. */
+function getScopeFactor(topicId: TopicId, namedCountries: string[]): number {
+  const {countries, isNational} = TOPICS[topicId];
+  if (namedCountries.length === 0) return isNational ? OTHER_SCOPE_FACTOR : 1;
+  if (!countries) return OTHER_SCOPE_FACTOR;
+  if (!namedCountries.some(country => countries.includes(country))) return 0;
+  return isNational ? OWN_COUNTRY_FACTOR : 1;
+}
+
+function scoreWords(
+  index: TopicIndex,
+  topic: IndexedTopic,
+  query: QueryWord[],
+  isOwnCountry: boolean,
+): number {
   const coveredWeight = sumBy(query, ({matches, weight}) => weight * getMatchStrength(topic, matches));
   if (coveredWeight === 0) return 0;
 
@@ -63,24 +72,33 @@ function scoreTopic(index: TopicIndex, topic: IndexedTopic, query: QueryWord[]):
     SCORE_SHARES.coverage * coverage +
     SCORE_SHARES.example * exampleSimilarity +
     SCORE_SHARES.term * termScore;
-  return termScore === 0 && isIsolatedMatch(topic, query) ? score * ISOLATED_WORD_FACTOR : score;
-}
-
-/** Returns 0 for a topic that says nothing about a named country, whose rules may differ. */
-function getScopeFactor(topicId: TopicId, namedCountries: string[]): number {
-  const {countries, isNational} = TOPICS[topicId];
-  if (namedCountries.length === 0) return isNational ? OTHER_SCOPE_FACTOR : 1;
-  if (!countries) return OTHER_SCOPE_FACTOR;
-  return namedCountries.some(country => countries.includes(country)) ? 1 : 0;
+  return termScore === 0 && !isOwnCountry && isIsolatedMatch(topic, query)
+    ? score * ISOLATED_WORD_FACTOR
+    : score;
 }
 
 /** Scores every topic, best first. */
 export function rankTopics(index: TopicIndex, question: string): RankedTopic[] {
   const {words, countries} = index.parseQuery(question);
-  return index.topics
-    .map(topic => ({
-      topicId: topic.topicId,
-      score: scoreTopic(index, topic, words) * getScopeFactor(topic.topicId, countries),
+  const matches = index.topics
+    .map(topic => {
+      const scopeFactor = getScopeFactor(topic.topicId, countries);
+      return {
+        topicId: topic.topicId,
+        scopeFactor,
+        wordScore: scoreWords(index, topic, words, scopeFactor > 1),
+      };
+    })
+    .sort((first, second) => second.wordScore - first.wordScore);
+
+  // A question about bans in a country without an article is not answered with driving times instead.
+  const bestMatch = getItem(matches, 0);
+  const isEligible = (topicId: TopicId) =>
+    bestMatch.scopeFactor > 0 || TOPICS[topicId].category === TOPICS[bestMatch.topicId].category;
+  return matches
+    .map(({topicId, scopeFactor, wordScore}) => ({
+      topicId,
+      score: isEligible(topicId) ? wordScore * scopeFactor : 0,
     }))
     .sort((first, second) => second.score - first.score);
 }

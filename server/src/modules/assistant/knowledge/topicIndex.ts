@@ -6,7 +6,8 @@ import {createWordMatcher, type WordMatches} from './wordMatcher';
 
 export interface IndexedTopic {
   topicId: TopicId;
-  fieldWeightsByWord: Map<string, number>;
+  /** From 0 to 1. Each mention adds to it, so an incidental word of one example counts little. */
+  strengthsByWord: Map<string, number>;
   /** The words of the title and of each example question. */
   examples: string[][];
   terms: string[][];
@@ -24,9 +25,11 @@ export interface TopicIndex {
   getWordWeight(word: string): number;
 }
 
-export const FIELD_WEIGHTS = {body: 0.4, search: 1};
+const SENTENCE_MENTION_STRENGTH = 0.5;
+const LIST_MENTION_STRENGTH = 0.95;
+const MIN_KNOWN_WORD_FREQUENCY = 0.4;
 /** A word that no topic contains is evidence that the question is about something else. */
-const UNKNOWN_WORD_WEIGHT = 2;
+const UNKNOWN_WORD_WEIGHT = 3;
 const CONTEXT_WORD_WEIGHT = 0.7;
 const NUMBER_WEIGHT_FACTOR = 0.7;
 
@@ -41,24 +44,27 @@ function indexTopic(
   tokenize: (text: string) => string[],
 ): IndexedTopic {
   const {title, summary = '', points = [], questions, terms, keywords} = getTopicText(file, topicId);
-  const weighWords = (texts: string[], weight: number) =>
-    texts.flatMap(tokenize).map(word => [word, weight] as const);
+  const strengthsByWord = new Map<string, number>();
+  function addMentions(texts: string[], mentionStrength: number): void {
+    for (const word of texts.flatMap(tokenize)) {
+      const strength = strengthsByWord.get(word) ?? 0;
+      strengthsByWord.set(word, strength + (1 - strength) * mentionStrength);
+    }
+  }
+  addMentions([summary, ...points, ...questions], SENTENCE_MENTION_STRENGTH);
+  addMentions([title, terms, keywords], LIST_MENTION_STRENGTH);
   return {
     topicId,
-    // A later entry replaces an earlier one, so a word keeps its highest weight.
-    fieldWeightsByWord: new Map([
-      ...weighWords([summary, ...points], FIELD_WEIGHTS.body),
-      ...weighWords([title, ...questions, terms, keywords], FIELD_WEIGHTS.search),
-    ]),
+    strengthsByWord,
     examples: [title, ...questions].map(tokenize),
     terms: splitList(terms).map(tokenize),
   };
 }
 
-export function getMatchStrength({fieldWeightsByWord}: IndexedTopic, matches: WordMatches): number {
+export function getMatchStrength({strengthsByWord}: IndexedTopic, matches: WordMatches): number {
   let strength = 0;
   for (const [word, similarity] of matches)
-    strength = Math.max(strength, similarity * (fieldWeightsByWord.get(word) ?? 0));
+    strength = Math.max(strength, similarity * (strengthsByWord.get(word) ?? 0));
   return strength;
 }
 
@@ -75,7 +81,8 @@ export function createTopicIndex(file: LanguageFile): TopicIndex {
 
   const topics = TOPIC_IDS.map(topicId => indexTopic(file, topicId, tokenize));
   const findMatches = createWordMatcher(
-    new Set(topics.flatMap(topic => [...topic.fieldWeightsByWord.keys()])),
+    topics.flatMap(topic => [...topic.strengthsByWord.keys()]),
+    file.synonyms.map(tokenize),
   );
   const weightsByWord = new Map<string, number>();
 
@@ -85,7 +92,7 @@ export function createTopicIndex(file: LanguageFile): TopicIndex {
     if (contextWords.has(word)) return {matches, weight: CONTEXT_WORD_WEIGHT, isContextWord: true};
     const frequency = sumBy(topics, topic => getMatchStrength(topic, matches));
     const weight =
-      frequency > FIELD_WEIGHTS.body ? Math.log(topics.length / (1 + frequency)) : UNKNOWN_WORD_WEIGHT;
+      frequency > MIN_KNOWN_WORD_FREQUENCY ? Math.log(topics.length / (1 + frequency)) : UNKNOWN_WORD_WEIGHT;
     return {matches, weight: /\d/.test(word) ? weight * NUMBER_WEIGHT_FACTOR : weight, isContextWord: false};
   }
 
