@@ -35,15 +35,14 @@ export default async function runTask({imageBase64, languageDirectory}: OcrTask)
   // Tesseract starts in its own threads while this one prepares the page.
   readersPromise ??= Promise.all([createWordReader(languageDirectory), createWordReader(languageDirectory)]);
   const page = await preparePage(photo);
-  const barcodes = await decodeBarcodes(page);
   const readers = await readersPromise;
   const probe = await probePage(page, readers[0]);
   const rotationDeg = probe?.rotationDeg ?? 0;
-  const words = probe ? await readPage(await rotateImage(page, rotationDeg), probe.language, readers) : [];
-
-  const jpeg = await openPhoto(image, STORED_PHOTO_SIDE_PX)
-    .rotate(rotationDeg)
-    .jpeg({quality: 75})
-    .toBuffer();
+  const uprightPage = await rotateImage(page, rotationDeg);
+  const [words, jpeg, barcodes] = await Promise.all([
+    probe ? readPage(uprightPage, probe.language, readers) : [],
+    openPhoto(image, STORED_PHOTO_SIDE_PX).rotate(rotationDeg).jpeg({quality: 75}).toBuffer(),
+    decodeBarcodes(page),
+  ]);
   return {page: {words, barcodes}, jpegBase64: jpeg.toString('base64')};
 }

@@ -1,11 +1,7 @@
 import {getItem, sumBy} from '@domain/arrays';
 import {getPixel, resizeImage, type GrayImage} from './grayImage';
 import {removeDarkDetail} from './morphology';
-
-export interface Point {
-  x: number;
-  y: number;
-}
+import {getPoint, listRegions, type Point} from './regions';
 
 /** Clockwise from the top left. */
 export type PageCorners = [Point, Point, Point, Point];
@@ -19,10 +15,6 @@ const MAX_AREA_DEVIATION = 0.06;
 const MAX_CROPPED_BRIGHTNESS_RATIO = 0.65;
 const MAX_BORDER_PIXEL_COUNT = 20;
 
-function getPoint({width}: GrayImage, index: number): Point {
-  return {x: index % width, y: Math.floor(index / width)};
-}
-
 function getBorderDistance(image: GrayImage, index: number): number {
   const {x, y} = getPoint(image, index);
   return Math.min(x, y, image.width - 1 - x, image.height - 1 - y);
@@ -35,26 +27,6 @@ function isEdge(image: GrayImage, index: number): boolean {
     getPixel(image, index + image.width) - getPixel(image, index - image.width),
   );
   return gradient > MIN_EDGE_CONTRAST * (getPixel(image, index) + 10);
-}
-
-/** Returns the pixel indexes of each area that edges enclose. */
-function listRegions(image: GrayImage): number[][] {
-  const isExcluded = Array.from(image.data, (_value, index) => isEdge(image, index));
-  const regions: number[][] = [];
-  for (let seedIndex = 0; seedIndex < isExcluded.length; seedIndex++) {
-    if (isExcluded[seedIndex]) continue;
-    isExcluded[seedIndex] = true;
-    const region = [seedIndex];
-    for (const index of region) {
-      for (const neighborIndex of [index - 1, index + 1, index - image.width, index + image.width]) {
-        if (isExcluded[neighborIndex]) continue;
-        isExcluded[neighborIndex] = true;
-        region.push(neighborIndex);
-      }
-    }
-    regions.push(region);
-  }
-  return regions;
 }
 
 /** Unlike a box or a band on a scanned page, a sheet of paper is brighter than its surroundings. */
@@ -78,7 +50,9 @@ function getPolygonArea(corners: readonly Point[]): number {
 /** Returns null when the photo shows no outline of a page, as in a flatbed scan. */
 export async function findPageCorners(photo: GrayImage): Promise<PageCorners | null> {
   const thumbnail = removeDarkDetail(await resizeImage(photo, THUMBNAIL_SIZE_PX), PRINT_RADIUS_PX);
-  const pageRegion = listRegions(thumbnail).find(region => isPaper(thumbnail, region));
+  const pageRegion = listRegions(thumbnail, index => !isEdge(thumbnail, index)).find(region =>
+    isPaper(thumbnail, region),
+  );
   if (!pageRegion) return null;
 
   const points = pageRegion.map(index => getPoint(thumbnail, index));

@@ -2,7 +2,8 @@ import sharp, {type Sharp} from 'sharp';
 
 /** One byte per pixel, row by row; 0 is black. */
 export interface GrayImage {
-  data: Uint8Array;
+  /** Never another array type, which would halve the speed of the loops over pixels. */
+  data: Uint8ClampedArray;
   width: number;
   height: number;
 }
@@ -15,7 +16,7 @@ export function createPipeline({data, width, height}: GrayImage): Sharp {
 
 export async function readGrayImage(pipeline: Sharp): Promise<GrayImage> {
   const {data, info} = await pipeline.toColourspace('b-w').raw().toBuffer({resolveWithObject: true});
-  return {data, width: info.width, height: info.height};
+  return {data: new Uint8ClampedArray(data), width: info.width, height: info.height};
 }
 
 export function resizeImage(image: GrayImage, longSidePx: number): Promise<GrayImage> {
@@ -34,5 +35,5 @@ export function getPixel({data}: GrayImage, index: number): number {
 
 /** PGM is uncompressed, and both Tesseract and ZXing read it. */
 export function encodePgm({data, width, height}: GrayImage): Buffer {
-  return Buffer.concat([Buffer.from(`P5\n${width} ${height}\n${WHITE}\n`), data]);
+  return Buffer.concat([Buffer.from(`P5\n${width} ${height}\n${WHITE}\n`), new Uint8Array(data)]);
 }

@@ -1,5 +1,6 @@
-import type {PageCorners, Point} from './findPageCorners';
+import type {PageCorners} from './findPageCorners';
 import {getPixel, type GrayImage} from './grayImage';
+import type {Point} from './regions';
 
 function getDistance(from: Point, to: Point): number {
   return Math.hypot(to.x - from.x, to.y - from.y);
@@ -50,7 +51,7 @@ export function rectifyPage(photo: GrayImage, corners: PageCorners, longSidePx: 
   const height = Math.round(sourceHeight * scale);
 
   const projectPoint = createProjection(corners);
-  const data = new Uint8Array(width * height);
+  const data = new Uint8ClampedArray(width * height);
   for (let y = 0; y < height; y++)
     for (let x = 0; x < width; x++)
       data[y * width + x] = sampleBilinear(photo, projectPoint(x / width, y / height));

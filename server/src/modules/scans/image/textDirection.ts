@@ -1,6 +1,6 @@
 import {createIntegerRange, getItem} from '@domain/arrays';
-import type {Point} from './findPageCorners';
 import {getPixel, resizeImage, type GrayImage} from './grayImage';
+import type {Point} from './regions';
 
 const THUMBNAIL_SIZE_PX = 800;
 const MERGED_TEXT_SIZE_PX = 300;

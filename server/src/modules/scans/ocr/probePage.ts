@@ -4,7 +4,7 @@ import {countRowsForStrokes, countRowStrokes, cropRows} from '../image/rows';
 import {isTextVertical} from '../image/textDirection';
 import {detectLanguage, type Language} from '../vocabulary/vocabulary';
 import type {Word} from './recognizedPage';
-import type {ReadWords} from './wordReader';
+import {FASTEST_LANGUAGE, type ReadWords} from './wordReader';
 
 export interface PageProbe {
   /** The clockwise rotation that makes the page upright. */
@@ -15,7 +15,7 @@ export interface PageProbe {
 }
 
 /** One model for each script. */
-const PROBE_LANGUAGES: Language[] = ['eng', 'ukr'];
+const PROBE_LANGUAGES: Language[] = [FASTEST_LANGUAGE, 'ukr'];
 const PROBE_LONG_SIDE_PX = 2000;
 /** About 200 characters. */
 const PROBE_STROKE_COUNT = 5000;
@@ -52,7 +52,7 @@ export async function probePage(page: GrayImage, readWords: ReadWords): Promise<
     for (const probeLanguage of PROBE_LANGUAGES) {
       const words = await readWords(sample, [probeLanguage]);
       const language =
-        probeLanguage === 'eng' ? detectLanguage(words.map(word => word.text).join(' ')) : probeLanguage;
+        probeLanguage === 'ukr' ? 'ukr' : detectLanguage(words.map(word => word.text).join(' '));
       const probe = {rotationDeg, language, legibility: getLegibility(words)};
       if (probe.legibility >= SUFFICIENT_LEGIBILITY) return probe;
       probes.push(probe);

@@ -5,6 +5,11 @@ import type {Word} from './recognizedPage';
 
 export type ReadWords = (image: GrayImage, languages: readonly Language[]) => Promise<Word[]>;
 
+/** Of the models for the Latin script, the Dutch one has the smallest network. */
+export const FASTEST_LANGUAGE: Language = 'nld';
+/** The Italian model names a word list that its package lacks. */
+const CONFIG_FILE_TEXT = 'user_words_suffix \n';
+
 /** Tesseract's word boxes can extend into adjacent lines, so the metrics of the line limit them. */
 function listLineWords({words, baseline, rowAttributes}: Line): Word[] {
   const slope = (baseline.y1 - baseline.y0) / Math.max(1, baseline.x1 - baseline.x0);
@@ -17,7 +22,7 @@ function listLineWords({words, baseline, rowAttributes}: Line): Word[] {
 
 /** Starts one Tesseract instance. It reads one image at a time. */
 export async function createWordReader(languageDirectory: string): Promise<ReadWords> {
-  let loadedLanguages = 'eng';
+  let loadedLanguages: string = FASTEST_LANGUAGE;
   const worker = await createWorker(loadedLanguages, OEM.LSTM_ONLY, {
     // Without these two options, tesseract.js downloads the models and stores them in the working directory.
     langPath: languageDirectory,
@@ -27,7 +32,7 @@ export async function createWordReader(languageDirectory: string): Promise<ReadW
   return async (image, languages) => {
     if (languages.join('+') !== loadedLanguages) {
       loadedLanguages = languages.join('+');
-      await worker.reinitialize(loadedLanguages);
+      await worker.reinitialize(loadedLanguages, OEM.LSTM_ONLY, CONFIG_FILE_TEXT);
     }
     // Sparse text is the only segmentation mode that keeps adjacent address columns apart.
     await worker.setParameters({
