@@ -35,6 +35,8 @@ describe('labelled addresses', () => {
     ['Via Roma, 23', '50100 Firenze (FI)'],
     ['Průmyslová 7', '102 00 Praha 10'],
     ['4 Dock Road', 'Liverpool L3 4BQ'],
+    ['Uferweg 40 - 42', '63571 Gelnhausen'],
+    ['Calea Turzii 10', 'Cluj-Napoca'],
     ['Rua do Porto 45', 'Braga, 4700-300'],
     ['вул. Городоцька 15', 'м. Львів, 79007'],
   ])('reads the address "%s, %s"', (street, locality) => {
@@ -79,12 +81,42 @@ describe('labelled addresses', () => {
     ],
     ['below a label that ends a phrase', 'Address of the buyer\nBau AG\nKaiweg 8\n20457 Hamburg'],
     ['below a caption with a colon', 'Consignee: name, address\nBau AG\nKaiweg 8\n20457 Hamburg'],
+    ['below a numbered label', 'Entladestelle 1\nBau AG\nKaiweg 8\n20457 Hamburg'],
+    [
+      'below a label without its linking word',
+      'Dirección entrega\nBau AG\nKaiweg 8\n20457 Hamburg\nwww.bau.example',
+    ],
+    ['below a centred label', `${' '.repeat(20)}Empfänger\nBau AG\nKaiweg 8\n20457 Hamburg\nwww.bau.example`],
+    ['without separators', 'Entladestelle: Bau AG Kaiweg 8 20457 Hamburg'],
+    ['without spaces after its commas', 'Entladestelle:Bau AG,Kaiweg 8, 20457 Hamburg'],
+    ['with a wide gap before the city', 'Entladestelle\nBau AG\nKaiweg 8\n20457     Hamburg'],
     ['below a misread label', 'Lieferanschritt~\nBau AG\nKaiweg 8\n20457 Hamburg'],
   ])('reads an address %s', (_layout, text) => {
     expect(extractValues(text)).toMatchObject({
       customer: 'Bau AG',
       deliveryAddress: 'Kaiweg 8, 20457 Hamburg',
     });
+  });
+
+  it('reads a city on the line after its postal code', () => {
+    expect(extractValues('Ship to\nBau AG\nKaiweg 8\n20457\nHamburg').deliveryAddress).toBe(
+      'Kaiweg 8, 20457, Hamburg',
+    );
+  });
+
+  it.each([
+    ['Herr\nKarl Bauer', 'Karl Bauer'],
+    ['Studio 54', 'Studio 54'],
+    ['Stavby Praha, spol. s r.o.', 'Stavby Praha, spol. s r.o.'],
+  ])('reads the name %j as "%s"', (lines, name) => {
+    expect(extractValues(`Buyer\n${lines}\nKaiweg 8\n20457 Hamburg`).customer).toBe(name);
+  });
+
+  it.each([
+    ['its name may continue on the next line', 'Buyer\nNorddeutsche\nBaustoffe\nKaiweg 8\n20457 Hamburg'],
+    ['the heading is that of a table column', 'Customer\n10442\nArticle\nE103184'],
+  ])('marks the customer as uncertain when %s', (_condition, text) => {
+    expect(isFieldUncertain(extractFromText(text).customer)).toBe(true);
   });
 
   it('restores the ß that the model of another language cannot read', () => {
@@ -105,6 +137,7 @@ describe('labelled addresses', () => {
 
   it.each([
     ['a word of it was hard to read', 'Ship to\nBau AG\nKaiweg 8\n20457~ Hamburg'],
+    ['it has no city', 'Ship to\nBau AG\nKaiweg 8\n20457'],
     ['there are two delivery sites', 'Ship to\nKaiweg 8\n20457 Hamburg\nShip to\nRingstraße 1\n10115 Berlin'],
     [
       'the ship-to address is illegible',
@@ -168,6 +201,14 @@ describe('a CMR note in a language without a vocabulary', () => {
 
   it("completes the town in box 4 with the sender's address in that town", () => {
     expect(extractValues(CMR_NOTE).pickupAddress).toBe('Ipar utca 4, 9027 Győr');
+  });
+
+  it('marks box 3 as uncertain, because some forms swap it with box 4', () => {
+    const {deliveryAddress} = extractFromText(
+      CMR_NOTE.replace('Nord, Hamburg', 'Nord, Kaiweg 8, 20457 Hamburg'),
+    );
+
+    expect(isFieldUncertain(deliveryAddress)).toBe(true);
   });
 
   it('takes the pickup date from box 4', () => {

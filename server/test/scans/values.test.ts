@@ -14,6 +14,9 @@ describe('time windows', () => {
     ['Liefertermin: 13.01.2027 ab 11:00', '2027-01-13T11:00', null],
     ['Liefertermin: 13.01.2027 22:00-04:00', '2027-01-13T22:00', '2027-01-14T04:00'],
     ['Lieferzeitraum      13.01.2027 bis 15.01.2027', '2027-01-13T00:00', '2027-01-15T23:59'],
+    ['Liefertermin: 13.01. - 15.01.2027', '2027-01-13T00:00', '2027-01-15T23:59'],
+    ['Delivery date: 13/01/2027 0900-1700', '2027-01-13T09:00', '2027-01-13T17:00'],
+    ['Entladestelle\nDatum:     13.01.2027     07:00-09:00', '2027-01-13T07:00', '2027-01-13T09:00'],
     ['Date de livraison : 1er février 2027 de 8h00 à 12h', '2027-02-01T08:00', '2027-02-01T12:00'],
     ['Data dostawy\n13 stycznia 2027\nGodziny: 06:00-14:00', '2027-01-13T06:00', '2027-01-13T14:00'],
     ['Leverdatum: 20270113', '2027-01-13T00:00', '2027-01-13T23:59'],
@@ -29,6 +32,7 @@ describe('time windows', () => {
     ],
     ['Delivery date: 31.02.2027', null, null],
     ['Invoice date: 13.01.2027', null, null],
+    ['Lieferdatum:      Rechnungsdatum: 13.01.2027', null, null],
     ['Delivery date:\nInvoice date: 13.01.2027', null, null],
   ])('reads %j', (text, deliveryWindowStart, deliveryWindowEnd) => {
     expect(extractValues(text)).toMatchObject({deliveryWindowStart, deliveryWindowEnd});
@@ -54,10 +58,12 @@ describe('time windows', () => {
     });
   });
 
-  it('marks an English date that could be month first as uncertain', () => {
-    expect(
-      isFieldUncertain(extractFromText('Your invoice\nDelivery date: 02/03/2027').deliveryWindowEnd),
-    ).toBe(true);
+  it.each([
+    ['an English date could be month first', 'Your invoice\nDelivery date: 02/03/2027'],
+    ['there are two delivery dates', 'Delivery date: 13.01.2027\nDelivery date: 15.01.2027'],
+    ['its label has further words', 'Delivery date of the last order: 13.01.2027'],
+  ])('marks a window as uncertain when %s', (_condition, text) => {
+    expect(isFieldUncertain(extractFromText(text).deliveryWindowEnd)).toBe(true);
   });
 });
 
@@ -72,6 +78,9 @@ describe('weight', () => {
     ['Goods      Gross weight kg\nPaint      4000\nPrimer     2400', 6400],
     ['Goods      Gross weight kg\nPaint      4000\nPrimer     2400\nTotal      6400', 6400],
     ['Ladung: 12 Paletten, 6400 kg', 6400],
+    ['Gross weight: 105,865 kg', 105.865],
+    ['Goods      Gross weight kg\nPaint      8,650\nPrimer     97,215', 105.865],
+    ['zul. Gesamtgewicht 40 t', null],
     ['Gross weight (lbs): 6400', null],
     ['Sugar, bag of 25 kg', null],
   ])('reads %j as %s', (text, weightKg) => {

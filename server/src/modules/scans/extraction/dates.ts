@@ -40,12 +40,14 @@ const DATE_PATTERNS = [
   /^(?<year>20\d\d)(?<month>\d\d)(?<day>\d\d)(?!\S)/g,
   /(?<!\d)(?<year>20\d\d)[-./](?<month>\d\d?)[-./](?<day>\d\d?)(?![\d]|[./]\d)/g,
   /(?<!\d)(?<day>\d\d?)(?<separator>[-./]) ?(?<month>\d\d?)\k<separator> ?(?<year>(?:20)?\d\d)(?![\d:])/g,
-  /(?<!\d)(?<day>\d\d?)(?:\.|st|nd|rd|th|er)?[ -]?(?:de )?(?<month>[a-z]{3,})[.,]?[ -](?:de )?(?<year>20\d\d)/g,
+  /(?<!\d)(?<day>\d\d?)(?:\.|st|nd|rd|th|er)?[ -]?(?:de )?(?<month>[a-z]{3,})[.,]?[ -](?:de )?(?<year>20\d\d|(?<=-)\d\d\b)/g,
   /(?<month>[a-z]{3,})\.? (?<day>\d\d?)(?:st|nd|rd|th)?,? (?<year>20\d\d)/g,
 ];
 const TIME =
-  /(?<![\d:.])([01]?\d|2[0-4])(?:[:.h]([0-5]\d)(?::\d\d)?(?!\d)|(?=(?: ?(?:-|bis|to) ?\d\d?)? ?(?:h|uhr|ur|uur|am|pm)\b)) ?(am|pm)?/g;
-
+  /(?<![\d:.])([01]?\d|2[0-4])(?:[:.h]([0-5]\d)(?:[:.]\d\d)?(?!\.?\d)|(?=(?: ?(?:-|bis|to) ?\d\d?)? ?(?:h|uhr|ur|uur|am|pm)\b)) ?(am|pm)?/g;
+/** As in "13.01. - 15.01.2027" and "13.-15.01.2027". */
+const SHORT_DATE_RANGE = /(?<![\d.])(\d\d?\.)(\d\d?\.)? ?(?:-|bis) ?\d\d?\.(\d\d?\.)((?:20)?\d\d)/;
+const COMPACT_TIME_RANGE = /(?<!\S)([01]\d|2[0-3])([03]0|[14]5) ?- ?([01]\d|2[0-4])([03]0|[14]5)(?!\S)/;
 const HOUR_RANGE = /(?<!\S)(\d\d?) ?- ?(1\d|2[0-4])(?!\S)/;
 
 function formatDate(
@@ -73,6 +75,9 @@ function formatTime([, hourText, minuteText = '00', dayPeriod]: RegExpMatchArray
 export function parseSchedule(text: string, order: DateOrder): Schedule {
   const dates: string[] = [];
   let remainingText = normalizeSearchText(text).replace(/[–—]/g, '-');
+  const [, day, month, endMonth, year] = SHORT_DATE_RANGE.exec(remainingText) ?? [];
+  if (day)
+    remainingText = remainingText.replace(`${day}${month ?? ''}`, `${day}${month ?? endMonth}${year} `);
   for (const pattern of DATE_PATTERNS) {
     for (const match of remainingText.matchAll(pattern)) {
       const date = formatDate(match.groups ?? {}, order);
@@ -81,8 +86,14 @@ export function parseSchedule(text: string, order: DateOrder): Schedule {
       remainingText = remainingText.replace(match[0], ' ');
     }
   }
-  const timeText = remainingText.replace(HOUR_RANGE, '$1:00-$2:00');
+  const timeText = remainingText
+    .replace(COMPACT_TIME_RANGE, '$1:$2-$3:$4')
+    .replace(HOUR_RANGE, '$1:00-$2:00');
   return {dates: dates.sort(), times: [...timeText.matchAll(TIME)].map(formatTime)};
+}
+
+export function hasNumericDate(text: string): boolean {
+  return /\d[-./]\d+[-./]\d/.test(text);
 }
 
 /** Returns null unless a date such as 25/12/2027 shows the order. */

@@ -1,4 +1,4 @@
-import {getLastItem, sumBy} from '@domain/arrays';
+import {getItem, getLastItem, sumBy} from '@domain/arrays';
 import {parseDecimal, parseGroupedNumber} from '@domain/numberText';
 import type {ScanField} from '@domain/scan';
 import {CERTAINTY, createField} from './confidence';
@@ -11,6 +11,8 @@ const WHOLE_QUANTITY = new RegExp(String.raw`^(?:in )?\W*(?:(?:kg|t)\W+)?${NUMBE
 const QUANTITY_WITH_UNIT = new RegExp(String.raw`${NUMBER} ?${UNIT}(?!\p{L})`, 'iu');
 const KILOGRAM_QUANTITY = new RegExp(String.raw`${NUMBER} ?(kg|кг)`, 'iu');
 const MAX_PACK_WEIGHT_KG = 100;
+const MAX_ROAD_WEIGHT_KG = 60_000;
+const THREE_DIGITS_AFTER_SEPARATOR = /(?<![\d.,])\d+[.,]\d{3}(?![\d.,])/;
 const TONNES_IN_LABEL = /[ ([][tт](?:[)\]:]|$)/;
 const MAX_HEADER_LINE_COUNT = 3;
 
@@ -27,9 +29,18 @@ function parseWeight(
   return value ? {value: isTonnes ? Math.round(value * 1000) : value, source} : null;
 }
 
-function createWeightField({value, source}: LabelledValue<number>, labelText: string): ScanField<number> {
-  // Some systems print kilograms with three decimals, so "6.400" is not certain to be 6400.
-  const hasAmbiguousSeparator = /(?<![\d.,])\d+[.,]\d{3}(?![\d.,])/.test(source.text);
+/** Some systems print kilograms with three decimals, which shows when no truck could carry "105,865" otherwise. */
+function correctDecimals(weights: readonly LabelledValue<number>[]): LabelledValue<number>[] {
+  const hasDecimals = weights.some(({value}) => value > MAX_ROAD_WEIGHT_KG);
+  return weights.map(({value, source}) => {
+    const isMisread = hasDecimals && value >= 1000 && THREE_DIGITS_AFTER_SEPARATOR.test(source.text);
+    return {value: isMisread ? value / 1000 : value, source};
+  });
+}
+
+function createWeightField(weight: LabelledValue<number>, labelText: string): ScanField<number> {
+  const {value, source} = getItem(correctDecimals([weight]), 0);
+  const hasAmbiguousSeparator = THREE_DIGITS_AFTER_SEPARATOR.test(source.text);
   const hasUnit = QUANTITY_WITH_UNIT.test(source.text) || /kg|кг/i.test(labelText);
   return createField(
     value,
@@ -44,23 +55,22 @@ function isInTotalRow(segments: readonly Segment[], cell: Segment): boolean {
 
 /** Returns the printed total of a table column, or else the sum of its cells. */
 function readColumnWeight(segments: readonly Segment[], header: Segment): ScanField<number> | null {
-  const column = listColumnSegments(segments, header, 'below', Infinity).map(cell =>
-    parseWeight(cell, WHOLE_QUANTITY, header.text),
-  );
+  const lines = listColumnSegments(segments, header, 'below', Infinity);
+  const column = lines.map(cell => parseWeight(cell, WHOLE_QUANTITY, header.text));
   const firstIndex = column.findIndex(cell => cell !== null);
   if (firstIndex === -1 || firstIndex > MAX_HEADER_LINE_COUNT) return null;
 
-  const cells = takeWhile(column.slice(firstIndex), cell => cell !== null).filter(cell => cell !== null);
+  const cells = correctDecimals(
+    takeWhile(column.slice(firstIndex), cell => cell !== null).filter(cell => cell !== null),
+  );
   const lastCell = getLastItem(cells);
   const precedingSum = sumBy(cells.slice(0, -1), cell => cell.value);
-  if (
-    cells.length === 1 ||
-    Math.abs(precedingSum - lastCell.value) < 1 ||
-    isInTotalRow(segments, lastCell.source)
-  )
+  // A next line that starts with a digit may be a misread cell.
+  const isOnlyCell = cells.length === 1 && !/^\d\S*$/.test(lines[firstIndex + 1]?.text ?? '');
+  if (isOnlyCell || Math.abs(precedingSum - lastCell.value) < 1 || isInTotalRow(segments, lastCell.source))
     return createWeightField(lastCell, header.text);
   return createField(
-    precedingSum + lastCell.value,
+    Number((precedingSum + lastCell.value).toFixed(3)),
     cells.map(cell => cell.source),
     CERTAINTY.inferred,
   );

@@ -5,11 +5,18 @@ import type {OrderStopKind} from '@domain/stop';
 import {DAY_MS, formatInstant} from '@domain/time';
 import {detectLanguage, listPhrases, type Term} from '../vocabulary/vocabulary';
 import {CERTAINTY, createField} from './confidence';
-import {detectDateOrder, parseSchedule, type DateOrder, type Schedule} from './dates';
+import {detectDateOrder, hasNumericDate, parseSchedule, type DateOrder, type Schedule} from './dates';
 import {findLabel, getPhraseKey, listLabelledValues, startsWithLabel} from './labels';
 import {isCmrNote} from './parties/headings';
 import type {Section} from './parties/sections';
-import {createSegment, listColumnSegments, listSegmentsRightOf, sliceSegment, type Segment} from './segments';
+import {
+  createSegment,
+  joinText,
+  listColumnSegments,
+  listSegmentsRightOf,
+  sliceSegment,
+  type Segment,
+} from './segments';
 
 interface WindowFields {
   start: ScanField<string> | null;
@@ -17,57 +24,69 @@ interface WindowFields {
 }
 
 interface WindowSource {
-  lines: Segment[];
+  windows: Segment[][];
   certainty: number;
 }
 
 const UNTIL_KEYS = listPhrases('until').map(getPhraseKey);
+/** A weekday or a preposition may precede it. */
+const LEADING_DATE_OR_TIME =
+  /^(\p{L}{2,9}[.,]* |\p{L}{2,3}: )?(\d+[-./]\d+[-./]\d|\d\d?[:h]\d\d|\d{4} ?- ?\d{4}$|\d\d?\.? \p{L}{3,}\.? 20\d\d)/u;
+/** Further words can change the meaning of a label, as in "Delivery date of the last order:". */
+const LABEL_CONTINUATION = /^\p{Ll}[^\d/(]*:/u;
+const TIME_TERMS: Term[] = ['schedule', 'pickupDate', 'deliveryDate'];
 const DATE_TERMS: Term[] = ['pickupDate', 'deliveryDate', 'supplyDate', 'detail'];
 
-function joinText(lines: readonly Segment[]): string {
-  return lines.map(line => line.text).join(' ');
+/** Adds the times that are printed beside or below a date without any. */
+function appendTimeLine(segments: readonly Segment[], lines: Segment[], order: DateOrder): Segment[] {
+  if (parseSchedule(joinText(lines), order).times.length > 0) return lines;
+  const timeLine = lines
+    .flatMap(line => [
+      listSegmentsRightOf(segments, line)[0],
+      listColumnSegments(segments, line, 'below', 2)[0],
+    ])
+    .find(line => {
+      if (!line || !(LEADING_DATE_OR_TIME.test(line.text) || startsWithLabel(line, TIME_TERMS))) return false;
+      const {dates, times} = parseSchedule(line.text, order);
+      return dates.length === 0 && times.length > 0;
+    });
+  return timeLine ? [...lines, timeLine] : lines;
 }
 
-/** Returns the date after a label of `term`, and the times if they are printed beside or below that date. */
-function listLabelledLines(segments: readonly Segment[], term: Term, order: DateOrder): Segment[] {
-  const [labelledDate] = listLabelledValues(
-    segments,
-    term,
-    text => parseSchedule(text, order).dates[0] ?? null,
-  );
-  if (!labelledDate) return [];
-  const {source} = labelledDate;
-  const timeLine = [
-    listSegmentsRightOf(segments, source)[0],
-    listColumnSegments(segments, source, 'below', 2)[0],
-  ].find(line => {
-    if (!line || !(/^\d\d?[:h]/.test(line.text) || startsWithLabel(line, ['schedule', term]))) return false;
-    const {dates, times} = parseSchedule(line.text, order);
-    return dates.length === 0 && times.length > 0;
-  });
-  const dateLine = sliceSegment(source, 0, findLabel(source, DATE_TERMS)?.startIndex) ?? source;
-  return timeLine ? [dateLine, timeLine] : [dateLine];
-}
-
-/** Returns the lines with a date or a time below a heading such as "Place of loading". */
-function listSectionLines(segments: readonly Segment[], section: Section): Segment[] {
+/** Returns the lines with a date or a time at a heading such as "Place of loading". */
+function listSectionLines(segments: readonly Segment[], {heading, lines}: Section): Segment[] {
   const isCmr = isCmrNote(segments);
-  return section.lines.filter(
+  return [...(heading.inlineValue ? [] : [heading.segment]), ...lines].filter(
     line =>
       startsWithLabel(line, ['schedule']) ||
-      /^(\p{L}{2,3}[.,]* )?\d+[-./:]\d+([-./]\d|.*\d:\d)/u.test(line.text) ||
-      (isCmr && /\d[-./]\d+[-./]\d/.test(line.text)),
+      LEADING_DATE_OR_TIME.test(line.text) ||
+      ((isCmr || line === heading.segment) && hasNumericDate(line.text)),
   );
 }
 
-/** Returns each "Date:" or "Time:" that is printed to the right of a section, with its value. */
-function listLinesBeside(segments: readonly Segment[], {lines}: Section): Segment[] {
-  const keys = lines
-    .flatMap(line => listSegmentsRightOf(segments, line).slice(0, 1))
-    .filter(key => startsWithLabel(key, ['schedule']));
-  return keys.flatMap(key => [key, ...listSegmentsRightOf(segments, key).slice(0, 1)]);
+/** Returns the dates and times in the rows of a section, between it and the next section of those rows. */
+function listLinesBeside(
+  segments: readonly Segment[],
+  sections: readonly Section[],
+  section: Section,
+): Segment[] {
+  const {top, left, textHeight} = section.heading.segment;
+  const bottom = Math.max(section.heading.segment.bottom, ...section.lines.map(line => line.bottom));
+  const neighbors = segments.filter(
+    segment => segment.left > left && segment.top > top - textHeight && segment.bottom < bottom + textHeight,
+  );
+  const otherHeadings = neighbors.filter(segment =>
+    sections.some(({heading}) => heading.segment === segment),
+  );
+  const right = Math.min(...otherHeadings.map(heading => heading.left - textHeight));
+  return neighbors.filter(
+    segment =>
+      segment.left < right &&
+      (startsWithLabel(segment, ['schedule']) || LEADING_DATE_OR_TIME.test(segment.text)),
+  );
 }
 
+/** Returns the ways to find a window in order of precedence, each with the lines of every window that it finds. */
 function listSources(
   segments: readonly Segment[],
   sections: readonly Section[],
@@ -78,22 +97,32 @@ function listSources(
   const siteSections = sections.filter(({heading}) => heading.role === siteRole);
   // On an invoice, the date beside the ship-to address is the date of issue.
   const isTransportOrder = sections.some(({heading}) => heading.role === 'shipFrom');
-  return [
-    {lines: listLabelledLines(segments, `${kind}Date`, order), certainty: CERTAINTY.labelled},
-    ...siteSections.map(section => ({
-      lines: listSectionLines(segments, section),
-      certainty: CERTAINTY.labelled,
-    })),
-    ...(isTransportOrder ? siteSections : []).map(section => ({
-      lines: listLinesBeside(segments, section),
-      certainty: CERTAINTY.inferred,
-    })),
-    // The date of supply on an invoice is a tax date, which is usually the day of delivery.
+  const listLabelledWindows = (term: Term) =>
+    listLabelledValues(segments, term, text => parseSchedule(text, order).dates[0] ?? null).map(
+      ({source}) => [sliceSegment(source, 0, findLabel(source, DATE_TERMS)?.startIndex) ?? source],
+    );
+  const sources = [
+    {windows: listLabelledWindows(`${kind}Date`), certainty: CERTAINTY.labelled},
     {
-      lines: kind === 'delivery' ? listLabelledLines(segments, 'supplyDate', order) : [],
-      certainty: CERTAINTY.ambiguous,
+      windows: siteSections.map(section => listSectionLines(segments, section)),
+      certainty: isTransportOrder
+        ? Math.min(...siteSections.map(({heading}) => heading.certainty))
+        : CERTAINTY.ambiguous,
     },
+    {
+      windows: isTransportOrder
+        ? siteSections.map(section => listLinesBeside(segments, sections, section))
+        : [],
+      certainty: CERTAINTY.inferred,
+    },
+    // The date of supply on an invoice is a tax date, which is usually the day of delivery.
+    {windows: kind === 'delivery' ? listLabelledWindows('supplyDate') : [], certainty: CERTAINTY.ambiguous},
   ];
+  const hasDate = (lines: Segment[]) => parseSchedule(joinText(lines), order).dates.length > 0;
+  return sources.map(({windows, certainty}) => ({
+    windows: windows.filter(hasDate).map(lines => appendTimeLine(segments, lines, order)),
+    certainty,
+  }));
 }
 
 function getNextDate(date: string): string {
@@ -120,25 +149,33 @@ export function extractWindow(
   const pageText = joinText(segments);
   const provenOrder = detectDateOrder(pageText);
   const order = provenOrder ?? 'dayFirst';
-  const source = listSources(segments, sections, kind, order).find(
-    ({lines}) => parseSchedule(joinText(lines), order).dates.length > 0,
-  );
+  const source = listSources(segments, sections, kind, order).find(({windows}) => windows.length > 0);
   if (!source) return {start: null, end: null};
 
-  const text = joinText(source.lines);
+  const lines = getItem(source.windows, 0);
+  const text = joinText(lines);
   const schedule = parseSchedule(text, order);
   const [start, end] = getBounds(
     schedule,
     splitSearchWords(text).some(word => UNTIL_KEYS.includes(word)),
   );
   const mayBeMonthFirst = !provenOrder && /\d\/\d/.test(text) && detectLanguage(pageText) === 'eng';
-  const isAmbiguous = mayBeMonthFirst || !end || schedule.dates.length > 2 || schedule.times.length > 2;
-  const numbers = createSegment(
-    source.lines.flatMap(line => line.words).filter(word => /\d/.test(word.text)),
+  const isAmbiguous =
+    mayBeMonthFirst ||
+    LABEL_CONTINUATION.test(text) ||
+    !end ||
+    schedule.dates.length > 2 ||
+    schedule.times.length > 2;
+  const isUnanimous = source.windows.every(
+    other => parseSchedule(joinText(other), order).dates[0] === schedule.dates[0],
   );
+  const certainty = Math.min(
+    source.certainty,
+    isAmbiguous ? CERTAINTY.ambiguous : 1,
+    isUnanimous ? 1 : CERTAINTY.conflicting,
+  );
+  const numbers = createSegment(lines.flatMap(line => line.words).filter(word => /\d/.test(word.text)));
   const createBound = (value: string | null) =>
-    value === null
-      ? null
-      : createField(value, [numbers], isAmbiguous ? CERTAINTY.ambiguous : source.certainty);
+    value === null ? null : createField(value, [numbers], certainty);
   return {start: createBound(start), end: createBound(end)};
 }

@@ -26,14 +26,23 @@ const LETTERS_PER_EDIT = 7;
 const MAX_EDIT_COUNT = 2;
 const MIN_EXACT_CONFIDENCE = 0.9;
 const MAX_VALUE_LINE_GAP = 3;
+const LINKING_WORDS = new Set('d de del della der des di du l la of the van'.split(' '));
 
 export function getPhraseKey(text: string): string {
   return splitSearchWords(text).join('');
 }
 
+/** Labels are often shortened by their linking words: "Dirección entrega" is "Dirección de entrega". */
+function getLabelKey(words: readonly string[]): string {
+  return words
+    .filter((word, index) => index === 0 || index === words.length - 1 || !LINKING_WORDS.has(word))
+    .join('');
+}
+
 const TERMS_BY_KEY = new Map<string, Term[]>();
 for (const term of LABEL_TERMS)
-  for (const key of listPhrases(term).map(getPhraseKey)) addToGroup(TERMS_BY_KEY, key, term);
+  for (const phrase of listPhrases(term))
+    addToGroup(TERMS_BY_KEY, getLabelKey(splitSearchWords(phrase)), term);
 const KEYS = [...TERMS_BY_KEY.keys()];
 
 function findExactKey(text: string): string | undefined {
@@ -47,10 +56,7 @@ function findSimilarKey(text: string): string | undefined {
 
 function matchLongestPhrase(tokens: readonly Token[], findKey: (text: string) => string | undefined) {
   for (let tokenCount = tokens.length; tokenCount > 0; tokenCount--) {
-    const text = tokens
-      .slice(0, tokenCount)
-      .map(token => token.text)
-      .join('');
+    const text = getLabelKey(tokens.slice(0, tokenCount).map(token => token.text));
     const key = /\d/.test(text) ? undefined : findKey(text);
     if (key) return {key, tokens: tokens.slice(0, tokenCount)};
   }
@@ -104,10 +110,16 @@ export function getTextAfterLabel(segment: Segment, {endIndex}: Label): Segment 
   return sliceSegment(segment, segment.words[endIndex]?.text === ':' ? endIndex + 1 : endIndex);
 }
 
-/** A value that follows another label belongs to that label. */
+export function getTextAfterColon(segment: Segment): Segment | null {
+  const colonIndex = segment.words.findIndex(word => word.text.endsWith(':'));
+  return colonIndex === -1 ? null : sliceSegment(segment, colonIndex + 1);
+}
+
+/** A value that follows another label belongs to that label, even one that the vocabulary lacks. */
 function hasOwnLabel(segment: Segment): boolean {
+  if (/^\W*\d/.test(segment.text)) return false;
   return (
-    !/^\d/.test(segment.text) &&
+    /^\D*(\p{L}{4}\.? ?:|datum)/iu.test(segment.text) ||
     findLabel(segment, ['schedule', 'detail', 'pickupDate', 'deliveryDate']) !== undefined
   );
 }

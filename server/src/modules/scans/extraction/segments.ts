@@ -11,15 +11,23 @@ export interface Segment extends Box {
 }
 
 const MAX_WORD_GAP = 1.6;
+/** Forms print the postal code and the city in separate fields. */
+const MAX_GAP_AFTER_POSTAL_CODE = 5;
 const COLUMN_TOLERANCE = 2.5;
 const TABLE_BORDER = /^[|_[\]!]+$/;
+const MISSING_SPACE =
+  /(?<=.,)(?=\p{L})|(?<=\p{L}[,:])(?=[\p{L}\d])|(?<=\d{4})(?=\p{L}{3})|(?<=[|•·])|(?=[|•·])/u;
 const MIN_WORD_HEIGHT_PX = 8;
+
+export function joinText(items: readonly {text: string}[]): string {
+  return items.map(item => item.text).join(' ');
+}
 
 export function createSegment(words: Word[]): Segment {
   const heights = words.map(word => word.bottom - word.top).sort((left, right) => left - right);
   return {
     words,
-    text: words.map(word => word.text).join(' '),
+    text: joinText(words),
     textHeight: getItem(heights, Math.floor(heights.length * 0.6)),
     left: getItem(words, 0).left,
     right: getLastItem(words).right,
@@ -35,8 +43,12 @@ export function isSameRow(first: Segment, second: Segment): boolean {
 }
 
 function isNextWord(segment: Segment, word: Segment): boolean {
+  if (!isSameRow(segment, word)) return false;
   const gap = (word.left - segment.right) / Math.max(segment.textHeight, word.textHeight);
-  return gap < MAX_WORD_GAP && isSameRow(segment, word);
+  const isLocality = /^(\p{Lu}{1,2}[- ])?(\d{5}|\d\d-\d{3}) \p{Lu}\p{L}[\p{L}-]+$/u.test(
+    joinText([segment, word]),
+  );
+  return gap < (isLocality ? MAX_GAP_AFTER_POSTAL_CODE : MAX_WORD_GAP);
 }
 
 export function hasAlphanumeric(text: string): boolean {
@@ -50,10 +62,22 @@ function isNoise({text, confidence, top, bottom}: Word): boolean {
   return confidence < 0.3;
 }
 
+/** Restores the spaces in "08100,Mollet", "Kunde:Bau" and "GmbH•Kaiweg". */
+function splitWord(word: Word): Word[] {
+  const characterWidth = (word.right - word.left) / word.text.length;
+  let right = word.left;
+  return word.text.split(MISSING_SPACE).map(text => {
+    const left = right;
+    right += text.length * characterWidth;
+    return {...word, text, left, right};
+  });
+}
+
 /** Returns the segments from top to bottom. */
 export function groupWords(words: readonly Word[]): Segment[] {
   const segments: Segment[] = [];
-  for (const word of words.filter(word => !isNoise(word)).sort((left, right) => left.left - right.left)) {
+  const legibleWords = words.filter(word => !isNoise(word)).flatMap(splitWord);
+  for (const word of legibleWords.sort((left, right) => left.left - right.left)) {
     const wordSegment = createSegment([word]);
     const index = segments.findIndex(segment => isNextWord(segment, wordSegment));
     if (index !== -1) segments[index] = createSegment([...getItem(segments, index).words, word]);
@@ -65,7 +89,7 @@ export function groupWords(words: readonly Word[]): Segment[] {
 /** Returns the nearest first. */
 export function listSegmentsRightOf(segments: readonly Segment[], origin: Segment): Segment[] {
   return segments
-    .filter(segment => segment.left > origin.left && isSameRow(segment, origin))
+    .filter(segment => segment.right > origin.right && isSameRow(segment, origin))
     .sort((left, right) => left.left - right.left);
 }
 

@@ -32,7 +32,7 @@ const VOCABULARIES: Record<Language, Record<Term, string[]>> = {
 };
 
 /** These phrases are parts of values. All others introduce a value. */
-const VALUE_TERMS: Term[] = ['commonWords', 'legalForm', 'street', 'until'];
+const VALUE_TERMS: Term[] = ['commonWords', 'legalForm', 'salutation', 'street', 'until'];
 export const LABEL_TERMS = (Object.keys(eng) as Term[]).filter(term => !VALUE_TERMS.includes(term));
 
 const ENGLISH_WEIGHT = 0.6;

@@ -1,3 +1,4 @@
+import {getItem} from '@domain/arrays';
 import {MAX_CUSTOMER_LENGTH} from '@domain/order';
 import {MAX_ADDRESS_LENGTH} from '@domain/place';
 import type {ScanField} from '@domain/scan';
@@ -5,9 +6,10 @@ import type {ScanFields} from '../../schemas';
 import {CERTAINTY, createField} from '../confidence';
 import {getPhraseKey} from '../labels';
 import type {Segment} from '../segments';
+import {listParts} from './addressParts';
 import {endsWithLegalForm} from './addressPatterns';
-import type {Role} from './headings';
-import {formatParts, listParts, type Party} from './parseParty';
+import {SITE_ROLES, type Heading, type Role} from './headings';
+import {formatParts, type Party} from './parseParty';
 import type {Section} from './sections';
 import {isSameAddress, listUnlabelledParties, type UnlabelledParty} from './unlabelledParties';
 
@@ -21,7 +23,8 @@ const PICKUP_ROLES: Role[] = ['shipFrom', 'sender', 'seller'];
 const DELIVERY_ROLES: Role[] = ['shipTo', 'consignee', 'buyer', 'billTo'];
 const CUSTOMER_ROLES: Role[] = ['principal', 'sender', 'seller', 'buyer', 'billTo', 'consignee'];
 
-const SITE_ROLES: Role[] = ['shipFrom', 'shipTo'];
+const MAX_HEADING_DISTANCE = 12;
+const HORIZONTAL_DISTANCE_FACTOR = 0.25;
 
 function hasAddress(party: Party): boolean {
   return party.addressParts.length > 0;
@@ -32,12 +35,30 @@ function sortByRole(candidates: readonly Candidate[], roles: readonly Role[]): C
 }
 
 function convertSection(section: Section): Candidate {
-  const {role, isSpecific} = section.heading;
-  if (hasAddress(section)) return {...section, role, certainty: CERTAINTY.labelled};
-  if (!SITE_ROLES.includes(role)) return {...section, role, certainty: CERTAINTY.inferred};
+  const {role, isSpecific, certainty} = section.heading;
+  if (section.hasWholeAddress) return {...section, role, certainty};
+  const candidate = {...section, role, certainty: CERTAINTY.incomplete};
+  if (hasAddress(section) || !SITE_ROLES.includes(role)) return candidate;
   // A place of loading or delivery is often just a town.
-  const addressParts = isSpecific ? listParts(section.lines.slice(0, 1)) : [];
-  return {role, name: null, addressParts, certainty: CERTAINTY.inferred};
+  const parts = isSpecific ? listParts(section.lines.slice(0, 1)) : [];
+  return {...candidate, name: null, addressParts: parts.filter(({text}) => /\p{L}{3}/u.test(text))};
+}
+
+/** In text heights. A heading can be centred over its box, or stand in a cell to the left of it. */
+function getHeadingDistance({segment}: Heading, {name, addressParts}: Party): number {
+  const firstLine = name ?? getItem(addressParts, 0);
+  const distanceY = (firstLine.top - segment.top) / firstLine.textHeight;
+  const distanceX = Math.abs(firstLine.left - segment.left) / firstLine.textHeight;
+  return distanceY < -1 ? Infinity : Math.abs(distanceY) + HORIZONTAL_DISTANCE_FACTOR * distanceX;
+}
+
+/** Returns the role of the nearest heading that has no address in its own column or row. */
+function findNearbyRole(party: Party, sections: readonly Section[]): Role | undefined {
+  const [nearest] = sections
+    .filter(section => !section.hasWholeAddress && !section.heading.inlineValue)
+    .map(({heading}) => ({role: heading.role, distance: getHeadingDistance(heading, party)}))
+    .sort((left, right) => left.distance - right.distance);
+  return nearest && nearest.distance <= MAX_HEADING_DISTANCE ? nearest.role : undefined;
 }
 
 /** On a business letter, the issuer is the seller and the addressee is the buyer. */
@@ -45,7 +66,8 @@ function inferRoles(
   parties: readonly UnlabelledParty[],
   labelledCandidates: readonly Candidate[],
 ): Candidate[] {
-  const hasRole = (roles: Role[]) => sortByRole(labelledCandidates, roles).some(hasAddress);
+  const hasRole = (roles: Role[]) =>
+    sortByRole(labelledCandidates, roles).some(party => party.hasWholeAddress);
   const [likeliestIssuer] = parties.toSorted((left, right) => right.issuerScore - left.issuerScore);
   const isOnlyAddressee =
     parties.length === 1 && likeliestIssuer?.issuerScore === 0 && !hasRole(DELIVERY_ROLES);
@@ -61,10 +83,11 @@ function createAddressField({addressParts}: Party, certainty: number): ScanField
   return createField(formatParts(addressParts).slice(0, MAX_ADDRESS_LENGTH), addressParts, certainty);
 }
 
-/** True if `party` states the town that `site` consists of, and more. */
+/** True if `site` consists of the town or the name of `party`, or of the start of its address. */
 function isMoreComplete(party: Party, site: Party): boolean {
   const siteKey = getPhraseKey(formatParts(site.addressParts).replace(/\(.*/, ''));
-  return !/\d/.test(siteKey) && getPhraseKey(formatParts(party.addressParts)).includes(siteKey);
+  const partyKey = getPhraseKey(`${party.name?.text ?? ''} ${formatParts(party.addressParts)}`);
+  return !site.hasWholeAddress && party.hasWholeAddress && partyKey.includes(siteKey);
 }
 
 function selectAddress(
@@ -73,22 +96,25 @@ function selectAddress(
 ): ScanField<string> | null {
   const [best, ...others] = candidates.filter(hasAddress);
   if (!best) return null;
-  const completeParty = others.find(other => other.role !== best.role && isMoreComplete(other, best));
+  const completeParty = others.find(other => isMoreComplete(other, best));
   if (completeParty) return createAddressField(completeParty, CERTAINTY.inferred);
 
-  const rivals = others.filter(({role, certainty}) => role === best.role && certainty === best.certainty);
+  const rivals = others.filter(
+    ({role, certainty, hasWholeAddress}) =>
+      role === best.role && (certainty === best.certainty || (hasWholeAddress && SITE_ROLES.includes(role))),
+  );
   if (rivals.some(rival => !isSameAddress(rival, best)))
     return createAddressField(best, CERTAINTY.conflicting);
 
   // The real site may be under a heading whose address was illegible, or the address whose heading was.
   const mayBeOutranked =
     candidates[0]?.role !== best.role || (hasUnassignedAddress && !SITE_ROLES.includes(best.role));
-  return createAddressField(best, mayBeOutranked ? CERTAINTY.inferred : best.certainty);
+  return createAddressField(best, Math.min(best.certainty, mayBeOutranked ? CERTAINTY.inferred : 1));
 }
 
 /** Without a heading or a legal form, the first line above an address can be a logo or a slogan. */
 function hasReliableName({name, certainty}: Candidate): boolean {
-  return name !== null && (certainty === CERTAINTY.labelled || endsWithLegalForm(name.text));
+  return name !== null && (certainty > CERTAINTY.inferred || endsWithLegalForm(name.text));
 }
 
 function selectCustomer(candidates: readonly Candidate[]): ScanField<string> | null {
@@ -99,7 +125,8 @@ function selectCustomer(candidates: readonly Candidate[]): ScanField<string> | n
     parties.find(hasReliableName) ??
     [...parties.filter(hasAddress), ...sites, ...parties].find(({name}) => name);
   if (!best?.name) return null;
-  return createField(best.name.text.slice(0, MAX_CUSTOMER_LENGTH), [best.name], best.certainty);
+  const certainty = Math.min(best.certainty, best.hasWholeName ? 1 : CERTAINTY.ambiguous);
+  return createField(best.name.text.slice(0, MAX_CUSTOMER_LENGTH), [best.name], certainty);
 }
 
 export function extractParties(
@@ -107,7 +134,13 @@ export function extractParties(
   sections: readonly Section[],
 ): Pick<ScanFields, 'customer' | 'pickupAddress' | 'deliveryAddress'> {
   const labelledCandidates = sections.map(convertSection);
-  const unlabelledParties = listUnlabelledParties(segments, sections);
+  const unlabelledParties: UnlabelledParty[] = [];
+  for (const party of listUnlabelledParties(segments, sections)) {
+    const role = findNearbyRole(party, sections);
+    if (role && role !== 'otherHeading')
+      labelledCandidates.push({...party, role, certainty: CERTAINTY.inferred});
+    else unlabelledParties.push(party);
+  }
   const inferredCandidates = inferRoles(unlabelledParties, labelledCandidates);
   const candidates = [...labelledCandidates, ...inferredCandidates].sort(
     (left, right) => right.certainty - left.certainty,

@@ -1,5 +1,6 @@
 import {getItem} from '@domain/arrays';
-import {findLabel, listLabels, startsWithLabel, type Label} from '../labels';
+import {CERTAINTY} from '../confidence';
+import {findLabel, getTextAfterColon, listLabels, startsWithLabel, type Label} from '../labels';
 import {sliceSegment, type Segment} from '../segments';
 import {hasPostalCode, hasStreetWord} from './addressPatterns';
 
@@ -17,6 +18,8 @@ const ROLES = [
 ] as const;
 export type Role = (typeof ROLES)[number];
 
+export const SITE_ROLES: Role[] = ['shipFrom', 'shipTo'];
+
 export interface Heading {
   role: Role;
   segment: Segment;
@@ -24,9 +27,11 @@ export interface Heading {
   inlineValue: Segment | null;
   /** False for a short word such as "Delivery", which also introduces things other than an address. */
   isSpecific: boolean;
+  /** The confidence that the heading has this role. */
+  certainty: number;
 }
 
-/** The numbers are the same in every language. */
+/** The numbers are the same in every language, but the IRU form of 2007 swaps boxes 3 and 4. */
 const ROLES_BY_CMR_BOX: Record<string, Role> = {
   1: 'sender',
   2: 'consignee',
@@ -38,6 +43,8 @@ const ROLES_BY_CMR_BOX: Record<string, Role> = {
 
 /** Also matches a number that was misread as one letter. */
 const BOX_NUMBER = /^(\P{L}{1,3}|.)$/u;
+/** As in "Ladestelle 2:" and "Loading 13.01.2027". */
+const ORDINAL_OR_DATE = /^(#?\d\b\.? ?($|[:/-])|\d\d[./]\d\d[./]\d\d)/;
 const MAX_PREFIX_WORD_COUNT = 3;
 const MIN_SPECIFIC_KEY_LENGTH = 10;
 /** A phrase of this length does not begin a company's name or a sentence. */
@@ -69,14 +76,14 @@ function hasHeadingSuffix(segment: Segment, label: Label): boolean {
     !suffix ||
     getItem(segment.words, label.endIndex - 1).text.endsWith(':') ||
     /^[:({/|-]/.test(suffix.text) ||
+    ORDINAL_OR_DATE.test(suffix.text) ||
     startsWithLabel(suffix, [...ROLES, 'addressPart']) ||
     label.key.length >= MIN_UNMISTAKABLE_KEY_LENGTH
   );
 }
 
 function findInlineValue(segment: Segment): Segment | null {
-  const colonIndex = segment.words.findIndex(word => word.text.endsWith(':'));
-  const value = colonIndex === -1 ? null : sliceSegment(segment, colonIndex + 1);
+  const value = getTextAfterColon(segment);
   // In "Consignee: name, address", the caption continues after the colon.
   const isCaption = value && startsWithLabel(value, ['addressPart']) && !/\d/.test(value.text);
   return isCaption ? null : value;
@@ -91,6 +98,7 @@ function parseHeading(segment: Segment): Heading | null {
     segment,
     inlineValue: findInlineValue(segment),
     isSpecific: label.key.length >= MIN_SPECIFIC_KEY_LENGTH,
+    certainty: CERTAINTY.labelled,
   };
 }
 
@@ -102,7 +110,8 @@ function listCmrBoxHeadings(segments: readonly Segment[], labelledHeadings: read
     const segment = segments.find(
       ({text}) => caption.test(text) && !hasStreetWord(text) && !hasPostalCode(text),
     );
-    return segment && !parseHeading(segment) ? [{role, segment, inlineValue: null, isSpecific: true}] : [];
+    if (!segment || parseHeading(segment)) return [];
+    return {role, segment, inlineValue: null, isSpecific: true, certainty: CERTAINTY.ambiguous};
   });
 }
 

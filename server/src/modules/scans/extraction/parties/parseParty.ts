@@ -1,135 +1,146 @@
 import {getItem, getLastItem} from '@domain/arrays';
-import type {Word} from '../../ocr/recognizedPage';
-import type {Term} from '../../vocabulary/vocabulary';
-import {findLabel, getTextAfterLabel, startsWithLabel} from '../labels';
-import {createSegment, hasAlphanumeric, isSameRow, takeWhile, type Segment} from '../segments';
+import {createSegment, getLineGap, isSameRow, joinText, takeWhile, type Segment} from '../segments';
+import {listParts} from './addressParts';
 import {
   endsWithLegalForm,
   hasHouseNumber,
   hasPostalCode,
   hasPostalCodeWithCity,
   hasStreetWord,
-  isContactDetail,
+  isLegalForm,
 } from './addressPatterns';
 
 export interface Party {
   name: Segment | null;
-  /** Empty when the lines hold no postal code. */
+  /** False when the next line may continue the name. */
+  hasWholeName: boolean;
   addressParts: Segment[];
+  /** True for a street, a postal code and a city. */
+  hasWholeAddress: boolean;
 }
 
-const DETAIL_TERMS: Term[] = ['detail', 'schedule', 'pickupDate', 'deliveryDate', 'supplyDate', 'reference'];
-/** Up to two words and a colon, as in "Customer number:". */
-const LEADING_KEY = /^[^\s,]*( [^\s,]+)? ?:/;
 /** Only the German model has the letter of "Straße". */
 const MISREAD_SHARP_S = /(?<=[Ss]tra)(?:[lfI]?[BRS3&]|f[ls])(?=e\b)/;
 const MAX_PARTS_BEFORE_POSTAL_CODE = 7;
+const MAX_PARTS_WITHOUT_POSTAL_CODE = 3;
+const MAX_CITY_LINE_GAP = 2.5;
+const MAX_NAME_HEIGHT_RATIO = 2;
+const STREET_BEFORE_CODE = /\p{L}{2}.*\d.* \d{4}/u;
+/** As in "Frankfurt am". */
+const UNFINISHED_CITY = /(-| (am|an der|de|del|di|la|nad|sur|upon))$/i;
 
 export function formatParts(parts: readonly Segment[]): string {
   return parts.map(part => part.text.replace(MISREAD_SHARP_S, 'ß')).join(', ');
 }
 
-/** Tesseract reads a bullet as any small symbol, or as a letter with low confidence. */
-function isSeparator({text, confidence}: Word): boolean {
-  return hasAlphanumeric(text) ? /^[eo]$/.test(text) && confidence < 0.9 : text !== '&';
+function isNumberedStreet({text}: Segment): boolean {
+  return hasStreetWord(text) && hasHouseNumber(text) && !endsWithLegalForm(text);
 }
 
-/** A comma beside a house number, as in "12, rue du Port" and "Via Roma, 23", does not end a part. */
-function isPartComplete(part: readonly Word[], nextWord: Word): boolean {
-  const text = part.map(word => word.text).join(' ');
-  const isAtHouseNumber =
-    /^\d{1,3},$/.test(text) ||
-    (/^\d{1,3}\p{L}?,?$/u.test(nextWord.text) && hasStreetWord(text) && !/\d/.test(text));
-  return /[,;]$/.test(text) && !isAtHouseNumber;
+/** A name can resemble a street, as "Studio 54" and "Alfa Catering" do, so the first part is the last choice. */
+function findStreetIndex(parts: readonly Segment[]): number | undefined {
+  const indexes = [
+    parts.findIndex(isNumberedStreet),
+    parts.findIndex(
+      ({text}, index) =>
+        index > 0 && (hasHouseNumber(text) || hasStreetWord(text)) && !endsWithLegalForm(text),
+    ),
+    parts.findIndex(({text}) => hasHouseNumber(text) && !endsWithLegalForm(text)),
+  ];
+  return indexes.find(index => index !== -1);
 }
 
-function isDetailKey(word: Word): boolean {
-  return word.text.endsWith(':') && startsWithLabel(createSegment([word]), DETAIL_TERMS);
-}
-
-/** Splits a line at commas, bullets and dashes, and before a key such as "Tel:". */
-function splitLine(line: Segment): Segment[] {
-  const parts: Word[][] = [[]];
-  for (const word of line.words) {
-    if (isSeparator(word) || isDetailKey(word) || isPartComplete(getLastItem(parts), word)) parts.push([]);
-    if (!isSeparator(word)) getLastItem(parts).push(word);
+/** `parts` precede the address. */
+function parseName(parts: readonly Segment[]): Pick<Party, 'name' | 'hasWholeName'> {
+  const names = parts.filter(({text}) => /\p{L}.?\p{L}/u.test(text));
+  const index = names.findIndex(({text}) => endsWithLegalForm(text));
+  if (index === -1) {
+    const isLogo = ({textHeight}: Segment) =>
+      textHeight > MAX_NAME_HEIGHT_RATIO * getLastItem(names).textHeight;
+    return {name: names.find(part => !isLogo(part)) ?? null, hasWholeName: names.length === 1};
   }
-  return parts
-    .filter(words => words.length > 0)
-    .map(createSegment)
-    .map(part => ({...part, text: part.text.replace(/[,;|_]+$/, '')}));
+
+  const [previousPart, name] = [names[index - 1], getItem(names, index)];
+  const isWrapped = previousPart && isLegalForm(name.text);
+  return {
+    name: isWrapped ? createSegment([...previousPart.words, ...name.words]) : name,
+    hasWholeName: index === (isWrapped ? 1 : 0),
+  };
 }
 
-/** A phone number, a tax number, a date or any other "key: value" that is no part of an address. */
-function isDetail(segment: Segment): boolean {
-  const {text} = segment;
-  if (startsWithLabel(segment, ['addressPart'])) return false;
-  return (
-    (startsWithLabel(segment, DETAIL_TERMS) && !endsWithLegalForm(text)) ||
-    isContactDetail(text) ||
-    /:|\d{7}|\d[./-]\d\d[./-]\d\d/.test(text)
-  );
-}
-
-/** Removes a prefix such as "Name:". Without its colon the word may belong to the value, as in "Place Vendôme". */
-function removePartLabel(line: Segment): Segment | null {
-  const label = findLabel(line, ['addressPart']);
-  if (label?.startIndex !== 0) return line;
-  const value = getTextAfterLabel(line, label);
-  return value && !line.text.includes(':') ? line : value;
-}
-
-/** Returns the pieces of `lines` that can belong to a name or an address. */
-export function listParts(lines: readonly Segment[]): Segment[] {
-  return lines
-    .flatMap(line => removePartLabel(line) ?? [])
-    .filter(line => !LEADING_KEY.test(line.text))
-    .flatMap(line => takeWhile(splitLine(line), part => !isDetail(part)))
-    .filter(part => part.text.length > 1);
-}
-
-function isStreet({text}: Segment): boolean {
-  return (hasHouseNumber(text) || hasStreetWord(text)) && !endsWithLegalForm(text);
-}
-
-function findName(parts: readonly Segment[]): Segment | null {
-  const names = takeWhile(
-    parts,
-    ({text}) => endsWithLegalForm(text) || !(hasHouseNumber(text) || hasPostalCode(text)),
-  );
-  const index = Math.max(
-    0,
-    names.findIndex(({text}) => endsWithLegalForm(text)),
-  );
-  const [previousPart, name] = [names[index - 1], names[index]];
-  if (!name || !/\p{L}{2}/u.test(name.text + (previousPart?.text ?? ''))) return null;
-  const isWrapped = previousPart && endsWithLegalForm(getItem(name.words, 0).text);
-  return isWrapped ? createSegment([...previousPart.words, ...name.words]) : name;
-}
-
-/** A number shortly before a postal code with a city is a department or a post office box. */
+/** A number shortly before a postal code with a city is a department or a post office box, and a first one an ID. */
 function findPostalCodeIndex(parts: readonly Segment[]): number {
-  const firstIndex = parts.findIndex(part => hasPostalCode(part.text));
   const localityIndex = parts.findIndex(part => hasPostalCodeWithCity(part.text));
-  return localityIndex !== -1 && localityIndex - firstIndex <= 2 ? localityIndex : firstIndex;
+  const codeIndex = parts.findIndex((part, index) => index > 0 && hasPostalCode(part.text));
+  return codeIndex === -1 || (localityIndex !== -1 && localityIndex - codeIndex <= 3)
+    ? localityIndex
+    : codeIndex;
+}
+
+function hasCity({text}: Segment): boolean {
+  return hasPostalCodeWithCity(text) || (/\p{L}{3}/u.test(text) && !STREET_BEFORE_CODE.test(text));
+}
+
+/** Returns the postal code, the rest of its row, and a city or a street that follows on the next line. */
+function listLocalityParts(parts: readonly Segment[], hasStreet: boolean): Segment[] {
+  const code = getItem(parts, 0);
+  const row = takeWhile(parts, part => part === code || isSameRow(part, code));
+  const nextPart = parts[row.length];
+  if (!nextPart || getLineGap(code, nextPart) > MAX_CITY_LINE_GAP) return row;
+
+  const lacksCity = (row.length === 1 && !hasCity(code)) || UNFINISHED_CITY.test(joinText(row));
+  // In Poland and Ukraine, the street can follow the locality.
+  const isContinuation = /\d/.test(nextPart.text) ? !hasStreet && hasHouseNumber(nextPart.text) : lacksCity;
+  return isContinuation ? [...row, nextPart] : row;
+}
+
+/** Romanian and Italian documents often omit the postal code. */
+function parsePartyWithoutCode(parts: readonly Segment[]): Party {
+  const leadingParts = parts.slice(0, MAX_PARTS_WITHOUT_POSTAL_CODE);
+  const street = leadingParts.find(isNumberedStreet);
+  const addressParts = street
+    ? parts.filter((part, index) => isSameRow(part, street) || parts[index - 1] === street)
+    : [];
+  return {
+    ...parseName(leadingParts.slice(0, findStreetIndex(leadingParts))),
+    addressParts: addressParts.filter(({text}) => !endsWithLegalForm(text)),
+    hasWholeAddress: false,
+  };
+}
+
+/** `parts` precede the postal code. Without a recognizable street, the last part after the name is taken for one. */
+function findAddressStartIndex(parts: readonly Segment[], streetIndex: number | undefined): number {
+  const nameIndex = Math.max(
+    0,
+    parts.findLastIndex(({text}) => endsWithLegalForm(text)),
+  );
+  const index = streetIndex ?? Math.max(nameIndex + 1, parts.length - 1);
+  const street = parts[index];
+  if (!street) return parts.length;
+  const rowStartIndex = parts.findIndex(part => isSameRow(part, street));
+  return rowStartIndex > nameIndex ? rowStartIndex : index;
 }
 
 /** Reads a name, a street and a locality from consecutive lines. */
 export function parseParty(lines: readonly Segment[]): Party {
   const parts = listParts(lines);
-  const name = findName(parts);
-  const postalIndex = findPostalCodeIndex(parts);
-  if (postalIndex === -1 || postalIndex > MAX_PARTS_BEFORE_POSTAL_CODE) return {name, addressParts: []};
+  const codeIndex = findPostalCodeIndex(parts.slice(0, MAX_PARTS_BEFORE_POSTAL_CODE + 1));
+  if (codeIndex === -1) return parsePartyWithoutCode(parts);
 
-  const locality = getItem(parts, postalIndex);
-  const precedingParts = parts.slice(name ? 1 : 0, postalIndex);
-  const streetIndex = precedingParts.findIndex(part => isStreet(part) || isSameRow(part, locality));
-  const streetParts = precedingParts.slice(streetIndex).filter(({text}) => !endsWithLegalForm(text));
-  // In Poland and Ukraine, the street can follow the locality.
-  const followingParts = takeWhile(
-    parts.slice(postalIndex + 1),
-    (part, index) =>
-      isSameRow(part, locality) || (index === 0 && streetIndex === -1 && hasStreetWord(part.text)),
-  );
-  return {name, addressParts: [...streetParts, locality, ...followingParts]};
+  const code = getItem(parts, codeIndex);
+  const precedingParts = parts.slice(0, codeIndex);
+  const streetIndex =
+    findStreetIndex(precedingParts) ?? (STREET_BEFORE_CODE.test(code.text) ? codeIndex : undefined);
+  const localityParts = listLocalityParts(parts.slice(codeIndex), streetIndex !== undefined);
+  const startIndex = findAddressStartIndex(precedingParts, streetIndex);
+  const streetParts = precedingParts.slice(startIndex).filter(({text}) => !endsWithLegalForm(text));
+
+  const hasStreet =
+    streetIndex !== undefined || localityParts.slice(1).some(({text}) => hasHouseNumber(text));
+  const hasCityPart = localityParts.length > 1 || streetParts.slice(1).some(part => isSameRow(part, code));
+  return {
+    ...parseName(parts.slice(0, startIndex)),
+    addressParts: [...streetParts, ...localityParts],
+    hasWholeAddress: hasStreet && (hasCity(code) || hasCityPart),
+  };
 }

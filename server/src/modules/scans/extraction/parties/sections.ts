@@ -1,3 +1,4 @@
+import {hasNumericDate} from '../dates';
 import {findLabel, getTextAfterLabel, startsWithLabel} from '../labels';
 import {
   createSegment,
@@ -8,7 +9,7 @@ import {
   takeWhile,
   type Segment,
 } from '../segments';
-import {isCmrNote, listHeadings, type Heading} from './headings';
+import {isCmrNote, listHeadings, SITE_ROLES, type Heading} from './headings';
 import {parseParty, type Party} from './parseParty';
 
 /** A heading and the lines that it introduces. */
@@ -26,8 +27,8 @@ interface Layout {
 const MAX_LINE_GAP = 5;
 const MAX_LINE_COUNT = 10;
 const MAX_CAPTION_LINE_GAP = 0.9;
-/** As in "Customer: K1042". The lines below such a heading are unrelated to it. */
-const IDENTIFIER = /^[A-Z-]*\d+$/;
+/** As in "Customer: K1042" and "From: 08:00". The lines below such a heading are unrelated to it. */
+const NUMERIC_VALUE = /^[A-Z-]*\d\P{L}*$/u;
 
 function isHeading({headings}: Layout, segment: Segment): boolean {
   return headings.some(heading => heading.segment === segment);
@@ -91,20 +92,35 @@ function joinTableValues(layout: Layout, heading: Heading, lines: readonly Segme
 
 function readSection(layout: Layout, heading: Heading): Section {
   const {segment, inlineValue} = heading;
-  const createSection = (lines: Segment[]) => ({heading, lines, ...parseParty(lines)});
-  const linesBelow = joinTableValues(layout, heading, listLinesBelowCaption(layout, heading));
-  if (inlineValue)
-    return createSection(IDENTIFIER.test(inlineValue.text) ? [] : [inlineValue, ...linesBelow]);
+  const column = listLinesBelowCaption(layout, heading);
+  const nextHeading = listColumnSegments(layout.segments, segment, 'below', Infinity).find(
+    line => line.top > (column[0] ?? segment).top && isHeading(layout, line),
+  );
+  function createSection(candidateLines: Segment[]): Section {
+    const lines = candidateLines.filter(line => line.bottom < (nextHeading?.top ?? Infinity));
+    return {heading, lines, ...parseParty(lines)};
+  }
+
+  const linesBelow = joinTableValues(layout, heading, column);
+  if (inlineValue) {
+    const isSiteDate = SITE_ROLES.includes(heading.role) && hasNumericDate(inlineValue.text);
+    return createSection(
+      NUMERIC_VALUE.test(inlineValue.text) && !isSiteDate ? [] : [inlineValue, ...linesBelow],
+    );
+  }
 
   const sectionBelow = createSection(linesBelow);
   const neighbor = findNeighbor(layout, heading, segment);
-  if (sectionBelow.addressParts.length > 0 || layout.isCmr || !neighbor) return sectionBelow;
-  const [nextKey] = listColumnSegments(layout.segments, segment, 'below', Infinity);
+  if (sectionBelow.hasWholeAddress || layout.isCmr || !neighbor) return sectionBelow;
+  const nextKey = listColumnSegments(layout.segments, segment, 'below', Infinity).find(
+    ({text}) => !/\d/.test(text),
+  );
   const continuationLines = listLinesBelow(layout, neighbor).filter(
     line => line.bottom < (nextKey?.top ?? Infinity),
   );
   const sectionBeside = createSection([neighbor, ...continuationLines, ...linesBelow]);
-  return sectionBeside.addressParts.length > 0 ? sectionBeside : sectionBelow;
+  const isOnlyAddress = sectionBeside.addressParts.length > 0 && sectionBelow.addressParts.length === 0;
+  return sectionBeside.hasWholeAddress || isOnlyAddress ? sectionBeside : sectionBelow;
 }
 
 export function listSections(segments: readonly Segment[]): Section[] {

@@ -1,7 +1,15 @@
+import {getItem, sumBy} from '@domain/arrays';
 import {splitSearchWords} from '@domain/searchText';
-import {listColumnSegments, listSegmentsRightOf, takeWhile, type Segment} from '../segments';
-import {hasHouseNumber, hasPostalCodeWithCity, hasStreetWord, isContactDetail} from './addressPatterns';
-import {formatParts, listParts, parseParty, type Party} from './parseParty';
+import {getLineGap, listColumnSegments, listSegmentsRightOf, takeWhile, type Segment} from '../segments';
+import {listParts} from './addressParts';
+import {
+  endsWithLegalForm,
+  hasPostalCode,
+  hasPostalCodeWithCity,
+  hasStreetWord,
+  isContactDetail,
+} from './addressPatterns';
+import {formatParts, parseParty, type Party} from './parseParty';
 import type {Section} from './sections';
 
 export interface UnlabelledParty extends Party {
@@ -9,11 +17,15 @@ export interface UnlabelledParty extends Party {
   issuerScore: number;
 }
 
-const MAX_LINE_GAP = 2.5;
+const MAX_LINE_GAP = 3.5;
+/** A gap that exceeds the line spacing of an address by this much ends its block. */
+const MIN_PARAGRAPH_GAP = 1;
+const MAX_CONTACT_LINE_GAP = 2.5;
 const MAX_PIECE_GAP = 6;
-const MAX_LINES_ABOVE_LOCALITY = 4;
-const MAX_CONTACT_LINE_COUNT = 6;
+const MAX_BLOCK_LINE_COUNT = 6;
 const MIN_SHARED_WORD_FRACTION = 0.75;
+const MAX_FOOTER_SEGMENT_FRACTION = 0.25;
+const MIN_BODY_SEGMENT_COUNT = 20;
 
 /** Tolerates a misread word, and a country that only one of the two states. */
 export function isSameAddress(first: Party, second: Party): boolean {
@@ -24,39 +36,70 @@ export function isSameAddress(first: Party, second: Party): boolean {
   return sharedWords.length > 0 && sharedWords.length >= MIN_SHARED_WORD_FRACTION * shorterWords.length;
 }
 
-function hasLocality(line: Segment): boolean {
-  return /\d/.test(line.text) && listParts([line]).some(part => hasPostalCodeWithCity(part.text));
-}
-
-function hasStreet({addressParts}: Party): boolean {
-  return addressParts.some(
-    ({text}) => hasStreetWord(text) || (hasHouseNumber(text) && !hasPostalCodeWithCity(text)),
-  );
-}
-
-/** Returns the widely spaced pieces that continue a one-line address. */
-function listRowContinuation(segments: readonly Segment[], line: Segment): Segment[] {
-  const row = listSegmentsRightOf(segments, line);
+/** Returns `line` and the widely spaced pieces that continue it. */
+function listRowPieces(segments: readonly Segment[], line: Segment): Segment[] {
+  const row = [line, ...listSegmentsRightOf(segments, line)];
   return takeWhile(
     row,
     ({left}, index) => left - (row[index - 1] ?? line).right < MAX_PIECE_GAP * line.textHeight,
   );
 }
 
-function readParty(segments: readonly Segment[], localityLine: Segment): UnlabelledParty {
-  // An issuer prints its address on one line above the envelope window and in the footer.
-  const singleLineParty = parseParty([localityLine]);
-  if (singleLineParty.name && hasStreet(singleLineParty)) return {...singleLineParty, issuerScore: 1};
+/** An issuer prints its address on one line above the envelope window and in the footer. */
+function isOtherAddress(segments: readonly Segment[], line: Segment): boolean {
+  const pieces = listRowPieces(segments, line);
+  const parts = listParts(pieces.length > 2 ? pieces : [line]);
+  return parts.some(({text}, index) => hasPostalCodeWithCity(text) || (index > 1 && /\d{4}/.test(text)));
+}
 
-  const column = listColumnSegments(segments, localityLine, 'above', MAX_LINE_GAP);
-  const linesAbove = takeWhile(
+/** Returns the lines of the street and the name, nearest first. */
+function listLinesAbove(
+  segments: readonly Segment[],
+  codeLine: Segment,
+  headings: readonly Segment[],
+): Segment[] {
+  const column = takeWhile(
+    listColumnSegments(segments, codeLine, 'above', MAX_LINE_GAP).slice(0, MAX_BLOCK_LINE_COUNT),
+    line => !headings.includes(line) && !isOtherAddress(segments, line),
+  );
+  const companyIndex = column.findIndex(({text}) => endsWithLegalForm(text));
+  const gaps = column.map((line, index) => getLineGap(line, column[index - 1] ?? codeLine));
+  return takeWhile(
     column,
-    line => ![line, ...listRowContinuation(segments, line)].some(hasLocality),
-  ).slice(0, MAX_LINES_ABOVE_LOCALITY);
-  const hasContactDetails = listColumnSegments(segments, localityLine, 'below', MAX_LINE_GAP)
-    .slice(0, MAX_CONTACT_LINE_COUNT)
-    .some(line => isContactDetail(line.text));
-  return {...parseParty([...linesAbove.reverse(), localityLine]), issuerScore: Number(hasContactDetails)};
+    (_line, index) =>
+      index <= Math.max(1, companyIndex) ||
+      getItem(gaps, index) < Math.max(...gaps.slice(0, index)) + MIN_PARAGRAPH_GAP,
+  );
+}
+
+function readParty(
+  segments: readonly Segment[],
+  codeLine: Segment,
+  headings: readonly Segment[],
+): UnlabelledParty {
+  const singleLineParty = parseParty([codeLine]);
+  if (singleLineParty.name && singleLineParty.hasWholeAddress) return {...singleLineParty, issuerScore: 1};
+
+  const linesAbove = listLinesAbove(segments, codeLine, headings);
+  const linesBelow = listColumnSegments(segments, codeLine, 'below', MAX_CONTACT_LINE_GAP).slice(
+    0,
+    MAX_BLOCK_LINE_COUNT,
+  );
+  const party = parseParty([...linesAbove.toReversed(), codeLine, ...linesBelow.slice(0, 1)]);
+  const ownLinesBelow = takeWhile(linesBelow, line => !isOtherAddress(segments, line));
+  if (party.hasWholeAddress)
+    return {...party, issuerScore: Number(ownLinesBelow.some(line => isContactDetail(line.text)))};
+
+  const row = segments.filter(
+    segment => segment.left <= codeLine.left && listRowPieces(segments, segment).includes(codeLine),
+  );
+  return {...parseParty(row.sort((left, right) => left.left - right.left)), issuerScore: 1};
+}
+
+/** Without a city after it, a postal code resembles an article number. */
+function isCredible({name, addressParts, hasWholeAddress}: Party): boolean {
+  const hasStrongSign = addressParts.some(({text}) => hasPostalCodeWithCity(text) || hasStreetWord(text));
+  return hasWholeAddress && (hasStrongSign || endsWithLegalForm(name?.text ?? ''));
 }
 
 /** Returns the addresses that no heading introduces, from top to bottom. */
@@ -64,12 +107,21 @@ export function listUnlabelledParties(
   segments: readonly Segment[],
   sections: readonly Section[],
 ): UnlabelledParty[] {
+  const headings = sections.map(({heading}) => heading.segment);
   const parties = segments
-    .filter(hasLocality)
-    .map(line => readParty(segments, line))
-    .filter(party => hasStreet(party) && !sections.some(section => isSameAddress(section, party)));
+    .flatMap((line, index) => {
+      if (!/\d/.test(line.text) || !listParts([line]).some(part => hasPostalCode(part.text))) return [];
+      const party = readParty(segments, line, headings);
+      const isInFooter = segments.length - index <= MAX_FOOTER_SEGMENT_FRACTION * segments.length;
+      return {
+        ...party,
+        issuerScore: party.issuerScore + Number(isInFooter && index > MIN_BODY_SEGMENT_COUNT),
+      };
+    })
+    .filter(isCredible)
+    .filter(party => !sections.some(section => section.hasWholeAddress && isSameAddress(section, party)));
   return parties.map(party => {
-    const isRepeated = parties.some(other => other !== party && isSameAddress(other, party));
-    return {...party, issuerScore: party.issuerScore + Number(isRepeated)};
+    const occurrences = parties.filter(other => isSameAddress(other, party));
+    return {...party, issuerScore: sumBy(occurrences, other => other.issuerScore)};
   });
 }
