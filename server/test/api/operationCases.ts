@@ -75,7 +75,7 @@ export const OPERATION_TABLE = {
   setDefaultVehicle: ['driver', EXPIRED, NOT_FOUND, fixture => ({body: getVehicleId(fixture)})],
 
   synchronize: ['driver', SUCCESS, SUCCESS, () => buildSyncInput([])],
-  restoreArchivedRoutes: ['driver', SUCCESS, SUCCESS, ({order}) => ({body: {query: order.customer}})],
+  restoreArchivedRoutes: ['driver', SUCCESS, SUCCESS, () => ({body: {query: 'Customer'}})],
   uploadPodPhoto: ['driver', SUCCESS, NOT_FOUND, ({pendingPhoto}) => ({params: pendingPhoto, ...IMAGE})],
   getPodPhoto: ['driver', SUCCESS, NOT_FOUND, ({photo}) => ({params: photo})],
   getPodPdf: ['driver', SUCCESS, NOT_FOUND, ({photo}) => ({params: photo, query: {}})],
