@@ -23,7 +23,7 @@ export function BarcodeList({barcodes, onRemove}: BarcodeListProps) {
   const visibleBarcodes = expansion.isOpen ? barcodes : barcodes.slice(0, COLLAPSED_ROW_COUNT);
 
   return (
-    <Column gap={onRemove ? 0 : 8}>
+    <Column gap={8}>
       {visibleBarcodes.map((barcode, index) => (
         <Row key={index} gap={12}>
           <Icon icon={Barcode} size={20} />

@@ -50,9 +50,11 @@ export const OrderCard = memo(function OrderCard({order, epochMs, now}: OrderCar
       }}
       style={styles.card}>
       <Row align="flex-start" justify="space-between">
-        <Text variant="heading" numberOfLines={2}>
-          {order.customer}
-        </Text>
+        <Column grow>
+          <Text variant="heading" numberOfLines={2}>
+            {order.customer}
+          </Text>
+        </Column>
         <OrderStatusChip status={order.status} />
       </Row>
       <OrderStopLines pickup={pickup} delivery={delivery} referenceDate={new Date(epochMs ?? now)} />

@@ -1,7 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {MAX_ROUTE_STOP_COUNT} from '@domain/routeRules';
 import type {Vehicle} from '@domain/vehicle';
-import {joinParts} from '@/shared/i18n/joinParts';
 import {useFormatters} from '@/shared/i18n/useFormatters';
 import {Banner} from '@/shared/ui/Banner';
 import {Button} from '@/shared/ui/Button';
@@ -15,7 +14,7 @@ import type {RoutePlanner} from '../model/useRoutePlanner';
 function TotalWeight({weightKg, vehicle}: {weightKg: number; vehicle: Vehicle | undefined}) {
   const {t} = useTranslation();
   const {formatKilograms} = useFormatters();
-  const label = joinParts(t('orders.detail.load'), vehicle?.name);
+  const label = t('orders.detail.load');
   if (!vehicle?.payloadKg) return <ValueRow label={label} value={formatKilograms(weightKg)} />;
 
   const fraction = weightKg / vehicle.payloadKg;

@@ -130,6 +130,7 @@ const useStyles = createThemedStyles(colors => ({
     gap: 12,
     minHeight: SIZES.touchTarget,
     marginVertical: -6,
+    paddingVertical: 6,
     paddingRight: 17,
   },
   card: {gap: 6, paddingVertical: 12},

@@ -6,6 +6,7 @@ import {AddressSearch} from '@/entities/place/ui/AddressSearch';
 import {useRoute} from '@/entities/route/model/useRoutes';
 import {MissingRouteScreen} from '@/entities/route/ui/MissingRouteScreen';
 import {RouteMap} from '@/entities/route/ui/RouteMap';
+import {useIsShortWindow} from '@/shared/lib/useIsShortWindow';
 import type {ScreenParams, ScreenProps} from '@/shared/navigation/screenParams';
 import {MapScreen} from '@/shared/ui/MapScreen';
 import {useRoutePlanner} from '../model/useRoutePlanner';
@@ -16,6 +17,7 @@ import {StopSheet} from './StopSheet';
 
 function RoutePlannerView({route, params}: {route: Route | undefined; params: ScreenParams['RoutePlanner']}) {
   const {t} = useTranslation();
+  const isShortWindow = useIsShortWindow();
   const planner = useRoutePlanner(route, params);
   const [selectedStopId, selectStop] = useState<string | null>(null);
   const {draft, preview, orderPicker, startSearch} = planner;
@@ -30,7 +32,7 @@ function RoutePlannerView({route, params}: {route: Route | undefined; params: Sc
     <>
       <MapScreen
         title={t('planner.title')}
-        sheetHeightPercent={62}
+        sheetHeightPercent={isShortWindow ? 72 : 62}
         hasContentGestures
         renderMap={padding => (
           <RouteMap

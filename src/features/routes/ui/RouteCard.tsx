@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {projectStopEtas} from '@domain/etaProjection';
 import {getNextOpenStop, type Route, type RoutePlan} from '@domain/route';
+import type {RouteStop} from '@domain/stop';
 import {hasUnknownToll} from '@domain/toll';
 import {shortenAddress} from '@/entities/place/model/addressText';
 import {useDriverName} from '@/entities/route/model/useDriverName';
@@ -15,7 +16,6 @@ import {useFormatters} from '@/shared/i18n/useFormatters';
 import {Card} from '@/shared/ui/Card';
 import {Chip} from '@/shared/ui/Chip';
 import {Column, Row} from '@/shared/ui/Layout';
-import {ListRow} from '@/shared/ui/ListRow';
 import {Text} from '@/shared/ui/Text';
 import {RouteAlertChips} from './RouteAlertChips';
 import {RouteStatusChip} from './RouteStatusChip';
@@ -31,6 +31,23 @@ function CostChip({plan}: {plan: RoutePlan}) {
   const amount = useFormatters().formatMoney(plan.totalCost);
   return (
     <Chip label={hasUnknownToll(plan.directions.tolls) ? t('routeFigures.atLeast', {amount}) : amount} />
+  );
+}
+
+function NextStopRow({stop}: {stop: RouteStop}) {
+  const {t} = useTranslation();
+  return (
+    <Row gap={12}>
+      <Column grow>
+        <Text weight="medium" numberOfLines={2}>
+          {t('routes.nextStop', {name: stop.name})}
+        </Text>
+        <Text variant="secondary" numberOfLines={2}>
+          {shortenAddress(stop.address, stop.name)}
+        </Text>
+      </Column>
+      <StopProgress stop={stop} />
+    </Row>
   );
 }
 
@@ -64,11 +81,7 @@ export function RouteCard({route, now, onPress}: {route: Route; now: Date; onPre
       </Row>
       {nextStop ? (
         <>
-          <ListRow
-            title={t('routes.nextStop', {name: nextStop.name})}
-            subtitle={shortenAddress(nextStop.address, nextStop.name)}
-            trailing={<StopProgress stop={nextStop} />}
-          />
+          <NextStopRow stop={nextStop} />
           <RouteProgress stops={stops} />
         </>
       ) : (

@@ -29,7 +29,7 @@ export function CodePlate({code}: {code: string}) {
           ))}
         </Svg>
       </View>
-      <Text selectable variant="figure" align="center" maxFontSizeMultiplier={1.1} style={styles.code}>
+      <Text selectable variant="figure" align="center" allowFontScaling={false} style={styles.code}>
         {formatCode(code)}
       </Text>
     </View>
