@@ -27,6 +27,8 @@ async function listUsedTunnels(previewResponse) {
 
 async function dragStop(page, fromIndex, toIndex) {
   const handles = page.getByTestId('drag-handle');
+  // Notices above the stops can push them out of view.
+  await handles.last().hover();
   const target = await handles.nth(toIndex).boundingBox();
   await handles.nth(fromIndex).hover();
   await page.mouse.down();
