@@ -20,6 +20,8 @@ export function getChromiumLaunchOptions() {
       '--use-angle=swiftshader',
       '--enable-unsafe-swiftshader',
       '--disable-gpu-compositing',
+      // The software compositor reads each WebGL frame back, which the GL driver reports as a stall.
+      '--suppress-performance-logs',
       '--disable-quic',
     ],
   };

@@ -27,19 +27,19 @@ function createAppDriver(page) {
 }
 
 export const test = base.extend({
+  /** For captures of error states, because Chromium itself logs every refused request. */
+  expectedConsolePattern: [null, {option: true}],
+
   /** Resets the database, and fails the test on a console message or a request to another host. */
-  async app({page, request, baseURL}, use) {
+  async app({page, request, baseURL, expectedConsolePattern}, use) {
     await request.post('/api/dev/reset', {data: {now: TEST_NOW}, failOnStatusCode: true});
 
     const problems = [];
     page.on('pageerror', error => problems.push(error.stack));
     page.on('console', message => {
-      // Chromium itself logs every 4xx response, including the refusals that tests provoke.
-      const isRefusalNotice = /^Failed to load resource: .* status of 4\d\d/.test(message.text());
-      // Chromium's software compositor causes this notice when it copies a WebGL canvas.
-      const isCompositorNotice = message.text().includes('GPU stall due to ReadPixels');
-      if (['error', 'warning'].includes(message.type()) && !isRefusalNotice && !isCompositorNotice)
-        problems.push(message.text());
+      const isExpected = expectedConsolePattern?.test(message.text());
+      if (['error', 'warning'].includes(message.type()) && !isExpected)
+        problems.push(`${message.text()} at ${message.location().url}`);
     });
     page.on('request', pageRequest => {
       const url = pageRequest.url();
