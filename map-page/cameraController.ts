@@ -10,7 +10,7 @@ const DEFAULT_CENTER_ZOOM = 15;
 
 /** Returns a value that changes when the scene asks for another view. */
 function getTargetKey({camera, lines, markers}: PageScene): string {
-  if (camera.mode !== 'fit' || camera.points) return JSON.stringify(camera);
+  if (camera.mode !== 'fit') return JSON.stringify(camera);
   return JSON.stringify([lines.map(line => line.polylineId).sort(), markers.map(({lat, lon}) => [lat, lon])]);
 }
 
@@ -92,8 +92,7 @@ export class CameraController {
     const markerPoints = this.pose
       ? [this.pose.point, ...markers.filter(marker => marker.kind === 'stop' && !marker.isDone)]
       : markers;
-    const requestedPoints = camera.mode === 'fit' ? camera.points : undefined;
-    const points = requestedPoints ?? this.getLinePoints().concat(markerPoints);
+    const points = this.getLinePoints().concat(markerPoints);
     return points.length > 0 ? getFitView(this.map, points, padding) : null;
   }
 

@@ -1,4 +1,5 @@
 import {Marker, type Map as MapLibreMap} from 'maplibre-gl';
+import {getItem} from '@domain/arrays';
 import type {LatLon} from '@domain/geometry';
 import type {MapMarker} from '@/shared/map/mapTypes';
 import type {MapEvent} from '@/shared/map/protocol';
@@ -7,6 +8,7 @@ import {createElement} from './elements';
 import {createPointFeature, setFeatures} from './geoJson';
 import {findFreeShiftY, hasOverlap, shiftBox, type Box} from './labelLayout';
 import {findLabelPoint, type DecodedLine} from './lineGeometry';
+import {clusterStops, formatClusterText} from './stopClusters';
 
 interface MarkerView {
   point: LatLon;
@@ -15,25 +17,11 @@ interface MarkerView {
   anchor?: 'bottom';
   /** A marker with a higher priority is drawn on top. */
   priority: number;
+  openStopNumber?: number;
   pressEvent: MapEvent;
 }
 
-/** Open stops at one address cover each other, so each also shows the number of the others. */
-function formatStopText(stop: MapMarker & {kind: 'stop'}, markers: MapMarker[]): string {
-  const coveredStops = markers.filter(
-    other =>
-      other !== stop &&
-      other.kind === 'stop' &&
-      !other.isDone &&
-      other.lat === stop.lat &&
-      other.lon === stop.lon,
-  );
-  return stop.isDone || coveredStops.length === 0
-    ? String(stop.number)
-    : `${stop.number} +${coveredStops.length}`;
-}
-
-function describeMarker(marker: MapMarker, markers: MapMarker[]): MarkerView {
+function describeMarker(marker: MapMarker): MarkerView {
   const base = {point: marker, pressEvent: {type: 'markerPress', markerId: marker.id}} as const;
   switch (marker.kind) {
     case 'start':
@@ -42,7 +30,8 @@ function describeMarker(marker: MapMarker, markers: MapMarker[]): MarkerView {
       return {...base, className: 'pin', anchor: 'bottom', priority: 3};
     case 'stop': {
       const className = `stop ${marker.stopKind} ${marker.isDone ? 'done' : ''}`;
-      return {...base, className, text: formatStopText(marker, markers), priority: marker.isDone ? 0 : 1};
+      const view = {...base, className, text: String(marker.number)};
+      return marker.isDone ? {...view, priority: 0} : {...view, priority: 1, openStopNumber: marker.number};
     }
     case 'label': {
       const {text, tone = 'neutral'} = marker;
@@ -72,6 +61,7 @@ function describeLineLabel(line: DecodedLine, lines: DecodedLine[]): MarkerView 
 export class MarkerOverlay {
   /** From top to bottom. */
   private markers: Marker[] = [];
+  private openStops: {number: number; marker: Marker}[] = [];
 
   constructor(private readonly map: MapLibreMap) {
     map.on('zoomend', () => this.arrangeLabels());
@@ -79,11 +69,14 @@ export class MarkerOverlay {
 
   setMarkers(markers: MapMarker[], lines: DecodedLine[]): void {
     const lineLabels = lines.filter(line => line.label).map(line => describeLineLabel(line, lines));
-    const views = [...markers.map(marker => describeMarker(marker, markers)), ...lineLabels].sort(
+    const views = [...markers.map(describeMarker), ...lineLabels].sort(
       (left, right) => right.priority - left.priority,
     );
     this.markers.forEach(marker => marker.remove());
     this.markers = views.map((view, index) => this.addMarker(view, views.length - index));
+    this.openStops = views.flatMap(({openStopNumber: number}, index) =>
+      number === undefined ? [] : {number, marker: getItem(this.markers, index)},
+    );
     setFeatures(
       this.map,
       'markers',
@@ -103,8 +96,23 @@ export class MarkerOverlay {
   }
 
   private arrangeLabels(): void {
+    this.mergeOverlappingStops();
     this.separateLineLabels();
     this.collapseCoveredLabels();
+  }
+
+  private mergeOverlappingStops(): void {
+    const stops = this.openStops.map(({number, marker}) => {
+      const {x, y} = this.map.project(marker.getLngLat());
+      return {number, x, y, element: marker.getElement()};
+    });
+    for (const cluster of clusterStops(stops)) {
+      cluster.forEach(({element}, index) => element.toggleAttribute('hidden', index > 0));
+      const [{element}] = cluster;
+      const text = formatClusterText(cluster);
+      // While the camera follows the vehicle, this runs in each frame, and a write would cause a layout.
+      if (element.textContent !== text) element.textContent = text;
+    }
   }
 
   /** Moves the label of a line up or down until it overlaps no other. */

@@ -71,7 +71,7 @@ canvas {
 }
 
 .stop {
-  padding: 0 3px;
+  padding: 0 4px;
 }
 
 .stop.pickup {

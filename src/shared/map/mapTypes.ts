@@ -26,8 +26,8 @@ export type MapMarker = LatLon & {id: string} & (
   );
 
 export type MapCamera =
-  /** Frames `points`, or else the lines, the markers and the vehicle. */
-  | {mode: 'fit'; points?: LatLon[]}
+  /** Frames the lines, the markers and the vehicle. */
+  | {mode: 'fit'}
   | {mode: 'center'; center: LatLon; zoom?: number}
   /** Heading-up and pitched, behind the vehicle. */
   | {mode: 'follow'}

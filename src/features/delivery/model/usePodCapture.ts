@@ -29,7 +29,7 @@ export function usePodCapture(context: StopContext, order: Order) {
   const {enqueue} = useSyncEngine();
   const leaveStop = useLeaveStop();
   const [podId] = useState(() => generateUuid());
-  const {location, isSearching} = usePodLocation();
+  const locationState = usePodLocation();
   const {control, formState, handleSubmit, setValue, trigger} = useValidatedForm(evidenceSchema, NO_EVIDENCE);
   const {errors, isDirty, isSubmitted} = formState;
   const {disableGuard} = useDiscardGuard(isDirty);
@@ -44,7 +44,11 @@ export function usePodCapture(context: StopContext, order: Order) {
 
   const saving = useMutation({
     async mutationFn(evidence: PodEvidence) {
-      const fields = {...evidence, location, consignment: createConsignment(order, stop, checklist)};
+      const fields = {
+        ...evidence,
+        location: locationState.location,
+        consignment: createConsignment(order, stop, checklist),
+      };
       await photos.keepPhotos(() =>
         enqueue([{type: 'recordPod', routeId: route.id, stopId: stop.id, podId, fields}]),
       );
@@ -56,8 +60,7 @@ export function usePodCapture(context: StopContext, order: Order) {
   return {
     control,
     photos,
-    location,
-    isSearching,
+    locationState,
     proofError: errors.signaturePath?.message,
     saveError: saving.error,
     isSaving: saving.isPending,

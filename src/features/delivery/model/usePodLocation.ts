@@ -19,5 +19,13 @@ export function usePodLocation() {
     return services.location.watchFixes(storeFix);
   }, [permission, services]);
 
-  return {location, isSearching: !location && !hasTimedOut && permission !== 'denied'};
+  const isDenied = permission === 'denied';
+  return {
+    location,
+    isDenied,
+    isSearching: !location && !hasTimedOut && !isDenied,
+    openSettings: () => void services.permissions.openSettings(),
+  };
 }
+
+export type PodLocationState = ReturnType<typeof usePodLocation>;

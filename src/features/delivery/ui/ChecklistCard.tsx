@@ -18,12 +18,14 @@ import {ListRow} from '@/shared/ui/ListRow';
 import {ChecklistProgress} from './ChecklistProgress';
 
 const COLLAPSED_ITEM_COUNT = 6;
+const MAX_SHORT_ITEM_COUNT = 3;
 
 interface ChecklistCardProps {
   items: readonly ChecklistItem[];
   timeZone: string;
   /** Offered for the items that the driver has added. */
   onRemove?: (barcode: string) => void;
+  /** The action. It precedes a long list, below which it would be out of view. */
   children?: ReactNode;
 }
 
@@ -51,6 +53,7 @@ export function ChecklistCard({items, timeZone, onRemove, children}: ChecklistCa
   const {formatTime} = useFormatters();
   const expansion = useDisclosure();
   const shownItems = expansion.isOpen ? items : items.slice(0, COLLAPSED_ITEM_COUNT);
+  const isLong = items.length > MAX_SHORT_ITEM_COUNT;
 
   function formatItemStatus({scannedAt, isExpected}: ChecklistItem): string {
     if (!scannedAt) return t('checklist.notScanned');
@@ -62,6 +65,7 @@ export function ChecklistCard({items, timeZone, onRemove, children}: ChecklistCa
   return (
     <Card>
       <ChecklistProgress items={items} />
+      {isLong && children}
       {shownItems.map(item => (
         <ListRow
           key={item.barcode}
@@ -84,7 +88,7 @@ export function ChecklistCard({items, timeZone, onRemove, children}: ChecklistCa
       {shownItems.length < items.length && (
         <Button isCompact variant="link" label={t('common.showMore')} onPress={expansion.open} />
       )}
-      {children}
+      {!isLong && children}
     </Card>
   );
 }

@@ -4,10 +4,12 @@ import {StyleSheet} from 'react-native';
 import type {Route} from '@domain/route';
 import {useOrdersById} from '@/entities/order/model/useOrders';
 import {useRoute} from '@/entities/route/model/useRoutes';
+import {MissingRouteScreen} from '@/entities/route/ui/MissingRouteScreen';
 import {StopRow} from '@/entities/stop/ui/StopRow';
 import {useFormatters} from '@/shared/i18n/useFormatters';
 import {useOpenRootScreen} from '@/shared/navigation/rootScreens';
 import type {ScreenProps} from '@/shared/navigation/screenParams';
+import {useIsOnline} from '@/shared/services/useIsOnline';
 import {isUserChange} from '@/shared/sync/queue';
 import {SyncBadge} from '@/shared/sync/SyncBadge';
 import {useSyncState} from '@/shared/sync/useSync';
@@ -24,7 +26,6 @@ import {Text} from '@/shared/ui/Text';
 import {ValueRow} from '@/shared/ui/ValueRow';
 import {getDaySummary} from '../model/daySummary';
 import {OnBoardCard} from './OnBoardCard';
-import {StopUnavailableScreen} from './StopUnavailableScreen';
 
 function CountTile({count, label, tone}: {count: number; label: string; tone: Tone}) {
   const {colors} = useTheme();
@@ -68,8 +69,11 @@ export function DaySummaryScreen({route: {params}, navigation}: ScreenProps<'Day
   const {t} = useTranslation();
   const route = useRoute(params.routeId);
   const hasUnsentWork = useSyncState(state => state.queue.some(isUserChange));
+  const isOnline = useIsOnline();
   const openRootScreen = useOpenRootScreen();
-  if (!route) return <StopUnavailableScreen />;
+  if (!route) return <MissingRouteScreen title={t('daySummary.title')} />;
+
+  const unsentMessage = isOnline ? t('sync.messages.syncing') : t('pod.unsyncedHint');
 
   return (
     <Screen
@@ -82,7 +86,7 @@ export function DaySummaryScreen({route: {params}, navigation}: ScreenProps<'Day
           {t('daySummary.heading')}
         </Text>
         <Text color="textSecondary" align="center">
-          {hasUnsentWork ? t('pod.unsyncedHint') : t('daySummary.allSent')}
+          {hasUnsentWork ? unsentMessage : t('daySummary.allSent')}
         </Text>
       </Column>
       <OnBoardCard route={route} />

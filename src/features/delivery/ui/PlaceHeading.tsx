@@ -1,3 +1,4 @@
+import {StopName} from '@/entities/stop/ui/StopName';
 import {Column} from '@/shared/ui/Layout';
 import {Text} from '@/shared/ui/Text';
 
@@ -5,7 +6,7 @@ export function PlaceHeading({label, name, address}: {label: string; name: strin
   return (
     <Column gap={2}>
       <Text variant="label">{label}</Text>
-      <Text variant="title">{name}</Text>
+      <StopName name={name} />
       <Text variant="secondary" selectable>
         {address}
       </Text>

@@ -13,11 +13,28 @@ import {ErrorBanner} from '@/shared/ui/ErrorState';
 import {ListRow} from '@/shared/ui/ListRow';
 import {Screen} from '@/shared/ui/Screen';
 import {usePodCapture} from '../model/usePodCapture';
+import type {PodLocationState} from '../model/usePodLocation';
 import {useRouteStop, type StopContext} from '../model/useRouteStop';
 import {LocationRow} from './LocationRow';
 import {PhotoCaptureCard} from './PhotoCaptureCard';
 import {SignatureCard} from './SignatureCard';
 import {StopUnavailableScreen} from './StopUnavailableScreen';
+
+function LocationCard({location, isSearching, isDenied, openSettings}: PodLocationState) {
+  const {t} = useTranslation();
+  return (
+    <Card variant="list" style={styles.locationCard}>
+      {isSearching ? (
+        <ListRow title={t('pod.location.searching')} leading={<ActivityIndicator />} />
+      ) : (
+        <LocationRow location={location} warningHint={t('pod.location.warningHint')} />
+      )}
+      {isDenied && (
+        <Button isCompact variant="link" label={t('common.openSettings')} onPress={openSettings} />
+      )}
+    </Card>
+  );
+}
 
 function PodCaptureForm({context, order}: {context: StopContext; order: Order}) {
   const {t} = useTranslation();
@@ -48,13 +65,7 @@ function PodCaptureForm({context, order}: {context: StopContext; order: Order}) 
         />
       </SignatureCard>
       <PhotoCaptureCard photos={capture.photos} />
-      <Card variant="list" style={styles.locationCard}>
-        {capture.isSearching ? (
-          <ListRow title={t('pod.location.searching')} leading={<ActivityIndicator />} />
-        ) : (
-          <LocationRow location={capture.location} warningHint={t('pod.location.warningHint')} />
-        )}
-      </Card>
+      <LocationCard {...capture.locationState} />
       <Card>
         <FormTextField
           control={control}
@@ -78,4 +89,4 @@ export function PodCaptureScreen({route: {params}}: ScreenProps<'PodCapture'>) {
   );
 }
 
-const styles = StyleSheet.create({locationCard: {paddingVertical: 6}});
+const styles = StyleSheet.create({locationCard: {gap: 0, paddingVertical: 6}});

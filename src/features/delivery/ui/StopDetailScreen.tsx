@@ -5,6 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {isOrderStopKind, type StopKind} from '@domain/stop';
 import {OrderPodCards} from '@/entities/pod/ui/OrderPodCards';
+import {TrialBanner} from '@/entities/user/ui/TrialBanner';
 import type {ScreenProps} from '@/shared/navigation/screenParams';
 import {Banner} from '@/shared/ui/Banner';
 import {Button} from '@/shared/ui/Button';
@@ -62,9 +63,9 @@ function StopDetailView({context}: {context: StopContext}) {
           />
         )
       }
+      banner={detail.isBlockedByTrial && <TrialBanner />}
       footer={detail.canComplete && <StopButtons kind={stop.kind} detail={detail} />}>
       {route.status === 'cancelled' && <Banner tone="warning" message={t('stopDetail.routeCancelled')} />}
-      {detail.isBlockedByTrial && <Banner tone="warning" message={t('errors.trial_expired')} />}
       {openPickup && (
         <Banner
           tone="brand"

@@ -1,6 +1,9 @@
+import Navigation from 'lucide-react-native/icons/navigation';
 import {Fragment} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useNow} from '@/shared/lib/useNow';
+import {useAppNavigation} from '@/shared/navigation/screenParams';
+import {Button} from '@/shared/ui/Button';
 import {Divider} from '@/shared/ui/Divider';
 import {EmptyState} from '@/shared/ui/EmptyState';
 import {ErrorState} from '@/shared/ui/ErrorState';
@@ -12,6 +15,7 @@ import {StationRow} from './StationRow';
 
 export function StationList({model}: {model: FuelStationsModel}) {
   const {t} = useTranslation();
+  const navigation = useAppNavigation();
   const now = useNow();
   const {stations, fuelType} = model;
 
@@ -22,8 +26,9 @@ export function StationList({model}: {model: FuelStationsModel}) {
       <EmptyState
         icon={getStationIcon(fuelType)}
         title={t('fuel.empty.title')}
-        message={t('fuel.empty.message')}
-      />
+        message={t('fuel.empty.message')}>
+        <Button icon={Navigation} label={t('today.continueNavigation')} onPress={() => navigation.goBack()} />
+      </EmptyState>
     );
   }
 

@@ -155,6 +155,17 @@ describe('a changed assignment', () => {
     expect(guidance.getRequests().at(-1).stops).toMatchObject([{}, JUNCTION, {}, {}]);
   });
 
+  it.each([
+    ['announces an inserted waypoint', 'waypoint', [{type: 'stops_changed'}]],
+    ['does not announce an inserted fuel stop', 'fuel', []],
+  ])('%s', async (_name, kind, expectedAnnouncements) => {
+    const guidance = await startGuidance(ROUTE);
+
+    guidance.changeAssignment({route: {...ROUTE, stops: [buildRouteStop({kind}), ...ROUTE.stops]}});
+
+    expect(guidance.announcements).toEqual(expectedAnnouncements);
+  });
+
   it('does not ask to keep the road through a removed stop', async () => {
     const guidance = await startGuidance(ROUTE);
 

@@ -30,11 +30,11 @@ export function serializeAssignment({route, profileKey, openStops}: Assignment):
   return JSON.stringify([profileKey, route.preference, stops]);
 }
 
-/** Returns null for a change that needs no explanation, such as a finished stop. */
+/** Returns null for a change that needs no explanation, such as a finished stop or the driver's own fuel stop. */
 export function getChangeNotice(previous: Assignment, next: Assignment): Notice | null {
   if (previous.profileKey !== next.profileKey) return {type: 'profile_changed'};
-  const previousStops = previous.route.stops;
-  const {stops} = next.route;
+  const previousStops = previous.route.stops.filter(({kind}) => kind !== 'fuel');
+  const stops = next.route.stops.filter(({kind}) => kind !== 'fuel');
   const hasSameStops =
     stops.length === previousStops.length &&
     stops.every((stop, index) => isSameStop(previousStops[index], stop));

@@ -7,6 +7,7 @@ import type {Route} from '@domain/route';
 import type {Vehicle} from '@domain/vehicle';
 import {useOnBoardHazmatProfile} from '@/entities/route/model/useRoutes';
 import {useErrorMessage} from '@/shared/i18n/useErrorMessage';
+import {useAppNavigation} from '@/shared/navigation/screenParams';
 import {Button} from '@/shared/ui/Button';
 import {EmptyState} from '@/shared/ui/EmptyState';
 import {ErrorState} from '@/shared/ui/ErrorState';
@@ -24,6 +25,7 @@ interface BlockedStateProps {
 
 function BlockedState({assignment, guidance}: BlockedStateProps) {
   const {t} = useTranslation();
+  const navigation = useAppNavigation();
   const getErrorMessage = useErrorMessage();
   const {needsConnection, blockingFailure, retryRouting, startError, retryStart} = guidance;
 
@@ -47,6 +49,12 @@ function BlockedState({assignment, guidance}: BlockedStateProps) {
       title={stopName ? t('navigation.noRouteTo', {name: stopName}) : t('navigation.noRoute')}
       message={getErrorMessage(error)}>
       <Button icon={RotateCw} label={t('common.retry')} onPress={retryRouting} />
+      <Button
+        variant="secondary"
+        label={t('today.routeDetails')}
+        onPress={() => navigation.popTo('RouteDetail', {routeId: assignment.route.id})}
+      />
+      <RemoveFuelStopButton assignment={assignment} />
     </EmptyState>
   );
 }

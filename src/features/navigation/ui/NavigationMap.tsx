@@ -6,6 +6,7 @@ import {useGuidedLineDownload} from '@/entities/offline-map/model/offlineMapStor
 import {MapCanvas, type MapHandle} from '@/shared/map/MapCanvas';
 import {createGuidedLine, createStopMarkers} from '@/shared/map/mapContent';
 import type {MapPadding, MapVehicle} from '@/shared/map/mapTypes';
+import {SIZES} from '@/shared/theme/tokens';
 import type {GuidanceSnapshot} from '../model/guidanceStore';
 import {selectMapVehicle} from '../model/selectors';
 import {useGuidanceSelector, useGuidanceStore} from '../model/useGuidanceSelector';
@@ -47,7 +48,8 @@ export function NavigationMap({stops, cameraMode, padding, onUserMove}: Navigati
       lines={directions ? [createGuidedLine(directions, legEndOffsetM)] : []}
       markers={createStopMarkers(stops)}
       camera={{mode: cameraMode}}
-      padding={padding}
+      // In the overview, the map buttons must not cover a stop.
+      padding={cameraMode === 'fit' ? {...padding, right: padding.right + SIZES.drivingTouchTarget} : padding}
       onUserMove={onUserMove}
     />
   );

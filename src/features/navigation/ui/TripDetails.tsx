@@ -48,7 +48,7 @@ export function TripDetails({assignment, onManualArrival}: TripDetailsProps) {
       )}
       {applyEtas(assignment.route.stops, etas).map((stop, index) => (
         <Fragment key={stop.id}>
-          {index > 0 && <Divider />}
+          <Divider />
           <StopRow
             stop={stop}
             stopNumber={index + 1}

@@ -1,6 +1,7 @@
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Search from 'lucide-react-native/icons/search';
 import {useTranslation} from 'react-i18next';
+import {StopName} from '@/entities/stop/ui/StopName';
 import {IconButton} from '@/shared/ui/IconButton';
 import {Column, Row} from '@/shared/ui/Layout';
 import {Text} from '@/shared/ui/Text';
@@ -11,10 +12,12 @@ export function RouteEnds({preview: {input, openSearch}}: {preview: RoutePreview
   return (
     <Row>
       <Column grow>
-        <Text role="heading" variant="title">
-          {input.destination?.name}
-        </Text>
-        {input.start && <Text variant="secondary">{t('routePreview.from', {name: input.start.name})}</Text>}
+        {input.destination && <StopName role="heading" name={input.destination.name} numberOfLines={2} />}
+        {input.start && (
+          <Text variant="secondary" numberOfLines={1}>
+            {t('routePreview.from', {name: input.start.name})}
+          </Text>
+        )}
       </Column>
       <IconButton
         variant="filled"

@@ -1,5 +1,6 @@
 import {isRouteLive} from '@domain/route';
 import {useOrders} from '@/entities/order/model/useOrders';
+import {usePlanOrders} from '@/entities/route/model/usePlanOrders';
 import {useRoutes} from '@/entities/route/model/useRoutes';
 import {useMember} from '@/entities/user/model/member';
 import {useFleet} from '@/entities/vehicle/model/useFleet';
@@ -14,18 +15,16 @@ export function useNoRouteActions() {
   const vehicleCount = useFleet().vehicles?.length;
   const liveRouteCount = useRoutes().filter(isRouteLive).length;
   const draftIds = useOrders().flatMap(({id, status}) => (status === 'draft' ? id : []));
-  // With one vehicle, there is no choice of which route takes a draft.
-  const preselectedOrderIds = vehicleCount === 1 ? draftIds : [];
+  const planOrders = usePlanOrders();
 
   return {
     canPlan: canDispatch && !isReadOnly && vehicleCount !== undefined,
     needsFirstVehicle: vehicleCount === 0,
-    hasDrafts: draftIds.length > 0,
-    preselectedOrderCount: preselectedOrderIds.length,
+    draftCount: draftIds.length,
     teamRouteCount: canDispatch ? liveRouteCount : 0,
     addVehicle: () => navigation.navigate('VehicleEditor', {}),
     addOrder: () => navigation.navigate('OrderEditor', {}),
-    planRoute: () => navigation.navigate('RoutePlanner', {orderIds: preselectedOrderIds}),
+    planDrafts: () => planOrders(draftIds),
     openRoutes: () => openRootScreen('Routes'),
   };
 }

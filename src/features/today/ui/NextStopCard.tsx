@@ -6,6 +6,7 @@ import {useOrdersById} from '@/entities/order/model/useOrders';
 import {HazmatPlate} from '@/entities/order/ui/HazmatPlate';
 import {RouteMap} from '@/entities/route/ui/RouteMap';
 import {useStopText} from '@/entities/stop/model/useStopText';
+import {StopName} from '@/entities/stop/ui/StopName';
 import {WindowStatusChip} from '@/entities/stop/ui/WindowStatusChip';
 import {useIsShortWindow} from '@/shared/lib/useIsShortWindow';
 import {Button} from '@/shared/ui/Button';
@@ -14,8 +15,6 @@ import {Column, Row} from '@/shared/ui/Layout';
 import {Text} from '@/shared/ui/Text';
 import {Touchable} from '@/shared/ui/Touchable';
 import type {RouteOverview} from '../model/useRouteOverview';
-
-const MAX_LARGE_NAME_LENGTH = 24;
 
 interface NextStopCardProps {
   route: Route;
@@ -48,7 +47,7 @@ export function NextStopCard({route, stop, overview}: NextStopCardProps) {
                 total: overview.stops.length,
               })}
             </Text>
-            <Text variant={stop.name.length > MAX_LARGE_NAME_LENGTH ? 'heading' : 'title'}>{stop.name}</Text>
+            <StopName name={stop.name} />
             <Text variant="secondary">{stop.address}</Text>
           </Column>
           {arrivalTime && (

@@ -12,12 +12,15 @@ function PlanningButton({actions}: {actions: NoRouteActions}) {
   const {t} = useTranslation();
   if (actions.needsFirstVehicle)
     return <Button icon={Truck} label={t('vehicle.add')} onPress={actions.addVehicle} />;
-  if (!actions.hasDrafts)
+  if (actions.draftCount === 0)
     return <Button icon={Plus} label={t('planner.orders.empty.create')} onPress={actions.addOrder} />;
-
-  const count = actions.preselectedOrderCount;
-  const label = count > 0 ? t('orders.planDrafts', {count}) : t('routes.plan');
-  return <Button icon={Route} label={label} onPress={actions.planRoute} />;
+  return (
+    <Button
+      icon={Route}
+      label={t('orders.planDrafts', {count: actions.draftCount})}
+      onPress={actions.planDrafts}
+    />
+  );
 }
 
 export function NoRouteState() {

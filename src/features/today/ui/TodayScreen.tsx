@@ -2,7 +2,6 @@ import {useTranslation} from 'react-i18next';
 import {SyncBadge} from '@/shared/sync/SyncBadge';
 import {ErrorState} from '@/shared/ui/ErrorState';
 import {Screen} from '@/shared/ui/Screen';
-import {Skeleton, SkeletonList} from '@/shared/ui/Skeleton';
 import {Text} from '@/shared/ui/Text';
 import {useToday, type Today} from '../model/useToday';
 import {CurrentRoute} from './CurrentRoute';
@@ -10,6 +9,7 @@ import {NextStopButton} from './NextStopButton';
 import {NoRouteState} from './NoRouteState';
 import {OtherRouteRow} from './OtherRouteRow';
 import {OwnRouteButton} from './OwnRouteButton';
+import {TodaySkeleton} from './TodaySkeleton';
 
 function TodayContent({today: {route, otherRoutes, initialSync, selectRoute}}: {today: Today}) {
   const {t} = useTranslation();
@@ -32,15 +32,7 @@ function TodayContent({today: {route, otherRoutes, initialSync, selectRoute}}: {
   }
 
   if (initialSync.error) return <ErrorState error={initialSync.error} onRetry={initialSync.retry} />;
-  if (initialSync.isPending) {
-    return (
-      <>
-        <Skeleton height={240} />
-        <SkeletonList />
-      </>
-    );
-  }
-  return <NoRouteState />;
+  return initialSync.isPending ? <TodaySkeleton /> : <NoRouteState />;
 }
 
 export function TodayScreen() {

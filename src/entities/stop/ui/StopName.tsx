@@ -1,0 +1,12 @@
+import {Text, type TextProps} from '@/shared/ui/Text';
+
+const MAX_LARGE_NAME_LENGTH = 24;
+
+/** The name of a customer or destination as a title. A long name is set smaller. */
+export function StopName({name, ...textProps}: TextProps & {name: string}) {
+  return (
+    <Text variant={name.length > MAX_LARGE_NAME_LENGTH ? 'heading' : 'title'} {...textProps}>
+      {name}
+    </Text>
+  );
+}
