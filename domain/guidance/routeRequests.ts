@@ -11,8 +11,9 @@ const MIN_REROUTE_DISTANCE_M = 100;
 
 function isRequestDue(state: GuidanceState, reason: RouteRequestReason, fix: LocationFix): boolean {
   const {lastRequest} = state;
-  if (!lastRequest) return true;
+  // To a stop just behind the vehicle, a new route would lead around the block.
   if (state.isArrivalOffered) return false;
+  if (!lastRequest) return true;
 
   const elapsedMs = fix.timestampMs - lastRequest.timestampMs;
   if (elapsedMs >= REFRESH_INTERVAL_MS) return true;

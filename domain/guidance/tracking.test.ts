@@ -212,6 +212,14 @@ describe('arrival', () => {
     expect(replay.getEffects('arrival')).toEqual([]);
   });
 
+  it('requests no route when guidance starts at the stop', () => {
+    const replay = startReplay([[90, 500]]);
+
+    replay.driveLine({fromM: 499, speedMps: 0.1});
+
+    expect(replay.getEffects('request_route')).toEqual([]);
+  });
+
   it('stays offered without a reroute while the vehicle crosses the yard', () => {
     const replay = startReplay([[90, 500]]);
 
