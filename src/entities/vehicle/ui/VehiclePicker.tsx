@@ -5,6 +5,7 @@ import {useFormatters} from '@/shared/i18n/useFormatters';
 import {useDisclosure} from '@/shared/lib/useDisclosure';
 import {PickerButton} from '@/shared/ui/PickerButton';
 import {useFleet} from '../model/useFleet';
+import {useVehicleCreation} from '../model/useVehicleCreation';
 import {VEHICLE_ICONS} from './vehicleIcons';
 import {VehicleSheet} from './VehicleSheet';
 
@@ -19,6 +20,7 @@ export function VehiclePicker({
   const {formatTonnes} = useFormatters();
   const {vehicles = []} = useFleet();
   const sheet = useDisclosure();
+  const addVehicle = useVehicleCreation(onSelect);
 
   return (
     <>
@@ -36,6 +38,7 @@ export function VehiclePicker({
           vehicles={vehicles}
           selectedVehicleId={vehicle?.id ?? null}
           onSelect={onSelect}
+          onAdd={addVehicle}
           onClose={sheet.close}
         />
       )}

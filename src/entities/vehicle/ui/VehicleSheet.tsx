@@ -14,10 +14,12 @@ interface VehicleSheetProps {
   vehicles: readonly Vehicle[];
   selectedVehicleId: string | null;
   onSelect: (vehicleId: string) => void;
+  /** Defaults to opening the editor, without selecting the vehicle that it creates. */
+  onAdd?: () => void;
   onClose: () => void;
 }
 
-export function VehicleSheet({vehicles, selectedVehicleId, onSelect, onClose}: VehicleSheetProps) {
+export function VehicleSheet({vehicles, selectedVehicleId, onSelect, onAdd, onClose}: VehicleSheetProps) {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const {canDispatch, isReadOnly} = useMember();
@@ -34,7 +36,8 @@ export function VehicleSheet({vehicles, selectedVehicleId, onSelect, onClose}: V
 
   function openEditor() {
     onClose();
-    navigation.navigate('VehicleEditor', {});
+    if (onAdd) onAdd();
+    else navigation.navigate('VehicleEditor', {});
   }
 
   return (

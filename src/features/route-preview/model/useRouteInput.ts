@@ -1,5 +1,5 @@
 import {useEffect, useState} from 'react';
-import {NO_HAZMAT, type HazmatProfile} from '@domain/hazmat';
+import {NO_HAZMAT, type HazmatProfile, type TunnelCode} from '@domain/hazmat';
 import {useOrdersById} from '@/entities/order/model/useOrders';
 import type {NamedPlace} from '@/entities/place/model/namedPlace';
 import {useCurrentPlace} from '@/entities/place/model/useCurrentPlace';
@@ -19,13 +19,15 @@ export function useRouteInput() {
 
   const defaults = getTripDefaults(useRoutes(), useOrdersById(), useMember().user.id);
   const [vehicleId, selectVehicle] = useState(defaults.vehicleId);
-  const [tunnelCode, selectTunnelCode] = useState(defaults.tunnelCode);
+  const [selectedTunnelCode, selectTunnelCode] = useState<TunnelCode | null>();
 
   useEffect(() => {
     void findCurrentPlace().then(setCurrentPlace);
   }, [findCurrentPlace]);
 
   const vehicle = fleet.vehicles?.find(({id}) => id === vehicleId) ?? fleet.defaultVehicle;
+  const defaultTunnelCode = vehicle?.id === defaults.vehicleId ? defaults.tunnelCode : null;
+  const tunnelCode = selectedTunnelCode === undefined ? defaultTunnelCode : selectedTunnelCode;
   const hazmat: HazmatProfile = tunnelCode ? {hasHazmat: true, tunnelCode, avoidWaterZones: true} : NO_HAZMAT;
 
   return {

@@ -85,6 +85,21 @@ it('requests no route until one of several vehicles is chosen', async () => {
   expect(network.getRequests('POST /route')).toEqual([]);
 });
 
+it('selects a vehicle that is added from the preview', async () => {
+  const truck = buildVehicle();
+  const {network} = await previewRoute({vehicles: [truck]});
+  const car = buildVehicle({name: 'Octavia'}, 'car');
+  await pressButton(/^Vehicle/);
+  await pressButton('Add vehicle');
+  await fillField('Name', car.name);
+  network.setResponse('PUT /vehicles/{vehicleId}', car);
+  network.setResponse('GET /vehicles', {vehicles: [truck, car], defaultVehicleId: truck.id});
+
+  await pressButton('Save');
+
+  expect(await screen.findByRole('button', {name: /^Vehicle: Octavia/})).toBeOnTheScreen();
+});
+
 it('warns when the route begins away from the start', async () => {
   const alternatives = [{...ALTERNATIVES[0], startGapM: 350}];
   await previewRoute({routeResponse: {...directions, alternatives}});
