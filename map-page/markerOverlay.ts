@@ -25,7 +25,7 @@ function describeMarker(marker: MapMarker): MarkerView {
   const base = {point: marker, pressEvent: {type: 'markerPress', markerId: marker.id}} as const;
   switch (marker.kind) {
     case 'start':
-      return {...base, className: 'start', priority: 0};
+      return {...base, className: 'start', priority: -1};
     case 'pin':
       return {...base, className: 'pin', anchor: 'bottom', priority: 3};
     case 'stop': {
@@ -80,7 +80,7 @@ export class MarkerOverlay {
     setFeatures(
       this.map,
       'markers',
-      views.map(view => createPointFeature(view.point)),
+      views.map(view => createPointFeature(view.point, {isPin: view.anchor === 'bottom'})),
     );
     this.arrangeLabels();
   }

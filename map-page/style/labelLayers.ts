@@ -50,7 +50,12 @@ export const COLLISION_LAYERS: LayerSpecification[] = [
     id: 'marker-collision',
     type: 'symbol',
     source: 'markers',
-    layout: {...COLLISION_LAYOUT, 'icon-padding': 12},
+    layout: {
+      ...COLLISION_LAYOUT,
+      'icon-padding': 12,
+      // A pin stands above its point.
+      'icon-offset': ['case', ['get', 'isPin'], ['literal', [0, -20]], ['literal', [0, 0]]],
+    },
   },
 ];
 

@@ -13,28 +13,28 @@ import type {FuelStationsModel} from '../model/useFuelStations';
 export function StationListHeader({title, model}: {title: string; model: FuelStationsModel}) {
   const {t} = useTranslation();
   return (
-    <Row style={styles.header}>
-      <Column grow>
+    <Column>
+      <Row justify="space-between" style={styles.titleRow}>
         <Text role="heading" variant="title">
           {title}
         </Text>
-        <Text variant="secondary">
-          {joinParts(
-            t(`vehicle.fuelTypes.${model.fuelType}`),
-            t('fuel.corridor', {kilometers: FUEL_CORRIDOR_RADIUS_M / 1000}),
-          )}
-        </Text>
-      </Column>
-      {model.stations.length > 1 && (
-        <Touchable onPress={model.toggleSortOrder} style={styles.sortButton}>
-          <Chip tone="brand" icon={ArrowUpDown} label={t(`fuel.sortOrders.${model.sortOrder}`)} />
-        </Touchable>
-      )}
-    </Row>
+        {model.stations.length > 1 && (
+          <Touchable onPress={model.toggleSortOrder} style={styles.sortButton}>
+            <Chip tone="brand" icon={ArrowUpDown} label={t(`fuel.sortOrders.${model.sortOrder}`)} />
+          </Touchable>
+        )}
+      </Row>
+      <Text variant="secondary">
+        {joinParts(
+          t(`vehicle.fuelTypes.${model.fuelType}`),
+          t('fuel.corridor', {kilometers: FUEL_CORRIDOR_RADIUS_M / 1000}),
+        )}
+      </Text>
+    </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  header: {minHeight: SIZES.drivingTouchTarget, marginBottom: -8},
+  titleRow: {minHeight: SIZES.drivingTouchTarget, marginTop: -8, marginBottom: -12},
   sortButton: {justifyContent: 'center', minHeight: SIZES.drivingTouchTarget, maxWidth: '45%'},
 });

@@ -111,6 +111,7 @@ const useStyles = createThemedStyles(colors => ({
   step: {paddingHorizontal: 16, paddingTop: 8, paddingBottom: 12},
   roadName: {fontSize: 20, lineHeight: 26},
   exit: {
+    marginVertical: 4,
     paddingHorizontal: 10,
     paddingVertical: 3,
     borderRadius: RADII.pill,

@@ -7,7 +7,7 @@ export function getFloatingStyle(colors: Palette): ViewStyle {
   return {
     pointerEvents: 'none',
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: colors.floatingBorder,
     backgroundColor: colors.cardBackground,
     boxShadow: FLOATING_SHADOW,
   };
