@@ -1,8 +1,8 @@
 import {useDeferredValue, useMemo, useState} from 'react';
 import {getLocalDayIndex} from '@domain/timeZone';
 import {useOrders} from '@/entities/order/model/useOrders';
+import {usePlanOrders} from '@/entities/route/model/usePlanOrders';
 import {useMember} from '@/entities/user/model/member';
-import {useFleet} from '@/entities/vehicle/model/useFleet';
 import {useNow} from '@/shared/lib/useNow';
 import {useAppNavigation} from '@/shared/navigation/screenParams';
 import {useServices} from '@/shared/services/services';
@@ -22,7 +22,7 @@ export function useOrderList() {
   const navigation = useAppNavigation();
   const {system} = useServices();
   const {team, isReadOnly} = useMember();
-  const {vehicles = []} = useFleet();
+  const planOrders = usePlanOrders();
   const initialSync = useInitialSync();
   const orders = useOrders();
   const routesById = useSyncState(state => state.entities.routes);
@@ -56,12 +56,6 @@ export function useOrderList() {
     if (filter !== 'draft') setFilter('all');
     if (source === 'scan') navigation.navigate('InvoiceScan');
     else navigation.navigate('OrderEditor', {});
-  }
-
-  /** A fleet splits a day's orders over several routes, so the user first picks those of one. */
-  function planOrders(orderIds: string[]) {
-    const isSplittable = vehicles.length > 1 && orderIds.length > 1;
-    navigation.navigate('RoutePlanner', isSplittable ? {candidateOrderIds: orderIds} : {orderIds});
   }
 
   return {
