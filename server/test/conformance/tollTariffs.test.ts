@@ -67,11 +67,11 @@ describe('truck tariffs', () => {
     expect(comparableRows.filter(row => !matchesRow(row))).toEqual([]);
   });
 
-  it('are estimates after the reference’s last day', () => {
+  it('are estimates after the reference’s last day, unless a later tariff starts', () => {
     const exactRows = comparableRows.filter(row => {
       if (!row.valid_to) return false;
       const nextDate = new Date(`${row.valid_to}T24:00Z`).toISOString().slice(0, 10);
-      return priceRow(row, nextDate).some(({toll}) => !toll.isEstimate);
+      return priceRow(row, nextDate).some(({toll}) => !toll.isEstimate && toll.validFrom !== nextDate);
     });
 
     expect(exactRows).toEqual([]);

@@ -42,7 +42,7 @@ const lengthTurnBan = addRow({});
 lengthTurnBan.addTurnRestriction({'restriction:conditional': 'no_straight_on @ (length>10)'});
 
 const server = setUpTestServer({region: await network.writeExtract()});
-const {postRoute, getRoute} = setUpRouteClient(server);
+const {getRoute} = setUpRouteClient(server);
 
 const getWayNames = async (stops, overrides) =>
   network.listWayNames((await getRoute(stops, overrides)).polyline);
