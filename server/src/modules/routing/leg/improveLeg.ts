@@ -9,7 +9,7 @@ import {searchUntilAccepted, type Solution} from './searchUntilAccepted';
 const MAX_SEARCH_COUNT = 6;
 const MAX_REMOVED_TRANSIT_COUNT = 5;
 // The length of a leg over the straight distance between its ends.
-const MAX_DETOUR_RATIO = 1.8;
+const MAX_DETOUR_RATIO = 2.5;
 // The median of the passages in Berlin whose height is mapped.
 const TYPICAL_PASSAGE_HEIGHT_M = 3.3;
 const MAX_PASSAGE_SHORTFALL_M = 200;
