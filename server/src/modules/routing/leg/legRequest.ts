@@ -85,7 +85,7 @@ export function createExcludedLocations({line}: RoadPath, edges: readonly PathEd
 }
 
 /** The keys are Valhalla's road levels. All values but the range of local roads are its defaults. */
-function createHierarchyLimits({scope}: LegQuery) {
+export function createHierarchyLimits({scope}: Pick<LegQuery, 'scope'>) {
   return {
     1: {max_up_transitions: 400, expand_within_distance: 20_000},
     2: {max_up_transitions: 100, expand_within_distance: LOCAL_ROAD_RANGES_M[scope]},
