@@ -27,6 +27,7 @@ export function createFuelRegion() {
     ['Bypass', [[2000, 100], [2000, 2000], [3000, 2000], [3000, 0]]],
     ['Cul-de-sac underpass', [[5000, 0], [5000, 100]], lowBridge],
     ['Cul-de-sac', [[5000, 100], [5000, 300]]],
+    ['Night access', [[5000, 0], [5000, -300]], {'hgv:conditional': 'no @ (06:00-22:00)'}],
     ['South road', [[3000, 0], [3000, -6000]]],
   ];
   for (const [name, positions, tags] of ways) network.addWay(name, positions, tags);
@@ -37,6 +38,7 @@ export function createFuelRegion() {
     culDeSac: addStation('Cul-de-sac', 5015, 200),
     south: addStation('South services', 11_000, -95, {'fuel:lng': 'yes'}),
     north: addStation('North services', 11_000, 125),
+    nightOnly: addStation('Night only', 5015, -250),
     remote: addStation('Remote', 3015, -5200),
     carsOnly: addStation('Cars only', 4000, -15, {hgv: 'no'}),
     lowCanopy: addStation('Low canopy', 4500, -15, {maxheight: '3.5'}),

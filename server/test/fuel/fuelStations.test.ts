@@ -85,6 +85,12 @@ describe('GET /fuel', () => {
     expect((await trip.fetchStation('Cul-de-sac')).detourKm).toBeCloseTo(0.6, 1);
   });
 
+  it('omits a station behind a time ban that is in force', async () => {
+    const trip = await startTrip();
+
+    expect(await trip.fetchNames()).not.toContain('Night only');
+  });
+
   it('measures the distance from the position of the vehicle', async () => {
     const trip = await startTrip();
 

@@ -10,6 +10,7 @@ import {getMinUpdatedAt} from './prices/priceReport';
 import {listStationsInAreas, type RegionStation} from './repository';
 import type {FuelSearch} from './schemas';
 import {createCorridor, type Corridor} from './search/corridor';
+import {createDirectionsFinder} from './search/findDirections';
 import {measureDetours, type MeasuredVisit} from './search/measureDetours';
 import {listRemainingLegs, type VehiclePosition} from './search/remainingLegs';
 import {comparePrices, selectVisits} from './search/selectVisits';
@@ -68,9 +69,10 @@ export async function searchStationsAhead(
   }));
   const corridors = legs.map(leg => leg.corridor);
   const stations = await listSuitableStations(dependencies, corridors, plan.vehicle);
-  const visits = selectBestVisits(
-    await measureDetours(dependencies, plan, selectVisits(stations, legs)),
-  ).sort((first, second) => comparePrices(first.station, second.station) || first.detourKm - second.detourKm);
+  const findDirections = createDirectionsFinder(dependencies, plan, 'fastest');
+  const visits = selectBestVisits(await measureDetours(findDirections, selectVisits(stations, legs))).sort(
+    (first, second) => comparePrices(first.station, second.station) || first.detourKm - second.detourKm,
+  );
 
   return {
     stations: await Promise.all(visits.map(visit => describeVisit(dependencies, visit, fuelType))),

@@ -6,9 +6,8 @@ import {decodePolyline} from '@domain/polyline';
 import type {Route, RoutePlan} from '@domain/route';
 import type {RouteStop} from '@domain/stop';
 import type {Dependencies} from '../../../dependencies';
-import {ApiError} from '../../../http/apiError';
-import {calculateRoute} from '../../routing/calculateRoute';
 import {projectOntoLine} from './corridor';
+import {createDirectionsFinder} from './findDirections';
 
 export type PlannedRoute = Route & {plan: RoutePlan};
 export type VehiclePosition = LatLon & {headingDeg?: number};
@@ -42,14 +41,9 @@ async function findPathToStop(
   const plannedPath = sliceLine(line, offsetM, line.lengthM);
   if (distanceM <= MAX_ON_ROUTE_DISTANCE_M) return plannedPath;
 
-  try {
-    const stops = [position, {lat: stop.lat, lon: stop.lon}];
-    const request = {stops, vehicle: plan.vehicle, ...plan.hazmat, preference};
-    return decodePolyline((await calculateRoute(dependencies, request)).polyline);
-  } catch (error) {
-    if (error instanceof ApiError && error.status === 422) return plannedPath;
-    throw error;
-  }
+  const findDirections = createDirectionsFinder(dependencies, plan, preference);
+  const directions = await findDirections([position, {lat: stop.lat, lon: stop.lon}]);
+  return directions ? decodePolyline(directions.polyline) : plannedPath;
 }
 
 /** Returns the legs that are still to be driven. On an active route, the first one starts at `position`. */
