@@ -46,6 +46,8 @@ export async function probePage(page: GrayImage, readWords: ReadWords): Promise<
   const printedArea = await readGrayImage(
     createPipeline(await resizeImage(page, PROBE_LONG_SIDE_PX)).trim({background: 'white', threshold: 100}),
   );
+  if (countRowStrokes(printedArea).every(strokeCount => strokeCount === 0)) return null;
+
   const probes: PageProbe[] = [];
   for (const rotationDeg of (await isTextVertical(page)) ? [90, 270, 0, 180] : [0, 180, 90, 270]) {
     const sample = cropTop(await rotateImage(printedArea, rotationDeg));

@@ -7,7 +7,6 @@ import {
   endsWithLegalForm,
   hasHouseNumber,
   hasPostalCodeWithCity,
-  hasStreetWord,
   isContactDetail,
   isSalutation,
 } from './addressPatterns';
