@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {getDistanceM} from '@domain/geometry';
 import {ARRIVAL_RADIUS_M} from '@domain/guidance/arrival';
 import {getNextOpenStop} from '@domain/route';
-import {isOrderStopKind} from '@domain/stop';
+import {isOrderStopKind, type RouteStop} from '@domain/stop';
 import {joinParts} from '@/shared/i18n/joinParts';
 import {useAppNavigation, type ScreenName} from '@/shared/navigation/screenParams';
 import {useSyncEngine} from '@/shared/sync/useSync';
@@ -10,6 +10,10 @@ import {useToast} from '@/shared/ui/ToastProvider';
 import type {StopContext} from './useRouteStop';
 
 const STOP_SCREEN_NAMES: ScreenName[] = ['StopDetail', 'StopFailure', 'PodCapture'];
+
+function isAtSameSite(stop: RouteStop, nextStop: RouteStop): boolean {
+  return isOrderStopKind(nextStop.kind) && getDistanceM(stop, nextStop) <= ARRIVAL_RADIUS_M;
+}
 
 /** Returns a function that closes the screens of a finished stop, and leads on to the next or to the day's summary. */
 export function useLeaveStop() {
@@ -28,13 +32,15 @@ export function useLeaveStop() {
     if (route?.status === 'completed')
       return resetStack([...earlierScreens.slice(0, 1), {name: 'DaySummary', params: {routeId}}]);
 
-    showToast({message: joinParts(t(`stopDetail.saved.${outcome}`), stop.name)});
+    const message = t(`stopDetail.saved.${outcome}`);
     const nextStop = route && getNextOpenStop(route);
-    if (!nextStop) return resetStack(earlierScreens);
-
     const isNavigating = earlierScreens.at(-1)?.name === 'Navigation';
-    const isAtNextStop = isOrderStopKind(nextStop.kind) && getDistanceM(stop, nextStop) <= ARRIVAL_RADIUS_M;
-    if (isNavigating && !isAtNextStop) return resetStack(earlierScreens);
+    if (!nextStop || (isNavigating && !isAtSameSite(stop, nextStop))) {
+      showToast({message});
+      return resetStack(earlierScreens);
+    }
+    // On the screen of the next stop, the message must name the stop that it is about.
+    showToast({message: joinParts(message, stop.name)});
     resetStack([...earlierScreens, {name: 'StopDetail', params: {routeId, stopId: nextStop.id}}]);
   };
 }

@@ -78,9 +78,11 @@ export function selectSpeed(snapshot: GuidanceSnapshot) {
 
 export function selectHazards(snapshot: GuidanceSnapshot, maxCount: number) {
   const {leg, state} = snapshot;
-  return leg && selectStatus(snapshot) === 'guiding'
-    ? findHazardsAhead(leg.course, state.offsetM, maxCount)
-    : [];
+  if (!leg || selectStatus(snapshot) !== 'guiding') return [];
+  const hasBanBadge = selectBanConflict(snapshot)?.nationalRule === null;
+  return findHazardsAhead(leg.course, state.offsetM, maxCount).filter(
+    ({type}) => type !== 'time_ban' || !hasBanBadge,
+  );
 }
 
 /** A national ban, from which the driver may be exempt, lasts for hours and must not hide a signposted one. */

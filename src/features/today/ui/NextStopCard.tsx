@@ -6,7 +6,7 @@ import {useOrdersById} from '@/entities/order/model/useOrders';
 import {HazmatPlate} from '@/entities/order/ui/HazmatPlate';
 import {RouteMap} from '@/entities/route/ui/RouteMap';
 import {useStopText} from '@/entities/stop/model/useStopText';
-import {StopName} from '@/entities/stop/ui/StopName';
+import {isLongName, StopName} from '@/entities/stop/ui/StopName';
 import {WindowStatusChip} from '@/entities/stop/ui/WindowStatusChip';
 import {useIsShortWindow} from '@/shared/lib/useIsShortWindow';
 import {Button} from '@/shared/ui/Button';
@@ -31,6 +31,13 @@ export function NextStopCard({route, stop, overview}: NextStopCardProps) {
   const hasArrived = stop.status === 'arrived';
   const arrivalTime = hasArrived ? stop.arrivedAt : stop.eta;
   const hasChips = Boolean(stop.windowStart ?? stop.windowEnd ?? order?.hazardClass);
+  const hasLongName = isLongName(stop.name);
+  const nameAndAddress = (
+    <Column gap={2}>
+      <StopName name={stop.name} />
+      <Text variant="secondary">{stop.address}</Text>
+    </Column>
+  );
 
   return (
     <Card style={styles.card}>
@@ -38,7 +45,7 @@ export function NextStopCard({route, stop, overview}: NextStopCardProps) {
         <RouteMap route={route} isInteractive={false} style={{height: isShortWindow ? 144 : 190}} />
       </Touchable>
       <Column gap={12} style={styles.details}>
-        <Row gap={12} align="flex-start">
+        <Row gap={12} align={hasLongName ? 'center' : 'flex-start'} style={hasLongName && styles.labelRow}>
           <Column grow gap={2}>
             <Text variant="label">
               {t('today.nextStop', {
@@ -47,8 +54,7 @@ export function NextStopCard({route, stop, overview}: NextStopCardProps) {
                 total: overview.stops.length,
               })}
             </Text>
-            <StopName name={stop.name} />
-            <Text variant="secondary">{stop.address}</Text>
+            {!hasLongName && nameAndAddress}
           </Column>
           {arrivalTime && (
             <Column accessible style={styles.arrival}>
@@ -61,6 +67,7 @@ export function NextStopCard({route, stop, overview}: NextStopCardProps) {
             </Column>
           )}
         </Row>
+        {hasLongName && nameAndAddress}
         {order && hasChips && (
           <Row wrap>
             <WindowStatusChip stop={stop} eta={arrivalTime} />
@@ -78,5 +85,6 @@ export function NextStopCard({route, stop, overview}: NextStopCardProps) {
 const styles = StyleSheet.create({
   card: {gap: 0, padding: 0, overflow: 'hidden'},
   details: {padding: 16},
+  labelRow: {marginBottom: -8},
   arrival: {maxWidth: '40%'},
 });
