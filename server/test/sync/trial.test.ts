@@ -69,6 +69,16 @@ describe('an order dated before the expiry', () => {
     expect(results).toMatchObject([{error: null}]);
   });
 
+  it('is accepted however often an earlier mutation has been repeated', async () => {
+    const owner = await createExpiredOwner();
+    await addToBacklog(server.dependencies.db, owner, 'other-phone', MAX_BACKLOG_MUTATION_COUNT - 2);
+    const repeatedMutation = buildEarlierOrder();
+    await owner.applyMutations(repeatedMutation);
+    await owner.applyMutations(repeatedMutation);
+
+    expect(await owner.fetchErrorCode(buildEarlierOrder())).toBeNull();
+  });
+
   it('is rejected from any phone once the user has sent MAX_BACKLOG_MUTATION_COUNT mutations', async () => {
     const owner = await createExpiredOwner();
     await addToBacklog(server.dependencies.db, owner, 'other-phone', MAX_BACKLOG_MUTATION_COUNT - 1);

@@ -18,6 +18,8 @@ import {mutationSchema, type ResponseResult} from './schemas';
 
 interface Outcome extends MutationResult {
   unplannedRouteIds?: string[];
+  /** Neither a repetition nor an ETA report. */
+  isNewWork?: boolean;
 }
 
 interface Batch {
@@ -46,7 +48,7 @@ async function executeOnce(
   const storedResult = isResultStored && (await findMutationResult(transaction, mutation.id));
   if (storedResult) return storedResult;
 
-  const outcome: Outcome = {id: mutation.id, error: null};
+  const outcome: Outcome = {id: mutation.id, error: null, isNewWork: isResultStored};
   try {
     outcome.unplannedRouteIds = await executeMutation(transaction, sender, mutation);
   } catch (error) {
@@ -78,19 +80,15 @@ async function executeInIsolation(
   }
 }
 
-/** Returns the sender of `batch`. After the trial, the batch counts towards their backlog while that is open. */
-async function admitBatch(
-  {db}: TeamTransaction,
-  member: Member,
-  {deviceId, mutations}: Batch,
-): Promise<Sender> {
+async function loadSender({db}: TeamTransaction, member: Member, deviceId: string): Promise<Sender> {
   const {team, user, removedAt} = member;
   const sender = {actor: user, removedAt, senderHash: hashText(`${user.id}:${deviceId}`)};
   if (team.subscriptionState !== 'expired') return {...sender, trialExpiredAt: null};
-
-  const isClosed = await isBacklogClosed(db, member, deviceId);
-  if (!isClosed) await addToBacklog(db, member, deviceId, mutations.length);
-  return {...sender, trialExpiredAt: team.trialEndsAt, isBacklogClosed: isClosed};
+  return {
+    ...sender,
+    trialExpiredAt: team.trialEndsAt,
+    isBacklogClosed: await isBacklogClosed(db, member, deviceId),
+  };
 }
 
 /** Applies the mutations in order under the team's lock, then calculates the plans that they have made necessary. */
@@ -105,9 +103,12 @@ export async function pushMutations(
 
   const outcomes: Outcome[] = [];
   await runTeamTransaction(dependencies, team.id, async transaction => {
-    const sender = await admitBatch(transaction, member, batch);
+    const sender = await loadSender(transaction, member, batch.deviceId);
     for (const input of batch.mutations)
       outcomes.push(await executeInIsolation(transaction, sender, input, logger));
+    const newWorkCount = outcomes.filter(outcome => outcome.isNewWork).length;
+    if (sender.trialExpiredAt !== null && !sender.isBacklogClosed)
+      await addToBacklog(transaction.db, member, batch.deviceId, newWorkCount);
   });
   await processPlanRequests(
     dependencies,
