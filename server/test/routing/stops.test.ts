@@ -15,20 +15,32 @@ const accessOnly = addRow({hgv: 'destination'});
 const onlyLowBridge = addRow({maxheight: '3.5'}, {hasDetour: false});
 const onlyAxleLimit = addRow({maxaxles: '3'}, {hasDetour: false});
 
-const exemptShortcut = addRow({maxweight: '7.5', 'maxweight:conditional': 'none @ destination'});
-exemptShortcut.addWay('gate', [[5000], [5500]], {access: 'private'});
-exemptShortcut.addWay('yard', [[5500], [6000]]);
-exemptShortcut.addWay('ramp', [[6000], [6500]]);
+/** Adds a destination-exempt road on the way to a stop behind a private road. */
+function addExemptShortcut(options) {
+  const row = addRow({maxweight: '7.5', 'maxweight:conditional': 'none @ destination'}, options);
+  row.addWay('gate', [[5000], [5500]], {access: 'private'});
+  row.addWay('yard', [[5500], [6000]]);
+  row.addWay('ramp', [[6000], [6500]]);
+  return {...row, stops: [row.getPoint(100), row.getPoint(6400)]};
+}
+const exemptShortcut = addExemptShortcut();
 
 const oneWayTrap = addRow({});
 oneWayTrap.addWay('lane', [[2000], [2000, -100], [2300, -100]], {oneway: 'yes'});
 oneWayTrap.addWay('arch', [[2300, -100], [2500]], {oneway: 'yes', maxheight: '3'});
 
 const SERVICE_ROAD = {highway: 'service'};
+const PASSAGE = {...SERVICE_ROAD, tunnel: 'building_passage'};
 const courtyard = addRow({});
-courtyard.addWay('passage', [[2500], [2500, -20]], {...SERVICE_ROAD, tunnel: 'building_passage'});
+courtyard.addWay('passage', [[2500], [2500, -20]], PASSAGE);
 // prettier-ignore
 courtyard.addWay('yard', [[2500, -20], [2500, -60]], SERVICE_ROAD);
+courtyard.addWay('depot exit', [[500], [500, -20]], PASSAGE);
+// prettier-ignore
+courtyard.addWay('depot', [[500, -20], [500, -60]], SERVICE_ROAD);
+
+const passageBypass = addExemptShortcut({hasDetour: false});
+passageBypass.addWay('passage', [[1000], [1000, 1900], [4000, 1900], [4000]], PASSAGE);
 
 const besideMotorway = addRow({highway: 'motorway', oneway: 'yes'});
 besideMotorway.addWay('estate', [[1000], [1000, -200], [2500, -200]]);
@@ -51,7 +63,7 @@ describe('stops', () => {
   });
 
   it('takes no destination-exempt shortcut to a stop behind a private road', async () => {
-    const wayNames = await getWayNames([exemptShortcut.getPoint(100), exemptShortcut.getPoint(6400)]);
+    const wayNames = await getWayNames(exemptShortcut.stops);
 
     expect(wayNames).toEqual(['west', 'detour', 'east', 'gate', 'yard', 'ramp']);
   });
@@ -76,6 +88,16 @@ describe('stops', () => {
 
   it('leads a truck out through a passage without a mapped height', async () => {
     expect(await getWayNames([courtyard.getPoint(2500, -50), courtyard.getPoint(100)])).toContain('passage');
+  });
+
+  it('stops a truck in front of a passage when it has left through another', async () => {
+    const wayNames = await getWayNames([courtyard.getPoint(500, -50), courtyard.getPoint(2500, -50)]);
+
+    expect(wayNames).toEqual(['depot', 'depot exit', 'west', 'approach', 'direct']);
+  });
+
+  it('does not bypass an access-only road through a passage without a mapped height', async () => {
+    expect(await getWayNames(passageBypass.stops)).not.toContain('passage');
   });
 
   it('does not lead into a one-way street that the vehicle cannot leave', async () => {

@@ -1,13 +1,15 @@
 import {getItem, getLastItem} from '@domain/arrays';
 import {getDistanceM} from '@domain/geometry';
-import {findEdgeRuns, type PathEdge} from '../path/roadPath';
+import {findEdgeRuns, type EdgeRun, type PathEdge} from '../path/roadPath';
 import type {RoutingContext} from '../routingContext';
-import {LOCAL_ROAD_RANGES_M, type Endpoint} from './legRequest';
+import {LOCAL_ROAD_RANGES_M, type Endpoint, type LegQuery} from './legRequest';
 import type {RouteLeg} from './routeLeg';
 import {searchUntilAccepted, type Solution} from './searchUntilAccepted';
 
+type RunLister = (leg: RouteLeg) => EdgeRun<true>[];
+
 const MAX_SEARCH_COUNT = 6;
-const MAX_REMOVED_TRANSIT_COUNT = 5;
+const MAX_REMOVED_RUN_COUNT = 5;
 // The length of a leg over the straight distance between its ends.
 const MAX_DETOUR_RATIO = 2.5;
 // The median of the passages in Berlin whose height is mapped.
@@ -31,51 +33,85 @@ function hasMappedHeight({tags, restrictions}: PathEdge): boolean {
   return 'maxheight' in tags || restrictions.some(({kind}) => kind === 'height');
 }
 
-function listUnsignedPassages({edges}: RouteLeg): PathEdge[] {
-  return findEdgeRuns(edges, ({tags}) => (tags.tunnel === 'building_passage' ? true : null))
-    .filter(run => run.edges.every(edge => edge.roadClass === 'service_other' && !hasMappedHeight(edge)))
-    .flatMap(run => run.edges);
+/** Returns the ways through buildings without a mapped clearance that may be too low for the vehicle. */
+function listUnsignedPassages({vehicle}: RoutingContext, {edges}: RouteLeg): EdgeRun<true>[] {
+  if (vehicle.heightM <= TYPICAL_PASSAGE_HEIGHT_M) return [];
+  return findEdgeRuns(edges, ({tags}) => (tags.tunnel === 'building_passage' ? true : null)).filter(run =>
+    run.edges.every(edge => edge.roadClass === 'service_other' && !hasMappedHeight(edge)),
+  );
 }
 
-/** A high vehicle takes another way than through a building without a mapped clearance, or stops in front of it. */
-async function avoidUnsignedPassages(context: RoutingContext, solution: Solution): Promise<Solution> {
-  const {leg, query} = solution;
-  const [passage] = context.vehicle.heightM > TYPICAL_PASSAGE_HEIGHT_M ? listUnsignedPassages(leg) : [];
-  if (!passage) return solution;
-
-  const searchTo = (destination: Endpoint) =>
-    searchUntilAccepted(context, {...query, destination}, MAX_SEARCH_COUNT, listUnsignedPassages);
-  const detour = await searchTo(query.destination);
-  if (detour) return detour;
-  if (leg.line.lengthM - passage.offsetM > MAX_PASSAGE_SHORTFALL_M) return solution;
-  return (await searchTo({...passage.start, snapMode: 'nearest', radiusM: 0})) ?? solution;
+function listWayIds(runs: EdgeRun<true>[]): number[] {
+  return runs.flatMap(run => run.edges.map(edge => edge.wayId));
 }
 
-function listTransitEdges(leg: RouteLeg): PathEdge[] {
-  return leg.transitRuns.flatMap(run => run.edges);
+/** Searches a leg on which `listAvoidedRuns` finds only `toleratedWayIds`. */
+function searchWithoutRuns(
+  context: RoutingContext,
+  query: LegQuery,
+  listAvoidedRuns: RunLister,
+  toleratedWayIds: number[],
+): Promise<Solution | null> {
+  return searchUntilAccepted(context, query, MAX_SEARCH_COUNT, leg =>
+    listAvoidedRuns(leg)
+      .flatMap(run => run.edges)
+      .filter(edge => !toleratedWayIds.includes(edge.wayId)),
+  );
 }
 
-/**
- * When a stop lies behind an access-only road, Valhalla opens all such roads. Each one in mid-leg is
- * therefore kept only if the stop cannot be reached without it or another in its place.
- */
-async function removeAvoidableTransit(context: RoutingContext, initialSolution: Solution): Promise<Solution> {
+/** Keeps each of `runs` only if the stop cannot be reached without it or a further one of `listAvoidedRuns`. */
+async function removeAvoidableRuns(
+  context: RoutingContext,
+  initialSolution: Solution,
+  runs: EdgeRun<true>[],
+  listAvoidedRuns: RunLister,
+): Promise<Solution> {
   let solution = initialSolution;
-  for (const run of initialSolution.leg.transitRuns.slice(0, MAX_REMOVED_TRANSIT_COUNT)) {
-    const toleratedWayIds = new Set(listTransitEdges(solution.leg).map(edge => edge.wayId));
-    for (const {wayId} of run.edges) toleratedWayIds.delete(wayId);
-    const betterSolution = await searchUntilAccepted(context, solution.query, MAX_SEARCH_COUNT, leg =>
-      listTransitEdges(leg).filter(edge => !toleratedWayIds.has(edge.wayId)),
+  for (const run of runs.slice(0, MAX_REMOVED_RUN_COUNT)) {
+    const removedWayIds = listWayIds([run]);
+    const toleratedWayIds = listWayIds(listAvoidedRuns(solution.leg)).filter(
+      id => !removedWayIds.includes(id),
     );
-    solution = betterSolution ?? solution;
+    solution =
+      (await searchWithoutRuns(context, solution.query, listAvoidedRuns, toleratedWayIds)) ?? solution;
   }
   return solution;
+}
+
+function bypassUnsignedPassages(context: RoutingContext, solution: Solution): Promise<Solution> {
+  const listPassages: RunLister = leg => listUnsignedPassages(context, leg);
+  return removeAvoidableRuns(context, solution, listPassages(solution.leg), listPassages);
+}
+
+async function stopBeforeUnsignedPassage(context: RoutingContext, solution: Solution): Promise<Solution> {
+  const {leg, query} = solution;
+  const listPassages: RunLister = candidate => listUnsignedPassages(context, candidate);
+  const passages = listPassages(leg);
+  const passage = passages.find(({offsetM}) => leg.line.lengthM - offsetM <= MAX_PASSAGE_SHORTFALL_M);
+  if (!passage) return solution;
+
+  const destination: Endpoint = {...getItem(passage.edges, 0).start, snapMode: 'nearest', radiusM: 0};
+  const earlierWayIds = listWayIds(passages.slice(0, passages.indexOf(passage)));
+  return (await searchWithoutRuns(context, {...query, destination}, listPassages, earlierWayIds)) ?? solution;
+}
+
+/** When a stop lies behind an access-only road, Valhalla opens all such roads, including those in mid-leg. */
+function removeAvoidableTransit(context: RoutingContext, solution: Solution): Promise<Solution> {
+  return removeAvoidableRuns(context, solution, solution.leg.transitRuns, leg => [
+    ...leg.transitRuns,
+    ...listUnsignedPassages(context, leg),
+  ]);
 }
 
 /** Each step returns its input when it finds nothing better, so the result is always verified. */
 export async function improveLeg(context: RoutingContext, initialSolution: Solution): Promise<RouteLeg> {
   let solution = initialSolution;
-  for (const runStep of [shortenDetour, avoidUnsignedPassages, removeAvoidableTransit])
+  for (const runStep of [
+    shortenDetour,
+    bypassUnsignedPassages,
+    stopBeforeUnsignedPassage,
+    removeAvoidableTransit,
+  ])
     solution = await runStep(context, solution);
   return solution.leg;
 }
