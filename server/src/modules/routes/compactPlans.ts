@@ -31,7 +31,7 @@ function compactDirections(directions: Directions): Directions {
     endOffsetM: getItem(outline.offsetsM, (legIndex + 1) * segmentsPerLeg),
     maneuvers: [],
   }));
-  return {...directions, polyline, legs, hazards: [], speedLimits: []};
+  return {...directions, polyline, legs, hazards: [], speedLimits: [], timedBans: undefined};
 }
 
 async function compactPlan(transaction: TeamTransaction, routeId: string): Promise<void> {

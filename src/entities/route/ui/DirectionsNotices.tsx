@@ -31,10 +31,12 @@ export function DirectionsNotices({
 }: DirectionsNoticesProps) {
   const {t} = useTranslation();
   const {formatDistance} = useFormatters();
+  // A plan that an earlier release stored has drivingBans, but no timedBans from which to project them.
+  const projectedBans = directions.timedBans && banConflicts;
   return (
     <>
-      {banConflicts
-        ? banConflicts.map((conflict, index) => <BanConflictBanner key={index} conflict={conflict} />)
+      {projectedBans
+        ? projectedBans.map((conflict, index) => <BanConflictBanner key={index} conflict={conflict} />)
         : directions.drivingBans.map((ban, index) => <DrivingBanBanner key={index} ban={ban} />)}
       {!hasDeparted && directions.startGapM >= MIN_REPORTED_START_GAP_M && (
         <Banner
