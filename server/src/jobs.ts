@@ -11,6 +11,7 @@ import {archiveOldRoutes} from './modules/sync/archive';
 import {pruneMutationResults} from './modules/sync/mutationResults';
 import {pruneTombstones} from './modules/sync/pruneTombstones';
 import {trafficPollingJob} from './modules/traffic/pollTrafficFeeds';
+import {reportOutdatedRegion} from './region/reportOutdatedRegion';
 
 export const jobs: Job[] = [
   {name: 'deleteExpiredRateLimits', intervalMs: HOUR_MS, run: deleteExpiredRateLimits},
@@ -22,6 +23,7 @@ export const jobs: Job[] = [
   {name: 'archiveOldRoutes', intervalMs: 15 * MINUTE_MS, run: archiveOldRoutes},
   {name: 'pruneTombstones', intervalMs: DAY_MS, run: pruneTombstones},
   {name: 'pruneMutationResults', intervalMs: DAY_MS, run: pruneMutationResults},
+  {name: 'reportOutdatedRegion', intervalMs: DAY_MS, run: reportOutdatedRegion},
   trafficPollingJob,
   fuelPollingJob,
 ];

@@ -1,5 +1,6 @@
 import type {LatLon} from '@domain/geometry';
 import type {Database} from '../db/database';
+import {GRAPH_FORMAT_VERSION} from './graph/graphFormat';
 import type {Tags} from './osm/types';
 
 export interface RoadPoint extends LatLon {
@@ -24,6 +25,13 @@ export function findActiveRegion(db: Database): Promise<Region | null> {
   return db.queryOptionalRow<Region>(`SELECT ${REGION_COLUMNS} FROM regions WHERE is_active`);
 }
 
+export function findOutdatedActiveRegion(db: Database): Promise<{sourceName: string} | null> {
+  return db.queryOptionalRow(
+    'SELECT source_name AS "sourceName" FROM regions WHERE is_active AND graph_format_version < $1',
+    [GRAPH_FORMAT_VERSION],
+  );
+}
+
 /** Returns points on main roads, nearest to the centre of the region first. */
 export async function listRoadPoints(db: Database, regionVersion: number): Promise<RoadPoint[]> {
   const {roadPoints} = await db.queryRow<{roadPoints: RoadPoint[]}>(
@@ -38,8 +46,9 @@ export function insertRegion(
   {sourceName, graphId, roadPoints}: {sourceName: string; graphId: string; roadPoints: RoadPoint[]},
 ): Promise<Region> {
   return db.queryRow<Region>(
-    `INSERT INTO regions (source_name, graph_id, road_points) VALUES ($1, $2, $3) RETURNING ${REGION_COLUMNS}`,
-    [sourceName, graphId, JSON.stringify(roadPoints)],
+    `INSERT INTO regions (source_name, graph_id, road_points, graph_format_version)
+     VALUES ($1, $2, $3, $4) RETURNING ${REGION_COLUMNS}`,
+    [sourceName, graphId, JSON.stringify(roadPoints), GRAPH_FORMAT_VERSION],
   );
 }
 

@@ -3,6 +3,7 @@ import os from 'node:os';
 import path from 'node:path';
 import {afterAll, beforeEach, expect, it} from 'vitest';
 import {importRegion} from '../../src/region/importRegion';
+import {reportOutdatedRegion} from '../../src/region/reportOutdatedRegion';
 import {createRoadNetwork} from '../support/roadNetwork';
 import {setUpTestServer} from '../support/testServer';
 import {setUpRouteClient} from './routeClient';
@@ -63,6 +64,23 @@ it('answers GET /health with 503 when the graph of the region is missing', async
   await server.dependencies.db.execute("UPDATE regions SET graph_id = 'missing'");
 
   expect(await getHealthStatus()).toBe(503);
+});
+
+it('logs that a region of an earlier graph format must be imported again', async () => {
+  await importExtract(oldExtractPath);
+  await server.dependencies.db.execute('UPDATE regions SET graph_format_version = DEFAULT');
+
+  await reportOutdatedRegion(server.dependencies);
+
+  expect(server.logLines.join('')).toContain('run import:region');
+});
+
+it('logs nothing for a region of the current graph format', async () => {
+  await importExtract(oldExtractPath);
+
+  await reportOutdatedRegion(server.dependencies);
+
+  expect(server.logLines.join('')).not.toContain('import:region');
 });
 
 it('serves a new region without a restart', async () => {

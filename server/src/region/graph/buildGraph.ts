@@ -13,14 +13,13 @@ import type {ProgressReporter} from '../progress';
 import type {RoadPoint} from '../repository';
 import {buildAdminDatabase} from './adminDatabase';
 import {CITY_SPEEDS_CONFIG} from './citySpeeds';
+import {GRAPH_FORMAT_VERSION} from './graphFormat';
 import {getGraphPaths} from './graphPaths';
 import {normalizeExtract} from './normalizeExtract';
 import {runValhallaTool} from './runValhallaTool';
 import {scanExtract} from './scanExtract';
 import {getGridCellBox, writeTimeZoneDatabase} from './timeZoneDatabase';
 
-// Increment when the normalization, the speeds or Valhalla's version change, so that stored graphs are built again.
-const GRAPH_FORMAT_VERSION = 5;
 const GRAPH_ID_LENGTH = 16;
 
 export async function calculateGraphId(pbfPath: string): Promise<string> {
