@@ -4,7 +4,14 @@ import {drawSignature} from '../support/delivery';
 import {visitFromRow} from '../tour/accountScreens';
 import {test} from './fixtures';
 import {createErrorResponse, editResponses, suspendRequests, triggerSync} from './interception';
-import {openLastDelivery, openOrder, visitMissingState, visitSubmissionStates, visitWithText} from './steps';
+import {
+  openLastDelivery,
+  openOrder,
+  visitMissingState,
+  visitStorageFailure,
+  visitSubmissionStates,
+  visitWithText,
+} from './steps';
 
 const MISSING_STOP_KEY = 'stopDetail.gone.title';
 
@@ -37,9 +44,10 @@ test('stop', async ({app, tour}) => {
   await visitWithText(tour, 'validation.reason_required', 'StopFailure', 'invalid');
   await visitMissingState(tour, 'StopFailure', 'routes', MISSING_STOP_KEY);
   await tour.selectOption('stop.failReasons.refused');
+  await visitStorageFailure(tour, 'StopFailure', 'stopFailure.confirm');
   await tour.pressButton('stopFailure.confirm');
   await tour.waitForText('daySummary.allSent');
-  await visitMissingState(tour, 'DaySummary', 'routes', MISSING_STOP_KEY);
+  await visitMissingState(tour, 'DaySummary', 'routes', 'routes.detail.missing.title');
 });
 
 test('POD that is captured offline and then refused', async ({app, page, tour}) => {
@@ -58,6 +66,7 @@ test('POD that is captured offline and then refused', async ({app, page, tour}) 
   await drawSignature(page, tour.getLabel('pod.signaturePad'));
   await tour.fillField('pod.signedBy', 'K. Brandt');
   await tour.visitScreen('PodCapture', 'offline');
+  await visitStorageFailure(tour, 'PodCapture', 'pod.confirm');
   await tour.pressButton('pod.confirm');
   await tour.visitScreen('DaySummary', 'offline');
   await app.pressButton(new RegExp(COMPANIES.machineFactory.name));

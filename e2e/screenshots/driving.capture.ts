@@ -1,9 +1,19 @@
+import {translatePoint} from '@domain/geometry';
 import {COMPANIES, DEPOT} from '../../server/dev/sample-region/landmarks';
 import {test} from './fixtures';
 import {createErrorResponse, editResponses, overrideSyncedData, suspendRequests} from './interception';
 import {startNavigation, visitLandscape, visitMissingState, visitRequestStates, visitWithText} from './steps';
 
 const {brewery} = COMPANIES;
+
+/** Runs in the page, and keeps the simulator from placing the vehicle on the route. */
+function lockPosition(position) {
+  const store = globalThis.simulatorStore;
+  store.setState({position});
+  store.subscribe(state => {
+    if (state.position !== position) store.setState({position});
+  });
+}
 
 test('address search and route preview', async ({app, page, tour}) => {
   await editResponses(page, '**/api/route', ({alternatives}) => {
@@ -49,6 +59,20 @@ test('navigation without a stored plan', async ({app, page, tour}) => {
   await app.setSimulatorState({isOffline: false, deniedPermissions: ['location']});
   await visitWithText(tour, 'navigation.locationDenied.title', 'Navigation', 'permission-denied');
   await visitMissingState(tour, 'Navigation', 'routes', 'navigation.endings.reassigned.title');
+});
+
+test('navigation away from the start of the route', async ({app, page, tour}) => {
+  await overrideSyncedData(page, ({plans}) => (plans.updated = []));
+  await page.route('**/api/route', route => {
+    const postData = route.request().postDataJSON();
+    postData.stops[0] = {lat: DEPOT.lat, lon: DEPOT.lon};
+    return route.continue({postData});
+  });
+  await app.open('owner');
+  await tour.waitForText('today.startNavigation');
+  await page.evaluate(lockPosition, translatePoint(DEPOT, 315, 420));
+  await startNavigation(tour);
+  await visitWithText(tour, 'navigation.statuses.joining.message', 'Navigation', 'start-gap');
 });
 
 test('navigation and fuel stations', async ({app, page, tour}) => {

@@ -30,6 +30,7 @@ const CHAT_MESSAGES = [
 const LONG_TEXTS = {
   [COMPANIES.beverageWholesaler.name]: WHOLESALER,
   [COMPANIES.machineFactory.name]: FACTORY,
+  [COMPANIES.furnitureFactory.name]: 'Süddeutsche Polstermöbel- und Einbauküchenwerke Tannfeld',
   [COMPANIES.brewery.name]: BREWERY,
   'Actros 1845': 'Mercedes-Benz Actros 1845 LS ERL-BT 1845',
   'Berger Transporte': 'Berger & Töchter Internationale Spedition und Logistik GmbH',
@@ -101,8 +102,10 @@ test('long content at a stop', async ({app, tour}) => {
   await tour.fillField('pod.signedBy', PERSON);
   await tour.fillField('pod.remarks', NOTES);
   await tour.visitScreen('PodCapture', 'long-content');
+  await app.setSimulatorState({isOffline: true});
   await tour.pressButton('pod.confirm');
   await tour.visitScreen('DaySummary', 'long-content');
+  await visitFromRow(tour, 'sync.badgeLabel', 'SyncStatus', 'long-content');
   await app.pressButton(new RegExp(FACTORY));
   await visitFromRow(tour, 'pod.title', 'PodDetail', 'long-content');
 });

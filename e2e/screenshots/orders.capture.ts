@@ -8,6 +8,7 @@ import {
   openWithoutRoutes,
   visitMissingState,
   visitRequestStates,
+  visitStorageFailure,
   visitTrialExpiry,
   visitWithText,
 } from './steps';
@@ -30,6 +31,10 @@ test('orders', async ({app, page, tour}) => {
   await app.open('owner');
   await openOrder(tour, COMPANIES.metalWorks.name);
   await tour.visitScreen('OrderDetail', 'failed');
+  await tour.pressButton('orders.detail.addToRoute');
+  await page.getByRole('heading', {name: tour.getLabel('orders.detail.addToRoute')}).waitFor();
+  await tour.visitScreen('OrderDetail', 'route-sheet');
+  await tour.closeOverlay();
   await visitRequestStates(tour, 'OrderDetail', {
     path: '/scans/.+',
     prefix: 'scan-',
@@ -37,6 +42,12 @@ test('orders', async ({app, page, tour}) => {
   });
   await tour.closeOverlay();
   await visitMissingState(tour, 'OrderDetail', 'orders', 'orders.detail.missing');
+  await tour.pressButton('common.edit');
+  await tour.fillField('orderForm.weight', '1500');
+  await visitStorageFailure(tour, 'OrderEditor', 'common.save');
+  await tour.goBack();
+  await visitWithText(tour, 'common.discard.title', 'OrderEditor', 'discard-sheet');
+  await tour.pressButton('common.discard.confirm');
   await tour.goBack();
 
   await tour.fillField('orders.searchLabel', 'Rotterdam');

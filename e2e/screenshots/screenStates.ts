@@ -42,6 +42,7 @@ export const SCREEN_STATES: Record<ScreenName, string[]> = {
     'long-content',
     'missing',
     'plan-offline',
+    'start-gap',
     'trip-sheet',
     'landscape',
     'landscape-long-content',
@@ -62,9 +63,10 @@ export const SCREEN_STATES: Record<ScreenName, string[]> = {
     'barcode-list',
     'unscanned-sheet',
   ],
-  StopFailure: ['default', 'invalid', 'missing'],
+  StopFailure: ['default', 'error', 'invalid', 'missing'],
   PodCapture: [
     'default',
+    'error',
     'invalid',
     'offline',
     'permission-denied',
@@ -83,9 +85,10 @@ export const SCREEN_STATES: Record<ScreenName, string[]> = {
     'missing',
     'delivered',
     'failed',
+    'route-sheet',
     'barcode-list',
   ],
-  OrderEditor: ['default', 'empty', 'invalid', 'long-content', 'barcode-list'],
+  OrderEditor: ['default', 'empty', 'error', 'invalid', 'long-content', 'barcode-list', 'discard-sheet'],
   InvoiceScan: [
     'default',
     ...listRequestStates('upload-'),
@@ -122,5 +125,5 @@ export const SCREEN_STATES: Record<ScreenName, string[]> = {
   ChangePassword: REQUEST_STATES,
   About: ['default'],
   DeleteAccount: [...REQUEST_STATES, 'owner'],
-  SyncStatus: [...REQUEST_STATES, 'refused'],
+  SyncStatus: [...REQUEST_STATES, 'long-content', 'refused'],
 };

@@ -1,6 +1,12 @@
 import {MINUTE_MS} from '@domain/time';
 import {visitFromRow, visitRootScreens} from '../tour/accountScreens';
-import {createErrorResponse, expireTrial, overrideSyncedData, suspendRequests} from './interception';
+import {
+  createErrorResponse,
+  expireTrial,
+  failStorageWrites,
+  overrideSyncedData,
+  suspendRequests,
+} from './interception';
 import {OPTIONS} from './options';
 
 /** Visits the screen once it shows the text of `key`, and scrolls to that text. */
@@ -48,14 +54,21 @@ export async function visitMissingState(tour, screenName, entityType, titleKey) 
   await tour.app.getText(tour.getLabel(titleKey)).waitFor({state: 'hidden'});
 }
 
+/** Visits the error state of a form that is saved on the phone, whose storage is then full. */
+export async function visitStorageFailure(tour, screenName, buttonKey) {
+  const restoreStorage = await tour.page.evaluateHandle(failStorageWrites);
+  await tour.pressButton(buttonKey);
+  await tour.waitForText('errors.storage_failed');
+  await restoreStorage.evaluate(restore => restore());
+  await tour.visitScreen(screenName, 'error');
+}
+
 /** Ends the trial while the screen is open. The test must have called `page.clock.install`. */
 export async function visitTrialExpiry(tour, screenName) {
   await expireTrial(tour.page);
   // The account is refreshed once a minute.
   await tour.page.clock.fastForward(MINUTE_MS);
-  const [readOnlyText, refusalText] = ['trial.readOnly', 'errors.trial_expired'].map(tour.getLabel);
-  await tour.app.getText(readOnlyText).or(tour.app.getText(refusalText)).waitFor();
-  await tour.visitScreen(screenName, 'trial-expired');
+  await visitWithText(tour, 'trial.readOnly', screenName, 'trial-expired');
 }
 
 /** Signs in as the owner. Without a route, the app draws no map and downloads no tiles, which saves seconds. */
