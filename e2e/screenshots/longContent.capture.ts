@@ -91,7 +91,7 @@ test('long content on the road', async ({app, page, tour}) => {
 test('long content at a stop', async ({app, tour}) => {
   await openLastDelivery(tour, FACTORY);
   await tour.visitScreen('StopDetail', 'long-content');
-  await visitWithText(tour, 'checklist.scan', 'StopDetail', 'barcode-list');
+  await visitWithText(tour, 'common.showMore', 'StopDetail', 'barcode-list');
   await tour.pressButton('stopDetail.complete.delivery');
   await tour.pressButton('stopDetail.unscanned.confirm');
   await tour.pressButton('pod.addPhoto');

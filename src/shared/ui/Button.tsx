@@ -50,7 +50,6 @@ export function Button({
         styles.button,
         isCompact && styles.compact,
         background ? {backgroundColor: colors[background]} : styles.link,
-        isLoading && styles.loading,
         style,
       ]}>
       {isLoading && <ActivityIndicator color={colors[foreground]} />}
@@ -79,8 +78,6 @@ const styles = StyleSheet.create({
   },
   compact: {minHeight: SIZES.touchTarget, minWidth: SIZES.touchTarget, borderRadius: RADII.input},
   link: {paddingHorizontal: 0},
-  // Overrides the dimming of a disabled control, which would hide the spinner.
-  loading: {opacity: 1},
   label: {fontSize: 17},
   compactLabel: {fontSize: 15},
 });

@@ -6,12 +6,14 @@ interface TouchableProps extends Omit<PressableProps, 'style'> {
 
 /** The base of every control: a button role, and a pressed and a disabled appearance. */
 export function Touchable({style, disabled, role = 'button', ...props}: TouchableProps) {
+  // Dimming a busy control would hide its spinner.
+  const isDimmed = disabled && !props['aria-busy'];
   return (
     <Pressable
       {...props}
       role={role}
       disabled={disabled}
-      style={({pressed}) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+      style={({pressed}) => [style, pressed && styles.pressed, isDimmed && styles.disabled]}
     />
   );
 }
