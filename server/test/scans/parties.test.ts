@@ -35,6 +35,8 @@ describe('labelled addresses', () => {
     ['Via Roma, 23', '50100 Firenze (FI)'],
     ['Průmyslová 7', '102 00 Praha 10'],
     ['4 Dock Road', 'Liverpool L3 4BQ'],
+    ['1242 Chemin Vert', '84340 Malaucène'],
+    ['Průmyslová 7', 'Praha, 102 00'],
     ['Uferweg 40 - 42', '63571 Gelnhausen'],
     ['Calea Turzii 10', 'Cluj-Napoca'],
     ['Rua do Porto 45', 'Braga, 4700-300'],
@@ -137,6 +139,14 @@ describe('labelled addresses', () => {
 
   it.each([
     ['a word of it was hard to read', 'Ship to\nBau AG\nKaiweg 8\n20457~ Hamburg'],
+    [
+      'two sites differ only in their street',
+      'Ship to\nul. Polna 1\n61-001 Poznań\nShip to\nul. Leśna 1\n61-001 Poznań',
+    ],
+    [
+      'the first of two sites is incomplete',
+      'Ship to\nBau AG\nHafen\n20457 Hamburg\nShip to\nRingstraße 1\n10115 Berlin',
+    ],
     ['it has no city', 'Ship to\nBau AG\nKaiweg 8\n20457'],
     ['there are two delivery sites', 'Ship to\nKaiweg 8\n20457 Hamburg\nShip to\nRingstraße 1\n10115 Berlin'],
     [
@@ -169,6 +179,10 @@ describe('a letter without labels', () => {
       pickupAddress: 'Hertzstraße 5, 84601 Erlbruck',
       deliveryAddress: 'Kaiweg 8, 20457 Hamburg',
     });
+  });
+
+  it('does not take an item row for an address', () => {
+    expect(extractValues('2 Stk.     12345     Schrauben').pickupAddress).toBeNull();
   });
 
   it('has only uncertain addresses', () => {

@@ -81,6 +81,7 @@ describe('weight', () => {
     ['Gross weight: 105,865 kg', 105.865],
     ['Goods      Gross weight kg\nPaint      8,650\nPrimer     97,215', 105.865],
     ['zul. Gesamtgewicht 40 t', null],
+    ['Lime      24.150    kg      Price per 1000 kg', 24150],
     ['Gross weight (lbs): 6400', null],
     ['Sugar, bag of 25 kg', null],
   ])('reads %j as %s', (text, weightKg) => {

@@ -22,7 +22,7 @@ function parseWeight(
   pattern: RegExp,
   labelText = '',
 ): LabelledValue<number> | null {
-  const [, numberText, unit] = pattern.exec(source?.text ?? '') ?? [];
+  const [, numberText, unit] = pattern.exec(source?.text.replace(/^(\d+[.,]) (?=\d+$)/, '$1') ?? '') ?? [];
   if (!source || !numberText) return null;
   const isTonnes = unit ? /^[tт]/i.test(unit) : TONNES_IN_LABEL.test(labelText);
   const value = isTonnes ? parseDecimal(numberText) : parseGroupedNumber(numberText);

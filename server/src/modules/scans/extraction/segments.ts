@@ -11,8 +11,11 @@ export interface Segment extends Box {
 }
 
 const MAX_WORD_GAP = 1.6;
-/** Forms print the postal code and the city in separate fields. */
-const MAX_GAP_AFTER_POSTAL_CODE = 5;
+const MAX_FIELD_GAP = 5;
+/** A postal code and a city, or a weight and its unit. */
+const VALUE_IN_TWO_FIELDS = /^(\p{Lu}{1,2}[- ])?(\d{5}|\d\d-\d{3}) \p{Lu}\p{L}[\p{L}-]+$|^\d[\d.,]* kg$/u;
+/** The gap between a time and the next column can be as narrow as a space. */
+const TIME_BEFORE_NAME = /\d:\d\d \p{Lu}\p{L}{3}\S*$/u;
 const COLUMN_TOLERANCE = 2.5;
 const TABLE_BORDER = /^[|_[\]!]+$/;
 const MISSING_SPACE =
@@ -45,10 +48,10 @@ export function isSameRow(first: Segment, second: Segment): boolean {
 function isNextWord(segment: Segment, word: Segment): boolean {
   if (!isSameRow(segment, word)) return false;
   const gap = (word.left - segment.right) / Math.max(segment.textHeight, word.textHeight);
-  const isLocality = /^(\p{Lu}{1,2}[- ])?(\d{5}|\d\d-\d{3}) \p{Lu}\p{L}[\p{L}-]+$/u.test(
-    joinText([segment, word]),
+  const text = joinText([segment, word]);
+  return (
+    gap < (VALUE_IN_TWO_FIELDS.test(text) ? MAX_FIELD_GAP : MAX_WORD_GAP) && !TIME_BEFORE_NAME.test(text)
   );
-  return gap < (isLocality ? MAX_GAP_AFTER_POSTAL_CODE : MAX_WORD_GAP);
 }
 
 export function hasAlphanumeric(text: string): boolean {

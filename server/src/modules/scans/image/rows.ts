@@ -3,6 +3,8 @@ import {getPixel, type GrayImage} from './grayImage';
 
 const MAX_INK_VALUE = 128;
 const MAX_LINE_HEIGHT_PX = 100;
+const MIN_BAR_HEIGHT_PX = 40;
+const MIN_BAR_COUNT_RATIO = 0.4;
 const SPLIT_FRACTION_RANGE = {min: 0.4, max: 0.6};
 
 export function cropRows({data, width}: GrayImage, startRow: number, endRow: number): GrayImage {
@@ -18,6 +20,17 @@ export function countRowStrokes(image: GrayImage): number[] {
         strokeCount++;
     return strokeCount;
   });
+}
+
+/** Unlike text, a barcode crosses the same number of strokes in many rows. Those rows count as blank. */
+export function ignoreBarcodeRows(rowStrokeCounts: readonly number[]): number[] {
+  const textCounts = [...rowStrokeCounts];
+  for (let row = 0; row + MIN_BAR_HEIGHT_PX <= rowStrokeCounts.length; row++) {
+    const counts = rowStrokeCounts.slice(row, row + MIN_BAR_HEIGHT_PX);
+    if (Math.min(...counts) > MIN_BAR_COUNT_RATIO * Math.max(...counts))
+      textCounts.fill(0, row, row + MIN_BAR_HEIGHT_PX);
+  }
+  return textCounts;
 }
 
 /** Returns how many rows from the top hold `strokeCount` strokes; all rows if they hold fewer. */

@@ -1,6 +1,6 @@
 import {sumBy} from '@domain/arrays';
 import {createPipeline, readGrayImage, resizeImage, rotateImage, type GrayImage} from '../image/grayImage';
-import {countRowsForStrokes, countRowStrokes, cropRows} from '../image/rows';
+import {countRowsForStrokes, countRowStrokes, cropRows, ignoreBarcodeRows} from '../image/rows';
 import {isTextVertical} from '../image/textDirection';
 import {detectLanguage, type Language} from '../vocabulary/vocabulary';
 import type {Word} from './recognizedPage';
@@ -35,7 +35,11 @@ function getLegibility(words: readonly Word[]): number {
 }
 
 function cropTop(image: GrayImage): GrayImage {
-  return cropRows(image, 0, countRowsForStrokes(countRowStrokes(image), PROBE_STROKE_COUNT));
+  return cropRows(
+    image,
+    0,
+    countRowsForStrokes(ignoreBarcodeRows(countRowStrokes(image)), PROBE_STROKE_COUNT),
+  );
 }
 
 /**

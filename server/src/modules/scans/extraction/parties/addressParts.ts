@@ -26,8 +26,9 @@ function isSeparator({text, confidence}: Word, index: number, words: readonly Wo
 }
 
 /** A comma beside a house number, as in "12, rue du Port" and "Via Roma, 23", does not end a part. */
-function endsAtComma(text: string, nextWord: Word): boolean {
-  const isAtHouseNumber = /^\d{1,3},$/.test(text) || (HOUSE_NUMBER.test(nextWord.text) && !/\d/.test(text));
+function endsAtComma(text: string, remainingText: string): boolean {
+  const isHouseNumberNext = /^\d{1,3}\p{L}?(,|$| (?!\d\d\b))/u.test(remainingText);
+  const isAtHouseNumber = /^\d{1,3},$/.test(text) || (isHouseNumberNext && !/\d/.test(text));
   return /[,;]$/.test(text) && !isAtHouseNumber;
 }
 
@@ -49,11 +50,12 @@ function splitLine({words}: Segment): Segment[] {
   const parts: Word[][] = [[]];
   for (const [index, word] of words.entries()) {
     const text = joinText(getLastItem(parts));
+    const remainingText = joinText(words.slice(index));
     if (isSeparator(word, index, words)) parts.push([]);
     else if (
       isDetailKey(word) ||
-      endsAtComma(text, word) ||
-      endsWithoutSeparator(text, joinText(words.slice(index)))
+      endsAtComma(text, remainingText) ||
+      endsWithoutSeparator(text, remainingText)
     )
       parts.push([word]);
     else getLastItem(parts).push(word);

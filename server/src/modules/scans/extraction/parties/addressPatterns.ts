@@ -2,14 +2,15 @@ import {splitSearchWords} from '@domain/searchText';
 import {listPhrases} from '../../vocabulary/vocabulary';
 import {getPhraseKey} from '../labels';
 
-const COUNTRY_PREFIX = String.raw`(?:[A-Z]{1,3} ?[-– ] ?|[A-Z]{2}(?=\d{5}\b))?`;
+/** The I of Italy is often read as 1 or l. */
+const COUNTRY_PREFIX = String.raw`(?:[1l]-|[A-Z]{1,3} ?[-– ] ?|[A-Z]{2}(?=\d{5}\b))?`;
 /** Five or six digits, and the formats of Poland and Portugal. */
 const LONG_CODE = String.raw`(?:\d{5,6}|\d{2}-\d{3}|\d{4}-\d{3})`;
 const DUTCH_CODE = String.raw`\d{4} ?[A-Z]{2}`;
 /** Four digits, and the Czech format. These resemble house numbers, so they count only before a city. */
 const SHORT_CODE = String.raw`(?:\d{4}|\d{3} \d{2})`;
 const BRITISH_CODE = String.raw`\b[A-Za-z]{1,2}\d[A-Z\d]? \d[A-Z]{2}\b`;
-const CITY = String.raw`(?:['’]s[- ]|м\. ?)?\p{Lu}[\p{L}'’]+`;
+const CITY = String.raw`(?:['’]s[- ]|м\. ?)?(?!(?:EUR|CHF|CZK|GBP|PLN|RON)\b|Kč)\p{Lu}[\p{L}'’]+`;
 
 const CODE_WITH_CITY = new RegExp(
   [
@@ -38,6 +39,11 @@ export function hasPostalCodeWithCity(text: string): boolean {
 /** `text` is one comma-separated part of an address. */
 export function hasPostalCode(text: string): boolean {
   return CODE_WITH_CITY.test(text) || FINAL_CODE.test(text);
+}
+
+/** Either a postal code or a house number. */
+export function startsWithFourDigits(text: string): boolean {
+  return /^\d{4} /.test(text);
 }
 
 export function isSalutation(text: string): boolean {

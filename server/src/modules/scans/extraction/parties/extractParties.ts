@@ -7,9 +7,8 @@ import {CERTAINTY, createField} from '../confidence';
 import {getPhraseKey} from '../labels';
 import type {Segment} from '../segments';
 import {listParts} from './addressParts';
-import {endsWithLegalForm} from './addressPatterns';
 import {SITE_ROLES, type Heading, type Role} from './headings';
-import {formatParts, type Party} from './parseParty';
+import {formatParts, isCompany, type Party} from './parseParty';
 import type {Section} from './sections';
 import {isSameAddress, listUnlabelledParties, type UnlabelledParty} from './unlabelledParties';
 
@@ -28,6 +27,10 @@ const HORIZONTAL_DISTANCE_FACTOR = 0.25;
 
 function hasAddress(party: Party): boolean {
   return party.addressParts.length > 0;
+}
+
+function hasSeveralParts(party: Party): boolean {
+  return party.addressParts.length > 1;
 }
 
 function sortByRole(candidates: readonly Candidate[], roles: readonly Role[]): Candidate[] {
@@ -68,7 +71,10 @@ function inferRoles(
 ): Candidate[] {
   const hasRole = (roles: Role[]) =>
     sortByRole(labelledCandidates, roles).some(party => party.hasWholeAddress);
-  const [likeliestIssuer] = parties.toSorted((left, right) => right.issuerScore - left.issuerScore);
+  const [likeliestIssuer] = parties.toSorted(
+    (left, right) =>
+      right.issuerScore - left.issuerScore || Number(isCompany(right)) - Number(isCompany(left)),
+  );
   const isOnlyAddressee =
     parties.length === 1 && likeliestIssuer?.issuerScore === 0 && !hasRole(DELIVERY_ROLES);
   const issuer = hasRole(['seller', 'sender']) || isOnlyAddressee ? undefined : likeliestIssuer;
@@ -100,8 +106,9 @@ function selectAddress(
   if (completeParty) return createAddressField(completeParty, CERTAINTY.inferred);
 
   const rivals = others.filter(
-    ({role, certainty, hasWholeAddress}) =>
-      role === best.role && (certainty === best.certainty || (hasWholeAddress && SITE_ROLES.includes(role))),
+    other =>
+      other.role === best.role &&
+      (other.certainty === best.certainty || (SITE_ROLES.includes(other.role) && hasSeveralParts(other))),
   );
   if (rivals.some(rival => !isSameAddress(rival, best)))
     return createAddressField(best, CERTAINTY.conflicting);
@@ -113,8 +120,8 @@ function selectAddress(
 }
 
 /** Without a heading or a legal form, the first line above an address can be a logo or a slogan. */
-function hasReliableName({name, certainty}: Candidate): boolean {
-  return name !== null && (certainty > CERTAINTY.inferred || endsWithLegalForm(name.text));
+function hasReliableName(candidate: Candidate): boolean {
+  return isCompany(candidate) || (candidate.name !== null && candidate.certainty > CERTAINTY.inferred);
 }
 
 function selectCustomer(candidates: readonly Candidate[]): ScanField<string> | null {
@@ -143,7 +150,7 @@ export function extractParties(
   }
   const inferredCandidates = inferRoles(unlabelledParties, labelledCandidates);
   const candidates = [...labelledCandidates, ...inferredCandidates].sort(
-    (left, right) => right.certainty - left.certainty,
+    (left, right) => Number(hasSeveralParts(right)) - Number(hasSeveralParts(left)),
   );
   const hasUnassignedAddress =
     unlabelledParties.some(({issuerScore}) => issuerScore === 0) ||

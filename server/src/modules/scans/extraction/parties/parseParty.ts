@@ -8,6 +8,7 @@ import {
   hasPostalCodeWithCity,
   hasStreetWord,
   isLegalForm,
+  startsWithFourDigits,
 } from './addressPatterns';
 
 export interface Party {
@@ -27,10 +28,14 @@ const MAX_CITY_LINE_GAP = 2.5;
 const MAX_NAME_HEIGHT_RATIO = 2;
 const STREET_BEFORE_CODE = /\p{L}{2}.*\d.* \d{4}/u;
 /** As in "Frankfurt am". */
-const UNFINISHED_CITY = /(-| (am|an der|de|del|di|la|nad|sur|upon))$/i;
+const UNFINISHED_CITY = /(-| (am|an der|con|de|del|di|la|nad|sur|upon))$/i;
 
 export function formatParts(parts: readonly Segment[]): string {
   return parts.map(part => part.text.replace(MISREAD_SHARP_S, 'ß')).join(', ');
+}
+
+export function isCompany({name}: Party): boolean {
+  return name !== null && endsWithLegalForm(name.text);
 }
 
 function isNumberedStreet({text}: Segment): boolean {
@@ -70,8 +75,14 @@ function parseName(parts: readonly Segment[]): Pick<Party, 'name' | 'hasWholeNam
 
 /** A number shortly before a postal code with a city is a department or a post office box, and a first one an ID. */
 function findPostalCodeIndex(parts: readonly Segment[]): number {
-  const localityIndex = parts.findIndex(part => hasPostalCodeWithCity(part.text));
-  const codeIndex = parts.findIndex((part, index) => index > 0 && hasPostalCode(part.text));
+  // In "1242 Chemin Vert, 84340 Malaucène", the first number is that of the house.
+  const texts = parts.map(({text}, index) =>
+    startsWithFourDigits(text) && parts.slice(index + 1, index + 3).some(part => hasPostalCode(part.text))
+      ? ''
+      : text,
+  );
+  const localityIndex = texts.findIndex(hasPostalCodeWithCity);
+  const codeIndex = texts.findIndex((text, index) => index > 0 && hasPostalCode(text));
   return codeIndex === -1 || (localityIndex !== -1 && localityIndex - codeIndex <= 3)
     ? localityIndex
     : codeIndex;
@@ -84,7 +95,10 @@ function hasCity({text}: Segment): boolean {
 /** Returns the postal code, the rest of its row, and a city or a street that follows on the next line. */
 function listLocalityParts(parts: readonly Segment[], hasStreet: boolean): Segment[] {
   const code = getItem(parts, 0);
-  const row = takeWhile(parts, part => part === code || isSameRow(part, code));
+  const row = takeWhile(
+    parts,
+    part => part === code || (isSameRow(part, code) && !hasPostalCodeWithCity(part.text)),
+  );
   const nextPart = parts[row.length];
   if (!nextPart || getLineGap(code, nextPart) > MAX_CITY_LINE_GAP) return row;
 
@@ -97,7 +111,9 @@ function listLocalityParts(parts: readonly Segment[], hasStreet: boolean): Segme
 /** Romanian and Italian documents often omit the postal code. */
 function parsePartyWithoutCode(parts: readonly Segment[]): Party {
   const leadingParts = parts.slice(0, MAX_PARTS_WITHOUT_POSTAL_CODE);
-  const street = leadingParts.find(isNumberedStreet);
+  const street = leadingParts.find(
+    part => isNumberedStreet(part) || (hasHouseNumber(part.text) && joinText(part.words).endsWith(',')),
+  );
   const addressParts = street
     ? parts.filter((part, index) => isSameRow(part, street) || parts[index - 1] === street)
     : [];

@@ -1,5 +1,6 @@
 import {getItem, sumBy} from '@domain/arrays';
 import {splitSearchWords} from '@domain/searchText';
+import {isWithinEditDistance} from '../../../geocode/text/edits';
 import {getLineGap, listColumnSegments, listSegmentsRightOf, takeWhile, type Segment} from '../segments';
 import {listParts} from './addressParts';
 import {
@@ -8,8 +9,9 @@ import {
   hasPostalCodeWithCity,
   hasStreetWord,
   isContactDetail,
+  startsWithFourDigits,
 } from './addressPatterns';
-import {formatParts, parseParty, type Party} from './parseParty';
+import {formatParts, isCompany, parseParty, type Party} from './parseParty';
 import type {Section} from './sections';
 
 export interface UnlabelledParty extends Party {
@@ -23,17 +25,26 @@ const MIN_PARAGRAPH_GAP = 1;
 const MAX_CONTACT_LINE_GAP = 2.5;
 const MAX_PIECE_GAP = 6;
 const MAX_BLOCK_LINE_COUNT = 6;
-const MIN_SHARED_WORD_FRACTION = 0.75;
+const CHARACTERS_PER_EDIT = 5;
 const MAX_FOOTER_SEGMENT_FRACTION = 0.25;
 const MIN_BODY_SEGMENT_COUNT = 20;
 
-/** Tolerates a misread word, and a country that only one of the two states. */
+function isSameWord(first: string, second: string): boolean {
+  const isAbbreviation =
+    /^\D{3}/.test(first) && /^\D{3}/.test(second) && (first.startsWith(second) || second.startsWith(first));
+  return (
+    isAbbreviation || isWithinEditDistance(first, second, Math.floor(first.length / CHARACTERS_PER_EDIT))
+  );
+}
+
+/** Tolerates misread letters, and a country that only one of the two states. */
 export function isSameAddress(first: Party, second: Party): boolean {
   const [shorterWords = [], longerWords = []] = [first, second]
     .map(party => splitSearchWords(formatParts(party.addressParts)))
     .sort((left, right) => left.length - right.length);
-  const sharedWords = shorterWords.filter(word => longerWords.includes(word));
-  return sharedWords.length > 0 && sharedWords.length >= MIN_SHARED_WORD_FRACTION * shorterWords.length;
+  return (
+    shorterWords.length > 0 && shorterWords.every(word => longerWords.some(other => isSameWord(word, other)))
+  );
 }
 
 /** Returns `line` and the widely spaced pieces that continue it. */
@@ -60,7 +71,9 @@ function listLinesAbove(
 ): Segment[] {
   const column = takeWhile(
     listColumnSegments(segments, codeLine, 'above', MAX_LINE_GAP).slice(0, MAX_BLOCK_LINE_COUNT),
-    line => !headings.includes(line) && !isOtherAddress(segments, line),
+    (line, index) =>
+      !headings.includes(line) &&
+      (!isOtherAddress(segments, line) || (index === 0 && startsWithFourDigits(line.text))),
   );
   const companyIndex = column.findIndex(({text}) => endsWithLegalForm(text));
   const gaps = column.map((line, index) => getLineGap(line, column[index - 1] ?? codeLine));
@@ -96,10 +109,15 @@ function readParty(
   return {...parseParty(row.sort((left, right) => left.left - right.left)), issuerScore: 1};
 }
 
-/** Without a city after it, a postal code resembles an article number. */
-function isCredible({name, addressParts, hasWholeAddress}: Party): boolean {
-  const hasStrongSign = addressParts.some(({text}) => hasPostalCodeWithCity(text) || hasStreetWord(text));
-  return hasWholeAddress && (hasStrongSign || endsWithLegalForm(name?.text ?? ''));
+/** Article numbers resemble postal codes, so an address needs two of three further signs. */
+function isCredible(party: Party): boolean {
+  const texts = party.addressParts.map(part => part.text);
+  const signs = [
+    texts.some(hasPostalCodeWithCity) || isCompany(party),
+    texts.some(hasStreetWord),
+    party.name !== null,
+  ];
+  return party.hasWholeAddress && signs.filter(Boolean).length >= 2;
 }
 
 /** Returns the addresses that no heading introduces, from top to bottom. */
