@@ -29,6 +29,10 @@ it.each([
   expect(normalizeRelation(tags)).toEqual([]);
 });
 
+it('keeps no_turn, which Valhalla enforces', () => {
+  expect(normalizeRelation({restriction: 'no_turn'})).toHaveLength(1);
+});
+
 it('returns one relation for each from way', () => {
   const relations = normalizeRelation({restriction: 'no_entry'}, [FROM, {...FROM, id: 4}, VIA, TO]);
 

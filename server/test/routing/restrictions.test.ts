@@ -53,6 +53,13 @@ describe('parseRestrictions', () => {
     ]);
   });
 
+  it.each(['22:00-06:00; hazmat', 'hazmat OR 22:00-06:00'])('reads "%s" as two separate bans', condition => {
+    expect(parseWay({'hgv:conditional': `no @ (${condition})`})).toMatchObject([
+      {kind: 'hazmat', period: null},
+      {kind: 'access', period: parseTimePeriod('22:00-06:00')},
+    ]);
+  });
+
   it.each([
     [{'access:hgv': 'no'}, 'access'],
     [{'hgv:lanes': 'no|no'}, 'access'],
@@ -151,6 +158,8 @@ describe('isWithinPeriod', () => {
     ['Dez-Feb 18:00-07:00', '2027-01-11 20:00', true],
     ['22-6', '2027-01-11 23:00', true],
     ['Mo-Fr 22h-6h', '2027-01-11 12:00', false],
+    ['Mo-Fr 7-9, 16-18', '2027-01-11 17:00', true],
+    ['1-15 Jan', '2027-01-11 17:00', true],
     ['22h30-06h00', '2027-01-11 23:00', true],
     ['2026-11-03 - 2027-01-31', '2027-01-11 12:00', true],
     ['24/7', '2027-01-11 12:00', true],

@@ -8,7 +8,7 @@ import type {OsmRelation, Tags} from '../osm/types';
 const GENERAL_KEY = /^restriction(:(motorcar|motor_vehicle|vehicle))?(:conditional)?$/;
 const TRUCK_KEY = /^restriction:(hgv|goods|hazmat|trailer)/;
 // "no_right_turn_on_red" forbids no turn.
-const TURN_VALUE = /^(no|only)_(left_turn|right_turn|straight_on|u_turn|entry|exit)$/;
+const TURN_VALUE = /^(no|only)_(left_turn|right_turn|straight_on|u_turn|turn|entry|exit)$/;
 
 const LARGEST_VAN: Record<Limit['kind'], number> = {
   height: 3.5,

@@ -16,6 +16,7 @@ export interface ConditionalRule {
 const RULE_SEPARATOR = /;(?![^(]*\))(?=[^;]*@)/;
 const COMPARISON = /(weight|axleload|axles|length|height|width)(?:rating)?\s*(>=?|≥)(.+)/;
 const TERM_SEPARATOR = /\s+(?:AND|OR)\s+|[;&]|,(?!\d)/i;
+const CONJUNCTION = /\sAND\s|&/i;
 const INCLUSIVE_MARGIN = 0.01;
 
 const QUANTITIES: Record<string, {kind: Limit['kind']; parseValue(text: string): number | null}> = {
@@ -56,8 +57,11 @@ function parseRule(ruleText: string): ConditionalRule[] {
   const subjects = condition
     .split(TERM_SEPARATOR)
     .flatMap(term => NAMED_SUBJECTS.get(term.trim()) ?? parseComparison(term) ?? []);
-  if (subjects.length > 0) return subjects.map(subject => ({value, subject, period}));
-  return period ? [{value, subject: null, period}] : [];
+  if (subjects.length > 0 && CONJUNCTION.test(condition))
+    return subjects.map(subject => ({value, subject, period}));
+
+  const subjectRules = subjects.map(subject => ({value, subject, period: null}));
+  return period ? [...subjectRules, {value, subject: null, period}] : subjectRules;
 }
 
 /** Omits rules whose condition is neither a time nor a property of the vehicle, such as `wet`. */

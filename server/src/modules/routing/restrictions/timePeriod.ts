@@ -30,8 +30,12 @@ const DATE_RANGE = new RegExp(String.raw`(?<!-\s*)${DATE}(?:\s*-\s*(?:${DATE}|${
 const WEEKDAY_RANGE = /\b(Su|Mo|Tu|We|Th|Fr|Sa)(?:\s*-\s*(Su|Mo|Tu|We|Th|Fr|Sa))?\b/g;
 const MINUTE_RANGE = /(\d{1,2})[:.h](\d\d)\s*h?\s*[-–]\s*(\d{1,2})[:.h](\d\d)/g;
 const ISO_DATE = /\b(\d{4})-(0[1-9]|1[0-2])-(\d\d)\b/g;
-// "22-6" and "22h-6h". After the name of a month, such a range means days.
-const HOUR_RANGE = /(?<=^\s*|\b(?:Su|Mo|Tu|We|Th|Fr|Sa|PH)\s+)(\d{1,2})h?\s*-\s*(\d{1,2})h?(?![\d:.])/g;
+// "22-6" and "22h-6h", alone or in a list of times. Beside the name of a month, such a range means days.
+const IN_TIME_LIST = String.raw`(?<=(?:^|;|\b(?:Su|Mo|Tu|We|Th|Fr|Sa|PH)\s)[\d\s:,h-]*)(?<![\d:h-])`;
+const HOUR_RANGE = new RegExp(
+  String.raw`${IN_TIME_LIST}(\d{1,2})h?\s*-\s*(\d{1,2})h?(?![\d:.-]|\s*(?:${MONTH_NAMES.join('|')}))`,
+  'g',
+);
 const YEAR_FACTOR = 10_000;
 
 // The widest plausible reading of each word.
