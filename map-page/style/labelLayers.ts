@@ -8,6 +8,8 @@ import {MOTORWAY_SHIELD_LAYER} from './signLayers';
 
 type SymbolLayout = SymbolLayerSpecification['layout'];
 
+const MIN_METROPOLIS_POPULATION = 900_000;
+
 const NAME_LAYOUT: SymbolLayout = {'text-field': ['get', 'name'], 'text-font': [MEDIUM_FONT]};
 
 const LINE_NAME_LAYOUT: SymbolLayout = {
@@ -88,6 +90,12 @@ export function createLineNameLayers(colors: MapColors): LayerSpecification[] {
 }
 
 export function createPlaceNameLayers(colors: MapColors): LayerSpecification[] {
+  const europeCities = {
+    type: 'symbol',
+    source: 'cities',
+    maxzoom: MAX_EUROPE_ZOOM,
+    paint: createTextPaint(colors, colors.placeText),
+  } as const;
   return [
     {
       id: 'lake-name',
@@ -126,15 +134,20 @@ export function createPlaceNameLayers(colors: MapColors): LayerSpecification[] {
     },
     {
       id: 'europe-city-name',
-      type: 'symbol',
-      source: 'cities',
-      maxzoom: MAX_EUROPE_ZOOM,
+      ...europeCities,
+      filter: ['<', ['get', 'population'], MIN_METROPOLIS_POPULATION],
+      // At these zooms, a moved name would be up to 200 km from its city.
+      layout: {...PLACE_NAME_LAYOUT, 'text-size': 11, 'text-padding': 9},
+    },
+    {
+      id: 'europe-metropolis-name',
+      ...europeCities,
+      filter: ['>=', ['get', 'population'], MIN_METROPOLIS_POPULATION],
       layout: {
-        ...MOVABLE_NAME_LAYOUT,
-        'text-size': ['step', ['get', 'population'], 11, 1e6, 13],
-        'text-padding': 9,
+        ...PLACE_NAME_LAYOUT,
+        'text-variable-anchor-offset': ['center', [0, 0], 'left', [1.4, 0], 'right', [-1.4, 0]],
+        'text-size': 13,
       },
-      paint: createTextPaint(colors, colors.placeText),
     },
   ];
 }
