@@ -133,6 +133,16 @@ describe('a stored plan', () => {
     });
   });
 
+  it('leaves no ETA when it is withdrawn', async () => {
+    const {dispatcher, driver, vehicle} = await createTeamWithRoute(server);
+    calculateRoute.mockRejectedValue(new ApiError(422, 'no_legal_route', 'No path', {stopIndex: 2}));
+
+    await putVehicle(dispatcher, {...vehicle, heightM: 4.8});
+
+    const [route] = (await driver.synchronize()).changes.routes.updated;
+    expect(route.stops.map(stop => stop.eta)).toEqual([null, null]);
+  });
+
   it('is not overwritten by a slower calculation for an earlier input', async () => {
     const {dispatcher, vehicle, route} = await createTeamWithRoute(server);
     calculateRoute.mockImplementationOnce(async (_dependencies, {stops}) => {

@@ -3,7 +3,7 @@
 import type {OrdersById} from '@domain/order';
 import {getRouteHazmatProfile, getRouteOrderIds, type RouteRecord} from '@domain/route';
 import {getPlanStops, getRoutingInput, serializeRoutingInput} from '@domain/routePlan';
-import {applyEtas} from '@domain/stop';
+import {applyEtas, isStopOpen, type RouteStop} from '@domain/stop';
 import {indexById} from '@domain/sync/protocol';
 import {SECOND_MS} from '@domain/time';
 import type {Vehicle} from '@domain/vehicle';
@@ -98,6 +98,10 @@ async function storePlan(
   await recordChanges(transaction, [createRouteChange('routes', route), createRouteChange('plans', route)]);
 }
 
+function clearOpenEtas(stops: readonly RouteStop[]): RouteStop[] {
+  return stops.map(stop => (isStopOpen(stop) ? {...stop, eta: null} : stop));
+}
+
 /** While the engine is unavailable the previous plan stays, and the app decides whether it is still legal. */
 async function storePlanError(
   transaction: TeamTransaction,
@@ -109,7 +113,8 @@ async function storePlanError(
   await updatePlanDueAt(db, teamId, route.id, isTemporary ? getRetryTime(now) : null);
   if (isTemporary && route.planError?.code === UNAVAILABLE_CODE) return;
 
-  await upsertRoute(db, teamId, {...route, planError});
+  const stops = isTemporary ? route.stops : clearOpenEtas(route.stops);
+  await upsertRoute(db, teamId, {...route, stops, planError});
   await recordChanges(transaction, [createRouteChange('routes', route)]);
   if (isTemporary) return;
   await deletePlan(db, teamId, route.id);
