@@ -65,12 +65,12 @@ export const SCENARIOS = {
     ],
   },
   ownerRoute: {
-    route: {driver: 'owner', vehicle: 'truck', startHours: 3},
+    route: {driver: 'owner', vehicle: 'truck', startHours: 3.5},
     orders: [
       {
         from: 'beverageWholesaler',
         to: 'brewery',
-        pickupHours: [null, 4],
+        pickupHours: [null, 5],
         deliveryHours: [null, 7],
         weightKg: 7400,
         notes: '18 pallets of empty crates. Exchange the pallets.',
