@@ -1,5 +1,7 @@
 import {translatePoint} from '@domain/geometry';
+import {formatInstant, HOUR_MS} from '@domain/time';
 import {COMPANIES, DEPOT} from '../../server/dev/sample-region/landmarks';
+import {TEST_NOW} from '../../test/factories/time';
 import {test} from './fixtures';
 import {createErrorResponse, editResponses, overrideSyncedData, suspendRequests} from './interception';
 import {startNavigation, visitLandscape, visitMissingState, visitRequestStates, visitWithText} from './steps';
@@ -13,6 +15,20 @@ function lockPosition(position) {
   store.subscribe(state => {
     if (state.position !== position) store.setState({position});
   });
+}
+
+function addTimedBans({plans}) {
+  const period = {
+    startsAt: TEST_NOW,
+    endsAt: formatInstant(Date.parse(TEST_NOW) + 14 * HOUR_MS),
+    timeZone: 'Europe/Berlin',
+  };
+  for (const plan of plans.updated) {
+    plan.directions.timedBans = [
+      {...period, offsetM: 900, lengthM: 500, nationalRule: null},
+      {...period, offsetM: 40_000, lengthM: 5000, nationalRule: {country: 'AT', reason: 'public_holiday'}},
+    ];
+  }
 }
 
 test('address search and route preview', async ({app, page, tour}) => {
@@ -73,6 +89,16 @@ test('navigation away from the start of the route', async ({app, page, tour}) =>
   await page.evaluate(lockPosition, translatePoint(DEPOT, 315, 420));
   await startNavigation(tour);
   await visitWithText(tour, 'navigation.statuses.joining.message', 'Navigation', 'start-gap');
+});
+
+test('driving bans on a stored plan', async ({app, page, tour}) => {
+  await overrideSyncedData(page, addTimedBans);
+  await app.open('driver');
+  await visitWithText(tour, 'timedBan.title', 'Today', 'driving-bans');
+  await app.setSimulatorState({isOffline: true});
+  await startNavigation(tour);
+  await page.getByLabel(tour.getLabel('navigation.speedLimit')).waitFor();
+  await tour.visitScreen('Navigation', 'driving-bans');
 });
 
 test('navigation and fuel stations', async ({app, page, tour}) => {

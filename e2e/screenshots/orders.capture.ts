@@ -57,6 +57,17 @@ test('orders', async ({app, page, tour}) => {
   await tour.visitScreen('OrderEditor', 'empty');
 });
 
+test('orders of a team with an archive', async ({page, tour}) => {
+  await rewriteResponses(page, '**/api/auth/*', {
+    '"subscriptionState":"trial"': '"subscriptionState":"active"',
+  });
+  await openWithoutRoutes(tour);
+  await tour.openTab('Orders');
+  await tour.pressButton('orders.search');
+  await tour.fillField('orders.searchLabel', 'Rotterdam');
+  await visitWithText(tour, 'archive.search', 'Orders', 'archive-search');
+});
+
 test('invoice scan without access', async ({app, page, tour}) => {
   await page.clock.install();
   await openScanner(tour);

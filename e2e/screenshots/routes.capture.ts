@@ -66,6 +66,8 @@ test('planner with a saved route', async ({app, tour}) => {
     path: '/plans/preview',
     sendRequest: () => tour.pressButton('routes.detail.edit'),
   });
+  await tour.pressButton('planner.optimize.action');
+  await visitWithText(tour, 'planner.optimize.cheaper', 'RoutePlanner', 'optimized');
   await tour.pressButton('route.assign');
   await visitWithText(tour, 'route.chooseDriver', 'RoutePlanner', 'driver-sheet');
   await tour.closeOverlay();
