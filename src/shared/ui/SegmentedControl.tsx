@@ -21,7 +21,7 @@ export function SegmentedControl<Value extends string>({
 }: SegmentedControlProps<Value>) {
   const styles = useStyles();
   return (
-    <Row role="radiogroup" aria-label={label} gap={0} align="stretch" style={styles.track}>
+    <Row wrap role="radiogroup" aria-label={label} gap={0} align="stretch" style={styles.track}>
       {options.map(option => {
         const isSelected = option.value === value;
         const color = isSelected ? 'onBrand' : 'textSecondary';

@@ -64,7 +64,7 @@ export function OrderPodCards({orderId}: {orderId: string}) {
 
 const useStyles = createThemedStyles(colors => ({
   signature: {
-    width: 96,
+    width: 80,
     aspectRatio: SIGNATURE_ASPECT_RATIO,
     borderRadius: RADII.input,
     backgroundColor: colors.screenBackground,

@@ -64,7 +64,7 @@ export function DrivingView({assignment}: {assignment: Assignment}) {
         <View style={[styles.warnings, layout.isCompact && styles.compactWarnings]}>
           <HazardLane isHorizontal={layout.isCompact} />
           <View style={[styles.badges, !layout.isCompact && styles.badgesBesideLane]}>
-            <StatusBadges />
+            <StatusBadges isCompact={layout.isCompact} />
           </View>
         </View>
         <View style={[styles.overlay, styles.speedometer]}>

@@ -80,13 +80,14 @@ function BanBadge({conflict: {nationalRule, offsetM, startsAt, endsAt, timeZone}
   return <Badge icon={Ban} tone={PROHIBITION_TONE} label={label} detail={period} />;
 }
 
-export function StatusBadges() {
+export function StatusBadges({isCompact}: {isCompact: boolean}) {
   const {t} = useTranslation();
   const isOnline = useIsOnline();
   const positionSource = useGuidanceSelector(({state}) => state.positionSource);
   const notice = useGuidanceSelector(snapshot => snapshot.notice);
   const unreachableStopName = useGuidanceSelector(({failure}) => failure?.stopName);
   const banConflict = useGuidanceSelector(selectBanConflict);
+  const hasRoomForOfflineBadge = !(isCompact && banConflict);
 
   return (
     <>
@@ -105,7 +106,9 @@ export function StatusBadges() {
         />
       ) : null}
       {notice && <NoticeBadge notice={notice} />}
-      {!isOnline && <Badge icon={CloudOff} tone={TONES.warning} label={t('navigation.offline')} />}
+      {!isOnline && hasRoomForOfflineBadge && (
+        <Badge icon={CloudOff} tone={TONES.warning} label={t('navigation.offline')} />
+      )}
     </>
   );
 }

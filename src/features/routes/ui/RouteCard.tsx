@@ -66,7 +66,7 @@ export function RouteCard({route, now, onPress}: {route: Route; now: Date; onPre
       <Row gap={12}>
         <DriverAvatar driverId={route.driverId} />
         <Column grow>
-          <Row justify="space-between" align="flex-start">
+          <Row wrap gap={4} justify="space-between" align="flex-start">
             <Text variant="heading">{getDriverName(route.driverId)}</Text>
             <RouteStatusChip status={route.status} />
           </Row>
