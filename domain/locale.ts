@@ -6,7 +6,7 @@ export const LOCALES = [
 
 export type Locale = (typeof LOCALES)[number];
 
-export const DEFAULT_LOCALE: Locale = 'en';
+const DEFAULT_LOCALE: Locale = 'en';
 
 function isLocale(code: string | undefined): code is Locale {
   return LOCALES.some(locale => locale === code);

@@ -10,7 +10,7 @@ import {buildCourse, buildFixOnLine} from './factories/drive';
 import {createFakeServices} from './fakes/services';
 
 /** Emits one fix per second of Jest's fake timers. */
-export async function driveAlong(services, directions, {fromM = 0, toM, speedMps = 20}) {
+async function driveAlong(services, directions, {fromM = 0, toM, speedMps = 20}) {
   const {line} = buildCourse(directions);
   for (let offsetM = fromM; offsetM <= toM; offsetM += speedMps) {
     services.location.emitFix(buildFixOnLine(line, offsetM, speedMps));

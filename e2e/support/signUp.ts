@@ -7,7 +7,7 @@ export async function readEmailCode(page) {
 }
 
 /** Creates an account with the code from the dev inbox, and stops on the screen that asks for a team. */
-export async function signUp({app, page}) {
+async function signUp({app, page}) {
   const {email, name, password} = NEW_USER;
   await app.open();
   await app.pressButton('Create account');

@@ -2,7 +2,7 @@ import {drawSignature} from '../support/delivery';
 import {visitFromRow} from './accountScreens';
 import {PAINT_ORDER} from './tourOrders';
 
-export async function arriveAtStop(tour) {
+async function arriveAtStop(tour) {
   await tour.page.getByRole('button', {expanded: false}).click();
   await tour.pressButton('navigation.arriveManually');
 }
