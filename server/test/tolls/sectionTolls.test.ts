@@ -21,7 +21,7 @@ const ROADS = {
   envalira: buildRoad('AD', 'CG-2A', 3, [42.549, 1.698], [42.548, 1.733]),
   liefkenshoek: buildRoad('BE', 'R2', 2, [51.287, 4.29], [51.3, 4.301]),
   warnow: buildRoad('DE', 'B 105', 1, [54.135, 12.107], [54.134, 12.085]),
-  herrentunnel: buildRoad('DE', 'B 75', 1, [53.899, 10.76], [53.906, 10.779]),
+  herrentunnel: {...buildRoad('DE', 'B 75', 1, [53.899, 10.76], [53.906, 10.779]), roadClass: 'trunk'},
   westerschelde: buildRoad('NL', 'N62', 7, [51.407, 3.775], [51.35, 3.79]),
   kiltunnel: buildRoad('NL', 'N217', 1, [51.773, 4.637], [51.773, 4.618]),
   dartford: buildRoad('GB', 'A282', 2, [51.456, 0.249], [51.473, 0.266]),
@@ -134,4 +134,10 @@ describe('crossings', () => {
 
     expect(getAmounts(VAN, approach, ROADS.kiltunnel)).toEqual([5]);
   });
+});
+
+it('charges no section toll on a motorway in the corridor of the Herrentunnel', () => {
+  const motorway = {...ROADS.herrentunnel, roadClass: 'motorway', tags: {ref: 'A 226'}};
+
+  expect(getSectionAmount(CAR, motorway)).toBeUndefined();
 });
