@@ -12,8 +12,7 @@ export interface ApiProcess {
 export async function startApiProcess(settings: Record<string, string> = {}): Promise<ApiProcess> {
   const child = fork('dev/main.ts', {
     cwd: SERVER_DIRECTORY,
-    // The heap grows as it does under `npm start`, so that benchmarks measure the same memory use.
-    execArgv: ['--import', 'tsx', '--heap-growing-percent=50'],
+    execArgv: ['--import', 'tsx'],
     env: {...process.env, ...settings},
   });
   const exited = once(child, 'exit');
