@@ -14,10 +14,13 @@ import {findOpenLeg} from './leg/findOpenLeg';
 import {getRoadSegments} from './leg/routeLeg';
 import {createLegClock, type Itinerary} from './leg/timeline';
 import {createEndpoint, createLegQuery, planLegs} from './planLegs';
-import {MAX_SEQUENTIAL_STOP_COUNT, prefetchLegs} from './prefetchLegs';
+import {prefetchLegs} from './prefetchLegs';
 import {assertNoPolarStop, assertStopCount, assertStopsInRegion, createNoLegalRouteError} from './refusals';
 import {getActiveRegion, type RoutingContext} from './routingContext';
 import type {RequestStop, RouteRequest, RouteResponse} from './schemas';
+
+// A prefetch verifies each leg twice, which slows an ETA refresh, whose legs are cached. An optimiser's legs are new.
+const MAX_SEQUENTIAL_STOP_COUNTS = {route: 25, optimization: 10};
 
 /** Returns the index of the end of a failed leg that is cut off from the main roads of the region. */
 async function findIsolatedStopIndex(
@@ -34,13 +37,18 @@ async function findIsolatedStopIndex(
   return (await findLeg(mainRoadPoint, getItem(itinerary.stops, stopIndex))) ? stopIndex - 1 : stopIndex;
 }
 
-async function planFastestCandidate(context: RoutingContext, itinerary: Itinerary): Promise<Candidate> {
+async function planFastestCandidate(
+  context: RoutingContext,
+  itinerary: Itinerary,
+  maxSequentialStopCount: number,
+): Promise<Candidate> {
   const {stops} = itinerary;
-  // Refuses before the searches, which take seconds for many stops.
-  if (stops.length > MAX_SEQUENTIAL_STOP_COUNT)
+  if (stops.length > maxSequentialStopCount) {
+    // Refuses before the searches, which take seconds for many stops.
     await assertStopsInRegion(context.dependencies.routingEngine, context.region, stops);
+    await prefetchLegs(context, itinerary);
+  }
 
-  await prefetchLegs(context, itinerary);
   const result = await planLegs(context, itinerary);
   if ('legs' in result)
     return {legs: result.legs, preferences: [], directions: createDirections(context, stops, result.legs)};
@@ -60,7 +68,11 @@ function listChoices(candidates: readonly Candidate[], fuelCostPerKm: number): R
   }));
 }
 
-async function planCandidates(dependencies: Dependencies, request: RouteRequest) {
+async function planCandidates(
+  dependencies: Dependencies,
+  request: RouteRequest,
+  maxSequentialStopCount: number,
+) {
   const {stops, hasHazmat, tunnelCode, avoidWaterZones, preference = 'fastest'} = request;
   assertStopCount(stops);
   assertNoPolarStop(stops);
@@ -74,7 +86,7 @@ async function planCandidates(dependencies: Dependencies, request: RouteRequest)
   const itinerary = {stops, departAt, driverHours: request.driverHours ?? null};
   const fuelCostPerKm = request.fuelCostPerKm ?? estimateFuelCostPerKm(vehicle);
 
-  const fastest = await planFastestCandidate(context, itinerary);
+  const fastest = await planFastestCandidate(context, itinerary, maxSequentialStopCount);
   const needsAlternatives = preference !== 'fastest' || request.includeAlternatives;
   const candidates = [
     fastest,
@@ -92,6 +104,7 @@ export async function calculateRoute(
   const {context, itinerary, preference, fuelCostPerKm, candidates, best} = await planCandidates(
     dependencies,
     request,
+    MAX_SEQUENTIAL_STOP_COUNTS.route,
   );
   const alternatives = request.includeAlternatives ? listChoices(candidates, fuelCostPerKm) : [];
 
@@ -110,7 +123,7 @@ export async function calculateRouteWithLegTolls(
   dependencies: Dependencies,
   request: Omit<RouteRequest, 'includeAlternatives' | 'currentLegPolyline'>,
 ): Promise<{directions: Directions; legTollCosts: number[]}> {
-  const {best} = await planCandidates(dependencies, request);
+  const {best} = await planCandidates(dependencies, request, MAX_SEQUENTIAL_STOP_COUNTS.optimization);
   const legTollCosts = best.legs.map(leg => {
     const {tolls} = calculateTolls(dependencies.tariffs, getRoadSegments(leg, 0), request.vehicle);
     return sumKnownTolls(tolls.filter(({kind}) => kind === 'distance' || kind === 'section'));
