@@ -10,6 +10,7 @@ import {estimateFuelCostPerKm, selectCandidate, type Candidate} from './choice/c
 import {findAlternatives} from './choice/findAlternatives';
 import {isClearlyBetter, planWithCurrentLeg} from './choice/keepCurrentLeg';
 import {createDirections} from './directions/createDirections';
+import {isServingDrivers} from './driverActivity';
 import {findOpenLeg} from './leg/findOpenLeg';
 import {getRoadSegments} from './leg/routeLeg';
 import {createLegClock, type Itinerary} from './leg/timeline';
@@ -20,7 +21,7 @@ import {getActiveRegion, type RoutingContext} from './routingContext';
 import type {RequestStop, RouteRequest, RouteResponse} from './schemas';
 
 // A prefetch verifies each leg twice, which slows an ETA refresh, whose legs are cached. An optimiser's legs are new.
-const MAX_SEQUENTIAL_STOP_COUNTS = {route: 25, optimization: 10};
+const MAX_SEQUENTIAL_STOP_COUNTS = {default: 25, idleOptimization: 10};
 
 /** Returns the index of the end of a failed leg that is cut off from the main roads of the region. */
 async function findIsolatedStopIndex(
@@ -104,7 +105,7 @@ export async function calculateRoute(
   const {context, itinerary, preference, fuelCostPerKm, candidates, best} = await planCandidates(
     dependencies,
     request,
-    MAX_SEQUENTIAL_STOP_COUNTS.route,
+    MAX_SEQUENTIAL_STOP_COUNTS.default,
   );
   const alternatives = request.includeAlternatives ? listChoices(candidates, fuelCostPerKm) : [];
 
@@ -123,7 +124,9 @@ export async function calculateRouteWithLegTolls(
   dependencies: Dependencies,
   request: Omit<RouteRequest, 'includeAlternatives' | 'currentLegPolyline'>,
 ): Promise<{directions: Directions; legTollCosts: number[]}> {
-  const {best} = await planCandidates(dependencies, request, MAX_SEQUENTIAL_STOP_COUNTS.optimization);
+  const maxSequentialStopCount =
+    MAX_SEQUENTIAL_STOP_COUNTS[isServingDrivers() ? 'default' : 'idleOptimization'];
+  const {best} = await planCandidates(dependencies, request, maxSequentialStopCount);
   const legTollCosts = best.legs.map(leg => {
     const {tolls} = calculateTolls(dependencies.tariffs, getRoadSegments(leg, 0), request.vehicle);
     return sumKnownTolls(tolls.filter(({kind}) => kind === 'distance' || kind === 'section'));

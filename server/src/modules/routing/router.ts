@@ -1,5 +1,6 @@
 import {defineOperation} from '../../http/operation';
 import {calculateRoute} from './calculateRoute';
+import {recordDriverRequest} from './driverActivity';
 import {routeRequestSchema, routeResponseSchema} from './schemas';
 
 export const routingOperations = [
@@ -14,6 +15,9 @@ export const routingOperations = [
     isAllowedAfterTrial: true,
     body: routeRequestSchema,
     response: routeResponseSchema,
-    handleRequest: (dependencies, {body}) => calculateRoute(dependencies, body),
+    handleRequest(dependencies, {body}) {
+      recordDriverRequest();
+      return calculateRoute(dependencies, body);
+    },
   }),
 ];
