@@ -31,7 +31,7 @@ export function DirectionsNotices({
 }: DirectionsNoticesProps) {
   const {t} = useTranslation();
   const {formatDistance} = useFormatters();
-  // A plan that an earlier release stored has drivingBans, but no timedBans from which to project them.
+  // A stored plan can have drivingBans without the timedBans from which to project them.
   const projectedBans = directions.timedBans && banConflicts;
   return (
     <>
