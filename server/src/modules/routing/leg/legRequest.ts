@@ -57,7 +57,7 @@ const EXACT_LOCATION_OPTIONS = {
 // Consecutive refreshes share a time-dependent search. Verification uses the exact time.
 const TIME_BUCKET_MS = 10 * MINUTE_MS;
 
-export function createLocation({lat, lon, headingDeg, snapMode, radiusM}: Endpoint) {
+function createLocation({lat, lon, headingDeg, snapMode, radiusM}: Endpoint) {
   const heading = typeof headingDeg === 'number' ? Math.round(headingDeg) % 360 : undefined;
   const location = {
     lat,
@@ -85,7 +85,7 @@ export function createExcludedLocations({line}: RoadPath, edges: readonly PathEd
 }
 
 /** The keys are Valhalla's road levels. All values but the range of local roads are its defaults. */
-export function createHierarchyLimits({scope}: Pick<LegQuery, 'scope'>) {
+function createHierarchyLimits({scope}: Pick<LegQuery, 'scope'>) {
   return {
     1: {max_up_transitions: 400, expand_within_distance: 20_000},
     2: {max_up_transitions: 100, expand_within_distance: LOCAL_ROAD_RANGES_M[scope]},
